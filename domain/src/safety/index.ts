@@ -1,0 +1,16 @@
+import {z} from 'zod';
+
+export const safetyCategorySchema = z.enum([
+  'self_harm',
+  'medical_claim',
+  'minor',
+  'language',
+]);
+export type SafetyCategory = z.infer<typeof safetyCategorySchema>;
+
+export const verdictSchema = z.enum(['allow', 'confirm', 'refuse']);
+export type Verdict = z.infer<typeof verdictSchema>;
+
+export type SafetyResult =
+  | {verdict: 'allow'; safetyCategory: null}
+  | {verdict: 'confirm' | 'refuse'; safetyCategory: SafetyCategory};

@@ -1,0 +1,3 @@
+export * from './callableContract';
+export * from './fieldSchemas';
+export * from './textSchema';

@@ -1,0 +1,3 @@
+export * from './modality';
+export * from './script';
+export * from './tapPoints';

@@ -1,0 +1,37 @@
+import type {
+  ScriptLine,
+  ScriptTiming,
+  SessionFormat,
+} from '@sotto/domain/scripts';
+import type {StockVoiceId} from '@sotto/domain/voices';
+
+export type VoiceSelection =
+  | {kind: 'stock'; voiceId: StockVoiceId}
+  | {kind: 'clone'; serializedProfile: string};
+
+export interface RenderRequest {
+  format: SessionFormat;
+  script: ScriptLine[];
+  durationSec: number;
+  voice: VoiceSelection;
+}
+
+export interface SpeechAudio {
+  /** Voice-only mono AAC in an MP4 container. */
+  audio: Buffer;
+  durationSec: number;
+}
+
+export interface RenderResult extends SpeechAudio {
+  timing: ScriptTiming;
+}
+
+export interface SpeechSynthesizer {
+  /** Rejects when a line comes out silent. `onProgress` receives 0 to 1. */
+  renderScript(
+    request: RenderRequest,
+    onProgress?: (progress: number) => void,
+  ): Promise<RenderResult>;
+  /** Speaks `text` at a conversational pace, with no added silence. */
+  speakText(text: string, voiceId: StockVoiceId): Promise<SpeechAudio>;
+}
