@@ -1,0 +1,41 @@
+import {STOCK_VOICE_IDS, VOICE_NAMES} from '@sotto/domain/voices';
+import type {StockVoiceId} from '@sotto/domain/voices';
+
+interface VoiceText {
+  description: string;
+  previewText: string;
+}
+
+export interface StockVoiceContent extends VoiceText {
+  id: StockVoiceId;
+  name: string;
+}
+
+const VOICE_TEXTS: Record<StockVoiceId, VoiceText> = {
+  wren: {
+    description: 'Light and clear, with an easy pace.',
+    previewText:
+      "Hello, I'm Wren. Take a slow breath, and let your shoulders drop. We can begin whenever you like.",
+  },
+  maren: {
+    description: 'Soft and rounded, for winding down.',
+    previewText:
+      "Hello, I'm Maren. There is nothing left to do today. Get comfortable, and let the room grow quiet.",
+  },
+  rowan: {
+    description: 'Steady and direct, in a middle register.',
+    previewText:
+      "Hello, I'm Rowan. Feel your feet on the floor. We'll take this one step at a time.",
+  },
+  ellis: {
+    description: 'Low and unhurried, with a Scottish lilt.',
+    previewText:
+      "Hello, I'm Ellis. Settle in, and close your eyes if you want to. We have plenty of time.",
+  },
+};
+
+export const STOCK_VOICES: StockVoiceContent[] = STOCK_VOICE_IDS.map(id => ({
+  id,
+  name: VOICE_NAMES[id],
+  ...VOICE_TEXTS[id],
+}));

@@ -1,0 +1,4 @@
+export * from './duration';
+export * from './pauses';
+export * from './speakableText';
+export * from './tempo';
