@@ -1,0 +1,5 @@
+import type {Billing} from '../../src/device/billing';
+
+export function createFakeBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {Recorder} from '../../src/device/recorder';
+
+export function createFakeRecorder(): Recorder {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {Sharing} from '../../src/device/sharing';
+
+export function createFakeSharing(): Sharing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {SoundPlayer} from '../../src/device/soundPlayer';
+
+export function createFakeSoundPlayer(): SoundPlayer {
+  return {};
+}

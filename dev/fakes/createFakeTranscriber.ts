@@ -1,0 +1,5 @@
+import type {Transcriber} from '../../src/device/transcriber';
+
+export function createFakeTranscriber(): Transcriber {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {VoicePlayer} from '../../src/device/voicePlayer';
+
+export function createFakeVoicePlayer(): VoicePlayer {
+  return {};
+}

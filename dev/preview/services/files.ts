@@ -1,0 +1,5 @@
+import type {Files} from '../../../src/device/files';
+
+export function createPreviewFiles(): Files {
+  return {};
+}

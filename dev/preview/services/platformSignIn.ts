@@ -1,0 +1,5 @@
+import type {PlatformSignIn} from '../../../src/device/platformSignIn';
+
+export function createPreviewPlatformSignIn(): PlatformSignIn {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {Transcriber} from '../../../src/device/transcriber';
+
+export function createPreviewTranscriber(): Transcriber {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {Widget} from '../../../src/device/widget';
+
+export function createPreviewWidget(): Widget {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {Push} from '../../src/device/push';
+
+export function createFakePush(): Push {
+  return {};
+}

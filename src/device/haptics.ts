@@ -1,0 +1,5 @@
+export type HapticKind = 'tap' | 'success';
+
+export interface Haptics {
+  playFeedback(kind: HapticKind): void;
+}

@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import {systemClock} from '../clock';
+import type {DeviceServices} from '../DeviceServices';
+import type {FirebaseHandles} from '../firebase';
+import {createNativeBilling} from './billing';
+import {createNativeFiles} from './files';
+import {nativeHaptics} from './haptics';
+import {createNativeNetwork} from './network';
+import {nativePermissions} from './permissions';
+import {createNativePlatformSignIn} from './platformSignIn';
+import {createNativePush} from './push';
+import {createNativeRecorder} from './recorder';
+import {nativeSecureStorage} from './secureStorage';
+import {createNativeSharing} from './sharing';
+import {createNativeSoundPlayer} from './soundPlayer';
+import {createNativeTranscriber} from './transcriber';
+import {nativeViews} from './views';
+import {createNativeVoicePlayer} from './voicePlayer';
+import {createNativeWidget} from './widget';
+
+export function createNativeServices(
+  firebase: FirebaseHandles,
+): DeviceServices {
+  return {
+    billing: createNativeBilling(),
+    clock: systemClock,
+    files: createNativeFiles(),
+    firebase,
+    haptics: nativeHaptics,
+    network: createNativeNetwork(),
+    permissions: nativePermissions,
+    platformSignIn: createNativePlatformSignIn(),
+    push: createNativePush(),
+    recorder: createNativeRecorder(),
+    secureStorage: nativeSecureStorage,
+    sharing: createNativeSharing(),
+    soundPlayer: createNativeSoundPlayer(),
+    storage: AsyncStorage,
+    transcriber: createNativeTranscriber(),
+    views: nativeViews,
+    voicePlayer: createNativeVoicePlayer(),
+    widget: createNativeWidget(),
+  };
+}

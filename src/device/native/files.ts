@@ -1,0 +1,5 @@
+import type {Files} from '../files';
+
+export function createNativeFiles(): Files {
+  return {};
+}

@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {type FirebaseOptions, initializeApp} from 'firebase/app';
+import {getReactNativePersistence, initializeAuth} from 'firebase/auth';
+import {getFirestore} from 'firebase/firestore';
+import {getFunctions} from 'firebase/functions';
+
+import type {FirebaseHandles} from '../firebase';
+
+export function createNativeFirebase(
+  options: FirebaseOptions,
+): FirebaseHandles {
+  const app = initializeApp(options);
+  const auth = initializeAuth(app, {
+    persistence: getReactNativePersistence(AsyncStorage),
+  });
+  const functions = getFunctions(app);
+  return {
+    auth,
+    firestore: getFirestore(app),
+    functions,
+    functionsUrl: `https://${functions.region}-${options.projectId}.cloudfunctions.net`,
+  };
+}

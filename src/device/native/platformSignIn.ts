@@ -1,0 +1,5 @@
+import type {PlatformSignIn} from '../platformSignIn';
+
+export function createNativePlatformSignIn(): PlatformSignIn {
+  return {};
+}

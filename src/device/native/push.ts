@@ -1,0 +1,5 @@
+import type {Push} from '../push';
+
+export function createNativePush(): Push {
+  return {};
+}

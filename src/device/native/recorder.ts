@@ -1,0 +1,5 @@
+import type {Recorder} from '../recorder';
+
+export function createNativeRecorder(): Recorder {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {SoundPlayer} from '../soundPlayer';
+
+export function createNativeSoundPlayer(): SoundPlayer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {Transcriber} from '../transcriber';
+
+export function createNativeTranscriber(): Transcriber {
+  return {};
+}

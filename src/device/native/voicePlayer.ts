@@ -1,0 +1,5 @@
+import type {VoicePlayer} from '../voicePlayer';
+
+export function createNativeVoicePlayer(): VoicePlayer {
+  return {};
+}

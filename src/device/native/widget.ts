@@ -1,0 +1,5 @@
+import type {Widget} from '../widget';
+
+export function createNativeWidget(): Widget {
+  return {};
+}

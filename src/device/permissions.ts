@@ -1,0 +1,10 @@
+export type PermissionName = 'microphone' | 'notifications';
+
+/** `denied` means that only the system settings can grant it. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+
+export interface Permissions {
+  getStatus(name: PermissionName): Promise<PermissionStatus>;
+  requestPermission(name: PermissionName): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}
