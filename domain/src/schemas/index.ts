@@ -1,3 +1,4 @@
 export * from './callableContract';
 export * from './fieldSchemas';
 export * from './textSchema';
+export * from './parseSnapshot';

@@ -1,0 +1,3 @@
+import type {ReceiptVerifier} from '../../functions/src/billing/ReceiptVerifier';
+
+export const fakeReceiptVerifier: ReceiptVerifier = {};

@@ -1,0 +1,3 @@
+import type {PushSender} from '../../functions/src/capsules/PushSender';
+
+export const fakePushSender: PushSender = {};

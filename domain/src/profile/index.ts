@@ -1,0 +1,2 @@
+export * from './affirmation';
+export * from './profile';

@@ -1,0 +1,133 @@
+rules_version = '2';
+
+// Whatever no rule below allows is denied. Functions use the Admin SDK, which bypasses rules.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null
+        && !exists(/databases/$(database)/documents/accountDeletions/$(request.auth.uid));
+    }
+
+    function isOwner(uid) {
+      return request.auth != null && request.auth.uid == uid && isSignedIn();
+    }
+
+    function isMember() {
+      return isSignedIn()
+        && get(/databases/$(database)/documents/users/$(request.auth.uid)/state/entitlement)
+          .data.status in ['trial', 'active', 'grace'];
+    }
+
+    function hasExactFields(fields) {
+      return request.resource.data.keys().toSet() == fields.toSet();
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    // A pattern counts code points, as the app and the schemas do.
+    function isText(value, minLength, maxLength) {
+      return value is string
+        && value == value.trim()
+        && value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}');
+    }
+
+    function isOptionalTime(value) {
+      return value == null || (value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]'));
+    }
+
+    // Rules have no time zones, so the date is taken at UTC+14. Functions check the user's own zone.
+    function isAdultBirthDate(value) {
+      let parts = value.split('-');
+      let birthDate = timestamp.date(int(parts[0]), int(parts[1]), int(parts[2]));
+      let today = request.time + duration.value(14, 'h');
+      return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
+        && (birthDate.year() + 18) * 10000 + birthDate.month() * 100 + birthDate.day()
+          <= today.year() * 10000 + today.month() * 100 + today.day();
+    }
+
+    function hasValidProfileSettings(profile) {
+      return isText(profile.focus, 10, 500)
+        && isText(profile.timezone, 1, 64)
+        && isOptionalTime(profile.reminderTime)
+        && isOptionalTime(profile.reflectionReminderTime);
+    }
+
+    match /users/{uid} {
+      allow get: if isOwner(uid);
+      allow create: if isOwner(uid)
+        && hasExactFields(['birthDate', 'focus', 'timezone', 'reminderTime', 'reflectionReminderTime', 'createdAt'])
+        && isAdultBirthDate(request.resource.data.birthDate)
+        && hasValidProfileSettings(request.resource.data)
+        && request.resource.data.createdAt == request.time;
+      allow update: if isOwner(uid)
+        && changesOnly(['focus', 'timezone', 'reminderTime', 'reflectionReminderTime'])
+        && hasValidProfileSettings(request.resource.data);
+
+      match /affirmations/{affirmationId} {
+        allow read, delete: if isOwner(uid);
+        allow create, update: if isOwner(uid)
+          && hasExactFields(['text', 'showInWidget', 'order'])
+          && isText(request.resource.data.text, 1, 140)
+          && request.resource.data.showInWidget is bool
+          && request.resource.data.order is int;
+      }
+
+      match /favourites/{libraryItemId} {
+        allow read, delete: if isOwner(uid);
+        allow create, update: if isOwner(uid)
+          && hasExactFields(['createdAt'])
+          && request.resource.data.createdAt == request.time;
+      }
+
+      match /sessions/{sessionId} {
+        allow read: if isOwner(uid);
+        allow update: if isOwner(uid)
+          && changesOnly(['title'])
+          && isText(request.resource.data.title, 1, 80);
+      }
+
+      match /{collectionId}/{documentId} {
+        allow read: if collectionId in ['state', 'scripts', 'ledger', 'reflections', 'conversations', 'capsules']
+          && isOwner(uid);
+      }
+
+      match /conversations/{conversationId}/messages/{messageId} {
+        allow read: if isOwner(uid);
+      }
+
+      match /capsuleBodies/{capsuleId} {
+        allow get: if isOwner(uid)
+          && get(/databases/$(database)/documents/users/$(uid)/capsules/$(capsuleId))
+            .data.status in ['delivered', 'opened'];
+      }
+    }
+
+    match /libraryItems/{itemId} {
+      allow read: if isMember() && resource.data.isPublished == true;
+
+      match /scripts/{scriptId} {
+        allow get: if isMember()
+          && get(/databases/$(database)/documents/libraryItems/$(itemId)).data.isPublished == true;
+      }
+    }
+
+    match /{collectionId}/{documentId} {
+      allow read: if collectionId in ['voices', 'music', 'liveEvents', 'resetClips', 'listenerCounts']
+        && isSignedIn();
+
+      match /scripts/{scriptId} {
+        allow get: if collectionId in ['liveSessions', 'liveEvents', 'resetClips'] && isSignedIn();
+      }
+    }
+
+    match /livePresence/{uid} {
+      allow delete: if isOwner(uid);
+      allow create, update: if isOwner(uid)
+        && hasExactFields(['roomId', 'seenAt'])
+        && isText(request.resource.data.roomId, 1, 160)
+        && request.resource.data.seenAt == request.time;
+    }
+  }
+}

@@ -1,0 +1,6 @@
+import type {FunctionMap} from '../platform/FunctionMap';
+import type {ServerServices} from '../platform/ServerServices';
+
+export function createAuthFunctions(_services: ServerServices): FunctionMap {
+  return {};
+}

@@ -1,0 +1,3 @@
+export interface ReceiptVerifier {}
+
+export const releaseReceiptVerifier: ReceiptVerifier = {};

@@ -1,0 +1,3 @@
+export interface PushSender {}
+
+export const releasePushSender: PushSender = {};

@@ -1,0 +1,2 @@
+/** Cloud Functions by their deployed name. */
+export type FunctionMap = Record<string, object>;

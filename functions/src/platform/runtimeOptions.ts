@@ -1,0 +1,29 @@
+import type {GlobalOptions} from 'firebase-functions/v2';
+
+export type RuntimeOptions = Pick<
+  GlobalOptions,
+  'memory' | 'cpu' | 'concurrency' | 'timeoutSeconds' | 'maxInstances'
+>;
+
+export const DEFAULT_RUNTIME: RuntimeOptions = {
+  memory: '512MiB',
+  maxInstances: 50,
+};
+
+/** For functions that load the sentence encoder. */
+export const TEXT_RUNTIME: RuntimeOptions = {
+  memory: '1GiB',
+  concurrency: 8,
+  maxInstances: 100,
+};
+
+export const SPEECH_TIMEOUT_SEC = 300;
+
+/** For functions that synthesize speech or enroll a voice. */
+export const SPEECH_RUNTIME: RuntimeOptions = {
+  memory: '2GiB',
+  cpu: 4,
+  concurrency: 1,
+  timeoutSeconds: SPEECH_TIMEOUT_SEC,
+  maxInstances: 50,
+};
