@@ -21,7 +21,7 @@ export default defineConfig({
           name: 'emulator',
           include: [`{functions,tools,dev}/${EMULATOR_TESTS}`],
           exclude: ['**/node_modules/**'],
-          globalSetup: 'dev/testing/server/startEmulators.ts',
+          globalSetup: 'dev/testing/server/startTestEmulators.ts',
           setupFiles: 'dev/testing/server/initializeTestApp.ts',
           testTimeout: 120_000,
           hookTimeout: 120_000,

@@ -1,0 +1,1 @@
+export {listMails as getMails} from '../mailbox';

@@ -1,0 +1,1 @@
+export {readServerSettings as getServerSettings} from '../../functions/serverSettings';

@@ -1,0 +1,1 @@
+export async function seedCapsuleHistory(_uid: string): Promise<void> {}

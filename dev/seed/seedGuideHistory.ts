@@ -1,0 +1,1 @@
+export async function seedGuideHistory(_uid: string): Promise<void> {}

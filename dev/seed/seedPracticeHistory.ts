@@ -1,0 +1,1 @@
+export async function seedPracticeHistory(_uid: string): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function seedSessionHistory(_uid: string): Promise<void> {}
