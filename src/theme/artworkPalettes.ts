@@ -8,6 +8,8 @@ export interface ArtworkPalette {
   ground: string;
   disc: string;
   aurora: string;
+  /** Tints the scrim under text. */
+  shade: string;
 }
 
 export const artworkPalettes: Record<Modality, ArtworkPalette> = {
@@ -18,6 +20,7 @@ export const artworkPalettes: Record<Modality, ArtworkPalette> = {
     ground: '#141A3C',
     disc: '#FFF4FF',
     aurora: '#8FE8DC',
+    shade: '#211862',
   },
   meditation: {
     skyTop: '#12304F',
@@ -26,6 +29,7 @@ export const artworkPalettes: Record<Modality, ArtworkPalette> = {
     ground: '#0B2B40',
     disc: '#FFFBE8',
     aurora: '#A6F7C5',
+    shade: '#00304A',
   },
   hypnosis: {
     skyTop: '#0B1130',
@@ -34,6 +38,7 @@ export const artworkPalettes: Record<Modality, ArtworkPalette> = {
     ground: '#0A1330',
     disc: '#EEF4FF',
     aurora: '#6FF0C8',
+    shade: '#0C1A52',
   },
   eft: {
     skyTop: '#2B2552',
@@ -42,6 +47,7 @@ export const artworkPalettes: Record<Modality, ArtworkPalette> = {
     ground: '#251F45',
     disc: '#FFF3DC',
     aurora: '#FFC2B0',
+    shade: '#431347',
   },
 };
 

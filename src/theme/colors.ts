@@ -16,6 +16,9 @@ export const colors = {
   divider: 'rgba(255, 255, 255, 0.12)',
   track: 'rgba(255, 255, 255, 0.2)',
   outline: 'rgba(255, 255, 255, 0.5)',
+  glow: 'rgba(255, 255, 255, 0.4)',
+  halo: 'rgba(255, 255, 255, 0.03)',
+  selection: 'rgba(159, 227, 208, 0.6)',
   transparent: 'transparent',
 
   /** Progress and the user's own words. */

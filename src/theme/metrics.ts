@@ -35,9 +35,16 @@ export const sizes = {
   thumbnailSmall: 44,
   thumbnail: 56,
   thumbnailLarge: 64,
+  coverSmall: 120,
+  cover: 208,
+  coverLarge: 260,
+  ring: 108,
+  ringLarge: 232,
+  ringStroke: 6,
   track: 4,
   hairline: 1,
   border: 2,
+  borderThick: 3,
 } as const;
 
 export const opacities = {pressed: 0.64, disabled: 0.45} as const;

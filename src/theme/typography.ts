@@ -36,6 +36,7 @@ export const typography = {
   labelSmall: {fontFamily: fonts.medium, fontSize: 15, lineHeight: 20},
   bodyLarge: {fontFamily: fonts.regular, fontSize: 17, lineHeight: 24},
   body: {fontFamily: fonts.regular, fontSize: 16, lineHeight: 24},
+  bodySmall: {fontFamily: fonts.regular, fontSize: 15, lineHeight: 20},
   caption: {fontFamily: fonts.regular, fontSize: 13, lineHeight: 18},
   overline: {
     fontFamily: fonts.semiBold,

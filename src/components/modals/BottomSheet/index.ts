@@ -1,0 +1,2 @@
+export * from './BottomSheet';
+export type {BaseSheetProps} from './SheetPanel';

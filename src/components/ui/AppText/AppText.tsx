@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {Text, type TextProps} from 'react-native';
+
+import {
+  colors,
+  MAX_FONT_SCALE,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '../../../theme';
+
+const HEADING_VARIANTS: TextVariant[] = ['title', 'heading', 'subheading'];
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        {color: colors[color], textAlign: align},
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export * from './Artwork';
+export type {ArtworkScrim} from './geometry/scrim';
+export type {ArtworkScene, ArtworkSource} from './geometry/types';

@@ -1,0 +1,2 @@
+export * from './BreathingRing';
+export * from './useOscillation';

@@ -1,0 +1,33 @@
+import {StyleSheet} from 'react-native';
+
+import {colors, radii, sizes, spacing} from '../../../theme';
+
+export const styles = StyleSheet.create({
+  card: {borderRadius: radii.cover, overflow: 'hidden'},
+  small: {minHeight: sizes.coverSmall},
+  regular: {minHeight: sizes.cover},
+  large: {minHeight: sizes.coverLarge},
+  target: {flexGrow: 1},
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.lg,
+    padding: spacing.lg,
+  },
+  largeContent: {padding: spacing.gutter},
+  caption: {gap: spacing.xs},
+  captionBeforeTrailing: {paddingRight: sizes.control + spacing.md},
+  selection: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'flex-end',
+    padding: spacing.md,
+    borderRadius: radii.cover,
+    borderWidth: sizes.border,
+    borderColor: colors.primary,
+  },
+  trailing: {
+    position: 'absolute',
+    right: spacing.gutter,
+    bottom: spacing.gutter,
+  },
+});

@@ -1,0 +1,62 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+
+import {AppText} from '../AppText';
+import {Artwork, type ArtworkSource} from '../Artwork';
+import {Button, type ButtonAction} from '../Button';
+import {Icon, type IconName} from '../Icon';
+import {styles} from './styles';
+
+const ARTWORK_TO_WINDOW_HEIGHT_RATIO = 0.2;
+
+interface EmptyStateProps {
+  message: string;
+  title?: string;
+  artwork?: ArtworkSource;
+  icon?: IconName;
+  action?: ButtonAction;
+  /** Drawn between the message and the action. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  message,
+  title,
+  artwork = {modality: 'meditation', seed: message},
+  icon,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
+  const size = Math.round(
+    useWindowDimensions().height * ARTWORK_TO_WINDOW_HEIGHT_RATIO,
+  );
+  return (
+    <View style={styles.container}>
+      <View style={styles.halo}>
+        <View style={[styles.artwork, {width: size, height: size}]}>
+          <Artwork {...artwork} detail="cover" />
+        </View>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} color="textOnPrimary" />
+          </View>
+        )}
+      </View>
+      <View style={styles.text}>
+        {title ? (
+          <AppText variant="heading" align="center">
+            {title}
+          </AppText>
+        ) : null}
+        <AppText
+          variant="bodyLarge"
+          color={title ? 'textSecondary' : 'text'}
+          align="center">
+          {message}
+        </AppText>
+      </View>
+      {children}
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import {StyleSheet} from 'react-native';
+
+import {colors, radii, sizes, spacing} from '../../../theme';
+
+export const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.gutter,
+    paddingVertical: spacing.lg,
+  },
+  halo: {
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    borderWidth: sizes.hairline,
+    borderColor: colors.divider,
+    backgroundColor: colors.halo,
+  },
+  artwork: {borderRadius: radii.pill, overflow: 'hidden'},
+  icon: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  text: {alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.lg},
+  action: {maxWidth: '100%', paddingHorizontal: spacing.xxl},
+});

@@ -1,0 +1,2 @@
+export * from './ToastProvider';
+export * from './useToast';

@@ -1,0 +1,3 @@
+export * from './joinLabels';
+export * from './OptionalTouchable';
+export * from './Touchable';
