@@ -1,5 +1,10 @@
+import type {Clock} from '../../../src/device/clock';
+import type {Permissions} from '../../../src/device/permissions';
 import type {Push} from '../../../src/device/push';
 
-export function createPreviewPush(): Push {
+export function createPreviewPush(
+  _clock: Clock,
+  _permissions: Permissions,
+): Push {
   return {};
 }

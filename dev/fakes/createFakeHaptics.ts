@@ -1,0 +1,10 @@
+import type {HapticKind, Haptics} from '../../src/device/haptics';
+
+export interface FakeHaptics extends Haptics {
+  playedKinds: HapticKind[];
+}
+
+export function createFakeHaptics(): FakeHaptics {
+  const playedKinds: HapticKind[] = [];
+  return {playedKinds, playFeedback: kind => playedKinds.push(kind)};
+}

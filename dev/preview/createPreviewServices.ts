@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type {DeviceServices} from '../../src/device/DeviceServices';
+import {createDevClock} from '../fakes/createDevClock';
+import {createFakeHaptics} from '../fakes/createFakeHaptics';
+import {createFakeNetwork} from '../fakes/createFakeNetwork';
+import {createFakePermissions} from '../fakes/createFakePermissions';
+import {createMemoryStorage} from '../fakes/createMemoryStorage';
+import {createPreviewBilling} from './services/billing';
+import {createPreviewFiles} from './services/files';
+import {createPreviewFirebase} from './services/firebase';
+import {createPreviewPlatformSignIn} from './services/platformSignIn';
+import {createPreviewPush} from './services/push';
+import {createPreviewRecorder} from './services/recorder';
+import {createPreviewSharing} from './services/sharing';
+import {createPreviewSoundPlayer} from './services/soundPlayer';
+import {createPreviewTranscriber} from './services/transcriber';
+import {previewViews} from './services/views';
+import {createPreviewVoicePlayer} from './services/voicePlayer';
+import {createPreviewWidget} from './services/widget';
+import {LAUNCHER_URL, networkSetting, permissionSettings} from './settings';
+
+export async function createPreviewServices(): Promise<DeviceServices> {
+  const clock = await createDevClock(LAUNCHER_URL);
+  const permissions = createFakePermissions(permissionSettings);
+  return {
+    billing: createPreviewBilling(),
+    clock,
+    files: createPreviewFiles(),
+    firebase: createPreviewFirebase(),
+    haptics: createFakeHaptics(),
+    network: createFakeNetwork(networkSetting),
+    permissions,
+    platformSignIn: createPreviewPlatformSignIn(),
+    push: createPreviewPush(clock, permissions),
+    recorder: createPreviewRecorder(),
+    secureStorage: createMemoryStorage(),
+    sharing: createPreviewSharing(),
+    soundPlayer: createPreviewSoundPlayer(),
+    storage: AsyncStorage,
+    transcriber: createPreviewTranscriber(),
+    views: previewViews,
+    voicePlayer: createPreviewVoicePlayer(),
+    widget: createPreviewWidget(),
+  };
+}

@@ -1,0 +1,5 @@
+import type {SectionProps} from './controls';
+
+export function LiveSection(_props: SectionProps): null {
+  return null;
+}

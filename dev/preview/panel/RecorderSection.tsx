@@ -1,0 +1,5 @@
+import type {SectionProps} from './controls';
+
+export function RecorderSection(_props: SectionProps): null {
+  return null;
+}

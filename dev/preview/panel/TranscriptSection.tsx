@@ -1,0 +1,5 @@
+import type {SectionProps} from './controls';
+
+export function TranscriptSection(_props: SectionProps): null {
+  return null;
+}

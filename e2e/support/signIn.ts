@@ -1,0 +1,15 @@
+import type {Page} from '@playwright/test';
+import {getAuth} from 'firebase-admin/auth';
+
+import {type AccountOptions, seedAccount} from '../../dev/seed/seedAccount';
+
+export async function openAppAs(page: Page, uid: string) {
+  await page.goto(`/?token=${await getAuth().createCustomToken(uid)}`);
+}
+
+/** Opens Home on a new, onboarded account. */
+export async function openNewAccount(page: Page, options?: AccountOptions) {
+  const account = await seedAccount(options);
+  await openAppAs(page, account.uid);
+  return account;
+}

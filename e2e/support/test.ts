@@ -1,0 +1,38 @@
+import {test as baseTest, expect, type Page} from '@playwright/test';
+
+import {initializeDevApp} from '../../dev/functions/initializeDevApp';
+import {updateServerSettings} from '../../dev/functions/serverSettings';
+import {setEmulatorEnvironment} from '../../dev/launcher/emulatorEnvironment';
+import {BROWSER_TEST_PORTS} from '../../dev/launcher/ports';
+import {DEFAULT_SERVER_SETTINGS} from '../../dev/ServerSettings';
+
+// Tests seed and inspect the emulators through the Admin SDK.
+setEmulatorEnvironment(BROWSER_TEST_PORTS);
+initializeDevApp();
+
+function collectConsoleProblems(page: Page) {
+  const problems: string[] = [];
+  page.on('pageerror', error => problems.push(error.stack ?? error.message));
+  page.on('console', message => {
+    // Chromium logs each refused request by itself. Only a console call has arguments.
+    if (
+      ['error', 'warning'].includes(message.type()) &&
+      message.args().length > 0
+    ) {
+      problems.push(message.text());
+    }
+  });
+  return problems;
+}
+
+/** Fails on any console error or warning, and restores the server settings afterwards. */
+export const test = baseTest.extend({
+  page: async ({page}, runTest) => {
+    const problems = collectConsoleProblems(page);
+    await runTest(page);
+    await updateServerSettings(DEFAULT_SERVER_SETTINGS);
+    expect(problems).toEqual([]);
+  },
+});
+
+export {expect};

@@ -1,0 +1,3 @@
+export function TimezoneSync(): null {
+  return null;
+}

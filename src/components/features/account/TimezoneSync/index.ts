@@ -1,0 +1,1 @@
+export {TimezoneSync} from './TimezoneSync';

@@ -1,0 +1,3 @@
+export function CapsuleSync(): null {
+  return null;
+}

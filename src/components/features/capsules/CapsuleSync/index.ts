@@ -1,0 +1,1 @@
+export {CapsuleSync} from './CapsuleSync';

@@ -1,0 +1,3 @@
+export function CatalogSync(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export {CatalogSync} from './CatalogSync';

@@ -1,0 +1,3 @@
+export function BillingSync(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export {BillingSync} from './BillingSync';

@@ -1,0 +1,1 @@
+export {PlaybackProvider} from './PlaybackProvider';

@@ -1,0 +1,3 @@
+export function PracticeSync(): null {
+  return null;
+}

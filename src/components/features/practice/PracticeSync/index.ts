@@ -1,0 +1,1 @@
+export {PracticeSync} from './PracticeSync';

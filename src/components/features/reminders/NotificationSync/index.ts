@@ -1,0 +1,1 @@
+export {NotificationSync} from './NotificationSync';

@@ -1,0 +1,3 @@
+export function SessionSync(): null {
+  return null;
+}

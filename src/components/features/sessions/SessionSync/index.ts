@@ -1,0 +1,1 @@
+export {SessionSync} from './SessionSync';

@@ -1,0 +1,3 @@
+export function WidgetSync(): null {
+  return null;
+}

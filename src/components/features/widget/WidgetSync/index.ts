@@ -1,0 +1,1 @@
+export {WidgetSync} from './WidgetSync';

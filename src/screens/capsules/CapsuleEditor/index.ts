@@ -1,0 +1,1 @@
+export {CapsuleEditor} from './CapsuleEditor';

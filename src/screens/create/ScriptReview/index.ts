@@ -1,0 +1,1 @@
+export {ScriptReview} from './ScriptReview';

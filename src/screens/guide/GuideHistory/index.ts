@@ -1,0 +1,1 @@
+export {GuideHistory} from './GuideHistory';

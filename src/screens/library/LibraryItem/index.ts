@@ -1,0 +1,1 @@
+export {LibraryItem} from './LibraryItem';

@@ -1,0 +1,1 @@
+export {CreditHistory} from './CreditHistory';

@@ -1,0 +1,1 @@
+export {AffirmPractice} from './AffirmPractice';

@@ -1,0 +1,1 @@
+export {ProgramDay} from './ProgramDay';

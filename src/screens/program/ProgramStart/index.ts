@@ -1,0 +1,1 @@
+export {ProgramStart} from './ProgramStart';

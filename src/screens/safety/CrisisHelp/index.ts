@@ -1,0 +1,1 @@
+export {CrisisHelp} from './CrisisHelp';

@@ -1,0 +1,1 @@
+export {SessionScript} from './SessionScript';

@@ -1,0 +1,1 @@
+export {Affirmations} from './Affirmations';
