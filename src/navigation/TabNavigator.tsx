@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 
-import {TabBar} from '../components/features/navigation/TabBar';
+import {TabBar} from '../components/features/app/TabBar';
 import {Home} from '../screens/home/Home';
 import {Journal} from '../screens/journal/Journal';
 import {Library} from '../screens/library/Library';

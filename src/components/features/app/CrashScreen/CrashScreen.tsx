@@ -1,0 +1,18 @@
+import type {ReactElement} from 'react';
+import type {FallbackProps} from 'react-error-boundary';
+
+import {Screen} from '../../../layout';
+import {ErrorState} from '../../../ui';
+
+export function CrashScreen({resetErrorBoundary}: FallbackProps): ReactElement {
+  return (
+    <Screen>
+      <ErrorState
+        icon="circle-alert"
+        title="Something went wrong"
+        message="Sotto ran into a problem on this screen. Trying again takes you back to the start."
+        onRetry={resetErrorBoundary}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import {createTestServices} from '../../../dev/testing/app/createTestServices';
+import {sendRequest} from './sendRequest';
+
+test('an offline request is refused before it starts', async () => {
+  const services = createTestServices();
+  services.settings.network.setValue('offline');
+  const startRequest = jest.fn();
+
+  await expect(sendRequest(services, startRequest)).rejects.toMatchObject({
+    code: 'offline',
+  });
+  expect(startRequest).not.toHaveBeenCalled();
+});
+
+test('a request with no response fails with timeout', async () => {
+  const request = sendRequest(
+    createTestServices(),
+    () => new Promise(() => {}),
+    1,
+  );
+
+  await expect(request).rejects.toMatchObject({code: 'timeout'});
+});
+
+test("a function's error keeps its code and details", async () => {
+  const details = {code: 'insufficient-credits', details: {creditCost: 6}};
+
+  const request = sendRequest(createTestServices(), () =>
+    Promise.reject({code: 'functions/failed-precondition', details}),
+  );
+
+  await expect(request).rejects.toMatchObject(details);
+});
+
+test('a write that the rules refuse fails with permission-denied', async () => {
+  const request = sendRequest(createTestServices(), () =>
+    Promise.reject({code: 'permission-denied'}),
+  );
+
+  await expect(request).rejects.toMatchObject({code: 'permission-denied'});
+});
