@@ -5,6 +5,8 @@ export interface ArtworkPalette {
   skyTop: string;
   skyMiddle: string;
   horizon: string;
+  /** Replaces `horizon` where text covers the whole picture. */
+  dimHorizon: string;
   ground: string;
   disc: string;
   aurora: string;
@@ -17,6 +19,7 @@ export const artworkPalettes: Record<Modality, ArtworkPalette> = {
     skyTop: '#171C45',
     skyMiddle: '#4B3F8F',
     horizon: '#C9A3E6',
+    dimHorizon: '#6A4C9F',
     ground: '#141A3C',
     disc: '#FFF4FF',
     aurora: '#8FE8DC',
@@ -26,6 +29,7 @@ export const artworkPalettes: Record<Modality, ArtworkPalette> = {
     skyTop: '#12304F',
     skyMiddle: '#1F7A8C',
     horizon: '#BDEBD8',
+    dimHorizon: '#1B666E',
     ground: '#0B2B40',
     disc: '#FFFBE8',
     aurora: '#A6F7C5',
@@ -35,6 +39,7 @@ export const artworkPalettes: Record<Modality, ArtworkPalette> = {
     skyTop: '#0B1130',
     skyMiddle: '#203A7A',
     horizon: '#7FA8E8',
+    dimHorizon: '#35579F',
     ground: '#0A1330',
     disc: '#EEF4FF',
     aurora: '#6FF0C8',
@@ -44,9 +49,10 @@ export const artworkPalettes: Record<Modality, ArtworkPalette> = {
     skyTop: '#2B2552',
     skyMiddle: '#B4617A',
     horizon: '#FFD0A1',
+    dimHorizon: '#92445C',
     ground: '#251F45',
     disc: '#FFF3DC',
-    aurora: '#FFC2B0',
+    aurora: '#FF9FC6',
     shade: '#431347',
   },
 };

@@ -47,7 +47,7 @@ export const sizes = {
   borderThick: 3,
 } as const;
 
-export const opacities = {pressed: 0.64, disabled: 0.45} as const;
+export const opacities = {pressed: 0.64, disabled: 0.55} as const;
 
 export const motion = {
   quickMs: 200,

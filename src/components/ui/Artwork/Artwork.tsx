@@ -4,8 +4,11 @@ import Svg from 'react-native-svg';
 
 import {DiscLayer} from './DiscLayer';
 import {createLandscape} from './geometry/createLandscape';
-import {createScrim, type ArtworkScrim} from './geometry/scrim';
-import type {ArtworkDetail, ArtworkSource} from './geometry/types';
+import type {
+  ArtworkDetail,
+  ArtworkScrim,
+  ArtworkSource,
+} from './geometry/types';
 import {ShapeLayer} from './ShapeLayer';
 import {styles} from './styles';
 
@@ -20,15 +23,14 @@ interface ArtworkProps extends ArtworkSource {
 
 function ArtworkView({
   detail = 'cover',
-  scrim,
-  ...source
+  ...options
 }: ArtworkProps): ReactElement {
   const [aspectRatio, setAspectRatio] = useState(INITIAL_ASPECT_RATIOS[detail]);
-  const {canvas, skyShapes, disc, groundShapes} = createLandscape(
-    source,
+  const {canvas, backgroundShapes, disc, foregroundShapes} = createLandscape({
+    ...options,
     detail,
     aspectRatio,
-  );
+  });
 
   function handleLayout(event: LayoutChangeEvent): void {
     const {width, height} = event.nativeEvent.layout;
@@ -47,14 +49,13 @@ function ArtworkView({
         height="100%"
         viewBox={`0 0 ${canvas.width} ${canvas.height}`}
         preserveAspectRatio="xMidYMid slice">
-        {skyShapes.map((shape, index) => (
+        {backgroundShapes.map((shape, index) => (
           <ShapeLayer key={index} shape={shape} />
         ))}
         {disc && <DiscLayer disc={disc} color={canvas.palette.disc} />}
-        {groundShapes.map((shape, index) => (
+        {foregroundShapes.map((shape, index) => (
           <ShapeLayer key={index} shape={shape} />
         ))}
-        {scrim && <ShapeLayer shape={createScrim(canvas, scrim)} />}
       </Svg>
     </View>
   );

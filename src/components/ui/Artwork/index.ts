@@ -1,3 +1,2 @@
 export * from './Artwork';
-export type {ArtworkScrim} from './geometry/scrim';
-export type {ArtworkScene, ArtworkSource} from './geometry/types';
+export type {ArtworkScene, ArtworkScrim, ArtworkSource} from './geometry/types';

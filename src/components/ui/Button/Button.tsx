@@ -41,7 +41,9 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  const color = CONTENT_COLORS[variant];
+  // A dimmed white pill would still be the brightest thing on the screen.
+  const shownVariant = isDisabled && variant === 'primary' ? 'tonal' : variant;
+  const color = CONTENT_COLORS[shownVariant];
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
@@ -49,7 +51,7 @@ export function Button({
       isDisabled={isDisabled || isLoading}
       style={[
         styles.button,
-        styles[variant],
+        styles[shownVariant],
         isSmall && styles.small,
         isLoading && styles.loading,
         style,

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {AppText} from '../AppText';
@@ -6,6 +6,9 @@ import {Artwork, type ArtworkSource} from '../Artwork';
 import {SelectionMark} from '../SelectionMark';
 import {joinLabels, OptionalTouchable} from '../Touchable';
 import {styles} from './styles';
+
+/** The card grows to keep a long caption on the scrim, below the bright horizon. */
+const MAX_CAPTION_HEIGHT_FRACTION = 0.44;
 
 interface CoverCardProps {
   artwork: ArtworkSource;
@@ -34,34 +37,40 @@ export function CoverCard({
   accessibilityLabel = joinLabels(title, overline, subtitle),
   style,
 }: CoverCardProps): ReactElement {
+  const [captionHeight, setCaptionHeight] = useState(0);
+  const minHeight = Math.round(captionHeight / MAX_CAPTION_HEIGHT_FRACTION);
   const isLarge = size === 'large';
+  const overlineText = overline ? (
+    <AppText variant="overline">{overline}</AppText>
+  ) : null;
   return (
     <View style={[styles.card, styles[size], style]}>
       <OptionalTouchable
         accessibilityLabel={accessibilityLabel}
         role={isSelected === undefined ? 'button' : 'radio'}
         aria-checked={isSelected}
-        style={styles.target}
+        style={[styles.target, {minHeight}]}
         onPress={onPress}>
         <Artwork {...artwork} detail="cover" scrim="bottom" />
-        <View style={[styles.content, isLarge && styles.largeContent]}>
-          <AppText variant="overline">{overline}</AppText>
-          <View
-            style={[
-              styles.caption,
-              Boolean(trailing) && styles.captionBeforeTrailing,
-            ]}>
-            <AppText
-              variant={isLarge ? 'heading' : 'subheading'}
-              numberOfLines={3}>
-              {title}
+        <View style={styles.header}>{isLarge && overlineText}</View>
+        <View
+          style={[
+            styles.caption,
+            isLarge && styles.largeCaption,
+            Boolean(trailing) && styles.captionBeforeTrailing,
+          ]}
+          onLayout={event => setCaptionHeight(event.nativeEvent.layout.height)}>
+          {!isLarge && overlineText}
+          <AppText
+            variant={isLarge ? 'heading' : 'subheading'}
+            numberOfLines={3}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
             </AppText>
-            {subtitle ? (
-              <AppText variant="caption" color="textSecondary">
-                {subtitle}
-              </AppText>
-            ) : null}
-          </View>
+          ) : null}
         </View>
         {isSelected && (
           <View style={styles.selection}>

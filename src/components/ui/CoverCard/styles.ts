@@ -7,16 +7,18 @@ export const styles = StyleSheet.create({
   small: {minHeight: sizes.coverSmall},
   regular: {minHeight: sizes.cover},
   large: {minHeight: sizes.coverLarge},
-  target: {flexGrow: 1},
-  content: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: spacing.lg,
-    padding: spacing.lg,
+  target: {flexGrow: 1, justifyContent: 'space-between'},
+  header: {padding: spacing.gutter},
+  caption: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
   },
-  largeContent: {padding: spacing.gutter},
-  caption: {gap: spacing.xs},
-  captionBeforeTrailing: {paddingRight: sizes.control + spacing.md},
+  largeCaption: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.gutter,
+  },
+  captionBeforeTrailing: {marginRight: sizes.control + spacing.md},
   selection: {
     ...StyleSheet.absoluteFill,
     alignItems: 'flex-end',

@@ -43,7 +43,7 @@ import Info from 'lucide-react-native/icons/info';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Leaf from 'lucide-react-native/icons/leaf';
-import Library from 'lucide-react-native/icons/library';
+import Library from 'lucide-react-native/icons/library-big';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
@@ -99,7 +99,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wind from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
 
-/** Keyed by lucide name. The package's root import would bundle every icon. */
+/** Imported one by one: the package's root import would bundle every icon. */
 export const ICONS = {
   'arrow-down': ArrowDown,
   'arrow-right': ArrowRight,

@@ -1,16 +1,18 @@
 import {createRandom, pickItem} from '@sotto/domain/random';
 
-import {artworkPalettes, type ArtworkPalette} from '../../../../theme';
+import {artworkPalettes} from '../../../../theme';
 import {createAuroraScene, createAuroraSky} from '../scenes/aurora';
 import {createDuneScene} from '../scenes/dunes';
 import {createLakeScene} from '../scenes/lake';
 import {createPineScene} from '../scenes/pines';
 import {createRidgeScene} from '../scenes/ridges';
+import {createScrim, dimPalette} from './scrim';
 import {createDisc, createSky, createStars} from './sky';
 import {
   ARTWORK_SCENES,
   type ArtworkDetail,
   type ArtworkScene,
+  type ArtworkScrim,
   type ArtworkSource,
   type Canvas,
   type Disc,
@@ -19,7 +21,8 @@ import {
 } from './types';
 
 const CANVAS_WIDTH = 400;
-const PORTRAIT_SCREEN_MAX_ASPECT_RATIO = 0.6;
+const HORIZON_FRACTION = 0.52;
+const HERO_HORIZON_FRACTION = 0.4;
 
 const DENSITIES: Record<ArtworkDetail, number> = {
   thumbnail: 0.25,
@@ -35,51 +38,57 @@ const SCENE_FACTORIES: Record<ArtworkScene, SceneFactory> = {
   aurora: createAuroraScene,
 };
 
+export interface LandscapeOptions extends ArtworkSource {
+  detail: ArtworkDetail;
+  aspectRatio: number;
+  scrim?: ArtworkScrim;
+}
+
 interface Landscape {
   scene: ArtworkScene;
   canvas: Canvas;
-  skyShapes: Shape[];
+  backgroundShapes: Shape[];
   disc: Disc | null;
-  groundShapes: Shape[];
+  foregroundShapes: Shape[];
 }
 
-function createCanvas(
-  palette: ArtworkPalette,
-  detail: ArtworkDetail,
-  aspectRatio: number,
-): Canvas {
+function createCanvas({
+  modality,
+  detail,
+  aspectRatio,
+  scrim,
+}: LandscapeOptions): Canvas {
   const height = Math.round(CANVAS_WIDTH / aspectRatio);
-  const horizonFraction =
-    aspectRatio < PORTRAIT_SCREEN_MAX_ASPECT_RATIO ? 0.4 : 0.52;
+  const palette = artworkPalettes[modality];
   return {
     width: CANVAS_WIDTH,
     height,
-    horizonY: height * horizonFraction,
-    unit: Math.min(Math.sqrt(CANVAS_WIDTH * height), 1.2 * height),
+    horizonY:
+      height * (scrim === 'hero' ? HERO_HORIZON_FRACTION : HORIZON_FRACTION),
+    unit: Math.min(
+      Math.sqrt(CANVAS_WIDTH * height),
+      1.2 * Math.min(CANVAS_WIDTH, height),
+    ),
     density: DENSITIES[detail],
-    palette,
+    palette: scrim === 'full' ? dimPalette(palette) : palette,
   };
 }
 
-/** Each part has its own random sequence, so one seed is the same place at every `detail`. */
-export function createLandscape(
-  source: ArtworkSource,
-  detail: ArtworkDetail,
-  aspectRatio: number,
-): Landscape {
-  const {modality, seed, showDisc = true} = source;
+/** Each part has its own random sequence, so one seed gives the same terrain at every `detail`. */
+export function createLandscape(options: LandscapeOptions): Landscape {
+  const {seed, scrim, showDisc = scrim !== 'full'} = options;
   const scene =
-    source.scene ?? pickItem(ARTWORK_SCENES, createRandom(`${seed}/scene`));
-  const canvas = createCanvas(artworkPalettes[modality], detail, aspectRatio);
+    options.scene ?? pickItem(ARTWORK_SCENES, createRandom(`${seed}/scene`));
+  const canvas = createCanvas(options);
   const disc = showDisc
     ? createDisc(canvas, createRandom(`${seed}/disc`))
     : null;
-  const stars = createStars(canvas, createRandom(`${seed}/stars`));
   const aurora =
     scene === 'aurora'
       ? createAuroraSky(canvas, createRandom(`${seed}/aurora`))
       : [];
-  const groundShapes = SCENE_FACTORIES[scene](
+  const stars = createStars(canvas, createRandom(`${seed}/stars`));
+  const ground = SCENE_FACTORIES[scene](
     canvas,
     createRandom(`${seed}/ground`),
     disc,
@@ -87,8 +96,8 @@ export function createLandscape(
   return {
     scene,
     canvas,
-    skyShapes: [createSky(canvas), ...aurora, ...stars],
+    backgroundShapes: [createSky(canvas), ...aurora, ...stars],
     disc,
-    groundShapes,
+    foregroundShapes: scrim ? [...ground, createScrim(canvas, scrim)] : ground,
   };
 }

@@ -1,46 +1,51 @@
-import {artworkScrimColor} from '../../../../theme';
+import {artworkScrimColor, type ArtworkPalette} from '../../../../theme';
 import {mixColors} from './color';
 import {createBandPath} from './paths';
-import type {Canvas, Shape} from './types';
+import type {ArtworkScrim, Canvas, Shape} from './types';
 
-/** Rows of [offset from the top, opacity]. */
-const SCRIM_STOPS = {
-  /** For a cover's caption. */
+const SCRIM_STOPS: Record<ArtworkScrim, {offset: number; opacity: number}[]> = {
   bottom: [
-    [0.42, 0],
-    [0.62, 0.5],
-    [1, 0.8],
+    {offset: 0, opacity: 0.45},
+    {offset: 0.13, opacity: 0.3},
+    {offset: 0.24, opacity: 0},
+    {offset: 0.47, opacity: 0},
+    {offset: 0.6, opacity: 0.55},
+    {offset: 1, opacity: 0.8},
   ],
-  /** Keeps the sky bright, for a screen whose text lies below the horizon. */
   hero: [
-    [0, 0.2],
-    [0.3, 0],
-    [0.46, 0.62],
-    [0.7, 0.72],
-    [1, 0.9],
+    {offset: 0, opacity: 0.4},
+    {offset: 0.2, opacity: 0},
+    {offset: 0.36, opacity: 0},
+    {offset: 0.47, opacity: 0.62},
+    {offset: 1, opacity: 0.88},
   ],
-  /** For text anywhere. */
   full: [
-    [0, 0.25],
-    [0.2, 0.42],
-    [0.38, 0.74],
-    [0.6, 0.66],
-    [1, 0.85],
+    {offset: 0.5, opacity: 0},
+    {offset: 1, opacity: 0.6},
   ],
 };
-
-export type ArtworkScrim = keyof typeof SCRIM_STOPS;
 
 export function createScrim(canvas: Canvas, scrim: ArtworkScrim): Shape {
   const {palette, height} = canvas;
   // A neutral scrim would turn the pale horizon grey, so it starts as the palette's own shade.
-  const stops = SCRIM_STOPS[scrim].map(([offset, opacity]) => ({
-    offset,
-    opacity,
-    color: mixColors(palette.shade, artworkScrimColor, offset ** 2),
+  const stops = SCRIM_STOPS[scrim].map(stop => ({
+    ...stop,
+    color: mixColors(palette.shade, artworkScrimColor, stop.offset ** 2),
   }));
   return {
     path: createBandPath(canvas, 0, height),
     fill: {startY: 0, endY: height, stops},
+  };
+}
+
+/** Dark enough for text anywhere. An overlay that dark would flatten the terrain and hide the stars. */
+export function dimPalette(palette: ArtworkPalette): ArtworkPalette {
+  return {
+    ...palette,
+    skyTop: mixColors(palette.skyTop, artworkScrimColor, 0.25),
+    skyMiddle: mixColors(palette.skyMiddle, palette.shade, 0.6),
+    horizon: palette.dimHorizon,
+    ground: mixColors(palette.ground, artworkScrimColor, 0.5),
+    aurora: mixColors(palette.aurora, palette.skyTop, 0.6),
   };
 }

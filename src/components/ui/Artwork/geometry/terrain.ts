@@ -21,8 +21,10 @@ export function createTerrain(
     0.7 * proximity,
   );
   const crestY = Math.min(...outline.map(point => point.y));
+  // Distant terrain ends behind nearer terrain, or it would show as a pale fringe at rounded corners.
+  const baseY = proximity < 0.4 ? getGroundY(canvas, 0.76) : height;
   return {
-    path: createAreaPath(outline, height),
+    path: createAreaPath(outline, baseY),
     fill: {
       startY: crestY,
       endY: crestY + 0.22 * height,

@@ -14,13 +14,19 @@ export type ArtworkScene = (typeof ARTWORK_SCENES)[number];
 
 export type ArtworkDetail = 'thumbnail' | 'cover' | 'full';
 
+/**
+ * Where text is legible: `bottom` in a cover's caption, `hero` on the lower
+ * half of a screen under a bright sky, and `full` anywhere.
+ */
+export type ArtworkScrim = 'bottom' | 'hero' | 'full';
+
 export interface ArtworkSource {
   modality: Modality;
   /** Usually the item's id. */
   seed: string;
   /** Chosen by `seed` when omitted. */
   scene?: ArtworkScene;
-  /** Defaults to true. */
+  /** Defaults to true, except under the `full` scrim, where text may cross it. */
   showDisc?: boolean;
 }
 

@@ -6,12 +6,12 @@ import type {Canvas, Shape} from '../geometry/types';
 import {createPeakWave, createWave, sampleOutline} from '../geometry/waves';
 import {createRidge, type RidgeLayer} from './ridges';
 
-const MAX_BAND_COUNT = 20;
+const MAX_BAND_COUNT = 24;
 
 /** `baseline` and `height` are fractions of the sky's height. */
 const CURTAINS = [
-  {baseline: 0.4, height: 0.4, brightness: 0.5},
-  {baseline: 0.66, height: 0.56, brightness: 1.05},
+  {baseline: 0.4, height: 0.4, brightness: 0.3},
+  {baseline: 0.66, height: 0.5, brightness: 0.95},
 ];
 
 const PEAK_LAYERS: RidgeLayer[] = [
@@ -27,15 +27,15 @@ const FOREGROUND_LAYER: RidgeLayer = {
 
 /** Darkens the sky, against which the curtains would otherwise be faint. */
 function createNightShade(canvas: Canvas): Shape {
-  const color = canvas.palette.skyTop;
+  const color = canvas.palette.shade;
   return {
     path: createBandPath(canvas, 0, canvas.height),
     fill: {
       startY: 0,
-      endY: getGroundY(canvas, 0.3),
+      endY: getGroundY(canvas, 0.1),
       stops: [
-        {offset: 0.5, color, opacity: 0.62},
-        {offset: 1, color, opacity: 0.2},
+        {offset: 0.55, color, opacity: 0.55},
+        {offset: 1, color, opacity: 0.08},
       ],
     },
   };

@@ -87,7 +87,7 @@ function createGlints(canvas: Canvas, disc: Disc, random: Random): Shape {
       startY,
       endY,
       stops: [
-        {offset: 0, color, opacity: 0.7},
+        {offset: 0, color, opacity: 0.55},
         {offset: 0.4, color, opacity: 0.3},
         {offset: 1, color, opacity: 0.04},
       ],
