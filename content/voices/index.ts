@@ -1,6 +1,8 @@
 import {STOCK_VOICE_IDS, VOICE_NAMES} from '@sotto/domain/voices';
 import type {StockVoiceId} from '@sotto/domain/voices';
 
+import calibration from './calibration.json';
+
 interface VoiceText {
   description: string;
   previewText: string;
@@ -39,3 +41,13 @@ export const STOCK_VOICES: StockVoiceContent[] = STOCK_VOICE_IDS.map(id => ({
   name: VOICE_NAMES[id],
   ...VOICE_TEXTS[id],
 }));
+
+export interface VoiceCalibration {
+  /** Stretches the voice's phones so that all voices share one speaking rate. */
+  durationScale: number;
+  /** The strength of the postfilter that sharpens formants. */
+  formantEmphasis: number;
+}
+
+export const VOICE_CALIBRATIONS: Record<StockVoiceId, VoiceCalibration> =
+  calibration;

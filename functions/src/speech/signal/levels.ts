@@ -1,0 +1,59 @@
+import {calculateSum} from '@sotto/domain/pacing';
+
+export function convertDbToGain(gainDb: number): number {
+  return 10 ** (gainDb / 20);
+}
+
+export function calculateMean(values: number[]): number {
+  return calculateSum(values) / values.length;
+}
+
+export function measurePower(samples: Float32Array): number {
+  let energy = 0;
+  for (let index = 0; index < samples.length; index++) {
+    energy += samples[index] * samples[index];
+  }
+  return energy / samples.length;
+}
+
+export function measurePeak(samples: Float32Array): number {
+  let peak = 0;
+  for (let index = 0; index < samples.length; index++) {
+    peak = Math.max(peak, Math.abs(samples[index]));
+  }
+  return peak;
+}
+
+/** Returns views. The last block may be shorter. */
+export function splitIntoBlocks(
+  samples: Float32Array,
+  blockSize: number,
+): Float32Array[] {
+  return Array.from(
+    {length: Math.ceil(samples.length / blockSize)},
+    (_, index) => samples.subarray(index * blockSize, (index + 1) * blockSize),
+  );
+}
+
+/** `blockGains[i]` applies at the start of block `i`. The gain is interpolated, so it never steps. */
+export function applyBlockGains(
+  samples: Float32Array,
+  blockGains: number[],
+  blockSize: number,
+): Float32Array {
+  const output = new Float32Array(samples.length);
+  blockGains.forEach((gain, blockIndex) => {
+    const gainStep =
+      ((blockGains.at(blockIndex + 1) ?? gain) - gain) / blockSize;
+    const startIndex = blockIndex * blockSize;
+    const endIndex = Math.min(samples.length, startIndex + blockSize);
+    for (let index = startIndex; index < endIndex; index++) {
+      output[index] = samples[index] * (gain + gainStep * (index - startIndex));
+    }
+  });
+  return output;
+}
+
+export function applyGain(samples: Float32Array, gain: number): Float32Array {
+  return applyBlockGains(samples, [gain], samples.length);
+}

@@ -1,0 +1,143 @@
+import FFT from 'fft.js';
+
+import {createRandom} from '@sotto/domain/random';
+
+import {warpFrequency} from './melSpectrum';
+import {lookUpCosine, lookUpSine} from './sineTable';
+import {WARPING_ALPHA} from './speechParameters';
+
+export const RESPONSE_LENGTH = 512;
+/** Room before the pulse for the ringing of the zero-phase band filters. */
+const PRE_DELAY_SAMPLES = 32;
+const BIN_COUNT = RESPONSE_LENGTH / 2;
+const RADIANS_PER_BIN = Math.PI / BIN_COUNT;
+
+/** For each linear-frequency bin, its fractional index on the mel-warped axis. */
+const WARPED_BINS = Float64Array.from(
+  {length: BIN_COUNT},
+  (_, bin) =>
+    warpFrequency(bin * RADIANS_PER_BIN, WARPING_ALPHA) / RADIANS_PER_BIN,
+);
+
+/** The gain in each bin of the linear-phase filter with the given `taps`. */
+export function calculateBandResponse(taps: number[]): Float64Array {
+  const centerIndex = (taps.length - 1) / 2;
+  return Float64Array.from({length: BIN_COUNT}, (_, bin) =>
+    taps.reduce(
+      (sum, tap, index) =>
+        sum + tap * Math.cos(bin * RADIANS_PER_BIN * (index - centerIndex)),
+      0,
+    ),
+  );
+}
+
+/**
+ * Synthesizes one pitch period in the frequency domain: a pulse and a period of noise, mixed band
+ * by band and filtered by a minimum-phase envelope. Spectra are interleaved [real, imaginary].
+ * Buffers are reused, because a session has about 100,000 periods.
+ */
+export class PeriodSynthesizer {
+  private readonly fft = new FFT(RESPONSE_LENGTH);
+  private readonly random = createRandom('excitation');
+  private readonly fftInput = new Float64Array(RESPONSE_LENGTH);
+  private readonly fftOutput = new Float64Array(2 * RESPONSE_LENGTH);
+  /** [log magnitude, phase] on the mel-warped axis. */
+  private readonly envelope = new Float64Array(2 * RESPONSE_LENGTH);
+  private readonly noiseSpectrum = new Float64Array(2 * RESPONSE_LENGTH);
+  private readonly noiseShares = new Float64Array(BIN_COUNT);
+
+  constructor(private readonly bandResponses: Float64Array[]) {}
+
+  /** The Fourier transform of a causal cepstrum is the complex logarithm of its minimum-phase filter. */
+  setEnvelope(cepstrum: Float64Array): void {
+    this.fftInput.fill(0).set(cepstrum);
+    this.fft.realTransform(this.envelope, this.fftInput);
+  }
+
+  setUnvoiced(): void {
+    this.noiseShares.fill(1);
+  }
+
+  setAperiodicity(aperiodicityDb: Float64Array): void {
+    const noiseShares = this.noiseShares.fill(0);
+    this.bandResponses.forEach((response, band) => {
+      const share = Math.min(1, 10 ** (aperiodicityDb[band] / 10));
+      for (let bin = 0; bin < BIN_COUNT; bin++) {
+        noiseShares[bin] += share * response[bin];
+      }
+    });
+  }
+
+  /** Overlap-adds the period from sample `start` to sample `end`, both fractional, into `output`. */
+  addPeriod(output: Float32Array, start: number, end: number): void {
+    const startIndex = Math.floor(start);
+    this.generateNoise(Math.floor(end) - startIndex);
+    // A pulse of this amplitude has the same power as a period of unit-variance noise.
+    this.filterExcitation(
+      Math.sqrt(end - start),
+      PRE_DELAY_SAMPLES + start - startIndex,
+    );
+    this.addInverseTransform(output, startIndex);
+  }
+
+  private generateNoise(sampleCount: number): void {
+    const noise = this.fftInput.fill(0);
+    const endIndex = Math.min(RESPONSE_LENGTH, PRE_DELAY_SAMPLES + sampleCount);
+    for (let index = PRE_DELAY_SAMPLES; index < endIndex; index++) {
+      noise[index] = (this.random() - 0.5) * Math.sqrt(12);
+    }
+    this.fft.realTransform(this.noiseSpectrum, noise);
+  }
+
+  /** Leaves the period's Hartley spectrum (real minus imaginary part) in `fftInput`, without DC. */
+  private filterExcitation(
+    pulseAmplitude: number,
+    pulseDelaySamples: number,
+  ): void {
+    const {envelope, noiseSpectrum, noiseShares} = this;
+    const hartleySpectrum = this.fftInput.fill(0);
+    for (let bin = 1; bin < BIN_COUNT; bin++) {
+      const warpedBin = Math.floor(WARPED_BINS[bin]);
+      const fraction = WARPED_BINS[bin] - warpedBin;
+      const offset = 2 * warpedBin;
+      const logMagnitude =
+        envelope[offset] + fraction * (envelope[offset + 2] - envelope[offset]);
+      const phase =
+        envelope[offset + 1] +
+        fraction * (envelope[offset + 3] - envelope[offset + 1]);
+      const magnitude = Math.exp(logMagnitude);
+      const filterReal = magnitude * lookUpCosine(phase);
+      const filterImaginary = magnitude * lookUpSine(phase);
+
+      const pulse = pulseAmplitude * (1 - noiseShares[bin]);
+      const pulsePhase = -bin * RADIANS_PER_BIN * pulseDelaySamples;
+      const sourceReal =
+        pulse * lookUpCosine(pulsePhase) +
+        noiseShares[bin] * noiseSpectrum[2 * bin];
+      const sourceImaginary =
+        pulse * lookUpSine(pulsePhase) +
+        noiseShares[bin] * noiseSpectrum[2 * bin + 1];
+
+      const real = sourceReal * filterReal - sourceImaginary * filterImaginary;
+      const imaginary =
+        sourceReal * filterImaginary + sourceImaginary * filterReal;
+      hartleySpectrum[bin] = real - imaginary;
+      hartleySpectrum[RESPONSE_LENGTH - bin] = real + imaginary;
+    }
+  }
+
+  /** The Hartley transform is its own inverse, so a real FFT replaces a complex one at half the cost. */
+  private addInverseTransform(output: Float32Array, startIndex: number): void {
+    const {fftOutput} = this;
+    this.fft.realTransform(fftOutput, this.fftInput);
+    output[startIndex] += fftOutput[0] / RESPONSE_LENGTH;
+    output[startIndex + BIN_COUNT] +=
+      fftOutput[2 * BIN_COUNT] / RESPONSE_LENGTH;
+    for (let index = 1; index < BIN_COUNT; index++) {
+      const real = fftOutput[2 * index] / RESPONSE_LENGTH;
+      const imaginary = fftOutput[2 * index + 1] / RESPONSE_LENGTH;
+      output[startIndex + index] += real - imaginary;
+      output[startIndex + RESPONSE_LENGTH - index] += real + imaginary;
+    }
+  }
+}

@@ -1,0 +1,52 @@
+// The entry of the worker threads. Each exported function is a task that the pool runs by name.
+import {encodeClips} from './encoding/aacClips';
+import {measureDurationSec} from './model/generateParameters';
+import {createSegments} from './model/segments';
+import type {RenderedLine} from './render/assembleSession';
+import {synthesizeLine, type LineDelivery} from './render/synthesizeLine';
+import {loadVoice} from './render/voice';
+import {masterSpeech} from './signal/masterSpeech';
+import {SAMPLE_RATE_HZ} from './signal/speechParameters';
+import type {VoiceSelection} from './SpeechSynthesizer';
+import type {Sentence} from './text/sentence';
+
+export interface PreparedLine {
+  sentences: Sentence[];
+  /** At tempo 1. */
+  durationSec: number;
+}
+
+/** The build puts the voice files beside the bundled worker. */
+const VOICE_DIRECTORY = __dirname;
+
+export async function preloadVoice(voice: VoiceSelection): Promise<void> {
+  loadVoice(VOICE_DIRECTORY, voice);
+}
+
+export async function prepareLines(task: {
+  voice: VoiceSelection;
+  texts: string[];
+}): Promise<PreparedLine[]> {
+  // Imported on demand, so that threads that only synthesize never load the dictionaries.
+  const {transcribeLines} = await import('./text/transcribeLines');
+  const {model} = loadVoice(VOICE_DIRECTORY, task.voice);
+  return transcribeLines(task.texts).map(sentences => ({
+    sentences,
+    durationSec: measureDurationSec(model, createSegments(sentences)),
+  }));
+}
+
+export async function renderLines(task: {
+  voice: VoiceSelection;
+  deliveries: LineDelivery[];
+}): Promise<RenderedLine[]> {
+  const voice = loadVoice(VOICE_DIRECTORY, task.voice);
+  const waveforms = task.deliveries.map(delivery =>
+    synthesizeLine(voice, delivery),
+  );
+  const clips = await encodeClips(waveforms.map(masterSpeech));
+  return clips.map((clip, index) => ({
+    clip,
+    speechDurationSec: waveforms[index].length / SAMPLE_RATE_HZ,
+  }));
+}
