@@ -1,1 +1,3 @@
-export const catalogReducers = {};
+import {catalogSlice} from './catalogSlice';
+
+export const catalogReducers = {catalog: catalogSlice.reducer};
