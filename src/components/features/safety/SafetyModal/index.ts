@@ -1,0 +1,1 @@
+export {SafetyModal} from './SafetyModal';
