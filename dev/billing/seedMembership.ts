@@ -1,14 +1,21 @@
-import {TRIAL_GRANT_CREDITS} from '@sotto/domain/credits';
 import type {EntitlementStatus} from '@sotto/domain/entitlement';
-import {getStatePath} from '@sotto/domain/paths';
 import type {EpochMs} from '@sotto/domain/schemas';
 import {DAY_MS} from '@sotto/domain/time';
 
-import {writeLedgerEntry} from '../../functions/src/credits/ledger';
+import {validateReceipt} from '../../functions/src/billing/validateReceipt';
 import {
-  getReference,
-  runUserTransaction,
-} from '../../functions/src/platform/documents';
+  readBalance,
+  writeLedgerEntry,
+} from '../../functions/src/credits/ledger';
+import {runUserTransaction} from '../../functions/src/platform/documents';
+import {fakeReceiptVerifier} from './fakeReceiptVerifier';
+import {
+  changeSubscription,
+  createReceipt,
+  type FakeSubscription,
+  startTrial,
+} from './fakeSubscription';
+import {saveFakeSubscription} from './storedSubscriptions';
 
 interface MembershipSeed {
   uid: string;
@@ -17,28 +24,72 @@ interface MembershipSeed {
   nowMs: EpochMs;
 }
 
+interface StoreEvent {
+  daysAgo: number;
+  renewal: FakeSubscription['renewal'];
+}
+
+/** What leads to each status. The first event starts the trial. */
+const STORE_EVENTS: Record<EntitlementStatus, StoreEvent[]> = {
+  none: [],
+  trial: [{daysAgo: 0, renewal: 'paying'}],
+  active: [
+    {daysAgo: 13, renewal: 'paying'},
+    {daysAgo: 6, renewal: 'paying'},
+  ],
+  grace: [
+    {daysAgo: 39, renewal: 'paying'},
+    {daysAgo: 32, renewal: 'failing'},
+    {daysAgo: 0, renewal: 'failing'},
+  ],
+  expired: [
+    {daysAgo: 13, renewal: 'cancelled'},
+    {daysAgo: 0, renewal: 'cancelled'},
+  ],
+};
+
+function adjustBalance(
+  uid: string,
+  targetBalance: number,
+  nowMs: EpochMs,
+): Promise<void> {
+  return runUserTransaction(uid, async transaction => {
+    const balance = await readBalance(uid, transaction);
+    if (balance !== targetBalance) {
+      writeLedgerEntry(transaction, uid, balance, {
+        id: 'seed',
+        delta: targetBalance - balance,
+        reason: 'grant',
+        refId: null,
+        createdAt: nowMs,
+      });
+    }
+  });
+}
+
+/** Replays a subscription through the real handler. It grants 30 credits, or 130 for `active` and `grace`. */
 export async function seedMembership({
   uid,
   status,
-  balance = TRIAL_GRANT_CREDITS,
+  balance,
   nowMs,
 }: MembershipSeed): Promise<void> {
-  if (status === 'none') {
-    return;
+  const services = {receiptVerifier: fakeReceiptVerifier};
+  let subscription: FakeSubscription | undefined;
+  for (const {daysAgo, renewal} of STORE_EVENTS[status]) {
+    const eventMs = nowMs - daysAgo * DAY_MS;
+    subscription = changeSubscription(
+      subscription ?? startTrial(eventMs),
+      renewal,
+      eventMs,
+    );
+    await saveFakeSubscription(subscription);
+    await validateReceipt(
+      {services, uid, nowMs: eventMs},
+      {receipt: createReceipt(subscription, eventMs)},
+    );
   }
-  await runUserTransaction(uid, async transaction => {
-    transaction.set(getReference(getStatePath(uid, 'entitlement')), {
-      status,
-      productId: 'sotto.monthly',
-      periodEnd: new Date(nowMs + 7 * DAY_MS),
-      storeTransactionId: `seed-${uid}`,
-    });
-    writeLedgerEntry(transaction, uid, 0, {
-      id: 'seed',
-      delta: balance,
-      reason: 'grant',
-      refId: null,
-      createdAt: nowMs,
-    });
-  });
+  if (balance !== undefined) {
+    await adjustBalance(uid, balance, nowMs);
+  }
 }

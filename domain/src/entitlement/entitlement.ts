@@ -1,6 +1,11 @@
 import {z} from 'zod';
 
-import {timestampSchema} from '../schemas';
+import {type EpochMs, timestampSchema} from '../schemas';
+import {DAY_MS} from '../time';
+
+export const MEMBERSHIP_PRODUCT_ID = 'sotto.monthly';
+export const TRIAL_DAY_COUNT = 7;
+const GRACE_DAY_COUNT = 16;
 
 export const entitlementStatusSchema = z.enum([
   'none',
@@ -17,9 +22,15 @@ export const entitlementSchema = z.object({
   productId: z.string(),
   periodEnd: timestampSchema,
   storeTransactionId: z.string(),
+  /** True when the subscriber has turned renewal off in the store. */
+  isCancelled: z.boolean().optional(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export function hasMemberAccess(status: EntitlementStatus): boolean {
   return status === 'trial' || status === 'active' || status === 'grace';
+}
+
+export function getGraceEnd(periodEnd: EpochMs): EpochMs {
+  return periodEnd + GRACE_DAY_COUNT * DAY_MS;
 }

@@ -1,1 +1,4 @@
+export * from './contracts';
 export * from './entitlement';
+export * from './stateMachine';
+export * from './storeSubscription';

@@ -1,20 +1,14 @@
-import {entitlementSchema, hasMemberAccess} from '@sotto/domain/entitlement';
+import {hasMemberAccess} from '@sotto/domain/entitlement';
 import {AppError} from '@sotto/domain/errors';
-import {getStatePath} from '@sotto/domain/paths';
 import type {Transaction} from 'firebase-admin/firestore';
 
-import {readDocument} from '../platform/documents';
+import {readEntitlement} from './readEntitlement';
 
 export async function requireMembership(
   uid: string,
   transaction?: Transaction,
 ): Promise<void> {
-  const entitlement = await readDocument(
-    getStatePath(uid, 'entitlement'),
-    entitlementSchema,
-    transaction,
-  );
-  const status = entitlement?.status ?? 'none';
+  const status = (await readEntitlement(uid, transaction))?.status ?? 'none';
   if (!hasMemberAccess(status)) {
     throw new AppError(
       'membership-required',

@@ -1,0 +1,1 @@
+export {saveFakeSubscription} from '../../billing/storedSubscriptions';

@@ -1,0 +1,1 @@
+export {MembershipNotice} from './MembershipNotice';

@@ -1,0 +1,33 @@
+import {hasMemberAccess} from '@sotto/domain/entitlement';
+
+import {getErrorMessage} from '../../services/errors/getErrorMessage';
+import {restoreMembership} from '../../services/membership/restoreMembership';
+import {useAccountScope} from '../useAccountScope';
+import {type Action, useAction} from '../useAction';
+
+export const MEMBERSHIP_ENDED_MESSAGE =
+  'The store says that membership has ended. You can subscribe again.';
+
+interface Toasts {
+  showToast(message: string): void;
+  showErrorToast(message: string): void;
+}
+
+/** Reports every outcome in a toast. Pass it `useToast()`. */
+export function useRestorePurchases({
+  showToast,
+  showErrorToast,
+}: Toasts): Action {
+  const scope = useAccountScope();
+  return useAction(async () => {
+    try {
+      if (hasMemberAccess(await restoreMembership(scope))) {
+        showToast('Your membership is restored.');
+      } else {
+        showErrorToast(MEMBERSHIP_ENDED_MESSAGE);
+      }
+    } catch (error) {
+      showErrorToast(getErrorMessage(error));
+    }
+  });
+}
