@@ -32,7 +32,7 @@ export const artworkPalettes: Record<Modality, ArtworkPalette> = {
     dimHorizon: '#1B666E',
     ground: '#0B2B40',
     disc: '#FFFBE8',
-    aurora: '#A6F7C5',
+    aurora: '#7DEBB0',
     shade: '#00304A',
   },
   hypnosis: {

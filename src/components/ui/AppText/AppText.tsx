@@ -11,6 +11,10 @@ import {
 
 const HEADING_VARIANTS: TextVariant[] = ['title', 'heading', 'subheading'];
 
+/** Already over twice the body size, and shown inside rings of a fixed size. */
+const NUMERAL_VARIANTS: TextVariant[] = ['display', 'number'];
+const MAX_NUMERAL_FONT_SCALE = 1.2;
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -27,7 +31,11 @@ export function AppText({
   return (
     <Text
       role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        NUMERAL_VARIANTS.includes(variant)
+          ? MAX_NUMERAL_FONT_SCALE
+          : MAX_FONT_SCALE
+      }
       style={[
         typography[variant],
         {color: colors[color], textAlign: align},

@@ -31,7 +31,11 @@ export function CodeInput({
 
   // The input has no maxLength, which would cut "123 456" before its space is removed.
   function handleChangeText(text: string): void {
-    const code = text.replace(/\D/g, '').slice(0, DIGIT_COUNT);
+    const digits = text.replace(/\D/g, '');
+    const isWholeCodeAppended = digits.length === value.length + DIGIT_COUNT;
+    const code = isWholeCodeAppended
+      ? digits.slice(value.length)
+      : digits.slice(0, DIGIT_COUNT);
     onChangeText(code);
     if (code.length === DIGIT_COUNT && code !== value) {
       onComplete?.(code);

@@ -9,6 +9,8 @@ import {styles} from './styles';
 
 /** The card grows to keep a long caption on the scrim, below the bright horizon. */
 const MAX_CAPTION_HEIGHT_FRACTION = 0.44;
+/** A larger title would fit only one word a line. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface CoverCardProps {
   artwork: ArtworkSource;
@@ -63,6 +65,7 @@ export function CoverCard({
           {!isLarge && overlineText}
           <AppText
             variant={isLarge ? 'heading' : 'subheading'}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             numberOfLines={3}>
             {title}
           </AppText>

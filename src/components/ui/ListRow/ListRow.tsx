@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import type {ColorName} from '../../../theme';
 import {AppText} from '../AppText';
@@ -7,6 +7,9 @@ import {Icon, type IconName} from '../Icon';
 import {RowText} from '../RowText';
 import {joinLabels, OptionalTouchable} from '../Touchable';
 import {styles} from './styles';
+
+/** Above this, `value` moves under the title, which would otherwise break mid-word. */
+const MAX_INLINE_VALUE_FONT_SCALE = 1.3;
 
 interface ListRowProps {
   title: string;
@@ -37,6 +40,16 @@ export function ListRow({
   isDisabled,
 }: ListRowProps): ReactElement {
   const color = isDestructive ? 'error' : 'text';
+  const isValueInline =
+    useWindowDimensions().fontScale <= MAX_INLINE_VALUE_FONT_SCALE;
+  const valueText = value ? (
+    <AppText
+      variant="bodySmall"
+      color={valueColor}
+      style={isValueInline && styles.inlineValue}>
+      {value}
+    </AppText>
+  ) : null;
   return (
     <View style={styles.row}>
       <OptionalTouchable
@@ -45,16 +58,10 @@ export function ListRow({
         style={styles.content}
         onPress={onPress}>
         {icon && <Icon name={icon} color={color} />}
-        <RowText title={title} titleColor={color} subtitle={subtitle} />
-        {value ? (
-          <AppText
-            variant="bodySmall"
-            color={valueColor}
-            align="right"
-            style={styles.value}>
-            {value}
-          </AppText>
-        ) : null}
+        <RowText title={title} titleColor={color} subtitle={subtitle}>
+          {!isValueInline && valueText}
+        </RowText>
+        {isValueInline && valueText}
         {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
       </OptionalTouchable>
       {trailing}

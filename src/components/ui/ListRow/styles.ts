@@ -12,5 +12,5 @@ export const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  value: {maxWidth: '40%'},
+  inlineValue: {maxWidth: '40%', textAlign: 'right'},
 });

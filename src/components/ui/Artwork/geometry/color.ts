@@ -24,5 +24,5 @@ export function getTerrainColor(
   proximity: number,
 ): string {
   const hazeColor = mixColors(palette.horizon, palette.skyMiddle, 0.62);
-  return mixColors(hazeColor, palette.ground, proximity);
+  return mixColors(hazeColor, palette.ground, 0.08 + 0.92 * proximity);
 }

@@ -9,7 +9,7 @@ const SCRIM_STOPS: Record<ArtworkScrim, {offset: number; opacity: number}[]> = {
     {offset: 0.13, opacity: 0.3},
     {offset: 0.24, opacity: 0},
     {offset: 0.47, opacity: 0},
-    {offset: 0.6, opacity: 0.55},
+    {offset: 0.59, opacity: 0.58},
     {offset: 1, opacity: 0.8},
   ],
   hero: [
@@ -46,6 +46,6 @@ export function dimPalette(palette: ArtworkPalette): ArtworkPalette {
     skyMiddle: mixColors(palette.skyMiddle, palette.shade, 0.6),
     horizon: palette.dimHorizon,
     ground: mixColors(palette.ground, artworkScrimColor, 0.5),
-    aurora: mixColors(palette.aurora, palette.skyTop, 0.6),
+    aurora: mixColors(palette.aurora, palette.skyTop, 0.54),
   };
 }

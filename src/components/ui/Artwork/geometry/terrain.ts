@@ -2,6 +2,8 @@ import {getTerrainColor, mixColors} from './color';
 import {createAreaPath} from './paths';
 import type {Canvas, Point, Shape} from './types';
 
+const DISTANT_PROXIMITY_LIMIT = 0.4;
+
 /** The y that lies `fraction` of the way from the horizon to the bottom edge. */
 export function getGroundY(canvas: Canvas, fraction: number): number {
   return canvas.horizonY + (canvas.height - canvas.horizonY) * fraction;
@@ -22,7 +24,8 @@ export function createTerrain(
   );
   const crestY = Math.min(...outline.map(point => point.y));
   // Distant terrain ends behind nearer terrain, or it would show as a pale fringe at rounded corners.
-  const baseY = proximity < 0.4 ? getGroundY(canvas, 0.76) : height;
+  const baseY =
+    proximity < DISTANT_PROXIMITY_LIMIT ? getGroundY(canvas, 0.76) : height;
   return {
     path: createAreaPath(outline, baseY),
     fill: {

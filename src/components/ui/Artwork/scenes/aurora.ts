@@ -6,16 +6,17 @@ import type {Canvas, Shape} from '../geometry/types';
 import {createPeakWave, createWave, sampleOutline} from '../geometry/waves';
 import {createRidge, type RidgeLayer} from './ridges';
 
-const MAX_BAND_COUNT = 24;
-
-/** `baseline` and `height` are fractions of the sky's height. */
+/**
+ * `baseline` and `height` are fractions of the sky's height. More bands would
+ * each be so faint that 8-bit blending shifts their hue.
+ */
 const CURTAINS = [
-  {baseline: 0.4, height: 0.4, brightness: 0.3},
-  {baseline: 0.66, height: 0.5, brightness: 0.95},
+  {baseline: 0.4, height: 0.4, brightness: 0.34, maxBandCount: 9},
+  {baseline: 0.66, height: 0.5, brightness: 0.95, maxBandCount: 20},
 ];
 
 const PEAK_LAYERS: RidgeLayer[] = [
-  {groundFraction: 0.1, amplitude: 0.11, proximity: 0.4},
+  {groundFraction: 0.04, amplitude: 0.1, proximity: 0.4},
   {groundFraction: 0.36, amplitude: 0.09, proximity: 0.7},
 ];
 
@@ -70,7 +71,7 @@ function createCurtain(
       0.2 * canvas.density * rayWave(9 * position);
     return {...point, height: canvas.horizonY * curtain.height * scale};
   });
-  const bandCount = Math.round(MAX_BAND_COUNT * canvas.density);
+  const bandCount = Math.round(curtain.maxBandCount * canvas.density);
   return Array.from({length: bandCount}, (_, index) => {
     const fraction = ((index + 1) / bandCount) ** 1.5;
     const top = rays.map(({x, y, height}) => ({

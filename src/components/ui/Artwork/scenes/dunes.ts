@@ -7,8 +7,8 @@ import type {Canvas, Disc, Point, Shape} from '../geometry/types';
 
 /** `rise` is a fraction of `canvas.unit`. */
 const LAYERS = [
-  {groundFraction: 0.08, rise: 0.06, proximity: 0},
-  {groundFraction: 0.26, rise: 0.1, proximity: 0.2},
+  {groundFraction: 0.08, rise: 0.06, proximity: 0.08},
+  {groundFraction: 0.26, rise: 0.1, proximity: 0.26},
   {groundFraction: 0.56, rise: 0.15, proximity: 0.48},
   {groundFraction: 0.92, rise: 0.17, proximity: 0.82},
 ];
