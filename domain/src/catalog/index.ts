@@ -1,0 +1,3 @@
+export * from './catalogItem';
+export * from './library';
+export * from './resets';

@@ -1,0 +1,4 @@
+export * from './liveEvent';
+export * from './presence';
+export * from './schedule';
+export * from './serverTime';
