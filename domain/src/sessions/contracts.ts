@@ -2,13 +2,19 @@ import {z} from 'zod';
 
 import {emptySchema, idSchema} from '../schemas';
 import {scriptSchema} from '../scripts';
+import {voiceIdSchema} from '../voices';
 import {ratingSchema} from './session';
 
 const sessionIdSchema = z.object({sessionId: idSchema});
 
 export const updateDraftContract = {
   name: 'updateDraft',
-  requestSchema: sessionIdSchema.extend({script: scriptSchema}),
+  requestSchema: sessionIdSchema.extend({
+    /** The generation that was edited. Edits of an earlier one are ignored. */
+    generationId: idSchema,
+    script: scriptSchema,
+    voiceId: voiceIdSchema.optional(),
+  }),
   responseSchema: emptySchema,
 };
 

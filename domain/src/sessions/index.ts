@@ -1,2 +1,4 @@
 export * from './contracts';
+export * from './draftSettings';
+export * from './scriptRules';
 export * from './session';

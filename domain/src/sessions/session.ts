@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {getUserPath} from '../paths';
 import {createTextSchema, idSchema, timestampSchema} from '../schemas';
 import {
   scriptSchema,
@@ -62,3 +63,23 @@ export const sessionScriptSchema = z.object({
   timing: scriptTimingSchema.nullable(),
 });
 export type SessionScript = z.infer<typeof sessionScriptSchema>;
+
+/** The same document, with what editing and regenerating need. */
+export const draftScriptSchema = sessionScriptSchema.extend({
+  /** The generator's seed. Regenerating changes it, which outdates edits made before. */
+  generationId: idSchema,
+  /** The authored passages that the generator chose. */
+  passageIds: z.array(z.string()),
+  /** The user's completion of "I want to…". */
+  goal: z.string().nullable(),
+  isEdited: z.boolean(),
+});
+export type DraftScript = z.infer<typeof draftScriptSchema>;
+
+export function getSessionPath(uid: string, sessionId: string): string {
+  return getUserPath(uid, 'sessions', sessionId);
+}
+
+export function getScriptPath(uid: string, sessionId: string): string {
+  return getUserPath(uid, 'scripts', sessionId);
+}

@@ -1,6 +1,58 @@
-import type {FunctionMap} from '../platform/FunctionMap';
-import type {ServerServices} from '../platform/ServerServices';
+import {getUserPath} from '@sotto/domain/paths';
+import {reportContentContract} from '@sotto/domain/reports';
+import {
+  copySessionContract,
+  deleteSessionContract,
+  rateSessionContract,
+  updateDraftContract,
+} from '@sotto/domain/sessions';
+import {onDocumentCreated} from 'firebase-functions/v2/firestore';
 
-export function createSessionFunctions(_services: ServerServices): FunctionMap {
-  return {};
+import {createServerContext} from '../platform/context';
+import {createCallable} from '../platform/createCallable';
+import {createSchedule} from '../platform/createSchedule';
+import type {FunctionMap} from '../platform/FunctionMap';
+import {SPEECH_RUNTIME} from '../platform/runtimeOptions';
+import type {ServerServices} from '../platform/ServerServices';
+import {copySession} from './copySession';
+import {deleteSession} from './deleteSession';
+import {rateSession} from './rateSession';
+import {closeDeadRenders} from './render/closeDeadRenders';
+import {RENDER_JOB_COLLECTION, renderAttemptSchema} from './render/renderJob';
+import {renderSession} from './render/renderSession';
+import {reportContent} from './reportContent';
+import {updateDraft} from './updateDraft';
+
+export function createSessionFunctions(services: ServerServices): FunctionMap {
+  return {
+    updateDraft: createCallable(services, updateDraftContract, updateDraft),
+    copySession: createCallable(services, copySessionContract, copySession),
+    rateSession: createCallable(services, rateSessionContract, rateSession),
+    deleteSession: createCallable(
+      services,
+      deleteSessionContract,
+      deleteSession,
+    ),
+    reportContent: createCallable(
+      services,
+      reportContentContract,
+      reportContent,
+    ),
+    renderSession: onDocumentCreated(
+      {
+        ...SPEECH_RUNTIME,
+        document: getUserPath('{uid}', RENDER_JOB_COLLECTION, '{jobId}'),
+      },
+      async event =>
+        renderSession(
+          await createServerContext(services),
+          renderAttemptSchema.parse(event.data?.data()),
+        ),
+    ),
+    closeDeadRenders: createSchedule(
+      services,
+      'every 2 minutes',
+      closeDeadRenders,
+    ),
+  };
 }

@@ -1,0 +1,38 @@
+import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
+import type {copySessionContract} from '@sotto/domain/sessions';
+
+import {requireMembership} from '../billing/requireMembership';
+import type {UserContext} from '../platform/context';
+import {runUserTransaction} from '../platform/documents';
+import {
+  createDraftSession,
+  readSession,
+  requireSessionDocuments,
+  writeSessionDocuments,
+} from './sessionDocuments';
+
+export function copySession(
+  {uid, nowMs}: UserContext,
+  {sessionId, draftId}: ParsedRequest<typeof copySessionContract>,
+): Promise<CallableResponse<typeof copySessionContract>> {
+  return runUserTransaction(uid, async transaction => {
+    const [{session, draftScript}, existingCopy] = await Promise.all([
+      requireSessionDocuments(transaction, uid, sessionId),
+      readSession(transaction, uid, draftId),
+      requireMembership(uid, transaction),
+    ]);
+    if (existingCopy === null) {
+      writeSessionDocuments(transaction, uid, {
+        // A copy of a program session is not part of the program, so it costs credits.
+        session: createDraftSession({
+          ...session,
+          id: draftId,
+          source: 'create',
+          createdAt: nowMs,
+        }),
+        draftScript: {...draftScript, timing: null},
+      });
+    }
+    return {};
+  });
+}

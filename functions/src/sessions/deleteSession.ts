@@ -1,0 +1,34 @@
+import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
+import {
+  type deleteSessionContract,
+  getScriptPath,
+  getSessionPath,
+} from '@sotto/domain/sessions';
+
+import type {UserContext} from '../platform/context';
+import {getReference, runUserTransaction} from '../platform/documents';
+import {writeAttemptEntry} from './sessionCredits';
+import {readSession} from './sessionDocuments';
+
+/** A session that is rendering is refunded. Its job stays, to remove the audio that it may still save. */
+export async function deleteSession(
+  {uid, nowMs, services}: UserContext,
+  {sessionId}: ParsedRequest<typeof deleteSessionContract>,
+): Promise<CallableResponse<typeof deleteSessionContract>> {
+  const sessionPath = getSessionPath(uid, sessionId);
+  await runUserTransaction(uid, async transaction => {
+    const session = await readSession(transaction, uid, sessionId);
+    if (session?.status === 'rendering') {
+      const {attemptNumber, creditCost} = session;
+      await writeAttemptEntry(
+        transaction,
+        {uid, sessionId, attemptNumber},
+        {reason: 'refund', creditCost, nowMs},
+      );
+    }
+    transaction.delete(getReference(sessionPath));
+    transaction.delete(getReference(getScriptPath(uid, sessionId)));
+  });
+  await services.fileStore.deleteFiles(sessionPath);
+  return {};
+}

@@ -1,0 +1,70 @@
+import {AppError} from '@sotto/domain/errors';
+import {getPrivatePath, getUserPath} from '@sotto/domain/paths';
+import type {reportContentContract, ReportTarget} from '@sotto/domain/reports';
+import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
+import {getScriptPath, sessionScriptSchema} from '@sotto/domain/sessions';
+import {DAY_MS} from '@sotto/domain/time';
+import type {Transaction} from 'firebase-admin/firestore';
+import {z} from 'zod';
+
+import {consumeRateLimit} from '../platform/consumeRateLimit';
+import type {UserContext} from '../platform/context';
+import {
+  getReference,
+  readDocument,
+  runUserTransaction,
+} from '../platform/documents';
+
+const REPORT_RATE_LIMIT = {maxCount: 30, windowMs: DAY_MS};
+
+const scriptTextSchema = sessionScriptSchema.transform(({script}) =>
+  script.map(({line}) => line).join('\n'),
+);
+const messageTextSchema = z
+  .object({text: z.string()})
+  .transform(({text}) => text);
+
+function readReportedText(
+  transaction: Transaction,
+  uid: string,
+  target: ReportTarget,
+): Promise<string | null> {
+  if (target.kind === 'script') {
+    const scriptPath = getScriptPath(uid, target.sessionId);
+    return readDocument(scriptPath, scriptTextSchema, transaction);
+  }
+  const {conversationId, messageId} = target;
+  return readDocument(
+    getUserPath(uid, 'conversations', conversationId, 'messages', messageId),
+    messageTextSchema,
+    transaction,
+  );
+}
+
+/** The report holds a copy of the text, and lies below the user so that account deletion removes it. */
+export function reportContent(
+  {uid, nowMs}: UserContext,
+  {reportId, ...report}: ParsedRequest<typeof reportContentContract>,
+): Promise<CallableResponse<typeof reportContentContract>> {
+  return runUserTransaction(uid, async transaction => {
+    const text = await readReportedText(transaction, uid, report.target);
+    if (text === null) {
+      throw new AppError(
+        'not-found',
+        `The target of kind=${report.target.kind} does not exist`,
+      );
+    }
+    await consumeRateLimit(
+      transaction,
+      getPrivatePath(uid, 'reportRateLimit'),
+      [REPORT_RATE_LIMIT],
+      nowMs,
+    );
+    transaction.set(getReference(getUserPath(uid, 'reports', reportId)), {
+      ...report,
+      text,
+      createdAt: new Date(nowMs),
+    });
+    return {};
+  });
+}
