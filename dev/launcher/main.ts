@@ -85,7 +85,7 @@ async function main(): Promise<void> {
       : await prepareDataDirectory(options.reset),
   });
   const [preview] = await Promise.all([
-    startPreviewServer(ports),
+    startPreviewServer(ports, {watch: !options.test}),
     emulators.ready.then(seedVoicesAndMusic),
   ]);
 

@@ -26,14 +26,17 @@ async function buildBundle(url: string): Promise<void> {
 }
 
 /** Resolves once the preview's bundle is built. */
-export async function startPreviewServer(ports: Ports): Promise<PreviewServer> {
+export async function startPreviewServer(
+  ports: Ports,
+  metroOptions: {watch: boolean},
+): Promise<PreviewServer> {
   const metroConfig = await loadConfig({
     cwd: PROJECT_ROOT,
     config: path.join(PREVIEW_DIRECTORY, 'metro.config.js'),
   });
   const metro = await createConnectMiddleware(
     {...metroConfig, reporter: {update: () => {}}},
-    {watch: true},
+    metroOptions,
   );
 
   let isReady = false;

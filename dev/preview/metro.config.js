@@ -18,6 +18,8 @@ module.exports = mergeConfig(nativeConfig, {
     resolveRequest,
   },
   transformer: {
+    // Metro's own default. An absolute path would tie the transform cache to one checkout.
+    asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
     assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
   },
   serializer: {getModulesRunBeforeMainModule: () => []},
