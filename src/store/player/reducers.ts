@@ -1,1 +1,3 @@
-export const playerReducers = {};
+import {playerSlice} from './playerSlice';
+
+export const playerReducers = {player: playerSlice.reducer};

@@ -1,0 +1,3 @@
+export * from './cues';
+export * from './fades';
+export * from './gains';

@@ -1,0 +1,62 @@
+import {AppError} from '@sotto/domain/errors';
+import {parseSnapshot} from '@sotto/domain/schemas';
+import {type SessionScript, sessionScriptSchema} from '@sotto/domain/sessions';
+import {doc, getDocFromServer} from 'firebase/firestore';
+import {z} from 'zod';
+
+import type {AccountScope} from '../AccountScope';
+import {sendRequest} from '../server/sendRequest';
+import {getScriptFilePath} from './downloadPaths';
+
+const FORMAT_VERSION = 1;
+const scriptFileSchema = sessionScriptSchema.extend({
+  formatVersion: z.literal(FORMAT_VERSION),
+});
+
+/** A missing or damaged file gives null. */
+async function readCachedScript(
+  {files, uid}: AccountScope,
+  audioPath: string,
+): Promise<SessionScript | null> {
+  try {
+    const json = await files.readText(getScriptFilePath(uid, audioPath));
+    return json === null ? null : scriptFileSchema.parse(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}
+
+export function cacheScript(
+  {files, uid}: AccountScope,
+  audioPath: string,
+  script: SessionScript,
+): Promise<void> {
+  return files.writeText(
+    getScriptFilePath(uid, audioPath),
+    JSON.stringify({formatVersion: FORMAT_VERSION, ...script}),
+  );
+}
+
+/** Reads the script and timing of `audioPath` from disk, or else from the document at `scriptPath`. */
+export async function loadScript(
+  scope: AccountScope,
+  audioPath: string,
+  scriptPath: string,
+): Promise<SessionScript> {
+  const cachedScript = await readCachedScript(scope, audioPath);
+  if (cachedScript) {
+    return cachedScript;
+  }
+  const snapshot = await sendRequest(scope, () =>
+    getDocFromServer(doc(scope.firebase.firestore, scriptPath)),
+  );
+  const script = parseSnapshot(snapshot, sessionScriptSchema);
+  if (!script?.timing) {
+    throw new AppError(
+      'not-found',
+      `No timed script exists at scriptPath=${scriptPath}`,
+    );
+  }
+  await cacheScript(scope, audioPath, script);
+  return script;
+}

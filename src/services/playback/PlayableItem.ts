@@ -1,0 +1,19 @@
+import type {Modality} from '@sotto/domain/scripts';
+
+export interface PlayableItem {
+  kind: 'session' | 'library' | 'reset' | 'live';
+  /** Also the seed of the item's artwork. */
+  id: string;
+  title: string;
+  /** Shown under the title, also on the lock screen. */
+  subtitle: string;
+  modality: Modality;
+  audioPath: string;
+  durationSec: number;
+  /** The music that plays until the listener chooses another. */
+  musicId: string | null;
+  /** A Firestore document with the fields `script` and `timing`. */
+  scriptPath: string | null;
+  /** Live events only: the position that everyone hears now. */
+  getLiveOffsetSec?(): number;
+}
