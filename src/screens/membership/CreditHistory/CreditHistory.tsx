@@ -1,6 +1,57 @@
+import {FlashList} from '@shopify/flash-list';
+import type {LedgerEntry} from '@sotto/domain/credits';
 import type {ReactElement} from 'react';
-import {Text} from 'react-native';
+
+import {BalanceCard} from '../../../components/features/membership/BalanceCard';
+import {Screen, ScreenHeader} from '../../../components/layout';
+import {Notice} from '../../../components/ui';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {LedgerPlaceholder} from './LedgerPlaceholder';
+import {LedgerRow} from './LedgerRow';
+import {SessionLedgerRow} from './SessionLedgerRow';
+import {styles} from './styles';
+import {useLedger} from './useLedger';
+
+function renderEntry({item: entry}: {item: LedgerEntry}): ReactElement {
+  const isAboutSession =
+    entry.reason === 'session' || entry.reason === 'refund';
+  return isAboutSession && entry.refId ? (
+    <SessionLedgerRow entry={entry} sessionId={entry.refId} />
+  ) : (
+    <LedgerRow entry={entry} />
+  );
+}
 
 export function CreditHistory(): ReactElement {
-  return <Text>CreditHistory</Text>;
+  const navigation = useAppNavigation();
+  const ledger = useLedger();
+  return (
+    <Screen
+      isScrollable={false}
+      hasGutter={false}
+      header={
+        <ScreenHeader title="Credit history" onBack={navigation.goBack} />
+      }>
+      <FlashList
+        data={ledger.data ?? []}
+        keyExtractor={entry => entry.id}
+        renderItem={renderEntry}
+        onEndReached={ledger.loadNextPage}
+        indicatorStyle="white"
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={BalanceCard}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={<LedgerPlaceholder ledger={ledger} />}
+        ListFooterComponent={
+          ledger.errorMessage && ledger.data?.length ? (
+            <Notice
+              variant="error"
+              message={ledger.errorMessage}
+              action={{label: 'Try again', onPress: ledger.retry}}
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,1 @@
+export {MembershipBenefits} from './MembershipBenefits';

@@ -1,0 +1,43 @@
+import type {ReactElement} from 'react';
+
+import {ListGroup, ListRow, useToast} from '../../../components/ui';
+import {useMembership} from '../../../hooks/account/useMembership';
+import {useRestorePurchases} from '../../../hooks/membership/useRestorePurchases';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {ROUTES} from '../../../navigation/routes';
+import {useOpenSubscriptionPage} from './useOpenSubscriptionPage';
+
+export function MembershipActions(): ReactElement {
+  const navigation = useAppNavigation();
+  const {status} = useMembership();
+  const isOnline = useIsOnline();
+  const restore = useRestorePurchases(useToast());
+  const openSubscriptionPage = useOpenSubscriptionPage();
+  return (
+    <ListGroup>
+      <ListRow
+        icon="history"
+        title="Credit history"
+        onPress={() => navigation.navigate(ROUTES.CREDIT_HISTORY)}
+      />
+      {status !== 'none' && (
+        <ListRow
+          icon="external-link"
+          title="Manage subscription"
+          subtitle="Change or cancel it in the store"
+          onPress={openSubscriptionPage}
+        />
+      )}
+      <ListRow
+        icon="refresh-cw"
+        title="Restore purchases"
+        subtitle={isOnline ? undefined : 'Needs a connection'}
+        value={restore.isPending ? 'Checking…' : undefined}
+        hasChevron={false}
+        isDisabled={!isOnline || restore.isPending}
+        onPress={restore.run}
+      />
+    </ListGroup>
+  );
+}
