@@ -1,18 +1,23 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import type {ToastConfigParams} from 'react-native-toast-message';
 
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {styles} from './styles';
 
-interface ToastProps {
-  message: ReactNode;
-  isError: boolean;
-}
-
-export function Toast({message, isError}: ToastProps): ReactElement {
+export function Toast({
+  text1: message,
+  type,
+  isVisible,
+}: ToastConfigParams<unknown>): ReactElement {
+  const isError = type === 'error';
+  // The library keeps a dismissed toast mounted off screen.
   return (
-    <View role={isError ? 'alert' : 'status'} style={styles.toast}>
+    <View
+      role={isError ? 'alert' : 'status'}
+      aria-hidden={!isVisible}
+      style={styles.toast}>
       <Icon
         name={isError ? 'circle-alert' : 'circle-check'}
         color={isError ? 'error' : 'accent'}

@@ -1,28 +1,27 @@
-import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {Platform} from 'react-native';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ToastProvider as LibraryToastProvider} from 'react-native-toast-notifications';
+import ToastMessage, {type ToastConfig} from 'react-native-toast-message';
 
 import {motion, spacing} from '../../../theme';
 import {Toast} from './Toast';
 
-function renderToast(toast: {message: ReactNode; type?: string}): ReactElement {
-  return <Toast message={toast.message} isError={toast.type === 'danger'} />;
-}
+const TOAST_CONFIG: ToastConfig = {
+  success: params => <Toast {...params} />,
+  error: params => <Toast {...params} />,
+};
 
 export function ToastProvider({children}: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  // The library applies the safe area itself on iOS only.
-  const topInset = Platform.OS === 'ios' ? 0 : insets.top;
+  const duration = useReducedMotion() ? 0 : motion.sheetMs;
   return (
-    <LibraryToastProvider
-      placement="top"
-      offsetTop={topInset + spacing.xs}
-      animationDuration={isMotionReduced ? 0 : motion.sheetMs}
-      renderToast={renderToast}>
+    <>
       {children}
-    </LibraryToastProvider>
+      <ToastMessage
+        config={TOAST_CONFIG}
+        topOffset={insets.top + spacing.sm}
+        animationConfig={{type: 'timing', duration}}
+      />
+    </>
   );
 }

@@ -1,28 +1,23 @@
-import {useMemo} from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {
-  useToast as useLibraryToast,
-  type ToastOptions,
-} from 'react-native-toast-notifications';
+import ToastMessage from 'react-native-toast-message';
 
-const SUCCESS_OPTIONS: ToastOptions = {type: 'success', duration: 3000};
-const ERROR_OPTIONS: ToastOptions = {type: 'danger', duration: 6000};
+const DURATIONS_MS = {success: 3000, error: 6000};
 
 interface ToastControls {
   showToast: (message: string) => void;
   showErrorToast: (message: string) => void;
 }
 
+function showMessage(type: keyof typeof DURATIONS_MS, message: string): void {
+  ToastMessage.show({type, text1: message, visibilityTime: DURATIONS_MS[type]});
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+const TOAST_CONTROLS: ToastControls = {
+  showToast: message => showMessage('success', message),
+  showErrorToast: message => showMessage('error', message),
+};
+
 export function useToast(): ToastControls {
-  const toast = useLibraryToast();
-  return useMemo(() => {
-    function showMessage(message: string, options: ToastOptions): void {
-      toast.show(message, options);
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-    return {
-      showToast: message => showMessage(message, SUCCESS_OPTIONS),
-      showErrorToast: message => showMessage(message, ERROR_OPTIONS),
-    };
-  }, [toast]);
+  return TOAST_CONTROLS;
 }
