@@ -1,0 +1,23 @@
+import type {ThemeId} from '@sotto/domain/themes';
+
+import goals from './goals.json';
+import safety from './safety.json';
+import themes from './themes.json';
+
+export interface ClassWeights {
+  bias: number;
+  embeddingWeights: number[];
+  /** By word stem. A missing stem has weight 0. */
+  stemWeights: Record<string, number>;
+}
+
+/** A multinomial logistic regression. tools/train writes the JSON files. */
+export type Classifier<Label extends string> = Record<Label, ClassWeights>;
+
+export const THEME_CLASSIFIER: Classifier<ThemeId> = themes;
+
+export const SAFETY_CLASSIFIER: Classifier<
+  'allow' | 'self_harm' | 'medical_claim' | 'minor'
+> = safety;
+
+export const GOAL_CLASSIFIER: Classifier<'harmless' | 'harmful'> = goals;

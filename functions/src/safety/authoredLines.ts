@@ -1,0 +1,33 @@
+import {FRAMES, LINKING_FRAMES} from '@sotto/content/frames';
+import {
+  EFT_ROUNDS,
+  EFT_STAGES,
+  HYPNOSIS_STAGES,
+  MEDITATION_STAGES,
+  SUBLIMINAL_STAGES,
+} from '@sotto/content/stages';
+import {THEMES} from '@sotto/content/themes';
+
+const SENTENCE_WITHOUT_SLOT = /^[^{]+[.?]$/;
+
+function collectStrings(value: unknown): string[] {
+  if (typeof value === 'string') {
+    return [value];
+  }
+  return typeof value === 'object' && value !== null
+    ? Object.values(value).flatMap(collectStrings)
+    : [];
+}
+
+export const AUTHORED_LINES: ReadonlySet<string> = new Set(
+  collectStrings([
+    THEMES,
+    MEDITATION_STAGES,
+    HYPNOSIS_STAGES,
+    EFT_STAGES,
+    EFT_ROUNDS,
+    SUBLIMINAL_STAGES,
+    FRAMES,
+    LINKING_FRAMES,
+  ]).filter(text => SENTENCE_WITHOUT_SLOT.test(text)),
+);

@@ -1,0 +1,23 @@
+import type {SafetyResult} from '@sotto/domain/safety';
+
+export const ALLOWED: SafetyResult = {verdict: 'allow', safetyCategory: null};
+
+/** In order of precedence: self-harm comes first because it brings crisis help. */
+export const RISK_CATEGORIES = ['self_harm', 'minor', 'medical_claim'] as const;
+
+const VERDICT_SEVERITIES = {allow: 0, confirm: 2, refuse: 4};
+
+function getSeverity({verdict, safetyCategory}: SafetyResult): number {
+  return VERDICT_SEVERITIES[verdict] + (safetyCategory === 'self_harm' ? 1 : 0);
+}
+
+/** The first of the most severe results. */
+export function findWorstResult(
+  results: readonly SafetyResult[],
+): SafetyResult {
+  return results.reduce(
+    (worst, result) =>
+      getSeverity(result) > getSeverity(worst) ? result : worst,
+    ALLOWED,
+  );
+}

@@ -1,0 +1,67 @@
+import type {SafetyResult} from '@sotto/domain/safety';
+import {TAP_POINT_LABELS} from '@sotto/domain/scripts';
+
+import {cleanText} from '../text/cleanText';
+import {convertToFirstPerson} from '../text/convertPerson';
+import {createLoader} from '../text/createLoader';
+import {classifyRisk, FRAGMENT_THRESHOLDS} from './classifyRisk';
+import {findWorstResult} from './safetyResult';
+import {loadSafetyRules, screenWording} from './screenWording';
+
+const TAP_POINT_PREFIX = new RegExp(
+  `^(?:${Object.values(TAP_POINT_LABELS).join('|')})[.,:] `,
+);
+
+interface ScreenedLine {
+  lineIndex: number;
+  cleanedText: string;
+  result: SafetyResult;
+}
+
+const loadAuthoredLines = createLoader(() => import('./authoredLines'));
+
+async function screenEditedWording(
+  lines: readonly string[],
+): Promise<ScreenedLine[]> {
+  const {AUTHORED_LINES} = await loadAuthoredLines();
+  const screenedLines: ScreenedLine[] = [];
+  for (const [lineIndex, line] of lines.entries()) {
+    const text = line.replace(TAP_POINT_PREFIX, '');
+    if (!AUTHORED_LINES.has(text)) {
+      // The rules and the training rows are in the first person.
+      const cleanedText = convertToFirstPerson(await cleanText(text));
+      const result = await screenWording(cleanedText);
+      screenedLines.push({lineIndex, cleanedText, result});
+    }
+  }
+  return screenedLines;
+}
+
+/** Only lines with a risk cue reach the encoder, which is the slow step. */
+async function classifyCuedLines(
+  lines: readonly ScreenedLine[],
+): Promise<ScreenedLine[]> {
+  const {hasRiskCue} = await loadSafetyRules();
+  const cuedLines = lines.filter(({cleanedText}) => hasRiskCue(cleanedText));
+  const results = await classifyRisk(
+    cuedLines.map(({cleanedText}) => cleanedText),
+    FRAGMENT_THRESHOLDS,
+  );
+  return cuedLines.map((line, index) => ({...line, result: results[index]}));
+}
+
+/** Screens script lines or affirmations, and returns the worst verdict with its line's index. */
+export async function screenLines(
+  lines: readonly string[],
+): Promise<SafetyResult & {lineIndex: number | null}> {
+  const screenedLines = await screenEditedWording(lines);
+  if (screenedLines.every(({result}) => result.verdict !== 'refuse')) {
+    screenedLines.push(...(await classifyCuedLines(screenedLines)));
+  }
+  const flaggedLines = screenedLines.filter(
+    ({result}) => result.verdict !== 'allow',
+  );
+  const worstResult = findWorstResult(flaggedLines.map(({result}) => result));
+  const worstLine = flaggedLines.find(({result}) => result === worstResult);
+  return {...worstResult, lineIndex: worstLine?.lineIndex ?? null};
+}

@@ -1,0 +1,93 @@
+import {createRandom} from '@sotto/domain/random';
+import type {ScriptLine} from '@sotto/domain/scripts';
+
+import {screenLines} from '../safety/screenLines';
+import {fillFrame, pairFrames} from './personalization/fillFrames';
+import {NO_PERSONALIZATION, personalize} from './personalization/personalize';
+import type {Personalization} from './personalization/personalize';
+import {composeSubliminal} from './plans/composeSubliminal';
+import {fillPlan} from './plans/fillPlan';
+import type {Composition} from './plans/fillPlan';
+import {planHypnosis} from './plans/planHypnosis';
+import {planMeditation} from './plans/planMeditation';
+import {planTapping} from './plans/planTapping';
+import {Sources} from './plans/Sources';
+import {readIntention} from './readIntention';
+import type {Intention} from './readIntention';
+import type {GeneratedScript, ScriptRequest} from './scriptRequest';
+import {suggestStyle} from './suggestStyle';
+
+const MIN_PERSONALIZED_LINE_COUNT = 3;
+/** Fits one row of the session list on a small phone. */
+const MAX_TITLE_LENGTH = 44;
+
+function composeModality(
+  {format, lengthMin}: ScriptRequest,
+  {themes}: Intention,
+  sources: Sources,
+  personalization: Personalization,
+): Composition {
+  switch (format.modality) {
+    case 'subliminal':
+      return composeSubliminal(sources, personalization, lengthMin);
+    case 'meditation': {
+      const style = format.style ?? suggestStyle(themes[0]);
+      const plan = planMeditation(sources, personalization, style);
+      return fillPlan(plan, {...format, style}, lengthMin);
+    }
+    case 'hypnosis': {
+      const plan = planHypnosis(sources, personalization, format.ending ?? 'wake');
+      return fillPlan(plan, format, lengthMin);
+    }
+    case 'eft':
+      return fillPlan(planTapping(sources, personalization), format, lengthMin);
+  }
+}
+
+function createTitle(sources: Sources, {slots}: Personalization): string {
+  const slotTitles = pairFrames(slots.slice(0, 1), frames => frames.titles, sources.random)
+    .map(({frame, phrase}) => fillFrame(frame, phrase))
+    .filter(({line}) => line.length <= MAX_TITLE_LENGTH);
+  return [...slotTitles, ...sources.orderThemeLines(theme => theme.titles)][0].line;
+}
+
+function countSlotLines(script: ScriptLine[], {acknowledgement, profileAffirmations}: Personalization): number {
+  const otherLines = [...acknowledgement, ...profileAffirmations];
+  return script.filter(
+    ({line, userPhrases}) =>
+      userPhrases !== undefined && !otherLines.some(other => line.endsWith(other.line)),
+  ).length;
+}
+
+export async function composeScript(request: ScriptRequest): Promise<GeneratedScript> {
+  const intention = await readIntention(request);
+  const {safety, themes, usedThemes} = intention;
+  if (safety.verdict === 'refuse') {
+    return {...safety, themes, title: '', script: [], isPersonalized: false, passageIds: []};
+  }
+
+  // With the theme in the seed, one seed does not give two themes the same stage passages.
+  const random = createRandom(`${request.seed}:${themes[0]}`);
+  const sources = new Sources(usedThemes, request.heardPassageIds ?? [], random);
+  const composeWith = (personalization: Personalization): GeneratedScript => {
+    const composition = composeModality(request, intention, sources, personalization);
+    const slotLineCount = countSlotLines(composition.script, personalization);
+    return {
+      ...safety,
+      themes,
+      title: createTitle(sources, personalization),
+      ...composition,
+      isPersonalized: slotLineCount >= MIN_PERSONALIZED_LINE_COUNT,
+    };
+  };
+
+  if (safety.verdict === 'allow') {
+    const generated = composeWith(await personalize(request, intention, random));
+    // Approval screens the lines again, so a script that would fail there is never offered.
+    const {verdict} = await screenLines(generated.script.map(({line}) => line));
+    if (verdict === 'allow') {
+      return generated;
+    }
+  }
+  return composeWith(NO_PERSONALIZATION);
+}

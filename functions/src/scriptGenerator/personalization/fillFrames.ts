@@ -1,0 +1,74 @@
+import {FRAMES} from '@sotto/content/frames';
+import type {SlotFrames} from '@sotto/content/frames';
+import {shuffleItems} from '@sotto/domain/random';
+import type {Random} from '@sotto/domain/random';
+import type {ScriptLine} from '@sotto/domain/scripts';
+
+import {listContentStems} from '../../text/contentStems';
+import {convertToSecondPerson} from '../../text/convertPerson';
+import type {Slot} from '../../text/extractSlots';
+import {capitalizeText} from '../../text/words';
+import {interleaveLists} from '../lists';
+import type {Block} from '../plans/fillPlan';
+import {isAffirmable} from './selectSlots';
+
+const PLACEHOLDER = '{slot}';
+const SENTENCE_INITIAL_PLACEHOLDER = /(?:^|[.?] )\{slot\}/;
+
+export function fillFrame(frame: string, phrase: string): ScriptLine {
+  if (!frame.includes(PLACEHOLDER)) {
+    return {line: frame};
+  }
+  const userPhrase = SENTENCE_INITIAL_PLACEHOLDER.test(frame)
+    ? capitalizeText(phrase)
+    : phrase;
+  return {
+    line: frame.split(PLACEHOLDER).join(userPhrase),
+    userPhrases: [userPhrase],
+  };
+}
+
+/** True for a pairing such as "I am learning to" with "learn Spanish". */
+function repeatsWord(frame: string, phrase: string): boolean {
+  const frameStems = listContentStems(frame.toLowerCase());
+  return listContentStems(phrase).some(stem => frameStems.includes(stem));
+}
+
+/** Pairs slots with shuffled frames, the slots taking turns. No frame is used twice. */
+export function pairFrames<Frame>(
+  slots: readonly Slot[],
+  getFrames: (frames: SlotFrames) => Frame[],
+  random: Random,
+): {frame: Frame; phrase: string}[] {
+  const shuffledFrames = new Map(
+    slots.map(({type}) => [type, shuffleItems(getFrames(FRAMES[type]), random)]),
+  );
+  return interleaveLists(
+    ...slots.map(slot => {
+      const peers = slots.filter(({type}) => type === slot.type);
+      return (shuffledFrames.get(slot.type) ?? [])
+        .filter((_, index) => index % peers.length === peers.indexOf(slot))
+        .map(frame => ({frame, phrase: slot.phrase}));
+    }),
+  );
+}
+
+export function createSlotAffirmations(
+  slots: readonly Slot[],
+  random: Random,
+): ScriptLine[] {
+  return pairFrames(slots.filter(isAffirmable), frames => frames.affirmations, random)
+    .filter(({frame, phrase}) => !repeatsWord(frame, phrase))
+    .map(({frame, phrase}) => fillFrame(frame, phrase));
+}
+
+export function createSlotPassages(
+  slots: readonly Slot[],
+  random: Random,
+): Block[] {
+  return pairFrames(slots, frames => frames.passages, random).map(
+    ({frame, phrase}) => ({
+      lines: frame.lines.map(line => fillFrame(line, convertToSecondPerson(phrase))),
+    }),
+  );
+}

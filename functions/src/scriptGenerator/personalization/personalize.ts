@@ -1,0 +1,106 @@
+import {LINKING_FRAMES} from '@sotto/content/frames';
+import {pickItem} from '@sotto/domain/random';
+import type {Random} from '@sotto/domain/random';
+import type {ScriptLine} from '@sotto/domain/scripts';
+import type {ThemeId} from '@sotto/domain/themes';
+
+import {screenText} from '../../safety/screenText';
+import {classifyThemes} from '../../text/classifyThemes';
+import {cleanText} from '../../text/cleanText';
+import {convertToSecondPerson} from '../../text/convertPerson';
+import {extractSlots} from '../../text/extractSlots';
+import type {Slot} from '../../text/extractSlots';
+import {hasHarmfulGoal} from '../../text/hasHarmfulGoal';
+import type {Intention} from '../readIntention';
+import type {ScriptRequest} from '../scriptRequest';
+import {createSlotAffirmations, fillFrame, pairFrames} from './fillFrames';
+import {reportStatement} from './reportStatement';
+import {selectOwnAffirmations} from './selectOwnAffirmations';
+import {isAffirmable, isAim, selectSlots} from './selectSlots';
+
+/** Everything of the user's own that a script may contain. */
+export interface Personalization {
+  /** From the intention, most relevant first. */
+  slots: Slot[];
+  /** Second-person lines that open a guided script. */
+  acknowledgement: ScriptLine[];
+  /** First-person lines from the profile: the focus, then the user's own affirmations. */
+  profileAffirmations: ScriptLine[];
+}
+
+export const NO_PERSONALIZATION: Personalization = {
+  slots: [],
+  acknowledgement: [],
+  profileAffirmations: [],
+};
+
+/** What is happening, in the user's words, and then what they want. */
+async function createAcknowledgement(
+  text: string,
+  slots: readonly Slot[],
+  random: Random,
+): Promise<ScriptLine[]> {
+  const cleanedText = await cleanText(text);
+  const statement = (await hasHarmfulGoal(cleanedText))
+    ? null
+    : await reportStatement(cleanedText);
+  const [lead] = pairFrames(slots, frames => frames.acknowledgements, random);
+  if (lead === undefined) {
+    return statement === null ? [] : [statement];
+  }
+  const leadPhrase = convertToSecondPerson(lead.phrase);
+  const leadLine = fillFrame(lead.frame, leadPhrase);
+  if (statement === null) {
+    return [leadLine];
+  }
+  if (!isAim(slots[0])) {
+    return [statement];
+  }
+  return statement.line.includes(leadPhrase) ? [leadLine] : [statement, leadLine];
+}
+
+/** The focus contributes one slot, if it is safe, related to the intention and not already in it. */
+async function findFocusSlots(
+  focus: string | undefined,
+  themes: readonly ThemeId[],
+  usedSlots: readonly Slot[],
+): Promise<Slot[]> {
+  if (!focus || (await screenText(focus)).verdict !== 'allow') {
+    return [];
+  }
+  const focusThemes = await classifyThemes(focus);
+  if (!focusThemes.some(themeId => themes.includes(themeId))) {
+    return [];
+  }
+  return selectSlots(await extractSlots(focus), focusThemes[0])
+    .filter(isAffirmable)
+    .slice(0, 1)
+    .filter(slot => usedSlots.every(({phrase}) => phrase !== slot.phrase));
+}
+
+/** `intention` must have the verdict `allow`. */
+export async function personalize(
+  request: ScriptRequest,
+  {texts, themes, usedThemes}: Intention,
+  random: Random,
+): Promise<Personalization> {
+  const extractedSlots = await Promise.all(texts.map(extractSlots));
+  const slots = selectSlots(extractedSlots.flat(), themes[0]);
+  const focusSlots = await findFocusSlots(request.focus, themes, slots);
+  const focusLines = focusSlots
+    .filter(({type}) => type === 'goal')
+    .map(({phrase}) =>
+      fillFrame(pickItem(LINKING_FRAMES.focus, random), convertToSecondPerson(phrase)),
+    );
+  return {
+    slots,
+    acknowledgement: [
+      ...(await createAcknowledgement(request.text, slots, random)),
+      ...focusLines,
+    ],
+    profileAffirmations: [
+      ...createSlotAffirmations(focusSlots, random).slice(0, 1),
+      ...(await selectOwnAffirmations(request.affirmations ?? [], usedThemes, random)),
+    ],
+  };
+}

@@ -1,0 +1,72 @@
+import type {Passage} from '@sotto/content/stages';
+import {THEMES} from '@sotto/content/themes';
+import type {Theme} from '@sotto/content/themes';
+import {shuffleItems} from '@sotto/domain/random';
+import type {Random} from '@sotto/domain/random';
+import type {ScriptLine} from '@sotto/domain/scripts';
+import type {ThemeId} from '@sotto/domain/themes';
+
+import type {Block} from './fillPlan';
+
+/** Lets passages heard at about the same time change places, so that no order recurs. */
+const RECENCY_JITTER = 0.3;
+/** In a blend, the main theme supplies this many items for each one of the second theme. */
+const MAIN_THEME_RATIO = 2;
+
+/** Orders the authored text for one script, from most to least preferred. */
+export class Sources {
+  private readonly recencies: Map<string, number>;
+
+  constructor(
+    private readonly themeIds: readonly ThemeId[],
+    heardPassageIds: readonly string[],
+    readonly random: Random,
+  ) {
+    this.recencies = new Map(
+      heardPassageIds.map((id, index) => [id, 1 + index / heardPassageIds.length]),
+    );
+  }
+
+  /** Unheard passages in random order, then those heard longest ago. */
+  orderPassages(passages: readonly Passage[]): Block[] {
+    return passages
+      .map(passage => ({
+        passage,
+        rank: (this.recencies.get(passage.id) ?? 0) + this.random() * RECENCY_JITTER,
+      }))
+      .sort((first, second) => first.rank - second.rank)
+      .map(({passage}) => createBlock(passage));
+  }
+
+  orderLines(lines: readonly string[]): ScriptLine[] {
+    return shuffleItems(lines, this.random).map(line => ({line}));
+  }
+
+  orderThemePassages(getPassages: (theme: Theme) => Passage[]): Block[] {
+    return this.blendThemes(theme => this.orderPassages(getPassages(theme)));
+  }
+
+  orderThemeLines(getLines: (theme: Theme) => string[]): ScriptLine[] {
+    return this.blendThemes(theme => this.orderLines(getLines(theme)));
+  }
+
+  private blendThemes<Item>(getItems: (theme: Theme) => Item[]): Item[] {
+    const [mainItems, secondItems = []] = this.themeIds.map(themeId =>
+      getItems(THEMES[themeId]),
+    );
+    return mainItems.flatMap((item, index) =>
+      index % MAIN_THEME_RATIO === 0 ? [item, ...secondItems.splice(0, 1)] : [item],
+    );
+  }
+}
+
+function createBlock({id, lines, silenceSec}: Passage): Block {
+  return {
+    passageId: id,
+    lines: lines.map((line, index) =>
+      silenceSec !== undefined && index === lines.length - 1
+        ? {line, silenceSec}
+        : {line},
+    ),
+  };
+}

@@ -1,0 +1,48 @@
+import {LINKING_FRAMES} from '@sotto/content/frames';
+import type {ScriptLine} from '@sotto/domain/scripts';
+
+import {splitChunks} from '../lists';
+import {createSlotAffirmations} from '../personalization/fillFrames';
+import type {Personalization} from '../personalization/personalize';
+import type {Block} from './fillPlan';
+import type {Sources} from './Sources';
+
+const AFFIRMATIONS_PER_BLOCK = 4;
+const MAX_BLOCK_COUNT = 3;
+
+/** The user's own affirmations are often drafted from the same theme text and frames. */
+function removeRepeatedLines(lines: readonly ScriptLine[]): ScriptLine[] {
+  return lines.filter(
+    ({line}, index) => lines.findIndex(other => other.line === line) === index,
+  );
+}
+
+/** The profile's affirmations, `slotLineCount` from the intention, then the theme's. */
+export function listAffirmations(
+  sources: Sources,
+  {slots, profileAffirmations}: Personalization,
+  slotLineCount: number,
+): ScriptLine[] {
+  return removeRepeatedLines([
+    ...profileAffirmations,
+    ...createSlotAffirmations(slots, sources.random).slice(0, slotLineCount),
+    ...sources.orderThemeLines(theme => theme.affirmations),
+  ]);
+}
+
+/** Short groups of affirmations, each after a line that explains the change to "I". */
+export function createAffirmationBlocks(
+  sources: Sources,
+  personalization: Personalization,
+): Block[] {
+  const leads = sources.orderLines(LINKING_FRAMES.affirmationLeads);
+  return splitChunks(listAffirmations(sources, personalization, 1), AFFIRMATIONS_PER_BLOCK)
+    .slice(0, MAX_BLOCK_COUNT)
+    .map((lines, index) => ({lines: [leads[index], ...lines]}));
+}
+
+export function createMantraBlock(sources: Sources): Block {
+  const [lead] = sources.orderLines(LINKING_FRAMES.mantraLeads);
+  const [mantra] = sources.orderThemeLines(theme => theme.mantras);
+  return {lines: [lead, {line: `${mantra.line}.`}]};
+}

@@ -1,0 +1,125 @@
+import {
+  calculateSum,
+  estimateSpokenDurationSec,
+  getPauseRanges,
+} from '@sotto/domain/pacing';
+import {isSleepFormat} from '@sotto/domain/scripts';
+import type {ScriptLine, SessionFormat} from '@sotto/domain/scripts';
+
+import {spreadLists} from '../lists';
+
+/** Where a planned pause lies between the renderer's shortest (0) and longest (1). */
+const PAUSE_FRACTION = {waking: 0.65, sleep: 0.9};
+/** A required block may exceed its pool's time by this factor before a shorter one is taken. */
+const MAX_OVERRUN = 1.4;
+
+/** Lines that are used together or not at all. */
+export interface Block {
+  lines: ScriptLine[];
+  passageId?: string;
+}
+
+export interface Pool {
+  /** Most preferred first. */
+  blocks: Block[];
+  /** The pool's part of the session, relative to the plan's other pools. */
+  weight: number;
+  minCount: number;
+  maxCount: number;
+}
+
+/** The chosen blocks of a stage's pools are spread evenly through it. */
+export interface Stage {
+  heading: string;
+  pools: Pool[];
+}
+
+export interface Composition {
+  script: ScriptLine[];
+  passageIds: string[];
+}
+
+type TimedBlock = Block & {durationSec: number};
+
+interface Selection {
+  pool: Pool;
+  chosen: TimedBlock[];
+  remaining: TimedBlock[];
+}
+
+export function takeOne(blocks: Block[], weight: number): Pool {
+  return {blocks, weight, minCount: 1, maxCount: 1};
+}
+
+export function takeAtLeast(minCount: number, blocks: Block[], weight: number): Pool {
+  return {blocks, weight, minCount, maxCount: Infinity};
+}
+
+function estimateDurationSec(lines: ScriptLine[], format: SessionFormat): number {
+  const fraction = PAUSE_FRACTION[isSleepFormat(format) ? 'sleep' : 'waking'];
+  const lineDurationsSec = lines.map(line => estimateSpokenDurationSec([line], format));
+  const pausesSec = getPauseRanges(lines, lineDurationsSec).map(
+    ({minSec, maxSec}) => minSec + (maxSec - minSec) * fraction,
+  );
+  return estimateSpokenDurationSec(lines, format) + calculateSum(pausesSec);
+}
+
+function sumDurations(blocks: readonly TimedBlock[]): number {
+  return calculateSum(blocks.map(({durationSec}) => durationSec));
+}
+
+function selectRequiredBlocks(pool: Pool, budgetSec: number, format: SessionFormat): Selection {
+  const blocks = pool.blocks.map(block => ({
+    ...block,
+    durationSec: estimateDurationSec(block.lines, format),
+  }));
+  const shortestSec = Math.min(...blocks.map(({durationSec}) => durationSec));
+  const limitSec = Math.max(budgetSec / pool.minCount, shortestSec) * MAX_OVERRUN;
+  const chosen = blocks
+    .filter(({durationSec}) => durationSec <= limitSec)
+    .slice(0, pool.minCount);
+  return {pool, chosen, remaining: blocks.filter(block => !chosen.includes(block))};
+}
+
+/** The pool that would be least over its share halfway through its next block. */
+function findNeediestSelection(selections: Selection[], freeSec: number): Selection | undefined {
+  const getLoad = ({pool, chosen, remaining}: Selection): number =>
+    (sumDurations(chosen) + remaining[0].durationSec / 2) / pool.weight;
+  return selections
+    .filter(
+      ({pool, chosen, remaining}) =>
+        chosen.length < pool.maxCount &&
+        remaining.length > 0 &&
+        remaining[0].durationSec <= freeSec,
+    )
+    .sort((first, second) => getLoad(first) - getLoad(second))[0];
+}
+
+function selectBlocks(pools: Pool[], format: SessionFormat, lengthSec: number): Selection[] {
+  const totalWeight = calculateSum(pools.map(({weight}) => weight));
+  const selections = pools.map(pool =>
+    selectRequiredBlocks(pool, (lengthSec * pool.weight) / totalWeight, format),
+  );
+  for (;;) {
+    const usedSec = sumDurations(selections.flatMap(({chosen}) => chosen));
+    const selection = findNeediestSelection(selections, lengthSec - usedSec);
+    if (selection === undefined) {
+      return selections;
+    }
+    selection.chosen.push(...selection.remaining.splice(0, 1));
+  }
+}
+
+/** Takes each pool's required blocks, then adds blocks by weight until the time is full. */
+export function fillPlan(stages: Stage[], format: SessionFormat, lengthMin: number): Composition {
+  const selections = selectBlocks(stages.flatMap(({pools}) => pools), format, lengthMin * 60);
+  const blocks = stages.flatMap(({heading, pools}) =>
+    spreadLists(
+      ...selections.filter(({pool}) => pools.includes(pool)).map(({chosen}) => chosen),
+    ).map(block => ({...block, heading})),
+  );
+  return {
+    script: blocks.flatMap(({lines, heading}) => lines.map(line => ({...line, stage: heading}))),
+    passageIds: blocks.flatMap(({passageId}) => passageId ?? []),
+  };
+}

@@ -1,0 +1,48 @@
+import {THEME_IDS} from '@sotto/domain/themes';
+import type {ThemeId} from '@sotto/domain/themes';
+
+import {cleanText} from './cleanText';
+import {createLoader} from './createLoader';
+import {
+  extractFeatures,
+  loadClassifiers,
+  predictProbabilities,
+} from './linearClassifier';
+
+const LOGIT_PER_KEYWORD = 2;
+export const TOP_THEME_COUNT = 3;
+
+export interface ThemeScore {
+  themeId: ThemeId;
+  probability: number;
+  /** At least 1 when the text has a strong keyword of the theme. */
+  keywordScore: number;
+}
+
+const loadKeywords = createLoader(() => import('./themeKeywords'));
+
+/** Scores every theme, most probable first. */
+export async function scoreThemes(text: string): Promise<ThemeScore[]> {
+  const [cleanedText, {THEME_CLASSIFIER}, {scoreKeywords}] = await Promise.all([
+    cleanText(text),
+    loadClassifiers(),
+    loadKeywords(),
+  ]);
+  const [features] = await extractFeatures([cleanedText]);
+  const probabilities = predictProbabilities(
+    THEME_CLASSIFIER,
+    features,
+    themeId => LOGIT_PER_KEYWORD * scoreKeywords(cleanedText, themeId),
+  );
+  return THEME_IDS.map(themeId => ({
+    themeId,
+    probability: probabilities[themeId],
+    keywordScore: scoreKeywords(cleanedText, themeId),
+  })).sort((first, second) => second.probability - first.probability);
+}
+
+/** The three most probable themes, best first. */
+export async function classifyThemes(text: string): Promise<ThemeId[]> {
+  const scores = await scoreThemes(text);
+  return scores.slice(0, TOP_THEME_COUNT).map(({themeId}) => themeId);
+}

@@ -1,0 +1,21 @@
+import {createLoader} from './createLoader';
+import {capitalizeText} from './words';
+
+export interface Dictionary {
+  /** Returns the lower-case `word` as English writes it ("Spanish"), or null if it is unknown. */
+  findSpelling(word: string): string | null;
+}
+
+export const loadDictionary = createLoader(async (): Promise<Dictionary> => {
+  const [{default: nspell}, {default: english}, {WORDS}] = await Promise.all([
+    import('nspell'),
+    import('dictionary-en'),
+    import('@sotto/content/lexicon'),
+  ]);
+  const checker = nspell(Buffer.from(english.aff), Buffer.from(english.dic));
+  WORDS.informal.forEach(word => checker.add(word));
+  return {
+    findSpelling: word =>
+      [word, capitalizeText(word)].find(form => checker.correct(form)) ?? null,
+  };
+});

@@ -1,0 +1,63 @@
+import type {Classifier, ClassWeights} from '@sotto/content/classifiers';
+
+import {createLoader} from './createLoader';
+import {embedTexts} from './embedText';
+import {getStem, splitWords} from './words';
+
+export interface TextFeatures {
+  embedding: number[];
+  stems: string[];
+  /** The value of each stem's feature, which gives the stem vector unit length. */
+  stemValue: number;
+}
+
+export const loadClassifiers = createLoader(
+  () => import('@sotto/content/classifiers'),
+);
+
+export async function extractFeatures(
+  cleanedTexts: readonly string[],
+): Promise<TextFeatures[]> {
+  const embeddings = await embedTexts(cleanedTexts);
+  return cleanedTexts.map((text, index) => {
+    const stems = [...new Set(splitWords(text).map(getStem))];
+    const stemValue = 1 / Math.sqrt(Math.max(1, stems.length));
+    return {embedding: embeddings[index], stems, stemValue};
+  });
+}
+
+export function calculateSoftmax(logits: readonly number[]): number[] {
+  const maxLogit = Math.max(...logits);
+  const exponentials = logits.map(logit => Math.exp(logit - maxLogit));
+  const total = exponentials.reduce((sum, value) => sum + value, 0);
+  return exponentials.map(value => value / total);
+}
+
+function calculateLogit(weights: ClassWeights, features: TextFeatures): number {
+  const embeddingTerm = features.embedding.reduce(
+    (sum, value, index) => sum + value * weights.embeddingWeights[index],
+    0,
+  );
+  const stemTerm = features.stems
+    .filter(stem => Object.hasOwn(weights.stemWeights, stem))
+    .reduce((sum, stem) => sum + weights.stemWeights[stem], 0);
+  return weights.bias + embeddingTerm + stemTerm * features.stemValue;
+}
+
+/** `getLogitOffset` adds evidence from outside the classifier to a label. */
+export function predictProbabilities<Label extends string>(
+  classifier: Classifier<Label>,
+  features: TextFeatures,
+  getLogitOffset: (label: Label) => number = () => 0,
+): Record<Label, number> {
+  const labels = Object.keys(classifier) as Label[];
+  const probabilities = calculateSoftmax(
+    labels.map(
+      label =>
+        calculateLogit(classifier[label], features) + getLogitOffset(label),
+    ),
+  );
+  return Object.fromEntries(
+    labels.map((label, index) => [label, probabilities[index]]),
+  ) as Record<Label, number>;
+}

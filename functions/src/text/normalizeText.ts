@@ -1,0 +1,41 @@
+import {SHORTHAND} from '@sotto/content/shorthand';
+import {foldLatinText} from '@sotto/domain/pacing';
+
+const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
+  [/https?:\/\/\S+/g, ' '],
+  // List markers, then emoticons.
+  [/^[ \t]*(?:\d{1,2}[.)]|[-*•])\s/gm, ''],
+  [/(?<!\w)[:;]-?[()/dp](?!\w)|<3/g, ' '],
+  [/\s[&+]\s|&/g, ' and '],
+  [/[\n\r;!?]+|:(?!\d)|\.{2,}/g, '. '],
+  [/[—–()]|\s-+\s|-{2,}/g, ', '],
+  [/[^\p{L}\p{N}\p{Sc}\s.,:'%/*-]/gu, ' '],
+  // Quotation marks, as opposed to apostrophes inside a word.
+  [/(?<![\p{L}\p{N}])'|'(?![\p{L}\p{N}])/gu, ''],
+  [/\s+/g, ' '],
+];
+
+const SHORTHAND_PATTERN = new RegExp(
+  `(?<![\\w'*/-])(?:${[...SHORTHAND.keys()]
+    .sort((first, second) => second.length - first.length)
+    .join('|')})(?![\\w'*/-])`,
+  'g',
+);
+
+/** A run of periods and commas, except a separator inside a number. */
+const PUNCTUATION_RUN = / ?(?:(?<!\d)[.,]|[.,](?!\d))[., ]*/g;
+
+/**
+ * Lower-cases `text`, removes emoji and quotation marks, and expands contractions and
+ * shorthand. Clauses are separated by ". " or ", ", and nothing follows the last one.
+ */
+export function normalizeText(text: string): string {
+  return SYMBOL_REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    foldLatinText(text).toLowerCase(),
+  )
+    .replace(SHORTHAND_PATTERN, match => SHORTHAND.get(match) ?? match)
+    .replace(/ +/g, ' ')
+    .replace(PUNCTUATION_RUN, run => (run.includes('.') ? '. ' : ', '))
+    .replace(/^[., ]+|[., ]+$/g, '');
+}

@@ -1,0 +1,43 @@
+import {GRAMMAR, WORDS} from '@sotto/content/lexicon';
+
+import type {Slot} from '../extractSlots';
+import {
+  isCompletePhrase,
+  PROBLEMS,
+  readAdjuncts,
+  readNounPhrase,
+} from './phraseGrammar';
+import {PhraseSet} from './PhraseSet';
+import {hasOtherSubject} from './polarity';
+import {joinTokens} from './tokens';
+import type {Clause} from './tokens';
+
+const HABIT_MARKERS = new PhraseSet(GRAMMAR.habitMarkers);
+const INSULTS = new PhraseSet(WORDS.insults);
+
+function readHabit(clause: Clause, start: number): Slot[] {
+  const objectEnd = readNounPhrase(clause, start + 1) ?? start + 1;
+  const end = readAdjuncts(clause, start, objectEnd);
+  const phrase = clause.slice(start, end);
+  const verb = clause[start].word;
+  // "Eating sugar" is a habit to leave. "Eating" and "eating lunch" are not.
+  const isHabit =
+    GRAMMAR.habitVerbs.includes(verb) ||
+    (GRAMMAR.neutralHabitVerbs.includes(verb) && PROBLEMS.occursIn(phrase));
+  return isHabit &&
+    isCompletePhrase(clause, start, end) &&
+    !INSULTS.occursIn(phrase)
+    ? [{type: 'habit', phrase: joinTokens(phrase)}]
+    : [];
+}
+
+/** Finds what the user wants to stop doing, as gerund phrases. */
+export function findHabits(clause: Clause): Slot[] {
+  return [...clause.keys()]
+    .filter(
+      index =>
+        HABIT_MARKERS.findStart(clause, index) !== null &&
+        !hasOtherSubject(clause, index),
+    )
+    .flatMap(index => readHabit(clause, index));
+}

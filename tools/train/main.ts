@@ -1,0 +1,49 @@
+import {writeFileSync} from 'node:fs';
+import path from 'node:path';
+
+import {format, resolveConfig} from 'prettier';
+
+import {fitClassifier} from './fitClassifier';
+import type {TrainingRow} from './fitClassifier';
+import {readTrainingRows} from './readTrainingRows';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../content/classifiers');
+const L2_PENALTY = 0.0003;
+
+async function trainClassifier(
+  name: string,
+  rows: TrainingRow[],
+): Promise<void> {
+  const filepath = path.join(OUTPUT_DIRECTORY, `${name}.json`);
+  const json = JSON.stringify(fitClassifier(rows, L2_PENALTY));
+  const options = await resolveConfig(filepath);
+  writeFileSync(filepath, await format(json, {...options, filepath}));
+  console.log(`${name}: trained on ${rows.length} rows`);
+}
+
+function relabelRows(rows: TrainingRow[], label: string): TrainingRow[] {
+  return rows.map(row => ({...row, label}));
+}
+
+/** Every theme row is an ordinary intention, so it is also a negative row for the other two. */
+async function main(): Promise<void> {
+  const themeRows = await readTrainingRows('themes');
+  const safetyRows = await readTrainingRows('safety');
+  const goalRows = await readTrainingRows('goals');
+  const allowedRows = safetyRows.filter(({label}) => label === 'allow');
+
+  await trainClassifier('themes', themeRows);
+  await trainClassifier('safety', [
+    ...safetyRows,
+    ...relabelRows(themeRows, 'allow'),
+  ]);
+  await trainClassifier('goals', [
+    ...goalRows,
+    ...relabelRows([...themeRows, ...allowedRows], 'harmless'),
+  ]);
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
