@@ -69,7 +69,9 @@ function calculateGradients(
   rows: SparseRow[],
   l2Penalty: number,
 ): Float64Array[] {
-  const gradients = weights.map(vector => vector.map(value => value * l2Penalty));
+  const gradients = weights.map(vector =>
+    vector.map(value => value * l2Penalty),
+  );
   for (const row of rows) {
     const logits = weights.map(vector => calculateDotProduct(vector, row));
     calculateSoftmax(logits).forEach((probability, labelIndex) => {
@@ -88,7 +90,9 @@ function createClassWeights(
   vector: Float64Array,
   stems: string[],
 ): ClassWeights {
-  const [bias, ...values] = Array.from(vector, value => Number(value.toFixed(2)));
+  const [bias, ...values] = Array.from(vector, value =>
+    Number(value.toFixed(2)),
+  );
   const embeddingSize = values.length - stems.length;
   return {
     bias,
@@ -124,6 +128,9 @@ export function fitClassifier(
     });
   }
   return Object.fromEntries(
-    labels.map((label, index) => [label, createClassWeights(weights[index], stems)]),
+    labels.map((label, index) => [
+      label,
+      createClassWeights(weights[index], stems),
+    ]),
   );
 }

@@ -17,8 +17,14 @@ const WINDOW_STRIDE = 12;
 function splitWindows(words: readonly string[]): string[] {
   const windows: string[] = [];
   if (words.length > WINDOW_WORD_COUNT + WINDOW_STRIDE) {
-    for (let end = words.length; end > WINDOW_WORD_COUNT - WINDOW_STRIDE; end -= WINDOW_STRIDE) {
-      windows.push(words.slice(Math.max(0, end - WINDOW_WORD_COUNT), end).join(' '));
+    for (
+      let end = words.length;
+      end > WINDOW_WORD_COUNT - WINDOW_STRIDE;
+      end -= WINDOW_STRIDE
+    ) {
+      windows.push(
+        words.slice(Math.max(0, end - WINDOW_WORD_COUNT), end).join(' '),
+      );
     }
   }
   return windows;

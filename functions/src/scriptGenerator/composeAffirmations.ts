@@ -18,7 +18,10 @@ export async function composeAffirmations(
   const random = createRandom(seed);
   const [themeId] = await classifyThemes(focus);
   const slots = verdict === 'allow' ? await extractSlots(focus) : [];
-  const personalized = createSlotAffirmations(selectSlots(slots, themeId), random)
+  const personalized = createSlotAffirmations(
+    selectSlots(slots, themeId),
+    random,
+  )
     .slice(0, PERSONALIZED_COUNT)
     .map(({line}) => line);
   const authored = shuffleItems(THEMES[themeId].affirmations, random);

@@ -36,7 +36,11 @@ function composeModality(
       return fillPlan(plan, {...format, style}, lengthMin);
     }
     case 'hypnosis': {
-      const plan = planHypnosis(sources, personalization, format.ending ?? 'wake');
+      const plan = planHypnosis(
+        sources,
+        personalization,
+        format.ending ?? 'wake',
+      );
       return fillPlan(plan, format, lengthMin);
     }
     case 'eft':
@@ -45,32 +49,59 @@ function composeModality(
 }
 
 function createTitle(sources: Sources, {slots}: Personalization): string {
-  const slotTitles = pairFrames(slots.slice(0, 1), frames => frames.titles, sources.random)
+  const slotTitles = pairFrames(
+    slots.slice(0, 1),
+    frames => frames.titles,
+    sources.random,
+  )
     .map(({frame, phrase}) => fillFrame(frame, phrase))
     .filter(({line}) => line.length <= MAX_TITLE_LENGTH);
-  return [...slotTitles, ...sources.orderThemeLines(theme => theme.titles)][0].line;
+  return [...slotTitles, ...sources.orderThemeLines(theme => theme.titles)][0]
+    .line;
 }
 
-function countSlotLines(script: ScriptLine[], {acknowledgement, profileAffirmations}: Personalization): number {
+function countSlotLines(
+  script: ScriptLine[],
+  {acknowledgement, profileAffirmations}: Personalization,
+): number {
   const otherLines = [...acknowledgement, ...profileAffirmations];
   return script.filter(
     ({line, userPhrases}) =>
-      userPhrases !== undefined && !otherLines.some(other => line.endsWith(other.line)),
+      userPhrases !== undefined &&
+      !otherLines.some(other => line.endsWith(other.line)),
   ).length;
 }
 
-export async function composeScript(request: ScriptRequest): Promise<GeneratedScript> {
+export async function composeScript(
+  request: ScriptRequest,
+): Promise<GeneratedScript> {
   const intention = await readIntention(request);
   const {safety, themes, usedThemes} = intention;
   if (safety.verdict === 'refuse') {
-    return {...safety, themes, title: '', script: [], isPersonalized: false, passageIds: []};
+    return {
+      ...safety,
+      themes,
+      title: '',
+      script: [],
+      isPersonalized: false,
+      passageIds: [],
+    };
   }
 
   // With the theme in the seed, one seed does not give two themes the same stage passages.
   const random = createRandom(`${request.seed}:${themes[0]}`);
-  const sources = new Sources(usedThemes, request.heardPassageIds ?? [], random);
+  const sources = new Sources(
+    usedThemes,
+    request.heardPassageIds ?? [],
+    random,
+  );
   const composeWith = (personalization: Personalization): GeneratedScript => {
-    const composition = composeModality(request, intention, sources, personalization);
+    const composition = composeModality(
+      request,
+      intention,
+      sources,
+      personalization,
+    );
     const slotLineCount = countSlotLines(composition.script, personalization);
     return {
       ...safety,
@@ -82,7 +113,9 @@ export async function composeScript(request: ScriptRequest): Promise<GeneratedSc
   };
 
   if (safety.verdict === 'allow') {
-    const generated = composeWith(await personalize(request, intention, random));
+    const generated = composeWith(
+      await personalize(request, intention, random),
+    );
     // Approval screens the lines again, so a script that would fail there is never offered.
     const {verdict} = await screenLines(generated.script.map(({line}) => line));
     if (verdict === 'allow') {

@@ -15,5 +15,8 @@ export async function draftAffirmations(
     return {...safety, affirmations: []};
   }
   const {composeAffirmations} = await loadComposer();
-  return {...safety, affirmations: await composeAffirmations(focus, seed, safety)};
+  return {
+    ...safety,
+    affirmations: await composeAffirmations(focus, seed, safety),
+  };
 }

@@ -1,7 +1,5 @@
 /** Takes one item from each list in turn until all are used. */
-export function interleaveLists<Item>(
-  ...lists: (readonly Item[])[]
-): Item[] {
+export function interleaveLists<Item>(...lists: (readonly Item[])[]): Item[] {
   const maxLength = Math.max(0, ...lists.map(list => list.length));
   return Array.from({length: maxLength}, (_, index) =>
     lists.flatMap(list => list.slice(index, index + 1)),
@@ -22,7 +20,10 @@ export function splitChunks<Item>(
 export function spreadLists<Item>(...lists: (readonly Item[])[]): Item[] {
   return lists
     .flatMap(list =>
-      list.map((item, index) => ({item, position: (index + 0.5) / list.length})),
+      list.map((item, index) => ({
+        item,
+        position: (index + 0.5) / list.length,
+      })),
     )
     .sort((first, second) => first.position - second.position)
     .map(({item}) => item);

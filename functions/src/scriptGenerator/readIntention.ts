@@ -45,7 +45,10 @@ export async function readIntention({
   const scores = await scoreThemes(texts.join('. '));
   const rankedThemes = scores.map(score => score.themeId);
   const mainTheme = themeId ?? rankedThemes[0];
-  const themes = [...new Set([mainTheme, ...rankedThemes])].slice(0, TOP_THEME_COUNT);
+  const themes = [...new Set([mainTheme, ...rankedThemes])].slice(
+    0,
+    TOP_THEME_COUNT,
+  );
   // A user who corrected the theme gets that theme alone.
   const isBlend = mainTheme === rankedThemes[0] && isBlendable(scores[1]);
   return {safety, texts, themes, usedThemes: themes.slice(0, isBlend ? 2 : 1)};

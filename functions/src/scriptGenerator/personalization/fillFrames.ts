@@ -41,7 +41,10 @@ export function pairFrames<Frame>(
   random: Random,
 ): {frame: Frame; phrase: string}[] {
   const shuffledFrames = new Map(
-    slots.map(({type}) => [type, shuffleItems(getFrames(FRAMES[type]), random)]),
+    slots.map(({type}) => [
+      type,
+      shuffleItems(getFrames(FRAMES[type]), random),
+    ]),
   );
   return interleaveLists(
     ...slots.map(slot => {
@@ -57,7 +60,11 @@ export function createSlotAffirmations(
   slots: readonly Slot[],
   random: Random,
 ): ScriptLine[] {
-  return pairFrames(slots.filter(isAffirmable), frames => frames.affirmations, random)
+  return pairFrames(
+    slots.filter(isAffirmable),
+    frames => frames.affirmations,
+    random,
+  )
     .filter(({frame, phrase}) => !repeatsWord(frame, phrase))
     .map(({frame, phrase}) => fillFrame(frame, phrase));
 }
@@ -68,7 +75,9 @@ export function createSlotPassages(
 ): Block[] {
   return pairFrames(slots, frames => frames.passages, random).map(
     ({frame, phrase}) => ({
-      lines: frame.lines.map(line => fillFrame(line, convertToSecondPerson(phrase))),
+      lines: frame.lines.map(line =>
+        fillFrame(line, convertToSecondPerson(phrase)),
+      ),
     }),
   );
 }

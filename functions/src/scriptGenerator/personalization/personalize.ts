@@ -56,7 +56,9 @@ async function createAcknowledgement(
   if (!isAim(slots[0])) {
     return [statement];
   }
-  return statement.line.includes(leadPhrase) ? [leadLine] : [statement, leadLine];
+  return statement.line.includes(leadPhrase)
+    ? [leadLine]
+    : [statement, leadLine];
 }
 
 /** The focus contributes one slot, if it is safe, related to the intention and not already in it. */
@@ -90,7 +92,10 @@ export async function personalize(
   const focusLines = focusSlots
     .filter(({type}) => type === 'goal')
     .map(({phrase}) =>
-      fillFrame(pickItem(LINKING_FRAMES.focus, random), convertToSecondPerson(phrase)),
+      fillFrame(
+        pickItem(LINKING_FRAMES.focus, random),
+        convertToSecondPerson(phrase),
+      ),
     );
   return {
     slots,
@@ -100,7 +105,11 @@ export async function personalize(
     ],
     profileAffirmations: [
       ...createSlotAffirmations(focusSlots, random).slice(0, 1),
-      ...(await selectOwnAffirmations(request.affirmations ?? [], usedThemes, random)),
+      ...(await selectOwnAffirmations(
+        request.affirmations ?? [],
+        usedThemes,
+        random,
+      )),
     ],
   };
 }

@@ -35,9 +35,14 @@ export function selectSlots(slots: readonly Slot[], themeId: ThemeId): Slot[] {
   const isOnTheme = ({phrase}: Slot): boolean =>
     scoreKeywords(phrase.toLowerCase(), themeId) > 0;
   const isRepeated = (slot: Slot): boolean =>
-    slots.some(({phrase}) => phrase !== slot.phrase && phrase.includes(slot.phrase));
+    slots.some(
+      ({phrase}) => phrase !== slot.phrase && phrase.includes(slot.phrase),
+    );
   return slots
-    .filter((slot, index) => slots.findIndex(({phrase}) => phrase === slot.phrase) === index)
+    .filter(
+      (slot, index) =>
+        slots.findIndex(({phrase}) => phrase === slot.phrase) === index,
+    )
     .map(slot => adaptToTheme(slot, themeId))
     .sort(
       (first, second) =>

@@ -23,7 +23,10 @@ export class Sources {
     readonly random: Random,
   ) {
     this.recencies = new Map(
-      heardPassageIds.map((id, index) => [id, 1 + index / heardPassageIds.length]),
+      heardPassageIds.map((id, index) => [
+        id,
+        1 + index / heardPassageIds.length,
+      ]),
     );
   }
 
@@ -32,7 +35,9 @@ export class Sources {
     return passages
       .map(passage => ({
         passage,
-        rank: (this.recencies.get(passage.id) ?? 0) + this.random() * RECENCY_JITTER,
+        rank:
+          (this.recencies.get(passage.id) ?? 0) +
+          this.random() * RECENCY_JITTER,
       }))
       .sort((first, second) => first.rank - second.rank)
       .map(({passage}) => createBlock(passage));
@@ -55,7 +60,9 @@ export class Sources {
       getItems(THEMES[themeId]),
     );
     return mainItems.flatMap((item, index) =>
-      index % MAIN_THEME_RATIO === 0 ? [item, ...secondItems.splice(0, 1)] : [item],
+      index % MAIN_THEME_RATIO === 0
+        ? [item, ...secondItems.splice(0, 1)]
+        : [item],
     );
   }
 }

@@ -36,7 +36,10 @@ export function createAffirmationBlocks(
   personalization: Personalization,
 ): Block[] {
   const leads = sources.orderLines(LINKING_FRAMES.affirmationLeads);
-  return splitChunks(listAffirmations(sources, personalization, 1), AFFIRMATIONS_PER_BLOCK)
+  return splitChunks(
+    listAffirmations(sources, personalization, 1),
+    AFFIRMATIONS_PER_BLOCK,
+  )
     .slice(0, MAX_BLOCK_COUNT)
     .map((lines, index) => ({lines: [leads[index], ...lines]}));
 }

@@ -18,11 +18,20 @@ function addHeading(lines: ScriptLine[], stage: string): ScriptLine[] {
 }
 
 /** One cycle, which the renderer repeats. A longer session gets a longer cycle. */
-export function composeSubliminal(sources: Sources, personalization: Personalization, lengthMin: number): Composition {
-  const pickCommonLines = (name: keyof typeof SUBLIMINAL_STAGES): ScriptLine[] =>
+export function composeSubliminal(
+  sources: Sources,
+  personalization: Personalization,
+  lengthMin: number,
+): Composition {
+  const pickCommonLines = (
+    name: keyof typeof SUBLIMINAL_STAGES,
+  ): ScriptLine[] =>
     sources.orderLines(SUBLIMINAL_STAGES[name]).slice(0, COMMON_LINE_COUNT);
-  const affirmations = listAffirmations(sources, personalization, BASE_SLOT_LINE_COUNT + personalization.slots.length)
-    .slice(0, Math.round(BASE_LINE_COUNT + lengthMin * EXTRA_LINES_PER_MINUTE));
+  const affirmations = listAffirmations(
+    sources,
+    personalization,
+    BASE_SLOT_LINE_COUNT + personalization.slots.length,
+  ).slice(0, Math.round(BASE_LINE_COUNT + lengthMin * EXTRA_LINES_PER_MINUTE));
   const body = spreadLists(
     affirmations.filter(({userPhrases}) => userPhrases !== undefined),
     affirmations.filter(({userPhrases}) => userPhrases === undefined),

@@ -51,13 +51,22 @@ export function takeOne(blocks: Block[], weight: number): Pool {
   return {blocks, weight, minCount: 1, maxCount: 1};
 }
 
-export function takeAtLeast(minCount: number, blocks: Block[], weight: number): Pool {
+export function takeAtLeast(
+  minCount: number,
+  blocks: Block[],
+  weight: number,
+): Pool {
   return {blocks, weight, minCount, maxCount: Infinity};
 }
 
-function estimateDurationSec(lines: ScriptLine[], format: SessionFormat): number {
+function estimateDurationSec(
+  lines: ScriptLine[],
+  format: SessionFormat,
+): number {
   const fraction = PAUSE_FRACTION[isSleepFormat(format) ? 'sleep' : 'waking'];
-  const lineDurationsSec = lines.map(line => estimateSpokenDurationSec([line], format));
+  const lineDurationsSec = lines.map(line =>
+    estimateSpokenDurationSec([line], format),
+  );
   const pausesSec = getPauseRanges(lines, lineDurationsSec).map(
     ({minSec, maxSec}) => minSec + (maxSec - minSec) * fraction,
   );
@@ -68,21 +77,33 @@ function sumDurations(blocks: readonly TimedBlock[]): number {
   return calculateSum(blocks.map(({durationSec}) => durationSec));
 }
 
-function selectRequiredBlocks(pool: Pool, budgetSec: number, format: SessionFormat): Selection {
+function selectRequiredBlocks(
+  pool: Pool,
+  budgetSec: number,
+  format: SessionFormat,
+): Selection {
   const blocks = pool.blocks.map(block => ({
     ...block,
     durationSec: estimateDurationSec(block.lines, format),
   }));
   const shortestSec = Math.min(...blocks.map(({durationSec}) => durationSec));
-  const limitSec = Math.max(budgetSec / pool.minCount, shortestSec) * MAX_OVERRUN;
+  const limitSec =
+    Math.max(budgetSec / pool.minCount, shortestSec) * MAX_OVERRUN;
   const chosen = blocks
     .filter(({durationSec}) => durationSec <= limitSec)
     .slice(0, pool.minCount);
-  return {pool, chosen, remaining: blocks.filter(block => !chosen.includes(block))};
+  return {
+    pool,
+    chosen,
+    remaining: blocks.filter(block => !chosen.includes(block)),
+  };
 }
 
 /** The pool that would be least over its share halfway through its next block. */
-function findNeediestSelection(selections: Selection[], freeSec: number): Selection | undefined {
+function findNeediestSelection(
+  selections: Selection[],
+  freeSec: number,
+): Selection | undefined {
   const getLoad = ({pool, chosen, remaining}: Selection): number =>
     (sumDurations(chosen) + remaining[0].durationSec / 2) / pool.weight;
   return selections
@@ -95,7 +116,11 @@ function findNeediestSelection(selections: Selection[], freeSec: number): Select
     .sort((first, second) => getLoad(first) - getLoad(second))[0];
 }
 
-function selectBlocks(pools: Pool[], format: SessionFormat, lengthSec: number): Selection[] {
+function selectBlocks(
+  pools: Pool[],
+  format: SessionFormat,
+  lengthSec: number,
+): Selection[] {
   const totalWeight = calculateSum(pools.map(({weight}) => weight));
   const selections = pools.map(pool =>
     selectRequiredBlocks(pool, (lengthSec * pool.weight) / totalWeight, format),
@@ -111,15 +136,27 @@ function selectBlocks(pools: Pool[], format: SessionFormat, lengthSec: number): 
 }
 
 /** Takes each pool's required blocks, then adds blocks by weight until the time is full. */
-export function fillPlan(stages: Stage[], format: SessionFormat, lengthMin: number): Composition {
-  const selections = selectBlocks(stages.flatMap(({pools}) => pools), format, lengthMin * 60);
+export function fillPlan(
+  stages: Stage[],
+  format: SessionFormat,
+  lengthMin: number,
+): Composition {
+  const selections = selectBlocks(
+    stages.flatMap(({pools}) => pools),
+    format,
+    lengthMin * 60,
+  );
   const blocks = stages.flatMap(({heading, pools}) =>
     spreadLists(
-      ...selections.filter(({pool}) => pools.includes(pool)).map(({chosen}) => chosen),
+      ...selections
+        .filter(({pool}) => pools.includes(pool))
+        .map(({chosen}) => chosen),
     ).map(block => ({...block, heading})),
   );
   return {
-    script: blocks.flatMap(({lines, heading}) => lines.map(line => ({...line, stage: heading}))),
+    script: blocks.flatMap(({lines, heading}) =>
+      lines.map(line => ({...line, stage: heading})),
+    ),
     passageIds: blocks.flatMap(({passageId}) => passageId ?? []),
   };
 }

@@ -8,33 +8,65 @@ import {takeAtLeast, takeOne} from './fillPlan';
 import type {Block, Pool, Stage} from './fillPlan';
 import type {Sources} from './Sources';
 
-function listSuggestionPools(sources: Sources, personalization: Personalization, ending: HypnosisEnding): Pool[] {
+function listSuggestionPools(
+  sources: Sources,
+  personalization: Personalization,
+  ending: HypnosisEnding,
+): Pool[] {
   const imagery = sources.orderThemePassages(theme =>
     theme.imagery.filter(({isRestful}) => isRestful || ending === 'wake'),
   );
   const affirmations = createAffirmationBlocks(sources, personalization);
   return [
-    takeAtLeast(2, createSlotPassages(personalization.slots, sources.random), 10),
+    takeAtLeast(
+      2,
+      createSlotPassages(personalization.slots, sources.random),
+      10,
+    ),
     takeAtLeast(0, imagery, 11),
-    takeAtLeast(1, sources.orderThemePassages(theme => theme.suggestions), 15),
+    takeAtLeast(
+      1,
+      sources.orderThemePassages(theme => theme.suggestions),
+      15,
+    ),
     takeAtLeast(0, sources.orderPassages(HYPNOSIS_STAGES.suggestion), 2),
-    takeAtLeast(Math.min(1, personalization.profileAffirmations.length), affirmations, 2),
+    takeAtLeast(
+      Math.min(1, personalization.profileAffirmations.length),
+      affirmations,
+      2,
+    ),
   ];
 }
 
 /** Weights are percentages: introduction 5, induction 25, deepening 20, suggestion 40, return 10. */
-export function planHypnosis(sources: Sources, personalization: Personalization, ending: HypnosisEnding): Stage[] {
+export function planHypnosis(
+  sources: Sources,
+  personalization: Personalization,
+  ending: HypnosisEnding,
+): Stage[] {
   const orderStage = (name: keyof typeof HYPNOSIS_STAGES): Block[] =>
     sources.orderPassages(HYPNOSIS_STAGES[name]);
   const {introduction, induction, deepening, suggestion} = STAGE_HEADINGS;
   const lastStage = ending === 'sleep' ? 'sleepEnding' : 'return';
   return [
-    {heading: introduction, pools: [takeOne(orderStage('introduction'), 4), takeOne([{lines: personalization.acknowledgement}], 1)]},
+    {
+      heading: introduction,
+      pools: [
+        takeOne(orderStage('introduction'), 4),
+        takeOne([{lines: personalization.acknowledgement}], 1),
+      ],
+    },
     {heading: induction, pools: [takeOne(orderStage('induction'), 10)]},
     {heading: induction, pools: [takeAtLeast(0, orderStage('relaxation'), 15)]},
     {heading: deepening, pools: [takeOne(orderStage('countdown'), 8)]},
     {heading: deepening, pools: [takeAtLeast(0, orderStage('deepening'), 12)]},
-    {heading: suggestion, pools: listSuggestionPools(sources, personalization, ending)},
-    {heading: STAGE_HEADINGS[lastStage], pools: [takeOne(orderStage(lastStage), 10)]},
+    {
+      heading: suggestion,
+      pools: listSuggestionPools(sources, personalization, ending),
+    },
+    {
+      heading: STAGE_HEADINGS[lastStage],
+      pools: [takeOne(orderStage(lastStage), 10)],
+    },
   ];
 }

@@ -9,29 +9,51 @@ import type {Block, Stage} from './fillPlan';
 import type {Sources} from './Sources';
 
 /** Percentages of the session for the style's own passages and the theme's two kinds. */
-const STYLE_WEIGHTS: Record<MeditationStyle, {style: number; imagery: number; identity: number}> = {
+const STYLE_WEIGHTS: Record<
+  MeditationStyle,
+  {style: number; imagery: number; identity: number}
+> = {
   identity: {style: 14, imagery: 10, identity: 20},
   visualization: {style: 9, imagery: 28, identity: 7},
   calm: {style: 20, imagery: 17, identity: 7},
   sleep: {style: 24, imagery: 17, identity: 4},
 };
 
-function orderStage(sources: Sources, name: keyof typeof MEDITATION_STAGES): Block[] {
+function orderStage(
+  sources: Sources,
+  name: keyof typeof MEDITATION_STAGES,
+): Block[] {
   return sources.orderPassages(MEDITATION_STAGES[name]);
 }
 
-function planOpening(sources: Sources, {acknowledgement}: Personalization): Stage[] {
+function planOpening(
+  sources: Sources,
+  {acknowledgement}: Personalization,
+): Stage[] {
   return [
     {
       heading: STAGE_HEADINGS.arrive,
-      pools: [takeOne(orderStage(sources, 'arrive'), 7), takeOne([{lines: acknowledgement}], 1)],
+      pools: [
+        takeOne(orderStage(sources, 'arrive'), 7),
+        takeOne([{lines: acknowledgement}], 1),
+      ],
     },
-    {heading: STAGE_HEADINGS.breath, pools: [takeAtLeast(1, orderStage(sources, 'breath'), 7)]},
-    {heading: STAGE_HEADINGS.body, pools: [takeAtLeast(1, orderStage(sources, 'body'), 7)]},
+    {
+      heading: STAGE_HEADINGS.breath,
+      pools: [takeAtLeast(1, orderStage(sources, 'breath'), 7)],
+    },
+    {
+      heading: STAGE_HEADINGS.body,
+      pools: [takeAtLeast(1, orderStage(sources, 'body'), 7)],
+    },
   ];
 }
 
-function planWork(sources: Sources, personalization: Personalization, style: MeditationStyle): Stage[] {
+function planWork(
+  sources: Sources,
+  personalization: Personalization,
+  style: MeditationStyle,
+): Stage[] {
   const weights = STYLE_WEIGHTS[style];
   const imagery = sources.orderThemePassages(theme =>
     theme.imagery.filter(({isRestful}) => isRestful || style !== 'sleep'),
@@ -43,33 +65,59 @@ function planWork(sources: Sources, personalization: Personalization, style: Med
     pools: [takeAtLeast(0, orderStage(sources, style), weights.style)],
   };
   const themeStage = {
-    heading: style === 'sleep' ? STAGE_HEADINGS.intention : STAGE_HEADINGS[style],
+    heading:
+      style === 'sleep' ? STAGE_HEADINGS.intention : STAGE_HEADINGS[style],
     pools: [
       takeAtLeast(style === 'identity' ? 0 : 1, imagery, weights.imagery),
       takeAtLeast(style === 'identity' ? 1 : 0, identity, weights.identity),
-      takeAtLeast(2, createSlotPassages(personalization.slots, sources.random), 13),
+      takeAtLeast(
+        2,
+        createSlotPassages(personalization.slots, sources.random),
+        13,
+      ),
       takeAtLeast(0, orderStage(sources, 'practice'), 9),
-      takeAtLeast(Math.min(1, personalization.profileAffirmations.length), affirmations, 5),
+      takeAtLeast(
+        Math.min(1, personalization.profileAffirmations.length),
+        affirmations,
+        5,
+      ),
     ],
   };
   // The other styles prepare for the theme. Sleep passages lead away from it.
-  return style === 'sleep' ? [themeStage, styleStage] : [styleStage, themeStage];
+  return style === 'sleep'
+    ? [themeStage, styleStage]
+    : [styleStage, themeStage];
 }
 
 function planEnding(sources: Sources, style: MeditationStyle): Stage[] {
   if (style === 'sleep') {
-    return [{heading: STAGE_HEADINGS.sleep, pools: [takeOne(orderStage(sources, 'sleepClose'), 7)]}];
+    return [
+      {
+        heading: STAGE_HEADINGS.sleep,
+        pools: [takeOne(orderStage(sources, 'sleepClose'), 7)],
+      },
+    ];
   }
   return [
     {
       heading: STAGE_HEADINGS.integrate,
-      pools: [takeAtLeast(0, orderStage(sources, 'integrate'), 5), takeOne([createMantraBlock(sources)], 1)],
+      pools: [
+        takeAtLeast(0, orderStage(sources, 'integrate'), 5),
+        takeOne([createMantraBlock(sources)], 1),
+      ],
     },
-    {heading: STAGE_HEADINGS.close, pools: [takeOne(orderStage(sources, 'close'), 7)]},
+    {
+      heading: STAGE_HEADINGS.close,
+      pools: [takeOne(orderStage(sources, 'close'), 7)],
+    },
   ];
 }
 
-export function planMeditation(sources: Sources, personalization: Personalization, style: MeditationStyle): Stage[] {
+export function planMeditation(
+  sources: Sources,
+  personalization: Personalization,
+  style: MeditationStyle,
+): Stage[] {
   return [
     ...planOpening(sources, personalization),
     ...planWork(sources, personalization, style),

@@ -120,7 +120,10 @@ export function isCompletePhrase(
   if (nextWord === '' || GRAMMAR.clauseBoundaries.includes(nextWord)) {
     return true;
   }
-  const lastWords = clause.slice(start, end).map(({word}) => word).slice(-3);
+  const lastWords = clause
+    .slice(start, end)
+    .map(({word}) => word)
+    .slice(-3);
   return (
     GRAMMAR.phraseBoundaries.includes(nextWord) &&
     lastWords.length === 3 &&
