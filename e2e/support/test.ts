@@ -1,4 +1,9 @@
-import {test as baseTest, expect, type Page} from '@playwright/test';
+import {
+  test as baseTest,
+  type ConsoleMessage,
+  expect,
+  type Page,
+} from '@playwright/test';
 
 import {initializeDevApp} from '../../dev/functions/initializeDevApp';
 import {updateServerSettings} from '../../dev/functions/serverSettings';
@@ -10,15 +15,23 @@ import {DEFAULT_SERVER_SETTINGS} from '../../dev/ServerSettings';
 setEmulatorEnvironment(BROWSER_TEST_PORTS);
 initializeDevApp();
 
+// Reanimated prints this in development whenever Reduce Motion is on, as it is in these tests.
+const REDUCED_MOTION_NOTICE = '[Reanimated] Reduced motion setting is enabled';
+
+function isProblem(message: ConsoleMessage) {
+  // Chromium logs each refused request by itself. Only a console call has arguments.
+  return (
+    ['error', 'warning'].includes(message.type()) &&
+    message.args().length > 0 &&
+    !message.text().startsWith(REDUCED_MOTION_NOTICE)
+  );
+}
+
 function collectConsoleProblems(page: Page) {
   const problems: string[] = [];
   page.on('pageerror', error => problems.push(error.stack ?? error.message));
   page.on('console', message => {
-    // Chromium logs each refused request by itself. Only a console call has arguments.
-    if (
-      ['error', 'warning'].includes(message.type()) &&
-      message.args().length > 0
-    ) {
+    if (isProblem(message)) {
       problems.push(message.text());
     }
   });
