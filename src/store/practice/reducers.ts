@@ -1,1 +1,3 @@
-export const practiceReducers = {};
+import {practiceSlice} from './practiceSlice';
+
+export const practiceReducers = {practice: practiceSlice.reducer};

@@ -1,0 +1,4 @@
+export * from './practiceDate';
+export * from './program';
+export * from './reflection';
+export * from './streak';
