@@ -26,11 +26,17 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
-    // A pattern counts code points, as the app and the schemas do.
+    // The white space of JavaScript's trim(). The rules' own trim() keeps a no-break space and strips control characters.
+    function isTrimmed(value) {
+      let space = '[\\t-\\r \\x{A0}\\x{1680}\\x{2000}-\\x{200A}\\x{2028}\\x{2029}\\x{202F}\\x{205F}\\x{3000}\\x{FEFF}]';
+      return !value.matches('(?s)' + space + '.*|.*' + space);
+    }
+
+    // A pattern counts code points, as the app and the schemas do. size() counts an emoji twice.
     function isText(value, minLength, maxLength) {
       return value is string
-        && value == value.trim()
-        && value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}');
+        && value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}')
+        && isTrimmed(value);
     }
 
     function isOptionalTime(value) {
@@ -88,12 +94,31 @@ service cloud.firestore {
           && isText(request.resource.data.title, 1, 80);
       }
 
-      match /{collectionId}/{documentId} {
-        allow read: if collectionId in ['state', 'scripts', 'ledger', 'reflections', 'conversations', 'capsules']
-          && isOwner(uid);
+      match /scripts/{sessionId} {
+        allow read: if isOwner(uid);
+      }
+
+      match /state/{stateName} {
+        allow read: if isOwner(uid);
+      }
+
+      match /ledger/{entryId} {
+        allow read: if isOwner(uid);
+      }
+
+      match /reflections/{reflectionId} {
+        allow read: if isOwner(uid);
+      }
+
+      match /conversations/{conversationId} {
+        allow read: if isOwner(uid);
       }
 
       match /conversations/{conversationId}/messages/{messageId} {
+        allow read: if isOwner(uid);
+      }
+
+      match /capsules/{capsuleId} {
         allow read: if isOwner(uid);
       }
 
@@ -113,13 +138,36 @@ service cloud.firestore {
       }
     }
 
-    match /{collectionId}/{documentId} {
-      allow read: if collectionId in ['voices', 'music', 'liveEvents', 'resetClips', 'listenerCounts']
-        && isSignedIn();
+    match /voices/{voiceId} {
+      allow read: if isSignedIn();
+    }
 
-      match /scripts/{scriptId} {
-        allow get: if collectionId in ['liveSessions', 'liveEvents', 'resetClips'] && isSignedIn();
-      }
+    match /music/{musicId} {
+      allow read: if isSignedIn();
+    }
+
+    match /resetClips/{clipId} {
+      allow read: if isSignedIn();
+    }
+
+    match /resetClips/{clipId}/scripts/{scriptId} {
+      allow get: if isSignedIn();
+    }
+
+    match /liveEvents/{eventId} {
+      allow read: if isSignedIn();
+    }
+
+    match /liveEvents/{eventId}/scripts/{scriptId} {
+      allow get: if isSignedIn();
+    }
+
+    match /liveSessions/{sessionId}/scripts/{scriptId} {
+      allow get: if isSignedIn();
+    }
+
+    match /listenerCounts/{roomId} {
+      allow read: if isSignedIn();
     }
 
     match /livePresence/{uid} {

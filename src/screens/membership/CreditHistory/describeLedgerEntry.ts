@@ -46,7 +46,7 @@ export function describeLedgerEntry({
 
 export function formatDelta(delta: number): string {
   if (delta === 0) {
-    return 'Included';
+    return 'No charge';
   }
   return delta > 0 ? `+${delta}` : `−${-delta}`;
 }

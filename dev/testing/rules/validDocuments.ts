@@ -1,0 +1,23 @@
+import {serverTimestamp} from 'firebase/firestore';
+
+// One valid document for each collection that a client can write.
+export const PROFILE = {
+  birthDate: '1990-04-12',
+  focus: 'Trust my voice at work.',
+  timezone: 'Europe/London',
+  reminderTime: '08:30',
+  reflectionReminderTime: null,
+  createdAt: serverTimestamp(),
+};
+export const AFFIRMATION = {
+  text: 'I take my time.',
+  showInWidget: true,
+  order: 0,
+};
+export const FAVOURITE = {createdAt: serverTimestamp()};
+export const SESSION = {
+  title: 'A steady voice',
+  status: 'draft',
+  creditCost: 4,
+};
+export const PRESENCE = {roomId: 'event_60', seenAt: serverTimestamp()};

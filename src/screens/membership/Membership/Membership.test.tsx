@@ -1,0 +1,53 @@
+import {fireEventAsync, screen} from '@testing-library/react-native';
+
+import {
+  answerFunctionCalls,
+  renderMembershipRoute,
+} from '../../../../dev/testing/app/membership';
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  [
+    'none',
+    'Live sessions and resets are free',
+    'Credits come with a membership',
+  ],
+  ['trial', 'First payment on March 17, 2027', '100 more on March 17, 2027'],
+  ['active', 'Renews on March 17, 2027', '100 more on March 17, 2027'],
+  [
+    'grace',
+    'Full access until April 2, 2027',
+    '100 more once your payment goes through',
+  ],
+  [
+    'expired',
+    'Last period ended on March 17, 2027',
+    'Kept for when you come back',
+  ],
+] as const)(
+  'status %s shows "%s" and "%s"',
+  async (status, summary, nextGrant) => {
+    await renderMembershipRoute('Membership', {status});
+
+    expect(screen.getByText(summary)).toBeVisible();
+    expect(screen.getByText(nextGrant)).toBeVisible();
+  },
+);
+
+test.each([
+  ['active', /Your membership is restored/],
+  ['expired', /that membership has ended/],
+])('restoring an %s subscription says so', async (status, expectedMessage) => {
+  const {services} = await renderMembershipRoute('Membership', {
+    status: 'none',
+  });
+  await services.billing.purchase('sotto.monthly');
+  answerFunctionCalls({result: {status}});
+
+  await fireEventAsync.press(
+    screen.getByRole('button', {name: 'Restore purchases'}),
+  );
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
