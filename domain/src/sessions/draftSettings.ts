@@ -11,9 +11,9 @@ export const GOAL_LIMITS = {min: 1, max: 120};
 /** The words that complete "I want to…". */
 export const goalSchema = createTextSchema(GOAL_LIMITS);
 
-export function clampLengthMin(lengthMin: number, modality: Modality): number {
+function isLengthAllowed(lengthMin: number, modality: Modality): boolean {
   const {min, max} = getLengthLimits(modality);
-  return Math.min(max, Math.max(min, lengthMin));
+  return lengthMin >= min && lengthMin <= max;
 }
 
 export function isVoiceAllowed(
@@ -39,8 +39,7 @@ export const draftSettingsSchema = z
     musicId: idSchema.nullable(),
   })
   .refine(
-    ({lengthMin, format}) =>
-      lengthMin === clampLengthMin(lengthMin, format.modality),
+    ({lengthMin, format}) => isLengthAllowed(lengthMin, format.modality),
     {path: ['lengthMin']},
   );
 export type DraftSettings = z.infer<typeof draftSettingsSchema>;

@@ -2,7 +2,10 @@ import {z} from 'zod';
 
 import {FOCUS_LIMITS, focusSchema} from '../profile';
 import {safetyCategorySchema} from '../safety';
-import {createTextSchema} from '../schemas';
+import {createTextSchema, emptySchema, idSchema} from '../schemas';
+import {meditationStyleSchema} from '../scripts';
+import {draftSettingsSchema, intentionSchema} from '../sessions';
+import {themeIdSchema} from '../themes';
 
 const MAX_SCREENED_TEXT_COUNT = 50;
 
@@ -34,4 +37,40 @@ export const screenTextsContract = {
   responseSchema: safetyResultSchema.and(
     z.object({lineIndex: z.number().nullable()}),
   ),
+};
+
+const intentionAnalysisSchema = safetyResultSchema.and(
+  z.object({
+    /** The three most probable, best first, each with the meditation style that suits it. */
+    themes: z.array(
+      z.object({themeId: themeIdSchema, style: meditationStyleSchema}),
+    ),
+    /** True when an "I want to…" completion would make the script more personal. */
+    needsGoal: z.boolean(),
+  }),
+);
+export type IntentionAnalysis = z.infer<typeof intentionAnalysisSchema>;
+
+export const analyzeIntentionContract = {
+  name: 'analyzeIntention',
+  requestSchema: z.object({intention: intentionSchema}),
+  responseSchema: intentionAnalysisSchema,
+};
+
+/** Writes a new draft, or rewrites one from its stored settings. A repeated request changes nothing. */
+export const generateScriptContract = {
+  name: 'generateScript',
+  requestSchema: z.discriminatedUnion('kind', [
+    z.object({
+      kind: z.literal('create'),
+      sessionId: idSchema,
+      settings: draftSettingsSchema,
+    }),
+    z.object({
+      kind: z.literal('regenerate'),
+      sessionId: idSchema,
+      generationId: idSchema,
+    }),
+  ]),
+  responseSchema: emptySchema,
 };

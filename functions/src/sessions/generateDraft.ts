@@ -1,0 +1,24 @@
+import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
+import type {generateScriptContract} from '@sotto/domain/writing';
+
+import type {UserContext} from '../platform/context';
+import {createDraft} from './createDraft';
+import {regenerateDraft} from './regenerateDraft';
+
+/** Handles the `generateScript` callable. */
+export async function generateDraft(
+  context: UserContext,
+  request: ParsedRequest<typeof generateScriptContract>,
+): Promise<CallableResponse<typeof generateScriptContract>> {
+  const {sessionId} = request;
+  if (request.kind === 'create') {
+    await createDraft(context, {
+      ...request.settings,
+      sessionId,
+      source: 'create',
+    });
+  } else {
+    await regenerateDraft(context, sessionId, request.generationId);
+  }
+  return {};
+}
