@@ -1,6 +1,20 @@
 import type {ReactElement} from 'react';
-import {Text} from 'react-native';
 
-export function ScriptReview(): ReactElement {
-  return <Text>ScriptReview</Text>;
+import {SessionLoader} from '../../../components/features/create/SessionLoader';
+import type {ScreenProps} from '../../../navigation/routes';
+import {ScriptEditor} from './ScriptEditor';
+
+export function ScriptReview({
+  route,
+}: ScreenProps<'ScriptReview'>): ReactElement {
+  return (
+    <SessionLoader sessionId={route.params.sessionId} title="Your script">
+      {loadedSession => (
+        <ScriptEditor
+          key={loadedSession.draftScript.generationId}
+          {...loadedSession}
+        />
+      )}
+    </SessionLoader>
+  );
 }

@@ -1,0 +1,87 @@
+import type {ReactElement, ReactNode} from 'react';
+
+import {useAudioPreview} from '../../../../hooks/playback/useAudioPreview';
+import {Stack} from '../../../layout';
+import {BottomSheet} from '../../../modals';
+import {IconButton, Notice, OptionRow} from '../../../ui';
+
+export interface PreviewOption<Id> {
+  id: Id;
+  name: string;
+  description: string;
+  /** An option without a sample has no preview button. */
+  audioPath?: string;
+}
+
+interface PreviewSheetProps<Id> {
+  isVisible: boolean;
+  title: string;
+  options: readonly PreviewOption<Id>[];
+  selectedId: Id;
+  /** Called after `onClose`. */
+  onSelect: (id: Id) => void;
+  onClose: () => void;
+  /** Drawn below the options. */
+  children?: ReactNode;
+}
+
+/** A choice between sounds that can each be heard first. */
+export function PreviewSheet<Id>({
+  isVisible,
+  title,
+  options,
+  selectedId,
+  onSelect,
+  onClose,
+  children,
+}: PreviewSheetProps<Id>): ReactElement {
+  const preview = useAudioPreview();
+
+  function closeSheet(): void {
+    preview.stopPreview();
+    onClose();
+  }
+
+  function selectOption(id: Id): void {
+    closeSheet();
+    onSelect(id);
+  }
+
+  function renderPreviewButton(name: string, audioPath: string): ReactElement {
+    const status = preview.getStatus({audioPath});
+    return (
+      <IconButton
+        icon={status === 'idle' ? 'play' : 'square'}
+        accessibilityLabel={`${status === 'idle' ? 'Preview' : 'Stop'} ${name}`}
+        isLoading={status === 'loading'}
+        onPress={() => preview.togglePreview({audioPath})}
+      />
+    );
+  }
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={title}
+      footer={
+        preview.errorMessage && (
+          <Notice variant="error" message={preview.errorMessage} />
+        )
+      }
+      onClose={closeSheet}>
+      <Stack role="radiogroup" gap="sm">
+        {options.map(({id, name, description, audioPath}) => (
+          <OptionRow
+            key={name}
+            title={name}
+            subtitle={description}
+            isSelected={id === selectedId}
+            trailing={audioPath && renderPreviewButton(name, audioPath)}
+            onPress={() => selectOption(id)}
+          />
+        ))}
+      </Stack>
+      {children}
+    </BottomSheet>
+  );
+}

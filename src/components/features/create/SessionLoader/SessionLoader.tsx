@@ -1,0 +1,87 @@
+import {
+  type DraftScript,
+  draftScriptSchema,
+  getScriptPath,
+  getSessionPath,
+  type Session,
+  sessionSchema,
+} from '@sotto/domain/sessions';
+import type {ReactElement} from 'react';
+
+import {useAccountScope} from '../../../../hooks/useAccountScope';
+import {useAppNavigation} from '../../../../hooks/useAppNavigation';
+import {useDocument} from '../../../../hooks/useDocument';
+import {useIsOnline} from '../../../../hooks/useIsOnline';
+import {Screen, ScreenHeader} from '../../../layout';
+import {EmptyState, ErrorState, LoadingState, Skeleton} from '../../../ui';
+
+export interface LoadedSession {
+  session: Session;
+  draftScript: DraftScript;
+}
+
+interface SessionLoaderProps {
+  sessionId: string;
+  /** The header of the loading, offline, error and deleted states. */
+  title: string;
+  children: (loadedSession: LoadedSession) => ReactElement;
+}
+
+/** Listens to a session and its script, and fills the screen until both have arrived. */
+export function SessionLoader({
+  sessionId,
+  title,
+  children: renderContent,
+}: SessionLoaderProps): ReactElement {
+  const {uid} = useAccountScope();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const session = useDocument(getSessionPath(uid, sessionId), sessionSchema);
+  const script = useDocument(getScriptPath(uid, sessionId), draftScriptSchema);
+
+  function retryListeners(): void {
+    session.retry();
+    script.retry();
+  }
+
+  function renderState(): ReactElement {
+    const errorMessage = session.errorMessage ?? script.errorMessage;
+    if (session.data === null) {
+      return (
+        <EmptyState
+          icon="trash"
+          title="This session was deleted"
+          message="Your other sessions are still in My sessions."
+          action={{label: 'Go back', onPress: navigation.goBack}}
+        />
+      );
+    }
+    if (!isOnline) {
+      return (
+        <EmptyState
+          icon="cloud-off"
+          title="This needs a connection"
+          message="It will open here as soon as you’re back online."
+        />
+      );
+    }
+    if (errorMessage) {
+      return <ErrorState message={errorMessage} onRetry={retryListeners} />;
+    }
+    return (
+      <LoadingState onRetry={retryListeners}>
+        <Skeleton shape="list" rowCount={1} />
+        <Skeleton shape="text" />
+      </LoadingState>
+    );
+  }
+
+  if (session.data && script.data) {
+    return renderContent({session: session.data, draftScript: script.data});
+  }
+  return (
+    <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
+      {renderState()}
+    </Screen>
+  );
+}

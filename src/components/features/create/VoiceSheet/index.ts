@@ -1,0 +1,1 @@
+export {VoiceSheet} from './VoiceSheet';

@@ -1,0 +1,60 @@
+import type {ScriptLine} from '@sotto/domain/scripts';
+import {approveSessionContract, type Session} from '@sotto/domain/sessions';
+
+import {ROUTES} from '../../navigation/routes';
+import {formatCount} from '../../services/format/formatCount';
+import {callFunction} from '../../services/server/callFunction';
+import {useMembership} from '../account/useMembership';
+import {useAccountScope} from '../useAccountScope';
+import {type Action, useAction} from '../useAction';
+import {useAppNavigation} from '../useAppNavigation';
+import {useIsOnline} from '../useIsOnline';
+
+export interface ApprovalBlocker {
+  message: string;
+  action?: {label: string; onPress: () => void};
+}
+
+export interface Approval extends Action<[options: {isConfirmed: boolean}]> {
+  /** Why the account cannot approve the session now. */
+  blocker: ApprovalBlocker | null;
+}
+
+function useApprovalBlocker(creditCost: number): ApprovalBlocker | null {
+  const navigation = useAppNavigation();
+  const {hasAccess, balance} = useMembership();
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return {message: 'Voicing needs a connection. Your script is saved.'};
+  }
+  if (!hasAccess) {
+    return {
+      message: 'Voicing a session is part of the membership.',
+      action: {
+        label: 'See membership',
+        onPress: () => navigation.navigate(ROUTES.PAYWALL),
+      },
+    };
+  }
+  if (balance < creditCost) {
+    return {
+      message: `This session costs ${formatCount(creditCost, 'credit')}, and you have ${balance}. It will wait in My sessions until your next credits arrive.`,
+    };
+  }
+  return null;
+}
+
+/** Approves a draft or retries a failed session. Either spends `session.creditCost`. */
+export function useApproval(session: Session, script: ScriptLine[]): Approval {
+  const scope = useAccountScope();
+  const blocker = useApprovalBlocker(session.creditCost);
+  const action = useAction(({isConfirmed}: {isConfirmed: boolean}) =>
+    callFunction(scope, approveSessionContract, {
+      sessionId: session.id,
+      attemptNumber: session.attemptNumber + 1,
+      script,
+      isConfirmed,
+    }),
+  );
+  return {...action, blocker};
+}

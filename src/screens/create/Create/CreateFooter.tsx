@@ -1,0 +1,71 @@
+import {calculateSessionCost} from '@sotto/domain/credits';
+import type {ReactElement} from 'react';
+
+import {AppText, Button, Notice} from '../../../components/ui';
+import {useMembership} from '../../../hooks/account/useMembership';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {formatCount} from '../../../services/format/formatCount';
+import type {CreateState} from './useCreate';
+
+function CostCaption({lengthMin}: {lengthMin: number}): ReactElement {
+  const {balance} = useMembership();
+  const creditCost = calculateSessionCost(lengthMin);
+  const cost = formatCount(creditCost, 'credit');
+  const isAffordable = creditCost <= balance;
+  return (
+    <AppText
+      variant="caption"
+      align="center"
+      color={isAffordable ? 'textSecondary' : 'error'}>
+      {isAffordable
+        ? `Writing is free. You spend ${cost} only when you approve.`
+        : `Writing is free, but voicing costs ${cost}, and you have ${balance}.`}
+    </AppText>
+  );
+}
+
+export function CreateFooter({
+  step,
+  setStep,
+  form,
+  check,
+  settings,
+  generation,
+}: CreateState): ReactElement {
+  const isOnline = useIsOnline();
+  const {errorMessage, ...buttonProps} = {
+    modality: {
+      label: 'Continue',
+      errorMessage: null,
+      onPress: () => setStep('intention'),
+    },
+    intention: {
+      label: check.analysis ? 'That’s right' : 'Continue',
+      errorMessage: check.submission.errorMessage,
+      isLoading: check.submission.isPending,
+      onPress: () => check.submission.run(),
+    },
+    sound: {
+      label: 'Write my script',
+      errorMessage: generation.errorMessage,
+      isLoading: generation.isPending,
+      onPress: () => settings && generation.run(settings),
+    },
+  }[step];
+
+  return (
+    <>
+      {!isOnline && (
+        <Notice
+          icon="cloud-off"
+          message="Creating needs a connection. What you’ve entered is saved."
+        />
+      )}
+      {isOnline && errorMessage && (
+        <Notice variant="error" message={errorMessage} />
+      )}
+      {step === 'sound' && <CostCaption lengthMin={form.values.lengthMin} />}
+      <Button {...buttonProps} isDisabled={!isOnline || !form.isLoaded} />
+    </>
+  );
+}

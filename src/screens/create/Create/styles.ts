@@ -1,0 +1,22 @@
+import {StyleSheet} from 'react-native';
+
+import {colors, radii, spacing} from '../../../theme';
+
+export const styles = StyleSheet.create({
+  fill: {flex: 1},
+  // Two cards fit in a row, and three do not.
+  modalityCard: {flexBasis: '40%', flexGrow: 1},
+  sectionTitle: {paddingHorizontal: spacing.xs},
+  lengthTrack: {
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  lengthOption: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  selectedLength: {backgroundColor: colors.primary},
+});
