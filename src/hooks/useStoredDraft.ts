@@ -1,52 +1,19 @@
-import {useEffect, useState} from 'react';
 import type {z} from 'zod';
 
-import {
-  getAccountKey,
-  readStoredValue,
-  writeStoredValue,
-} from '../services/storage/storedValue';
+import {getAccountKey} from '../services/storage/storedValue';
 import {useAccountScope} from './useAccountScope';
+import {type StoredDraft, useStoredState} from './useStoredState';
 
-export interface StoredDraft<Draft> {
-  draft: Draft;
-  isLoaded: boolean;
-  setDraft(draft: Draft): void;
-  clearDraft(): void;
-}
-
-/** Form state that survives a restart. `schema` must accept unfinished input. */
+/** `useStoredState` under a key of the signed-in account. */
 export function useStoredDraft<Draft>(
   name: string,
   schema: z.ZodType<Draft>,
   emptyDraft: Draft,
 ): StoredDraft<Draft> {
-  const {storage, uid} = useAccountScope();
-  const key = getAccountKey(uid, `draft:${name}`);
-  const [entry, setEntry] = useState<{key: string; draft: Draft | null} | null>(
-    null,
+  const {uid} = useAccountScope();
+  return useStoredState(
+    getAccountKey(uid, `draft:${name}`),
+    schema,
+    emptyDraft,
   );
-
-  useEffect(() => {
-    readStoredValue(storage, key, schema).then(draft =>
-      // Text typed while the read was pending wins.
-      setEntry(currentEntry =>
-        currentEntry?.key === key ? currentEntry : {key, draft},
-      ),
-    );
-  }, [storage, key, schema]);
-
-  const isLoaded = entry?.key === key;
-  return {
-    draft: (isLoaded ? entry.draft : null) ?? emptyDraft,
-    isLoaded,
-    setDraft(draft) {
-      setEntry({key, draft});
-      writeStoredValue(storage, key, draft);
-    },
-    clearDraft() {
-      setEntry({key, draft: null});
-      storage.removeItem(key);
-    },
-  };
 }

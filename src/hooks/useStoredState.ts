@@ -1,0 +1,50 @@
+import {useEffect, useState} from 'react';
+import type {z} from 'zod';
+
+import {
+  readStoredValue,
+  writeStoredValue,
+} from '../services/storage/storedValue';
+import {useDeviceServices} from './useDeviceServices';
+
+export interface StoredDraft<Draft> {
+  draft: Draft;
+  isLoaded: boolean;
+  setDraft(draft: Draft): void;
+  clearDraft(): void;
+}
+
+/** Form state that survives a restart. `schema` must accept unfinished input. */
+export function useStoredState<Draft>(
+  key: string,
+  schema: z.ZodType<Draft>,
+  emptyDraft: Draft,
+): StoredDraft<Draft> {
+  const {storage} = useDeviceServices();
+  const [entry, setEntry] = useState<{key: string; draft: Draft | null} | null>(
+    null,
+  );
+
+  useEffect(() => {
+    readStoredValue(storage, key, schema).then(draft =>
+      // Text typed while the read was pending wins.
+      setEntry(currentEntry =>
+        currentEntry?.key === key ? currentEntry : {key, draft},
+      ),
+    );
+  }, [storage, key, schema]);
+
+  const isLoaded = entry?.key === key;
+  return {
+    draft: (isLoaded ? entry.draft : null) ?? emptyDraft,
+    isLoaded,
+    setDraft(draft) {
+      setEntry({key, draft});
+      writeStoredValue(storage, key, draft);
+    },
+    clearDraft() {
+      setEntry({key, draft: null});
+      storage.removeItem(key);
+    },
+  };
+}
