@@ -1,4 +1,3 @@
-import {AppError} from '@sotto/domain/errors';
 import {parseSnapshot} from '@sotto/domain/schemas';
 import {type SessionScript, sessionScriptSchema} from '@sotto/domain/sessions';
 import {doc, getDocFromServer} from 'firebase/firestore';
@@ -37,13 +36,13 @@ export function cacheScript(
   );
 }
 
-/** Reads the script and timing of `audioPath` from disk, or else from the document at `scriptPath`. */
+/** Reads a script from disk, or else from the document at `scriptPath`. Only a script with audio is cached. */
 export async function loadScript(
   scope: AccountScope,
-  audioPath: string,
+  audioPath: string | null,
   scriptPath: string,
-): Promise<SessionScript> {
-  const cachedScript = await readCachedScript(scope, audioPath);
+): Promise<SessionScript | null> {
+  const cachedScript = audioPath && (await readCachedScript(scope, audioPath));
   if (cachedScript) {
     return cachedScript;
   }
@@ -51,12 +50,8 @@ export async function loadScript(
     getDocFromServer(doc(scope.firebase.firestore, scriptPath)),
   );
   const script = parseSnapshot(snapshot, sessionScriptSchema);
-  if (!script?.timing) {
-    throw new AppError(
-      'not-found',
-      `No timed script exists at scriptPath=${scriptPath}`,
-    );
+  if (script && audioPath) {
+    await cacheScript(scope, audioPath, script);
   }
-  await cacheScript(scope, audioPath, script);
   return script;
 }

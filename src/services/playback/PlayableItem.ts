@@ -17,3 +17,12 @@ export interface PlayableItem {
   /** Live events only: the position that everyone hears now. */
   getLiveOffsetSec?(): number;
 }
+
+/** Resets and live events have no resume point and no ratings. */
+export function isFullSession({kind}: PlayableItem): boolean {
+  return kind === 'session' || kind === 'library';
+}
+
+export function hasRatings(item: PlayableItem): boolean {
+  return item.modality === 'eft' && isFullSession(item);
+}

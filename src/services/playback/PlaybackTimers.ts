@@ -3,7 +3,11 @@ import {MINUTE_MS, SECOND_MS} from '@sotto/domain/time';
 
 import type {Clock} from '../../device/clock';
 import type {ObservableState} from '../ObservableState';
-import type {Countdown, PlaybackState} from './playbackState';
+import {
+  type Countdown,
+  getDeadlineMs,
+  type PlaybackState,
+} from './playbackState';
 
 export const MAX_REPEAT_MIN = 8 * 60;
 
@@ -37,25 +41,19 @@ export class PlaybackTimers {
   }
 
   getRemainingTimes(): RemainingTimes {
-    const {item, positionSec, repeat, sleepTimer, shouldSleepAtEnd} =
-      this.state.current;
+    const {item, positionSec, repeat, shouldSleepAtEnd} = this.state.current;
     const untilEndSec =
       item && !repeat ? item.durationSec - positionSec : Infinity;
-    const untilDeadlineSec = Math.min(
-      this.getRemainingSec(sleepTimer),
-      this.getRemainingSec(repeat),
-    );
     return {
       untilEndSec,
-      untilSleepSec: shouldSleepAtEnd ? untilEndSec : untilDeadlineSec,
+      untilSleepSec: shouldSleepAtEnd
+        ? untilEndSec
+        : this.getUntilDeadlineSec(),
     };
   }
 
   hasExpired(): boolean {
-    const {sleepTimer, repeat} = this.state.current;
-    return [sleepTimer, repeat].some(
-      countdown => this.getRemainingSec(countdown) <= 0,
-    );
+    return this.getUntilDeadlineSec() <= 0;
   }
 
   clearIfExpired(): void {
@@ -64,10 +62,10 @@ export class PlaybackTimers {
     }
   }
 
-  private getRemainingSec(countdown: Countdown | null): number {
-    return countdown
-      ? (countdown.deadlineMs - this.clock.getNow()) / SECOND_MS
-      : Infinity;
+  private getUntilDeadlineSec(): number {
+    return (
+      (getDeadlineMs(this.state.current) - this.clock.getNow()) / SECOND_MS
+    );
   }
 
   private createCountdown(durationMin: number | null): Countdown | null {

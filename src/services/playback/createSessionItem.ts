@@ -1,24 +1,13 @@
-import {getUserPath} from '@sotto/domain/paths';
-import type {Session} from '@sotto/domain/sessions';
+import {getScriptPath} from '@sotto/domain/sessions';
 import {VOICE_NAMES} from '@sotto/domain/voices';
 
+import type {SessionSummary} from '../sessions/sessionSummary';
 import type {PlayableItem} from './PlayableItem';
-
-export type PlayableSession = Pick<
-  Session,
-  | 'id'
-  | 'title'
-  | 'modality'
-  | 'voiceId'
-  | 'musicId'
-  | 'audioPath'
-  | 'durationSec'
->;
 
 /** Null until the session has audio. */
 export function createSessionItem(
   uid: string,
-  session: PlayableSession,
+  session: SessionSummary,
 ): PlayableItem | null {
   const {id, title, modality, voiceId, musicId, audioPath, durationSec} =
     session;
@@ -34,6 +23,6 @@ export function createSessionItem(
     audioPath,
     durationSec,
     musicId,
-    scriptPath: getUserPath(uid, 'scripts', id),
+    scriptPath: getScriptPath(uid, id),
   };
 }

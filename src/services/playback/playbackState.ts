@@ -48,3 +48,11 @@ export const IDLE_STATE: PlaybackState = {
 export function isTrackLoaded({status}: PlaybackState): boolean {
   return status === 'playing' || status === 'paused';
 }
+
+/** When the sleep timer or the repeat ends, whichever is first. Infinity when neither is set. */
+export function getDeadlineMs({sleepTimer, repeat}: PlaybackState): EpochMs {
+  return Math.min(
+    sleepTimer?.deadlineMs ?? Infinity,
+    repeat?.deadlineMs ?? Infinity,
+  );
+}

@@ -6,7 +6,7 @@ import {
   readStoredValue,
   writeStoredValue,
 } from '../storage/storedValue';
-import type {PlayableItem} from './PlayableItem';
+import {hasRatings, isFullSession, type PlayableItem} from './PlayableItem';
 import type {PlaybackState} from './playbackState';
 
 /** An item that stops this close to either end starts from the beginning next time. */
@@ -24,11 +24,6 @@ type StartState = z.infer<typeof resumePointSchema> & {
 
 function getResumeKey(uid: string, itemId: string): string {
   return getAccountKey(uid, `resumePoint:${itemId}`);
-}
-
-/** Resets and live events have no resume point and no ratings. */
-export function isFullSession({kind}: PlayableItem): boolean {
-  return kind === 'session' || kind === 'library';
 }
 
 export async function readStartState(
@@ -51,7 +46,7 @@ export async function readStartState(
     positionSec: 0,
     musicId: (point ?? item).musicId,
     ratingBefore: null,
-    isAwaitingRating: item.modality === 'eft' && isFullSession(item),
+    isAwaitingRating: hasRatings(item),
   };
 }
 

@@ -1,3 +1,7 @@
 import {playerSlice} from './playerSlice';
+import {sessionsSlice} from './sessionsSlice';
 
-export const playerReducers = {player: playerSlice.reducer};
+export const playerReducers = {
+  player: playerSlice.reducer,
+  sessions: sessionsSlice.reducer,
+};

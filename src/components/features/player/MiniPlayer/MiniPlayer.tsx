@@ -1,3 +1,63 @@
-export function MiniPlayer(): null {
-  return null;
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {useAudioServices} from '../../../../hooks/playback/useAudioServices';
+import {usePlaybackState} from '../../../../hooks/playback/usePlaybackState';
+import {useAppNavigation} from '../../../../hooks/useAppNavigation';
+import {ROUTES} from '../../../../navigation/routes';
+import {getItemLabel} from '../../../../services/playback/getItemLabel';
+import type {PlaybackStatus} from '../../../../services/playback/playbackState';
+import {sizes} from '../../../../theme';
+import {AppText, IconButton, Thumbnail, Touchable} from '../../../ui';
+import {PlayPauseButton} from '../PlayPauseButton';
+import {MiniProgress} from './MiniProgress';
+import {styles} from './styles';
+
+const STATUS_LABELS: Partial<Record<PlaybackStatus, string>> = {
+  loading: 'Getting ready…',
+  paused: 'Paused',
+  completed: 'Finished',
+  failed: 'Couldn’t play',
+};
+
+export function MiniPlayer(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const {controller} = useAudioServices();
+  const item = usePlaybackState(state => state.item);
+  const status = usePlaybackState(state => state.status);
+  if (!item) {
+    return null;
+  }
+  return (
+    <View style={styles.container}>
+      <Touchable
+        accessibilityLabel={`Open the player: ${item.title}`}
+        style={styles.summary}
+        onPress={() => navigation.navigate(ROUTES.PLAYER)}>
+        <Thumbnail
+          artwork={{modality: item.modality, seed: item.id}}
+          size={sizes.thumbnailSmall}
+        />
+        <View style={styles.text}>
+          <AppText variant="labelSmall" numberOfLines={1}>
+            {item.title}
+          </AppText>
+          <AppText
+            variant="caption"
+            color={status === 'failed' ? 'error' : 'textSecondary'}
+            numberOfLines={1}>
+            {STATUS_LABELS[status] ?? getItemLabel(item)}
+          </AppText>
+        </View>
+      </Touchable>
+      <PlayPauseButton />
+      <IconButton
+        icon="x"
+        variant="quiet"
+        accessibilityLabel="Stop playing"
+        onPress={() => controller.stop()}
+      />
+      <MiniProgress />
+    </View>
+  );
 }

@@ -1,0 +1,71 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {ScriptLine} from '@sotto/domain/scripts';
+import type {SessionScript} from '@sotto/domain/sessions';
+import {type ReactElement, useEffect, useRef, useState} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import {ScriptRow} from './ScriptRow';
+import {styles} from './styles';
+
+const ACTIVE_LINE_VIEW_POSITION = 0.3;
+
+interface ScriptListProps {
+  script: SessionScript;
+  header?: ReactElement;
+  /** The list follows this line until the user scrolls. */
+  activeIndex?: number;
+  onPressLine?: (lineIndex: number) => void;
+}
+
+export function ScriptList({
+  script: {script: lines, timing},
+  header,
+  activeIndex = -1,
+  onPressLine,
+}: ScriptListProps): ReactElement {
+  const listRef = useRef<FlashListRef<ScriptLine>>(null);
+  const isFollowingRef = useRef(true);
+  const isMotionReduced = useReducedMotion();
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    if (isLoaded && activeIndex >= 0 && isFollowingRef.current) {
+      listRef.current?.scrollToIndex({
+        index: activeIndex,
+        viewPosition: ACTIVE_LINE_VIEW_POSITION,
+        animated: !isMotionReduced,
+      });
+    }
+  }, [isLoaded, activeIndex, isMotionReduced]);
+
+  function selectLine(lineIndex: number): void {
+    isFollowingRef.current = true;
+    onPressLine?.(lineIndex);
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={lines}
+      extraData={activeIndex}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.content}
+      indicatorStyle="white"
+      onLoad={() => setIsLoaded(true)}
+      onScrollBeginDrag={() => {
+        isFollowingRef.current = false;
+      }}
+      renderItem={({item: line, index}) => (
+        <ScriptRow
+          line={line}
+          heading={
+            line.stage === lines[index - 1]?.stage ? undefined : line.stage
+          }
+          startSec={timing?.lines[index].startSec}
+          isActive={index === activeIndex}
+          onPress={onPressLine && (() => selectLine(index))}
+        />
+      )}
+    />
+  );
+}

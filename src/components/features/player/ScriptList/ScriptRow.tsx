@@ -1,0 +1,52 @@
+import type {ScriptLine} from '@sotto/domain/scripts';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {formatDuration} from '../../../../services/format/formatDuration';
+import {AppText, OptionalTouchable} from '../../../ui';
+import {styles} from './styles';
+
+interface ScriptRowProps {
+  line: ScriptLine;
+  heading: string | undefined;
+  startSec: number | undefined;
+  isActive: boolean;
+  onPress: (() => void) | undefined;
+}
+
+export function ScriptRow({
+  line,
+  heading,
+  startSec,
+  isActive,
+  onPress,
+}: ScriptRowProps): ReactElement {
+  return (
+    <View>
+      {heading && (
+        <AppText
+          role="heading"
+          variant="overline"
+          color="textSecondary"
+          style={styles.heading}>
+          {heading}
+        </AppText>
+      )}
+      <OptionalTouchable
+        accessibilityLabel={line.line}
+        accessibilityHint="Moves the session to this line"
+        aria-selected={isActive}
+        style={[styles.row, isActive && styles.activeRow]}
+        onPress={onPress}>
+        <AppText variant="bodyLarge" style={styles.text}>
+          {line.line}
+        </AppText>
+        {startSec !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {formatDuration(startSec)}
+          </AppText>
+        )}
+      </OptionalTouchable>
+    </View>
+  );
+}

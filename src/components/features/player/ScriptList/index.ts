@@ -1,0 +1,2 @@
+export * from './ScriptList';
+export * from './ScriptPlaceholder';

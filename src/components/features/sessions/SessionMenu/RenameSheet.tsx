@@ -1,0 +1,71 @@
+import {getValidationMessage} from '@sotto/domain/schemas';
+import {SESSION_TITLE_LIMITS, sessionTitleSchema} from '@sotto/domain/sessions';
+import {type ReactElement, useState} from 'react';
+import {z} from 'zod';
+
+import {useAudioServices} from '../../../../hooks/playback/useAudioServices';
+import {useAccountScope} from '../../../../hooks/useAccountScope';
+import {useAction} from '../../../../hooks/useAction';
+import {useStoredDraft} from '../../../../hooks/useStoredDraft';
+import {renameSession} from '../../../../services/sessions/renameSession';
+import {BottomSheet} from '../../../modals';
+import {Button, TextField, useToast} from '../../../ui';
+import type {SessionSheetProps} from './sheetTypes';
+
+const draftSchema = z.string();
+
+export function RenameSheet({
+  session,
+  ...sheetProps
+}: SessionSheetProps): ReactElement {
+  const scope = useAccountScope();
+  const {state: playbackState} = useAudioServices().controller;
+  const {showToast} = useToast();
+  const {draft, setDraft, clearDraft} = useStoredDraft(
+    `sessionTitle:${session.id}`,
+    draftSchema,
+    session.title,
+  );
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const title = draft.replace(/\s+/g, ' ').trim();
+  const validationMessage = getValidationMessage(sessionTitleSchema, title);
+
+  const saving = useAction(async () => {
+    setIsSubmitted(true);
+    if (validationMessage) {
+      return;
+    }
+    await renameSession(scope, session.id, title);
+    const {item} = playbackState.current;
+    if (item?.id === session.id) {
+      playbackState.update({item: {...item, title}});
+    }
+    sheetProps.onClose();
+    clearDraft();
+    showToast('Session renamed');
+  });
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title="Rename session"
+      footer={
+        <Button
+          label="Save"
+          isLoading={saving.isPending}
+          onPress={() => saving.run()}
+        />
+      }>
+      <TextField
+        label="Title"
+        value={draft}
+        maxCharacters={SESSION_TITLE_LIMITS.max}
+        error={(isSubmitted ? validationMessage : null) ?? saving.errorMessage}
+        autoFocus
+        returnKeyType="done"
+        onChangeText={setDraft}
+        onSubmitEditing={() => saving.run()}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './CopySheet';
+export * from './SessionMenu';

@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+
+import {Stack} from '../../../components/layout';
+import {
+  AppText,
+  BreathingRing,
+  Button,
+  Icon,
+  useAnnouncement,
+} from '../../../components/ui';
+import {useAudioServices} from '../../../hooks/playback/useAudioServices';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {
+  hasRatings,
+  type PlayableItem,
+} from '../../../services/playback/PlayableItem';
+import {sizes} from '../../../theme';
+import {PlayerFrame} from './PlayerFrame';
+import {RatingScale} from './RatingScale';
+import {styles} from './styles';
+import {usePlayerLayout} from './usePlayerLayout';
+import {useRatings} from './useRatings';
+
+const TITLES: Record<PlayableItem['kind'], string> = {
+  session: 'Session complete',
+  library: 'Session complete',
+  reset: 'Reset complete',
+  live: 'This session has ended',
+};
+
+export function CompletionView({item}: {item: PlayableItem}): ReactElement {
+  const navigation = useAppNavigation();
+  const {controller} = useAudioServices();
+  const {isCompact} = usePlayerLayout();
+  const [{ratingBefore, ratingAfter}, updateRatings] = useRatings(item);
+  const summary =
+    ratingBefore === null || ratingAfter === null
+      ? item.title
+      : `You started at ${ratingBefore} and finished at ${ratingAfter}.`;
+  useAnnouncement(`${TITLES[item.kind]}. ${summary}`);
+
+  return (
+    <PlayerFrame
+      item={item}
+      gap={isCompact ? 'xl' : 'xxxl'}
+      contentStyle={styles.centeredContent}
+      footer={
+        <>
+          <Button label="Done" onPress={navigation.goBack} />
+          {item.kind !== 'live' && (
+            <Button
+              label="Play again"
+              variant="quiet"
+              onPress={() => controller.playItem(item)}
+            />
+          )}
+        </>
+      }>
+      {!(hasRatings(item) && isCompact) && (
+        <BreathingRing size={sizes.ring}>
+          <Icon name="check" size={sizes.iconExtraLarge} />
+        </BreathingRing>
+      )}
+      <Stack gap="sm">
+        <AppText variant="title" align="center">
+          {TITLES[item.kind]}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {summary}
+        </AppText>
+      </Stack>
+      {hasRatings(item) && (
+        <RatingScale
+          question="How strong is it now?"
+          value={ratingAfter}
+          onChange={rating => updateRatings({ratingAfter: rating})}
+        />
+      )}
+    </PlayerFrame>
+  );
+}

@@ -1,0 +1,59 @@
+import {isMixingWithOthers} from '@sotto/domain/playback';
+import type {ReactElement} from 'react';
+
+import {Row, Stack} from '../../../components/layout';
+import {AppText, Icon, Notice} from '../../../components/ui';
+import {useMusicTracks} from '../../../hooks/catalog/useMusicTracks';
+import {useMixSettings} from '../../../hooks/playback/useMixSettings';
+import {usePlaybackState} from '../../../hooks/playback/usePlaybackState';
+import type {PlayableItem} from '../../../services/playback/PlayableItem';
+import {sizes} from '../../../theme';
+import {RepeatButton} from './controls/RepeatButton';
+import {styles} from './styles';
+import {usePlayerLayout} from './usePlayerLayout';
+
+export function ItemDetails({item}: {item: PlayableItem}): ReactElement {
+  const {isCompact} = usePlayerLayout();
+  const [mixSettings] = useMixSettings();
+  const musicId = usePlaybackState(state => state.musicId);
+  const musicErrorMessage = usePlaybackState(state => state.musicErrorMessage);
+  const music = useMusicTracks().find(track => track.id === musicId);
+  const musicLabel = isMixingWithOthers(item.modality, mixSettings)
+    ? 'Under your other audio'
+    : (music?.name ?? 'No music');
+
+  return (
+    <Stack gap="sm">
+      {musicErrorMessage && (
+        <Notice
+          icon="volume-x"
+          title="Playing without music"
+          message={musicErrorMessage}
+        />
+      )}
+      <Row gap="md">
+        <Stack gap="xs" flex={1}>
+          <AppText
+            variant={isCompact ? 'subheading' : 'heading'}
+            numberOfLines={2}>
+            {item.title}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="textSecondary">{`${item.subtitle} · ${musicLabel}`}</AppText>
+        </Stack>
+        {item.modality === 'subliminal' && item.kind !== 'live' && (
+          <RepeatButton />
+        )}
+      </Row>
+      {item.modality === 'hypnosis' && (
+        <Row gap="sm">
+          <Icon name="car" size={sizes.iconSmall} color="highlight" />
+          <AppText variant="caption" color="highlight" style={styles.note}>
+            Never listen while driving or using machinery.
+          </AppText>
+        </Row>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,33 @@
+import type {ComponentProps, ReactElement, ReactNode} from 'react';
+
+import {Screen, ScreenHeader} from '../../../components/layout';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {getItemLabel} from '../../../services/playback/getItemLabel';
+import type {PlayableItem} from '../../../services/playback/PlayableItem';
+
+interface PlayerFrameProps extends ComponentProps<typeof Screen> {
+  item: PlayableItem;
+  headerButton?: ReactNode;
+}
+
+export function PlayerFrame({
+  item,
+  headerButton,
+  ...screenProps
+}: PlayerFrameProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Screen
+      artwork={{modality: item.modality, seed: item.id}}
+      header={
+        <ScreenHeader
+          title={getItemLabel(item)}
+          backVariant="collapse"
+          trailing={headerButton}
+          onBack={navigation.goBack}
+        />
+      }
+      {...screenProps}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type {SessionScript} from '@sotto/domain/sessions';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {AppText, BreathingRing} from '../../../../components/ui';
+import {useLineIndex} from '../../../../hooks/playback/useLineIndex';
+import {usePlaybackState} from '../../../../hooks/playback/usePlaybackState';
+import {usePlayerLayout} from '../usePlayerLayout';
+import {SpokenLine} from './SpokenLine';
+import {styles} from './styles';
+
+interface RingCaptionProps {
+  script: SessionScript | null;
+  isSubliminal: boolean;
+}
+
+/** A subliminal's short line sits inside the ring, and a guided line below it. */
+export function RingCaption({
+  script,
+  isSubliminal,
+}: RingCaptionProps): ReactElement {
+  const {isCompact, illustrationHeight} = usePlayerLayout();
+  const isPlaying = usePlaybackState(state => state.status === 'playing');
+  const lineIndex = useLineIndex(script);
+  const line = script?.script[lineIndex];
+
+  if (isSubliminal) {
+    const affirmation = (
+      <SpokenLine line={line} rowCount={2} maxLargeCharacterCount={60} />
+    );
+    return (
+      <View style={styles.container}>
+        {isCompact ? (
+          affirmation
+        ) : (
+          <BreathingRing size={illustrationHeight} isActive={isPlaying}>
+            {affirmation}
+          </BreathingRing>
+        )}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.container}>
+      <View style={styles.ring}>
+        <BreathingRing size={illustrationHeight} isActive={isPlaying}>
+          {!isCompact && (
+            <AppText variant="overline" align="center">
+              {line?.stage}
+            </AppText>
+          )}
+        </BreathingRing>
+      </View>
+      <SpokenLine
+        line={line}
+        rowCount={isCompact ? 3 : 4}
+        maxLargeCharacterCount={110}
+      />
+    </View>
+  );
+}

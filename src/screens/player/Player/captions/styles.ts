@@ -1,0 +1,14 @@
+import {StyleSheet} from 'react-native';
+
+import {spacing} from '../../../../theme';
+
+export const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  ring: {flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg},
+  line: {alignSelf: 'stretch', justifyContent: 'center'},
+});

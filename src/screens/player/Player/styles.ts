@@ -1,0 +1,19 @@
+import {StyleSheet} from 'react-native';
+
+import {colors, radii, sizes, spacing} from '../../../theme';
+
+export const styles = StyleSheet.create({
+  body: {flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter},
+  centeredContent: {justifyContent: 'center'},
+  note: {flexShrink: 1},
+  rating: {
+    width: '15%',
+    maxWidth: sizes.control,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.control,
+  },
+  selectedRating: {backgroundColor: colors.primary},
+});
