@@ -5,6 +5,9 @@ import {
   TAP_POINTS,
 } from '../scripts';
 
+/** A caption appears this long before its line, which covers the tick interval and a seek that lands early. */
+const CAPTION_LEAD_SEC = 0.25;
+
 /** The index of the line that started last, or -1 before the first line. */
 export function findLineIndex(
   {lines, cycleDurationSec}: ScriptTiming,
@@ -13,7 +16,10 @@ export function findLineIndex(
   const cyclePositionSec = cycleDurationSec
     ? positionSec % cycleDurationSec
     : positionSec;
-  return lines.filter(line => line.startSec <= cyclePositionSec).length - 1;
+  return (
+    lines.filter(line => line.startSec <= cyclePositionSec + CAPTION_LEAD_SEC)
+      .length - 1
+  );
 }
 
 /** Where the line starts. In a subliminal, this is within the cycle that contains `positionSec`. */

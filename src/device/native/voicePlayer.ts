@@ -12,6 +12,13 @@ import {
 } from '../voicePlayer';
 import {enqueueCommand, voiceEvents} from './trackPlayerQueue';
 
+const ARTWORK = {
+  subliminal: require('../../assets/lockScreen/subliminal.jpg'),
+  meditation: require('../../assets/lockScreen/meditation.jpg'),
+  hypnosis: require('../../assets/lockScreen/hypnosis.jpg'),
+  eft: require('../../assets/lockScreen/eft.jpg'),
+};
+
 const BASIC_CAPABILITIES = [Capability.Play, Capability.Pause];
 const SEEK_CAPABILITIES = [
   Capability.SeekTo,
@@ -51,6 +58,7 @@ export function createNativeVoicePlayer(): VoicePlayer {
           url: track.uri,
           title: track.title,
           artist: track.subtitle,
+          artwork: ARTWORK[track.modality],
           duration: track.durationSec,
         }),
       ),

@@ -1,0 +1,143 @@
+import type {Page} from '@playwright/test';
+
+import {seedSession, type SessionSeed} from '../../dev/seed/seedSession';
+import {setDevSetting} from '../support/devPanel';
+import {findText, openTab, pressButton} from '../support/locators';
+import {
+  expectAudioPlaying,
+  findSessionRow,
+  pressScrubBar,
+} from '../support/player';
+import {openNewAccount} from '../support/signIn';
+import {expect, test} from '../support/test';
+import {captureScreen} from './captureScreen';
+
+const SESSIONS = {
+  hypnosis: {
+    title: 'Sleeping through the night',
+    modality: 'hypnosis',
+    status: 'ready',
+  },
+  meditation: {title: 'Patient mornings', status: 'ready'},
+  draft: {title: 'At ease with money', modality: 'subliminal'},
+  failed: {
+    title: 'Taking my turn to speak',
+    modality: 'hypnosis',
+    status: 'failed',
+    lengthMin: 15,
+  },
+  tapping: {title: 'Before the presentation', modality: 'eft', status: 'ready'},
+  subliminal: {
+    title: 'A steady voice in any room',
+    modality: 'subliminal',
+    status: 'ready',
+  },
+  rendering: {
+    title: 'Speaking up in meetings',
+    status: 'rendering',
+    renderProgress: 0.62,
+  },
+} satisfies Record<string, SessionSeed>;
+
+async function openSessions(page: Page, seeds: SessionSeed[]) {
+  const {uid} = await openNewAccount(page);
+  for (const seed of seeds) {
+    await seedSession(uid, seed);
+  }
+  await openTab(page, 'Sessions');
+}
+
+async function openPlayer(page: Page, seed: SessionSeed & {title: string}) {
+  await openSessions(page, [seed]);
+  await findSessionRow(page, seed.title).click();
+}
+
+async function seekToLine(page: Page, line: RegExp) {
+  await expectAudioPlaying(page, 'voice');
+  await pressButton(page, 'Show script');
+  await page.getByRole('button', {name: line}).first().click();
+  await pressButton(page, 'Hide script');
+}
+
+test('My Sessions', async ({page}) => {
+  const {title} = SESSIONS.meditation;
+  await openSessions(page, Object.values(SESSIONS));
+  await expect(findSessionRow(page, SESSIONS.subliminal.title)).toContainText(
+    'Downloaded',
+  );
+  await captureScreen(page, 'sessions-list');
+  await pressButton(page, `Options for ${title}`);
+  await captureScreen(page, 'sessions-menu');
+  await pressButton(page, 'Rename');
+  await captureScreen(page, 'sessions-rename');
+  await pressButton(page, 'Dismiss');
+  await pressButton(page, `Options for ${title}`);
+  await pressButton(page, 'View script');
+  await captureScreen(page, 'sessions-script');
+  await pressButton(page, 'Play session');
+  await pressScrubBar(page, 0.4);
+  await pressButton(page, 'Collapse');
+  await pressButton(page, 'Back');
+  await setDevSetting(page, 'Network', 'offline');
+  await pressButton(page, 'Status: Any status');
+  await page.getByRole('radio', {name: 'Ready'}).click();
+  await captureScreen(page, 'sessions-offline');
+  await pressButton(page, `Options for ${title}`);
+  await pressButton(page, 'Remove download');
+  await findSessionRow(page, title).click();
+  await captureScreen(page, 'player-error');
+});
+
+test('no sessions', async ({page}) => {
+  await openSessions(page, []);
+  await expect(findText(page, 'Start with your own words')).toBeVisible();
+  await captureScreen(page, 'sessions-empty');
+});
+
+test('subliminal Player', async ({page}) => {
+  await openPlayer(page, SESSIONS.subliminal);
+  await expectAudioPlaying(page, 'voice');
+  await pressScrubBar(page, 0.4);
+  await seekToLine(page, /^My voice belongs/);
+  await captureScreen(page, 'player-subliminal');
+  await pressButton(page, 'Music and sound');
+  await captureScreen(page, 'player-music');
+});
+
+test('guided Player', async ({page}) => {
+  await openPlayer(page, SESSIONS.hypnosis);
+  await pressButton(page, 'Sleep timer: Off');
+  await captureScreen(page, 'player-timer');
+  await page.getByRole('radio', {name: '30 minutes'}).click();
+  await seekToLine(page, /^Each breath/);
+  await captureScreen(page, 'player-hypnosis');
+  await pressButton(page, 'Show script');
+  await captureScreen(page, 'player-script');
+});
+
+test('tapping Player', async ({page}) => {
+  await openPlayer(page, SESSIONS.tapping);
+  await page.getByRole('radio', {name: '7 out of 10'}).click();
+  await captureScreen(page, 'player-rating');
+  await pressButton(page, 'Start tapping');
+  await seekToLine(page, /^Side of the hand/);
+  await captureScreen(page, 'player-tapping-setup');
+  await seekToLine(page, /^Collarbone/);
+  await captureScreen(page, 'player-tapping');
+  await pressScrubBar(page, 1);
+  await page.getByRole('radio', {name: '3 out of 10'}).click();
+  await captureScreen(page, 'player-completed');
+});
+
+test('Downloads', async ({page}) => {
+  await openSessions(page, [SESSIONS.subliminal]);
+  await expect(findText(page, 'Downloaded')).toBeVisible();
+  await openTab(page, 'Home');
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Downloads/);
+  await captureScreen(page, 'downloads-usage');
+  await pressButton(page, 'Clear downloads');
+  await pressButton(page, 'Clear all');
+  await expect(findText(page, 'Nothing downloaded')).toBeVisible();
+  await captureScreen(page, 'downloads-empty');
+});

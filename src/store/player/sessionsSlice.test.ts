@@ -1,0 +1,60 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
+
+import type {SessionSummary} from '../../services/sessions/sessionSummary';
+import {sessionsSlice} from './sessionsSlice';
+
+const {setRecentSessions, unsaveAllSessions, queueRatings, dequeueRatings} =
+  sessionsSlice.actions;
+
+const READY_SESSION: SessionSummary = {
+  id: 'session-1',
+  title: 'A steady voice',
+  modality: 'meditation',
+  voiceId: 'wren',
+  musicId: null,
+  lengthMin: 5,
+  status: 'ready',
+  renderProgress: 1,
+  audioPath: 'users/test-user/sessions/session-1/files/abc',
+  durationSec: 300,
+  creditCost: 1,
+  ratingBefore: null,
+  ratingAfter: null,
+  createdAt: 0,
+};
+
+function reduceActions(...actions: UnknownAction[]) {
+  return actions.reduce(sessionsSlice.reducer, sessionsSlice.getInitialState());
+}
+
+test('a ready session stays listed after it leaves the newest page', () => {
+  const sessions = reduceActions(
+    setRecentSessions([READY_SESSION]),
+    setRecentSessions([]),
+  );
+
+  expect(sessionsSlice.selectors.selectStoredSessions({sessions})).toEqual([
+    READY_SESSION,
+  ]);
+});
+
+test('a cleared download is not saved again by the next snapshot', () => {
+  const state = reduceActions(
+    setRecentSessions([READY_SESSION]),
+    unsaveAllSessions(),
+    setRecentSessions([READY_SESSION]),
+  );
+
+  expect(state.savedSessions).toEqual({});
+});
+
+test('a rating that changes while it is being sent stays queued', () => {
+  const sentRatings = {sessionId: 'session-1', ratingBefore: 7, ratingAfter: 4};
+
+  const state = reduceActions(
+    queueRatings({...sentRatings, ratingAfter: 3}),
+    dequeueRatings(sentRatings),
+  );
+
+  expect(state.queuedRatings['session-1'].ratingAfter).toBe(3);
+});
