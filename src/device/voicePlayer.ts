@@ -40,6 +40,7 @@ export interface VoiceEvents {
 export interface VoicePlayer {
   /** Also sets the system's audio category to playback. */
   configureSession(options: AudioSessionOptions): Promise<void>;
+  /** The previous track must have been unloaded. */
   loadTrack(track: VoiceTrack): void;
   /** Stops the voice and clears the lock screen. */
   unloadTrack(): void;

@@ -54,7 +54,7 @@ export function createNativeVoicePlayer(): VoicePlayer {
       enqueueCommand(() => TrackPlayer.updateOptions(createOptions(options))),
     loadTrack: track =>
       enqueueCommand(() =>
-        TrackPlayer.load({
+        TrackPlayer.add({
           url: track.uri,
           title: track.title,
           artist: track.subtitle,

@@ -18,7 +18,7 @@ import {sizes} from '../../../theme';
 import {PlayerFrame} from './PlayerFrame';
 import {RatingScale} from './RatingScale';
 import {styles} from './styles';
-import {usePlayerLayout} from './usePlayerLayout';
+import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
 import {useRatings} from './useRatings';
 
 const TITLES: Record<PlayableItem['kind'], string> = {

@@ -8,7 +8,7 @@ import type {PlayableItem} from '../../../services/playback/PlayableItem';
 import {PlayerFrame} from './PlayerFrame';
 import {RatingScale} from './RatingScale';
 import {styles} from './styles';
-import {usePlayerLayout} from './usePlayerLayout';
+import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
 import {useRatings} from './useRatings';
 
 export function FirstRatingView({item}: {item: PlayableItem}): ReactElement {

@@ -10,7 +10,7 @@ import type {PlayableItem} from '../../../services/playback/PlayableItem';
 import {sizes} from '../../../theme';
 import {RepeatButton} from './controls/RepeatButton';
 import {styles} from './styles';
-import {usePlayerLayout} from './usePlayerLayout';
+import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
 
 export function ItemDetails({item}: {item: PlayableItem}): ReactElement {
   const {isCompact} = usePlayerLayout();

@@ -1,3 +1,4 @@
+import {MODALITY_LABELS} from '@sotto/domain/scripts';
 import {getScriptPath, getSessionPath} from '@sotto/domain/sessions';
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
@@ -16,7 +17,7 @@ import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useDocument} from '../../../hooks/useDocument';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {ScreenProps} from '../../../navigation/routes';
-import {formatSessionSettings} from '../../../services/create/formatSession';
+import {formatCount} from '../../../services/format/formatCount';
 import {
   type SessionSummary,
   sessionSummarySchema,
@@ -89,7 +90,7 @@ export function SessionScript({
               <MediaRow
                 artwork={{modality: session.modality, seed: session.id}}
                 title={session.title}
-                subtitle={formatSessionSettings(session)}
+                subtitle={`${MODALITY_LABELS[session.modality]} · ${formatCount(scriptResource.data.script.length, 'line')}`}
               />
             </View>
           }

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {formatDuration} from '../../../../services/format/formatDuration';
 import {AppText, OptionalTouchable} from '../../../ui';
+import {HighlightedLine} from '../../sessions/HighlightedLine';
 import {styles} from './styles';
 
 interface ScriptRowProps {
@@ -38,9 +39,9 @@ export function ScriptRow({
         aria-selected={isActive}
         style={[styles.row, isActive && styles.activeRow]}
         onPress={onPress}>
-        <AppText variant="bodyLarge" style={styles.text}>
-          {line.line}
-        </AppText>
+        <View style={styles.text}>
+          <HighlightedLine line={line.line} userPhrases={line.userPhrases} />
+        </View>
         {startSec !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {formatDuration(startSec)}

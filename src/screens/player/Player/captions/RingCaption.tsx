@@ -5,8 +5,8 @@ import {View} from 'react-native';
 import {AppText, BreathingRing} from '../../../../components/ui';
 import {useLineIndex} from '../../../../hooks/playback/useLineIndex';
 import {usePlaybackState} from '../../../../hooks/playback/usePlaybackState';
-import {usePlayerLayout} from '../usePlayerLayout';
-import {SpokenLine} from './SpokenLine';
+import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
+import {SpokenLine} from '../../../../components/features/player/SpokenLine';
 import {styles} from './styles';
 
 interface RingCaptionProps {

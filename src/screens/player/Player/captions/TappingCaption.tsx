@@ -10,8 +10,8 @@ import {Row} from '../../../../components/layout';
 import {AppText, Badge} from '../../../../components/ui';
 import {useLineIndex} from '../../../../hooks/playback/useLineIndex';
 import {usePlaybackState} from '../../../../hooks/playback/usePlaybackState';
-import {usePlayerLayout} from '../usePlayerLayout';
-import {SpokenLine} from './SpokenLine';
+import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
+import {SpokenLine} from '../../../../components/features/player/SpokenLine';
 import {styles} from './styles';
 import {useTappingHaptics} from './useTappingHaptics';
 

@@ -10,5 +10,4 @@ export const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   ring: {flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg},
-  line: {alignSelf: 'stretch', justifyContent: 'center'},
 });

@@ -8,7 +8,7 @@ import {useAudioServices} from '../../../../hooks/playback/useAudioServices';
 import {usePlaybackState} from '../../../../hooks/playback/usePlaybackState';
 import {isTrackLoaded} from '../../../../services/playback/playbackState';
 import {sizes} from '../../../../theme';
-import {usePlayerLayout} from '../usePlayerLayout';
+import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
 import {SleepTimerButton} from './SleepTimerButton';
 import {styles} from './styles';
 

@@ -1,6 +1,6 @@
 import {useWindowDimensions} from 'react-native';
 
-import {sizes} from '../../../theme';
+import {sizes} from '../../theme';
 
 const COMPACT_HEIGHT = 760;
 /** What the header, the title and the controls take. */

@@ -8,9 +8,9 @@ import Animated, {
   LayoutAnimationConfig,
 } from 'react-native-reanimated';
 
-import {AppText} from '../../../../components/ui';
+import {AppText} from '../../../ui';
 import {motion, typography} from '../../../../theme';
-import {usePlayerLayout} from '../usePlayerLayout';
+import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
 import {styles} from './styles';
 
 interface SpokenLineProps {
