@@ -1,3 +1,4 @@
+export * from './contracts';
 export * from './practiceDate';
 export * from './program';
 export * from './reflection';

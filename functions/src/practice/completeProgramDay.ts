@@ -1,0 +1,30 @@
+import {AppError} from '@sotto/domain/errors';
+import {clampPracticeDate, type TaskCompletion} from '@sotto/domain/practice';
+
+import type {UserContext} from '../platform/context';
+import {runUserTransaction} from '../platform/documents';
+import {assertDayOpen, requireEnrollment} from './enrollment';
+import {hadProgramAccess, recordPractice} from './recordPractice';
+
+export async function completeProgramDay(
+  context: UserContext,
+  {date: deviceDate, programDay}: TaskCompletion,
+): Promise<Record<string, never>> {
+  const {uid, profile, nowMs} = context;
+  const date = clampPracticeDate(deviceDate, nowMs, profile.timezone);
+  await runUserTransaction(uid, async transaction => {
+    if (!(await hadProgramAccess(transaction, context, date))) {
+      throw new AppError(
+        'membership-required',
+        `uid=${uid} had no member access on date=${date}`,
+      );
+    }
+    const enrollment = await requireEnrollment(uid, transaction);
+    // A task that was queued before a restart belongs to no current day, but counts toward the streak.
+    if (enrollment.enrollmentId === programDay.enrollmentId) {
+      assertDayOpen(enrollment, programDay.dayNumber, date);
+    }
+    await recordPractice(transaction, context, date, programDay);
+  });
+  return {};
+}
