@@ -118,6 +118,10 @@ service cloud.firestore {
         allow read: if isOwner(uid);
       }
 
+      match /reports/{reportId} {
+        allow read: if isOwner(uid);
+      }
+
       match /capsules/{capsuleId} {
         allow read: if isOwner(uid);
       }

@@ -48,7 +48,7 @@ const MATRIX: MatrixRow[] = [
   ['users/owner/capsuleBodies/delivered', GET, NONE],
   ['users/owner/private/id', NONE, NONE],
   ['users/owner/renderJobs/id', NONE, NONE],
-  ['users/owner/reports/id', NONE, NONE],
+  ['users/owner/reports/id', READ, NONE],
   ['users/owner/sessions/id/files/id', NONE, NONE],
   ['users/owner/sessions/id/files/id/chunks/id', NONE, NONE],
 
