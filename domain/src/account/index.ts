@@ -1,0 +1,2 @@
+export * from './affirmationList';
+export * from './contracts';

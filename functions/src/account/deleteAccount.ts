@@ -1,0 +1,19 @@
+import type {deleteAccountContract} from '@sotto/domain/account';
+import {getAccountDeletionPath} from '@sotto/domain/paths';
+import type {CallableResponse} from '@sotto/domain/schemas';
+
+import type {SignedInContext} from '../platform/context';
+import {getReference} from '../platform/documents';
+import {eraseAccount} from './eraseAccount';
+
+export async function deleteAccount({
+  uid,
+  nowMs,
+}: SignedInContext): Promise<CallableResponse<typeof deleteAccountContract>> {
+  // Written first: rules and functions refuse the uid from here on, and the schedule can resume.
+  await getReference(getAccountDeletionPath(uid)).set({
+    requestedAt: new Date(nowMs),
+  });
+  await eraseAccount(uid);
+  return {};
+}

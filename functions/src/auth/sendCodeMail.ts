@@ -1,0 +1,33 @@
+import {CODE_LIFETIME_MIN} from '@sotto/domain/auth';
+import {AppError} from '@sotto/domain/errors';
+import * as logger from 'firebase-functions/logger';
+import {z} from 'zod';
+
+import type {Mailer} from '../mail/Mailer';
+
+// The message of an SMTP error can quote the recipient, so only these fields are logged.
+const smtpErrorSchema = z.object({
+  code: z.string().optional(),
+  responseCode: z.number().optional(),
+});
+
+export async function sendCodeMail(
+  mailer: Mailer,
+  email: string,
+  code: string,
+): Promise<void> {
+  try {
+    await mailer.sendMail({
+      to: email,
+      subject: `${code} is your Sotto code`,
+      text: [
+        `Your Sotto sign-in code is ${code}.`,
+        `It works once, for the next ${CODE_LIFETIME_MIN} minutes. Please don’t share it with anyone.`,
+        'If you didn’t ask for it, you can ignore this email.',
+      ].join('\n\n'),
+    });
+  } catch (error) {
+    logger.error('sendMail failed', smtpErrorSchema.safeParse(error).data);
+    throw new AppError('mail-failed', 'The sign-in mail was not sent');
+  }
+}
