@@ -1,5 +1,18 @@
-import type {Sharing} from '../../src/device/sharing';
+import type {Sharing, TextFile} from '../../src/device/sharing';
 
-export function createFakeSharing(): Sharing {
-  return {};
+interface FakeSharing extends Sharing {
+  sharedFiles: TextFile[];
+}
+
+export function createFakeSharing(): FakeSharing {
+  const sharing: FakeSharing = {
+    sharedFiles: [],
+    async shareFile(file) {
+      sharing.sharedFiles.push(file);
+    },
+    async removeSharedFiles() {
+      sharing.sharedFiles = [];
+    },
+  };
+  return sharing;
 }

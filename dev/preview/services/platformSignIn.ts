@@ -1,5 +1,19 @@
-import type {PlatformSignIn} from '../../../src/device/platformSignIn';
+import type {
+  PlatformProviderId,
+  PlatformSignIn,
+} from '../../../src/device/platformSignIn';
+import {
+  createFakePlatformSignIn,
+  type ProviderOutcome,
+} from '../../fakes/createFakePlatformSignIn';
+import {createStoredSetting} from '../createStoredSetting';
 
 export function createPreviewPlatformSignIn(): PlatformSignIn {
-  return {};
+  return createFakePlatformSignIn({
+    providerId: createStoredSetting<PlatformProviderId>(
+      'providerId',
+      'google.com',
+    ),
+    outcome: createStoredSetting<ProviderOutcome>('providerOutcome', 'success'),
+  });
 }

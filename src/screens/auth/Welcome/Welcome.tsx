@@ -1,6 +1,10 @@
 import type {ReactElement} from 'react';
-import {Text} from 'react-native';
 
-export function Welcome(): ReactElement {
-  return <Text>Welcome</Text>;
+import {useSignOutCleanup} from '../../../hooks/account/useSignOutCleanup';
+import {WelcomeGate} from './WelcomeGate';
+
+/** Mounts on every sign-out. The age gate waits for the cleanup, or it would read the last user's birth date. */
+export function Welcome(): ReactElement | null {
+  const isCleanupSettled = useSignOutCleanup();
+  return isCleanupSettled ? <WelcomeGate /> : null;
 }

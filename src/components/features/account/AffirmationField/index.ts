@@ -1,0 +1,1 @@
+export {AffirmationField} from './AffirmationField';

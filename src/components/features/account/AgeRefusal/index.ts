@@ -1,0 +1,1 @@
+export {AgeRefusal} from './AgeRefusal';

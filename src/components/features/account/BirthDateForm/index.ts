@@ -1,0 +1,1 @@
+export {BirthDateForm} from './BirthDateForm';

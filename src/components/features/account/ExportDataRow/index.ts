@@ -1,0 +1,1 @@
+export {ExportDataRow} from './ExportDataRow';

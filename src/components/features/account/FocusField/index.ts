@@ -1,0 +1,1 @@
+export {FocusField} from './FocusField';

@@ -1,0 +1,1 @@
+export {FormIntro} from './FormIntro';

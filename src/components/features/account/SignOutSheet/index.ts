@@ -1,0 +1,1 @@
+export {SignOutSheet} from './SignOutSheet';

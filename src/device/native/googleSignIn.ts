@@ -1,0 +1,21 @@
+import {GoogleSignin} from '@react-native-google-signin/google-signin';
+
+import appConfig from '../../../app.config.json';
+import type {IdentityToken} from '../platformSignIn';
+
+export async function requestGoogleToken(): Promise<IdentityToken | null> {
+  GoogleSignin.configure({webClientId: appConfig.googleWebClientId});
+  await GoogleSignin.hasPlayServices();
+  const response = await GoogleSignin.signIn();
+  if (response.type === 'cancelled') {
+    return null;
+  }
+  // Firebase keeps the session. Ending Google's makes the next sign-in offer every account.
+  await GoogleSignin.signOut();
+  if (response.data.idToken === null) {
+    throw new Error(
+      'Google returned no idToken. Check googleWebClientId in app.config.json',
+    );
+  }
+  return {idToken: response.data.idToken};
+}

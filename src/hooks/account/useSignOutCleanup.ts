@@ -1,0 +1,16 @@
+import {useEffect, useState} from 'react';
+
+import {clearDeviceData} from '../../services/account/clearDeviceData';
+import {useDeviceServices} from '../useDeviceServices';
+
+/** Gives true once the cleanup has settled. A failed one runs again at the next signed-out launch. */
+export function useSignOutCleanup(): boolean {
+  const services = useDeviceServices();
+  const [isSettled, setIsSettled] = useState(false);
+  useEffect(() => {
+    Promise.allSettled([clearDeviceData(services)]).then(() =>
+      setIsSettled(true),
+    );
+  }, [services]);
+  return isSettled;
+}
