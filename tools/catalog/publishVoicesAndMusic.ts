@@ -10,13 +10,9 @@ import {calculateHash} from '../../functions/src/catalog/calculateHash';
 import type {Publisher} from '../../functions/src/catalog/Publisher';
 import {getReference} from '../../functions/src/platform/documents';
 import {PROJECT_ROOT} from '../projectRoot';
+import type {PublishResult} from './PublishResult';
 
 const MUSIC_DIRECTORY = path.join(PROJECT_ROOT, 'content/music');
-
-export interface PublishResult {
-  rowPath: string;
-  isChanged: boolean;
-}
 
 async function publishAudioRow(
   {fileStore}: Publisher,

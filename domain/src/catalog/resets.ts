@@ -29,12 +29,44 @@ export const resetClipSchema = catalogItemSchema.extend({
 });
 export type ResetClip = z.infer<typeof resetClipSchema>;
 
-/** Returns the clip of `previousClipId` only when `clips` has no other. `clips` must not be empty. */
+const NIGHT_HOURS = {start: 21, end: 6};
+
+export interface ResetRequest {
+  category?: ResetCategory;
+  previousClipId: string | null;
+  localHour: number;
+  isOnline: boolean;
+  isDownloaded(clip: ResetClip): boolean;
+  random: Random;
+}
+
+/** In order of priority. A preference that no remaining clip meets is dropped. */
+function listPreferences(
+  request: ResetRequest,
+): ((clip: ResetClip) => boolean)[] {
+  const {previousClipId, localHour, isOnline, isDownloaded} = request;
+  const isNight = localHour >= NIGHT_HOURS.start || localHour < NIGHT_HOURS.end;
+  return [
+    clip => isOnline || isDownloaded(clip),
+    clip => clip.id !== previousClipId,
+    clip => isNight || clip.category !== 'night',
+    isDownloaded,
+  ];
+}
+
+/** Null when `clips` has none of the requested category. */
 export function pickResetClip(
   clips: ResetClip[],
-  previousClipId: string | null,
-  random: Random,
-): ResetClip {
-  const otherClips = clips.filter(clip => clip.id !== previousClipId);
-  return pickItem(otherClips.length > 0 ? otherClips : clips, random);
+  request: ResetRequest,
+): ResetClip | null {
+  const {category, random} = request;
+  let candidates = clips.filter(
+    clip => !category || clip.category === category,
+  );
+  for (const isPreferred of listPreferences(request)) {
+    if (candidates.some(isPreferred)) {
+      candidates = candidates.filter(isPreferred);
+    }
+  }
+  return candidates.length > 0 ? pickItem(candidates, random) : null;
 }

@@ -1,0 +1,100 @@
+// The rules stamp presence with Firestore's clock, so every time here is a snapshot's `readTime`.
+import {
+  COUNT_INTERVAL_MS,
+  getListenerCountPath,
+  PRESENCE_COLLECTION_ID,
+  PRESENCE_TIMEOUT_MS,
+} from '@sotto/domain/live';
+import type {EpochMs} from '@sotto/domain/schemas';
+import {
+  type DocumentSnapshot,
+  getFirestore,
+  GrpcStatus,
+} from 'firebase-admin/firestore';
+
+import {getReference} from '../platform/documents';
+
+/** One document `{countedAtMs}` for each occupied room. Listeners do not watch it, so a claim costs them no read. */
+const ROOM_COLLECTION_ID = 'liveRooms';
+
+const CONFLICT_CODES = [
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.NOT_FOUND,
+];
+
+/** Resolves to false when the write's precondition failed because of a concurrent write. */
+function commitUnlessChanged(write: Promise<unknown>): Promise<boolean> {
+  return write.then(
+    () => true,
+    error =>
+      CONFLICT_CODES.includes(error.code) ? false : Promise.reject(error),
+  );
+}
+
+/** Succeeds for one caller in each COUNT_INTERVAL_MS. It takes no lock, so callers never wait for each other. */
+async function claimCount(room: DocumentSnapshot): Promise<boolean> {
+  const countedAtMs = room.readTime.toMillis();
+  if (!room.exists) {
+    return commitUnlessChanged(room.ref.create({countedAtMs}));
+  }
+  return (
+    countedAtMs - room.get('countedAtMs') >= COUNT_INTERVAL_MS &&
+    commitUnlessChanged(
+      room.ref.update({countedAtMs}, {lastUpdateTime: room.updateTime}),
+    )
+  );
+}
+
+async function writeListenerCount(room: DocumentSnapshot): Promise<number> {
+  const oldestSeenAt = new Date(room.readTime.toMillis() - PRESENCE_TIMEOUT_MS);
+  const aggregate = await getFirestore()
+    .collection(PRESENCE_COLLECTION_ID)
+    .where('roomId', '==', room.id)
+    .where('seenAt', '>=', oldestSeenAt)
+    .count()
+    .get();
+  const listenerCount = aggregate.data().count;
+  const reference = getReference(getListenerCountPath(room.id));
+  await (listenerCount > 0
+    ? reference.set({listenerCount})
+    : reference.delete());
+  return listenerCount;
+}
+
+/** Returns false when the room was already counted within COUNT_INTERVAL_MS. */
+export async function refreshListenerCount(roomId: string): Promise<boolean> {
+  const room = await getReference(`${ROOM_COLLECTION_ID}/${roomId}`).get();
+  const isClaimed = await claimCount(room);
+  if (isClaimed) {
+    await writeListenerCount(room);
+  }
+  return isClaimed;
+}
+
+async function recountRoom(room: DocumentSnapshot): Promise<void> {
+  if ((await writeListenerCount(room)) === 0) {
+    await commitUnlessChanged(
+      room.ref.delete({lastUpdateTime: room.updateTime}),
+    );
+  }
+}
+
+async function deleteStalePresence(nowMs: EpochMs): Promise<void> {
+  const stalePresence = await getFirestore()
+    .collection(PRESENCE_COLLECTION_ID)
+    .where('seenAt', '<', new Date(nowMs - PRESENCE_TIMEOUT_MS))
+    .get();
+  const writer = getFirestore().bulkWriter();
+  const deletions = stalePresence.docs.map(({ref, updateTime}) =>
+    commitUnlessChanged(writer.delete(ref, {lastUpdateTime: updateTime})),
+  );
+  await Promise.all([...deletions, writer.close()]);
+}
+
+/** Drops listeners who stopped sending heartbeats, and removes empty rooms. */
+export async function dropStaleListeners(): Promise<void> {
+  const rooms = await getFirestore().collection(ROOM_COLLECTION_ID).get();
+  await Promise.all(rooms.docs.map(recountRoom));
+  await deleteStalePresence(rooms.readTime.toMillis());
+}

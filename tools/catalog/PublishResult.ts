@@ -1,0 +1,4 @@
+export interface PublishResult {
+  rowPath: string;
+  isChanged: boolean;
+}
