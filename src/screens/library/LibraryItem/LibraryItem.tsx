@@ -1,6 +1,60 @@
-import type {ReactElement} from 'react';
-import {Text} from 'react-native';
+import type {PropsWithChildren, ReactElement} from 'react';
 
-export function LibraryItem(): ReactElement {
-  return <Text>LibraryItem</Text>;
+import {CatalogPending} from '../../../components/features/catalog/CatalogPending';
+import {MembershipLock} from '../../../components/features/membership/MembershipLock';
+import {Screen, ScreenHeader} from '../../../components/layout';
+import {EmptyState, Skeleton} from '../../../components/ui';
+import {useMembership} from '../../../hooks/account/useMembership';
+import {useLibraryItems} from '../../../hooks/catalog/useCatalogResources';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import type {ScreenProps} from '../../../navigation/routes';
+import {LibraryItemDetails} from './LibraryItemDetails';
+
+function PlainScreen({children}: PropsWithChildren): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Screen
+      header={<ScreenHeader title="Library" onBack={navigation.goBack} />}>
+      {children}
+    </Screen>
+  );
+}
+
+function MemberLibraryItem({itemId}: {itemId: string}): ReactElement {
+  const navigation = useAppNavigation();
+  const resource = useLibraryItems();
+  const item = resource.data?.find(({id}) => id === itemId);
+  if (item) {
+    return <LibraryItemDetails item={item} />;
+  }
+  return (
+    <PlainScreen>
+      {resource.data ? (
+        <EmptyState
+          icon="library"
+          title="No longer here"
+          message="This session has been taken out of the library."
+          action={{label: 'Go back', onPress: navigation.goBack}}
+        />
+      ) : (
+        <CatalogPending
+          resource={resource}
+          offlineMessage="Reconnect to open this session.">
+          <Skeleton shape="card" rowCount={1} />
+          <Skeleton shape="text" rowCount={2} />
+        </CatalogPending>
+      )}
+    </PlainScreen>
+  );
+}
+
+export function LibraryItem({route}: ScreenProps<'LibraryItem'>): ReactElement {
+  const {hasAccess} = useMembership();
+  return hasAccess ? (
+    <MemberLibraryItem itemId={route.params.itemId} />
+  ) : (
+    <PlainScreen>
+      <MembershipLock feature="library" />
+    </PlainScreen>
+  );
 }

@@ -1,25 +1,18 @@
-import {musicTrackSchema} from '@sotto/domain/music';
-import {stockVoiceSchema} from '@sotto/domain/voices';
-import {collection, orderBy, type Query, query} from 'firebase/firestore';
-import {useMemo} from 'react';
-
-import {useDeviceServices} from '../../../../hooks/useDeviceServices';
-import {useQuery} from '../../../../hooks/useQuery';
-import {useStoreSync} from '../../../../hooks/useStoreSync';
-import {catalogSlice} from '../../../../store/catalog/catalogSlice';
-
-function useOrderedQuery(collectionId: string): Query {
-  const {firestore} = useDeviceServices().firebase;
-  return useMemo(
-    () => query(collection(firestore, collectionId), orderBy('order')),
-    [firestore, collectionId],
-  );
-}
+import {
+  useLiveEvents,
+  useResetClips,
+  useVoiceAndMusicSync,
+} from '../../../../hooks/catalog/useCatalogResources';
+import {useResetPrefetch} from '../../../../hooks/catalog/useResetPrefetch';
+import {useClockSync} from '../../../../hooks/live/useClockSync';
+import {useLivePresence} from '../../../../hooks/live/useLivePresence';
 
 export function CatalogSync(): null {
-  const voices = useQuery(useOrderedQuery('voices'), stockVoiceSchema);
-  const musicTracks = useQuery(useOrderedQuery('music'), musicTrackSchema);
-  useStoreSync(voices, catalogSlice.actions.setVoices);
-  useStoreSync(musicTracks, catalogSlice.actions.setMusicTracks);
+  const resetClips = useResetClips();
+  const liveEvents = useLiveEvents();
+  useVoiceAndMusicSync();
+  useResetPrefetch(resetClips.data);
+  useClockSync(Boolean(liveEvents.data?.length));
+  useLivePresence();
   return null;
 }

@@ -1,0 +1,1 @@
+export {CatalogPending} from './CatalogPending';

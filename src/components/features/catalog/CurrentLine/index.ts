@@ -1,0 +1,1 @@
+export {CurrentLine} from './CurrentLine';

@@ -1,0 +1,1 @@
+export {TimerRing} from './TimerRing';

@@ -1,0 +1,1 @@
+export {NextLiveCard} from './NextLiveCard';

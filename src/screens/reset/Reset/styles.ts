@@ -1,0 +1,20 @@
+import {StyleSheet} from 'react-native';
+
+import {colors, radii, sizes, spacing} from '../../../theme';
+
+export const styles = StyleSheet.create({
+  fill: {flex: 1},
+  // Holds the ring still as the caption changes.
+  caption: {minHeight: sizes.coverSmall},
+  category: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.control,
+  },
+  wideCategory: {flexBasis: '45%'},
+  selectedCategory: {backgroundColor: colors.primary},
+});
