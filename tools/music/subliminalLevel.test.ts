@@ -74,7 +74,6 @@ test.each([
     const levelDb =
       voiceLufsById[voiceId] -
       (await measureLufs(musicPath, `volume=${GAINS.music}`));
-    console.log('LEVEL', voiceId, musicId, levelDb.toFixed(1));
 
     expect(Math.abs(levelDb + 25)).toBeLessThanOrEqual(1);
   },
