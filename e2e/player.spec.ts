@@ -3,7 +3,8 @@ import {getSessionPath} from '@sotto/domain/sessions';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import {BROWSER_TEST_PORTS} from '../dev/launcher/ports';
-import {seedSession, type SessionSeed} from '../dev/seed/seedSession';
+import type {SessionSeed} from '../dev/seed/seedSession';
+import {addSession} from './support/addSession';
 import {setDevSetting} from './support/devPanel';
 import {findText, openTab, pressButton} from './support/locators';
 import {
@@ -18,7 +19,7 @@ const TITLE = 'Patient mornings';
 
 async function openDownloadedSession(page: Page, seed: SessionSeed = {}) {
   const {uid} = await openNewAccount(page);
-  const session = await seedSession(uid, {
+  const session = await addSession(uid, {
     status: 'ready',
     title: TITLE,
     ...seed,

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 
-import {seedSession, type SessionSeed} from '../../dev/seed/seedSession';
+import type {SessionSeed} from '../../dev/seed/seedSession';
+import {addSession} from '../support/addSession';
 import {setDevSetting} from '../support/devPanel';
 import {findText, openTab, pressButton} from '../support/locators';
 import {
@@ -42,7 +43,7 @@ const SESSIONS = {
 async function openSessions(page: Page, seeds: SessionSeed[]) {
   const {uid} = await openNewAccount(page);
   for (const seed of seeds) {
-    await seedSession(uid, seed);
+    await addSession(uid, seed);
   }
   await openTab(page, 'Sessions');
 }

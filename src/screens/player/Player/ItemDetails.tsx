@@ -1,6 +1,7 @@
 import {isMixingWithOthers} from '@sotto/domain/playback';
 import type {ReactElement} from 'react';
 
+import {ListenerCount} from '../../../components/features/live/ListenerCount';
 import {Row, Stack} from '../../../components/layout';
 import {AppText, Icon, Notice} from '../../../components/ui';
 import {useMusicTracks} from '../../../hooks/catalog/useMusicTracks';
@@ -42,6 +43,7 @@ export function ItemDetails({item}: {item: PlayableItem}): ReactElement {
             variant="caption"
             color="textSecondary">{`${item.subtitle} · ${musicLabel}`}</AppText>
         </Stack>
+        {item.kind === 'live' && <ListenerCount roomId={item.id} />}
         {item.modality === 'subliminal' && item.kind !== 'live' && (
           <RepeatButton />
         )}
