@@ -25,12 +25,12 @@ const VOICE_TEXTS: Record<StockVoiceId, VoiceText> = {
       "Hello, I'm Maren. There is nothing left to do today. Get comfortable, and let the room grow quiet.",
   },
   rowan: {
-    description: 'Steady and direct, in a middle register.',
+    description: 'Low, steady and direct.',
     previewText:
       "Hello, I'm Rowan. Feel your feet on the floor. We'll take this one step at a time.",
   },
   ellis: {
-    description: 'Low and unhurried, with a Scottish lilt.',
+    description: 'Warm and unhurried, with a Scottish lilt.',
     previewText:
       "Hello, I'm Ellis. Settle in, and close your eyes if you want to. We have plenty of time.",
   },
@@ -42,11 +42,16 @@ export const STOCK_VOICES: StockVoiceContent[] = STOCK_VOICE_IDS.map(id => ({
   ...VOICE_TEXTS[id],
 }));
 
+export interface PitchRange {
+  medianHz: number;
+  interquartileOctaves: number;
+}
+
+/** Measured by tools/voices/calibrateVoices.ts. */
 export interface VoiceCalibration {
   /** Stretches the voice's phones so that all voices share one speaking rate. */
   durationScale: number;
-  /** The strength of the postfilter that sharpens formants. */
-  formantEmphasis: number;
+  pitchRange: PitchRange;
 }
 
 export const VOICE_CALIBRATIONS: Record<StockVoiceId, VoiceCalibration> =

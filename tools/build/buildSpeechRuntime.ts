@@ -7,11 +7,11 @@ import {dependencies} from '../../functions/package.json';
 import {createSpeechSynthesizer} from '../../functions/src/speech/createSpeechSynthesizer';
 import type {SpeechSynthesizer} from '../../functions/src/speech/SpeechSynthesizer';
 import {WORKER_FILE_NAME} from '../../functions/src/speech/workerPool';
+import {PROJECT_ROOT} from '../projectRoot';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const LOCAL_RUNTIME_DIRECTORY = path.join(ROOT_DIRECTORY, '.local/speech');
+const LOCAL_RUNTIME_DIRECTORY = path.join(PROJECT_ROOT, '.local/speech');
 export const VOICE_DATA_DIRECTORY = path.join(
-  ROOT_DIRECTORY,
+  PROJECT_ROOT,
   'content/voices/data',
 );
 
@@ -21,7 +21,7 @@ export async function buildSpeechRuntime(
 ): Promise<void> {
   await cp(VOICE_DATA_DIRECTORY, outputDirectory, {recursive: true});
   await build({
-    entryPoints: [path.join(ROOT_DIRECTORY, 'functions/src/speech/worker.ts')],
+    entryPoints: [path.join(PROJECT_ROOT, 'functions/src/speech/worker.ts')],
     outfile: path.join(outputDirectory, WORKER_FILE_NAME),
     bundle: true,
     platform: 'node',

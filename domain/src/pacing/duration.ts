@@ -5,9 +5,9 @@ import {estimateSyllableCount} from './syllables';
 import {getLineTempos} from './tempo';
 
 // A least-squares fit to the stock voices at tempo 1.
-const SYLLABLE_DURATION_SEC = 0.28;
-const PHRASE_BREAK_DURATION_SEC = 0.65;
-const LINE_END_DURATION_SEC = 0.3;
+const SYLLABLE_DURATION_SEC = 0.245;
+const PHRASE_BREAK_DURATION_SEC = 0.75;
+const LINE_END_DURATION_SEC = 0.55;
 const PHRASE_BREAK = /[,;:.!?]["'”)]*\s+\S|[—–(]/g;
 
 function estimateLineDurationsSec(

@@ -9,13 +9,13 @@ interface TempoCurve {
 }
 
 const TEMPO_CURVES: Record<Modality, TempoCurve> = {
-  subliminal: {start: 1.04, end: 1.04, endProgress: 1},
+  subliminal: {start: 1, end: 1, endProgress: 1},
   meditation: {start: 1, end: 0.96, endProgress: 0.3},
   hypnosis: {start: 1, end: 0.9, endProgress: 0.5},
-  eft: {start: 1.08, end: 1.08, endProgress: 1},
+  eft: {start: 1.02, end: 1.02, endProgress: 1},
 };
 const SLEEP_TEMPO_CURVE: TempoCurve = {start: 0.97, end: 0.84, endProgress: 1};
-const RETURN_TEMPO = 1.08;
+const RETURN_TEMPO = 1.05;
 const DEFAULT_RETURN_PROGRESS = 0.9;
 
 /** The return to waking is the last stage, or the last tenth of a script without stages. */
@@ -28,7 +28,7 @@ function findReturnStartIndex(script: readonly ScriptLine[]): number {
     : Math.ceil(script.length * DEFAULT_RETURN_PROGRESS);
 }
 
-/** One speaking-rate multiplier for each line. Tempo 1 is about 140 words a minute. */
+/** One speaking-rate multiplier for each line. Tempo 1 is about 150 words a minute. */
 export function getLineTempos(
   script: readonly ScriptLine[],
   format: SessionFormat,

@@ -26,6 +26,18 @@ export interface RenderResult extends SpeechAudio {
   timing: ScriptTiming;
 }
 
+export type EnrollmentFailure =
+  | 'silent'
+  | 'clipped'
+  | 'wrong-words'
+  | 'consent-missing'
+  | 'corrupt'
+  | 'too-long';
+
+export type EnrollmentResult =
+  | {status: 'ready'; serializedProfile: string}
+  | {status: 'failed'; failure: EnrollmentFailure; promptIndex: number};
+
 export interface SpeechSynthesizer {
   /** Rejects when a line comes out silent. `onProgress` receives 0 to 1. */
   renderScript(
@@ -34,4 +46,6 @@ export interface SpeechSynthesizer {
   ): Promise<RenderResult>;
   /** Speaks `text` at a conversational pace, with no added silence. */
   speakText(text: string, voiceId: StockVoiceId): Promise<SpeechAudio>;
+  /** `recordings` are AAC in MP4, one for each enrollment prompt. Reports the first unusable one. */
+  enrollVoice(recordings: Buffer[]): Promise<EnrollmentResult>;
 }

@@ -10,11 +10,13 @@ async function loadSynthesizer(
 ): Promise<SpeechSynthesizer> {
   const {createWorkerPool} = await import('./workerPool');
   const {renderScript, speakText} = await import('./render/renderSpeech');
+  const {enrollVoice} = await import('../voiceClone/enrollment/enrollVoice');
   const pool = createWorkerPool(runtimeDirectory);
   return {
     renderScript: (request, onProgress) =>
       renderScript(pool, request, onProgress),
     speakText: (text, voiceId) => speakText(pool, text, voiceId),
+    enrollVoice: recordings => enrollVoice(pool, recordings),
   };
 }
 
@@ -31,5 +33,7 @@ export function createSpeechSynthesizer({
       (await getSynthesizer()).renderScript(request, onProgress),
     speakText: async (text, voiceId) =>
       (await getSynthesizer()).speakText(text, voiceId),
+    enrollVoice: async recordings =>
+      (await getSynthesizer()).enrollVoice(recordings),
   };
 }

@@ -1,4 +1,10 @@
 // The entry of the worker threads. Each exported function is a task that the pool runs by name.
+// Dictionaries and the recognizer load on demand, so threads that only synthesize stay small.
+import type {StockVoiceId} from '@sotto/domain/voices';
+
+import type {AlignedSegment} from '../voiceClone/enrollment/alignSpeech';
+import type {RecordingAnalysis} from '../voiceClone/enrollment/analyzeRecording';
+import type {FittedProfile} from '../voiceClone/enrollment/fitProfile';
 import {encodeClips} from './encoding/aacClips';
 import {measureDurationSec} from './model/generateParameters';
 import {createSegments} from './model/segments';
@@ -27,7 +33,6 @@ export async function prepareLines(task: {
   voice: VoiceSelection;
   texts: string[];
 }): Promise<PreparedLine[]> {
-  // Imported on demand, so that threads that only synthesize never load the dictionaries.
   const {transcribeLines} = await import('./text/transcribeLines');
   const {model} = loadVoice(VOICE_DIRECTORY, task.voice);
   return transcribeLines(task.texts).map(sentences => ({
@@ -49,4 +54,21 @@ export async function renderLines(task: {
     clip,
     speechDurationSec: waveforms[index].length / SAMPLE_RATE_HZ,
   }));
+}
+
+export async function analyzeEnrollmentRecording(task: {
+  recording: Uint8Array;
+  promptIndex: number;
+}): Promise<RecordingAnalysis> {
+  const {analyzeRecording} =
+    await import('../voiceClone/enrollment/analyzeRecording');
+  return analyzeRecording(task.recording, task.promptIndex);
+}
+
+export async function fitCloneProfile(task: {
+  baseVoiceId: StockVoiceId;
+  segments: AlignedSegment[];
+}): Promise<FittedProfile> {
+  const {fitProfile} = await import('../voiceClone/enrollment/fitProfile');
+  return fitProfile(VOICE_DIRECTORY, task.baseVoiceId, task.segments);
 }

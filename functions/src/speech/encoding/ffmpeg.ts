@@ -49,3 +49,8 @@ export async function runFfmpeg(
     await rm(directory, {recursive: true, force: true});
   }
 }
+
+/** True when ffmpeg ran and refused its input, as opposed to failing to start. */
+export function isInvalidInputError(error: unknown): boolean {
+  return error instanceof Error && 'signal' in error;
+}

@@ -12,10 +12,15 @@ export interface RecognizedPhone {
   durationSec: number;
 }
 
-/** The phones of a word in the recording, or null when the word was not heard. */
-export type RecognizedWord = RecognizedPhone[] | null;
+export interface RecognizedWord {
+  phones: RecognizedPhone[];
+  /** The word that was heard just before, expected or not. Empty for the first word. */
+  precedingText: string;
+}
 
 const RUN_LENGTHS = [1, 2, 3];
+/** Such as "<sil>" and "[NOISE]". */
+const FILLER_WORD = /^[^a-z]/;
 
 /** Decoding is synchronous, so concurrent callers in a thread can share one decoder. */
 let sharedDecoder: Promise<Decoder> | undefined;
@@ -67,29 +72,39 @@ function decodeWords(
     : [];
 }
 
-/** Finds each of `expectedWords`, in order, in mono `samples` at SAMPLE_RATE_HZ. */
+/** Finds `expectedWords`, in order, in mono `samples` at SAMPLE_RATE_HZ. A word that is not heard is null. */
 export async function recognizeWords(
   samples: Float32Array,
   expectedWords: Word[],
-): Promise<RecognizedWord[]> {
+): Promise<(RecognizedWord | null)[]> {
   const decoder = await (sharedDecoder ??= createDecoder());
-  const decodedWords = decodeWords(decoder, samples, expectedWords);
-  const matchedIndexes = matchSequences(
-    expectedWords.map(({text}) => text),
-    // Alternative pronunciations are numbered, as in "the(2)".
-    decodedWords.map(({t: text}) => text.replace(/\(\d+\)$/, '')),
+  const decodedWords = decodeWords(decoder, samples, expectedWords).filter(
+    ({t: text}) => !FILLER_WORD.test(text),
   );
-  return matchedIndexes.map(index =>
-    index === null
-      ? null
-      : (decodedWords[index].w ?? []).map(({b: startSec, d: durationSec}) => ({
-          startSec,
-          durationSec,
-        })),
+  // Alternative pronunciations are numbered, as in "the(2)".
+  const decodedTexts = decodedWords.map(({t: text}) =>
+    text.replace(/\(\d+\)$/, ''),
   );
+  const expectedTexts = expectedWords.map(({text}) => text);
+
+  return matchSequences(expectedTexts, decodedTexts).map(index => {
+    if (index === null) {
+      return null;
+    }
+    const {w: phones = []} = decodedWords[index];
+    return {
+      phones: phones.map(({b: startSec, d: durationSec}) => ({
+        startSec,
+        durationSec,
+      })),
+      precedingText: decodedTexts[index - 1] ?? '',
+    };
+  });
 }
 
 /** The share of `words` that were heard, from 0 to 1. */
-export function calculateRecognizedShare(words: RecognizedWord[]): number {
+export function calculateRecognizedShare(
+  words: (RecognizedWord | null)[],
+): number {
   return words.filter(word => word !== null).length / words.length;
 }

@@ -22,7 +22,7 @@ import {findSpeedUp} from './timeline';
 
 /** Large enough to amortize starting ffmpeg, small enough to keep all threads busy to the end. */
 const MAX_BATCH_LINE_COUNT = 6;
-const CONVERSATION_TEMPO = 1.15;
+const CONVERSATION_TEMPO = 1.08;
 
 function assertRenderable({script, format, durationSec}: RenderRequest): void {
   const lineIndex = findUnspeakableLineIndex(script);

@@ -23,8 +23,8 @@ export function synthesizeLine(
     createSegments(sentences),
     tempo * speedUp,
   );
-  voice.transformParameters(speech);
   applyIntonation(speech, tempo);
+  voice.transformParameters(speech);
   fadePauses(speech);
   return renderWaveform(speech, voice.model.bandResponses);
 }

@@ -2,6 +2,7 @@ import {loadVoiceModel, type VoiceModel} from '../model/voiceModel';
 import {sharpenFormants} from '../signal/postfilter';
 import type {SpeechParameters} from '../signal/speechParameters';
 import type {VoiceSelection} from '../SpeechSynthesizer';
+import {applyCloneProfile, parseCloneProfile} from './cloneProfile';
 
 export interface Voice {
   model: VoiceModel;
@@ -14,12 +15,16 @@ export function loadVoice(
   selection: VoiceSelection,
 ): Voice {
   if (selection.kind === 'clone') {
-    throw new Error('Voice kind=clone is not supported');
+    const profile = parseCloneProfile(selection.serializedProfile);
+    const model = loadVoiceModel(voiceDirectory, profile.baseVoiceId);
+    return {
+      model,
+      transformParameters: parameters =>
+        applyCloneProfile(parameters, profile, model.pitchRange),
+    };
   }
-  const model = loadVoiceModel(voiceDirectory, selection.voiceId);
   return {
-    model,
-    transformParameters: ({cepstra}) =>
-      sharpenFormants(cepstra, model.formantEmphasis),
+    model: loadVoiceModel(voiceDirectory, selection.voiceId),
+    transformParameters: ({cepstra}) => sharpenFormants(cepstra),
   };
 }

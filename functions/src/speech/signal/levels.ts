@@ -1,11 +1,5 @@
-import {calculateSum} from '@sotto/domain/pacing';
-
 export function convertDbToGain(gainDb: number): number {
   return 10 ** (gainDb / 20);
-}
-
-export function calculateMean(values: number[]): number {
-  return calculateSum(values) / values.length;
 }
 
 export function measurePower(samples: Float32Array): number {

@@ -1,8 +1,9 @@
 import {calculateSum} from '@sotto/domain/pacing';
 
 import {applyBiquad, designHighPass, designHighShelf} from './biquad';
-import {calculateMean, measurePower, splitIntoBlocks} from './levels';
+import {measurePower, splitIntoBlocks} from './levels';
 import {SAMPLE_RATE_HZ} from './speechParameters';
+import {calculateMean} from './statistics';
 
 const K_WEIGHTING = [designHighShelf(1500, 4), designHighPass(38, 0.5)];
 const HOP_SIZE = 0.1 * SAMPLE_RATE_HZ;

@@ -13,14 +13,15 @@ export function warpFrequency(radians: number, alpha: number): number {
 const FFT_SIZE = 128;
 const BIN_COUNT = FFT_SIZE / 2;
 
-function getFrequencyHz(bin: number): number {
-  const radians = warpFrequency((Math.PI * bin) / BIN_COUNT, -WARPING_ALPHA);
+/** `position` runs from 0 to 1 along the mel-warped axis. */
+export function convertMelPositionToHz(position: number): number {
+  const radians = warpFrequency(Math.PI * position, -WARPING_ALPHA);
   return (radians * SAMPLE_RATE_HZ) / (2 * Math.PI);
 }
 
 const BIN_FREQUENCIES_HZ = Float64Array.from(
   {length: BIN_COUNT + 1},
-  (_, bin) => getFrequencyHz(bin),
+  (_, bin) => convertMelPositionToHz(bin / BIN_COUNT),
 );
 
 const fft = new FFT(FFT_SIZE);

@@ -1,8 +1,8 @@
 import type {Phrase, Sentence} from './sentence';
 
-const CLAUSE_PAUSE_SEC = 0.18;
-const COMMA_PAUSE_SEC = 0.35;
-const DASH_PAUSE_SEC = 0.5;
+const CLAUSE_PAUSE_SEC = 0.25;
+const COMMA_PAUSE_SEC = 0.45;
+const DASH_PAUSE_SEC = 0.55;
 const SENTENCE_PAUSE_SEC = 0.7;
 const ELLIPSIS_PAUSE_SEC = 1;
 

@@ -1,0 +1,8 @@
+import type {CloneProfile} from '../../speech/render/cloneProfile';
+import type {FittedProfile} from './fitProfile';
+
+export function selectBestProfile(candidates: FittedProfile[]): CloneProfile {
+  return candidates.reduce((best, candidate) =>
+    candidate.residual < best.residual ? candidate : best,
+  ).profile;
+}
