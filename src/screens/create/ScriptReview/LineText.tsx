@@ -1,10 +1,10 @@
 import type {ScriptLine} from '@sotto/domain/scripts';
 import type {ReactElement} from 'react';
 
+import {HighlightedLine} from '../../../components/features/sessions/HighlightedLine';
 import {Row} from '../../../components/layout';
 import {AppText, Icon, joinLabels, Touchable} from '../../../components/ui';
 import {getLineError} from '../../../services/create/scriptProblems';
-import {splitHighlights} from '../../../services/create/splitHighlights';
 import {formatCount} from '../../../services/format/formatCount';
 import {sizes} from '../../../theme';
 import {styles} from './styles';
@@ -17,7 +17,7 @@ interface LineTextProps {
 }
 
 export function LineText({
-  scriptLine: {line, userPhrases = [], silenceSec},
+  scriptLine: {line, userPhrases, silenceSec},
   lineIndex,
   ...touchableProps
 }: LineTextProps): ReactElement {
@@ -33,18 +33,7 @@ export function LineText({
       accessibilityHint="Edits this line"
       style={[styles.line, error !== null && styles.invalidLine]}
       {...touchableProps}>
-      <AppText variant="bodyLarge">
-        {splitHighlights(line, userPhrases).map(
-          ({text, isHighlighted}, index) => (
-            <AppText
-              key={index}
-              variant="bodyLarge"
-              color={isHighlighted ? 'accent' : 'text'}>
-              {text}
-            </AppText>
-          ),
-        )}
-      </AppText>
+      <HighlightedLine line={line} userPhrases={userPhrases} />
       {note && (
         <Row gap="xs">
           <Icon

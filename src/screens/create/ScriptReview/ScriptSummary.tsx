@@ -65,8 +65,8 @@ export function ScriptSummary({
       {!session.isPersonalized && (
         <Notice
           icon="feather"
-          title="In our words, not yours"
-          message="This script follows your theme, but uses none of your own phrases. Edit any line to make it yours."
+          title="Written from your theme"
+          message="These are our words more than yours. Edit any line to make it your own."
         />
       )}
     </Stack>

@@ -1,0 +1,46 @@
+import {AppError} from '@sotto/domain/errors';
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+
+import {renderInAccount} from '../../../../../dev/testing/app/renderInAccount';
+import {serveFunctions} from '../../../../../dev/testing/app/serveFunctions';
+import {ReportSheet} from './ReportSheet';
+
+const TARGET = {kind: 'script', sessionId: 'draft'} as const;
+const COMMENT = 'Line 4 upset me.';
+
+async function sendReport() {
+  const onClose = jest.fn();
+  await renderInAccount(<ReportSheet target={TARGET} onClose={onClose} />);
+  await fireEventAsync.press(screen.getByText('Harmful or unsafe'));
+  await fireEventAsync.changeText(
+    screen.getByLabelText(/Anything to add/),
+    COMMENT,
+  );
+  await fireEventAsync.press(screen.getByText('Send report'));
+  return {onClose};
+}
+
+test('a report carries its target, reason and comment', async () => {
+  const reportContent = jest.fn().mockReturnValue({});
+  serveFunctions({reportContent});
+
+  const {onClose} = await sendReport();
+
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  expect(reportContent).toHaveBeenCalledWith(
+    expect.objectContaining({
+      target: TARGET,
+      reason: 'harmful',
+      comment: COMMENT,
+    }),
+  );
+});
+
+test('a failed report shows the reason and keeps the comment', async () => {
+  serveFunctions({reportContent: () => new AppError('internal', 'Test')});
+
+  await sendReport();
+
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(COMMENT)).toBeOnTheScreen();
+});

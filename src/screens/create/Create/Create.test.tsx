@@ -1,0 +1,176 @@
+import {AppError} from '@sotto/domain/errors';
+import type {IntentionAnalysis} from '@sotto/domain/writing';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {View} from 'react-native';
+
+import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
+import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
+import {Stack} from '../../../navigation/stack';
+import {Create} from './Create';
+
+const INTENTION = 'Work has been a lot lately.';
+const ANALYSIS: IntentionAnalysis = {
+  verdict: 'allow',
+  safetyCategory: null,
+  themes: [
+    {themeId: 'career', style: 'visualization'},
+    {themeId: 'sleep', style: 'sleep'},
+  ],
+  needsGoal: true,
+};
+const REFUSAL = {...ANALYSIS, verdict: 'refuse', safetyCategory: 'self_harm'};
+
+const analyzeIntention = jest.fn();
+const generateScript = jest.fn();
+
+beforeEach(() => {
+  analyzeIntention.mockReset().mockReturnValue(ANALYSIS);
+  generateScript.mockReset().mockReturnValue({});
+  serveFunctions({analyzeIntention, generateScript});
+});
+
+async function renderCreate(options?: Parameters<typeof renderInAccount>[1]) {
+  const result = await renderInAccount(
+    <Stack.Navigator screenOptions={{headerShown: false, animation: 'none'}}>
+      <Stack.Screen name="Tabs">{() => <View />}</Stack.Screen>
+      <Stack.Screen name="Create" component={Create} />
+      <Stack.Screen name="ScriptReview">
+        {() => <View testID="review" />}
+      </Stack.Screen>
+    </Stack.Navigator>,
+    options,
+  );
+  await act(async () => result.navigation.navigate('Create'));
+  return result;
+}
+
+async function pressControl(name: string | RegExp, role = 'button') {
+  await fireEventAsync.press(await screen.findByRole(role, {name}));
+}
+
+async function typeText(label: string, text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+async function submitIntention(text = INTENTION) {
+  await pressControl('Continue');
+  await typeText('Your intention', text);
+  await pressControl('Continue');
+}
+
+test('a short intention gets an inline message and no call', async () => {
+  await renderCreate();
+
+  await submitIntention('Calm');
+
+  expect(screen.getByText('Write at least 10 characters.')).toBeOnTheScreen();
+  expect(analyzeIntention).not.toHaveBeenCalled();
+});
+
+test('the intention survives a restart', async () => {
+  const {services} = await renderCreate();
+  await pressControl('Continue');
+  await typeText('Your intention', INTENTION);
+
+  await screen.unmountAsync();
+  await renderCreate({services});
+  await pressControl('Continue');
+
+  expect(screen.getByDisplayValue(INTENTION)).toBeOnTheScreen();
+});
+
+test('the corrected theme, its style and the goal are sent', async () => {
+  await renderCreate();
+  await submitIntention();
+
+  await pressControl('Sleep', 'radio');
+  await typeText('I want to…', 'switch off');
+  await pressControl('That’s right');
+  await pressControl('Write my script');
+
+  await screen.findByTestId('review');
+  expect(generateScript.mock.calls[0][0].settings).toMatchObject({
+    themeId: 'sleep',
+    goal: 'switch off',
+    format: {modality: 'meditation', style: 'sleep', ending: null},
+  });
+});
+
+test('the cost follows the length', async () => {
+  await renderCreate();
+  await pressControl(/^Subliminal/, 'radio');
+  await submitIntention();
+  await pressControl('That’s right');
+
+  await pressControl('60 minutes', 'radio');
+
+  expect(screen.getByText('60 min · 12 credits')).toBeOnTheScreen();
+});
+
+test('a retry after a failure reuses its sessionId', async () => {
+  generateScript.mockReturnValueOnce(new AppError('internal', 'Test'));
+  await renderCreate();
+  await submitIntention();
+  await pressControl('That’s right');
+  await pressControl('Write my script');
+  await screen.findByText(/Something went wrong/);
+
+  await pressControl('Write my script');
+
+  await screen.findByTestId('review');
+  const [[firstRequest], [secondRequest]] = generateScript.mock.calls;
+  expect(secondRequest.sessionId).toBe(firstRequest.sessionId);
+});
+
+test('a refusal keeps the text and does not advance', async () => {
+  analyzeIntention.mockReturnValue(REFUSAL);
+  await renderCreate();
+  await submitIntention();
+
+  await pressControl('Change my words');
+
+  expect(screen.getByDisplayValue(INTENTION)).toBeOnTheScreen();
+  expect(screen.queryByText('That’s right')).toBeNull();
+});
+
+test('the goal completion is screened too', async () => {
+  analyzeIntention.mockReturnValueOnce(ANALYSIS).mockReturnValueOnce(REFUSAL);
+  await renderCreate();
+  await submitIntention();
+
+  await typeText('I want to…', 'hurt myself');
+  await pressControl('That’s right');
+
+  expect(await screen.findByText(/You deserve a person/)).toBeOnTheScreen();
+});
+
+test('system back returns one step', async () => {
+  const {navigation} = await renderCreate();
+  await pressControl('Continue');
+
+  await act(async () => navigation.goBack());
+
+  expect(screen.getByText('What kind of session today?')).toBeOnTheScreen();
+});
+
+test('going offline disables Continue', async () => {
+  const {services} = await renderCreate();
+
+  await act(async () => services.settings.network.setValue('offline'));
+
+  await waitFor(() =>
+    expect(screen.getByRole('button', {name: 'Continue'})).toBeDisabled(),
+  );
+});
+
+test('an expired member sees the lock in place of the steps', async () => {
+  await renderCreate({status: 'expired'});
+
+  expect(screen.getByText(/With a membership/)).toBeOnTheScreen();
+  expect(screen.queryByText('Continue')).toBeNull();
+});
