@@ -44,7 +44,7 @@ const SAMPLE_ANSWERS = new Map([
   ],
 ]);
 
-interface ProgramSeed {
+export interface ProgramSeed {
   /** Today's day number. */
   dayNumber: number;
   /** Every other earlier day is completed on its own date. */

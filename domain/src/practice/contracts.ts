@@ -16,11 +16,11 @@ export const startProgramContract = {
   responseSchema: emptySchema,
 };
 
-/** Gives the session of the day's week. If the week has none, drafts it as `draftId`. */
+/** Gives the session of the day's week. If the week has none, drafts it. */
 export const draftProgramSessionContract = {
   name: 'draftProgramSession',
-  requestSchema: z.object({dayNumber: dayNumberSchema, draftId: idSchema}),
-  responseSchema: z.object({sessionId: idSchema}),
+  requestSchema: z.object({dayNumber: dayNumberSchema}),
+  responseSchema: z.object({sessionId: idSchema, isDraft: z.boolean()}),
 };
 
 export const taskCompletionSchema = z.object({

@@ -1,20 +1,26 @@
 import type {EpochMs, LocalDate} from '../schemas';
 import {getLocalDate, HOUR_MS} from '../time';
 
-/** Practice that stays unfinished for longer counts as started again when it is finished. */
 const MAX_PRACTICE_DURATION_MS = 6 * HOUR_MS;
 
 /** UTC+14, where each date begins first. */
 const EARLIEST_TIMEZONE = 'Pacific/Kiritimati';
 
-/** The local date to which one practice is credited: the date on which it started. */
+/** Practice that was left unfinished for hours counts as starting again at `nowMs`. */
+export function getPracticeStart(
+  startedAtMs: EpochMs,
+  nowMs: EpochMs,
+): EpochMs {
+  return nowMs - startedAtMs <= MAX_PRACTICE_DURATION_MS ? startedAtMs : nowMs;
+}
+
+/** Practice is credited to the local date on which it started. */
 export function getPracticeDate(
   startedAtMs: EpochMs,
-  finishedAtMs: EpochMs,
+  nowMs: EpochMs,
   timezone: string,
 ): LocalDate {
-  const isContinuous = finishedAtMs - startedAtMs <= MAX_PRACTICE_DURATION_MS;
-  return getLocalDate(isContinuous ? startedAtMs : finishedAtMs, timezone);
+  return getLocalDate(getPracticeStart(startedAtMs, nowMs), timezone);
 }
 
 /** A `date` that has not begun in any zone comes from a wrong device clock, and becomes today. */

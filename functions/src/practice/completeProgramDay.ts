@@ -1,10 +1,12 @@
 import {AppError} from '@sotto/domain/errors';
 import {clampPracticeDate, type TaskCompletion} from '@sotto/domain/practice';
 
+import {readEntitlement} from '../billing/readEntitlement';
 import type {UserContext} from '../platform/context';
 import {runUserTransaction} from '../platform/documents';
 import {assertDayOpen, requireEnrollment} from './enrollment';
-import {hadProgramAccess, recordPractice} from './recordPractice';
+import {hadProgramAccess} from './hadProgramAccess';
+import {recordPractice} from './recordPractice';
 
 export async function completeProgramDay(
   context: UserContext,
@@ -13,7 +15,8 @@ export async function completeProgramDay(
   const {uid, profile, nowMs} = context;
   const date = clampPracticeDate(deviceDate, nowMs, profile.timezone);
   await runUserTransaction(uid, async transaction => {
-    if (!(await hadProgramAccess(transaction, context, date))) {
+    const entitlement = await readEntitlement(uid, transaction);
+    if (!hadProgramAccess(entitlement, date, profile.timezone)) {
       throw new AppError(
         'membership-required',
         `uid=${uid} had no member access on date=${date}`,

@@ -1,9 +1,11 @@
+import {createHash} from 'node:crypto';
+
 import {
   type draftProgramSessionContract,
   type Enrollment,
   getWeekNumber,
 } from '@sotto/domain/practice';
-import type {ParsedRequest} from '@sotto/domain/schemas';
+import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
 import {
   getSessionPath,
   type Session,
@@ -17,7 +19,7 @@ import {readDocument, runUserTransaction} from '../platform/documents';
 import {createDraft} from '../sessions/createDraft';
 import {assertDayOpen, requireEnrollment, writeEnrollment} from './enrollment';
 
-type DraftRequest = ParsedRequest<typeof draftProgramSessionContract>;
+type Contract = typeof draftProgramSessionContract;
 
 /** Null when the week's session was never drafted, or was deleted. */
 async function readWeekSession(
@@ -31,14 +33,25 @@ async function readWeekSession(
     : readDocument(getSessionPath(uid, sessionId), sessionSchema);
 }
 
+/** Concurrent calls get the same id, and the replacement of a deleted session gets a new one. */
+function deriveSessionId(
+  {enrollmentId, sessionIds}: Enrollment,
+  weekNumber: number,
+): string {
+  return createHash('sha256')
+    .update([enrollmentId, weekNumber, sessionIds[weekNumber]].join('/'))
+    .digest('hex');
+}
+
 async function createWeekDraft(
   context: UserContext,
   enrollment: Enrollment,
-  {dayNumber, draftId}: DraftRequest,
-): Promise<void> {
+  dayNumber: number,
+): Promise<string> {
   const {getWeek} = await import('@sotto/content/program');
   const {title, ...settings} = getWeek(dayNumber);
   const weekNumber = getWeekNumber(dayNumber);
+  const sessionId = deriveSessionId(enrollment, weekNumber);
   const previousSession = await readWeekSession(
     context.uid,
     enrollment,
@@ -46,7 +59,7 @@ async function createWeekDraft(
   );
   await createDraft(context, {
     ...settings,
-    sessionId: draftId,
+    sessionId,
     source: 'program',
     title: `Week ${weekNumber}: ${title}`,
     intention: enrollment.focus,
@@ -55,32 +68,32 @@ async function createWeekDraft(
       .catch(DEFAULT_VOICE_ID)
       .parse(previousSession?.voiceId),
   });
+  return sessionId;
 }
 
 export async function draftProgramSession(
   context: UserContext,
-  request: DraftRequest,
-): Promise<{sessionId: string}> {
+  {dayNumber}: ParsedRequest<Contract>,
+): Promise<CallableResponse<Contract>> {
   const {uid, profile, nowMs} = context;
-  const {dayNumber, draftId} = request;
   const enrollment = await requireEnrollment(uid);
   assertDayOpen(enrollment, dayNumber, getLocalDate(nowMs, profile.timezone));
 
   const weekNumber = getWeekNumber(dayNumber);
-  const existingSession = await readWeekSession(uid, enrollment, weekNumber);
-  if (existingSession !== null) {
-    return {sessionId: existingSession.id};
+  const session = await readWeekSession(uid, enrollment, weekNumber);
+  if (session !== null) {
+    return {sessionId: session.id, isDraft: session.status === 'draft'};
   }
 
-  await createWeekDraft(context, enrollment, request);
+  const sessionId = await createWeekDraft(context, enrollment, dayNumber);
   await runUserTransaction(uid, async transaction => {
     const latestEnrollment = await requireEnrollment(uid, transaction);
     if (latestEnrollment.enrollmentId === enrollment.enrollmentId) {
       writeEnrollment(transaction, uid, {
         ...latestEnrollment,
-        sessionIds: {...latestEnrollment.sessionIds, [weekNumber]: draftId},
+        sessionIds: {...latestEnrollment.sessionIds, [weekNumber]: sessionId},
       });
     }
   });
-  return {sessionId: draftId};
+  return {sessionId, isDraft: true};
 }

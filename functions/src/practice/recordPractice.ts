@@ -1,4 +1,3 @@
-import {hasMemberAccess} from '@sotto/domain/entitlement';
 import {getStatePath} from '@sotto/domain/paths';
 import {
   addCompletedDay,
@@ -11,24 +10,9 @@ import type {LocalDate} from '@sotto/domain/schemas';
 import {getLocalDate} from '@sotto/domain/time';
 import type {Transaction} from 'firebase-admin/firestore';
 
-import {readEntitlement} from '../billing/readEntitlement';
 import type {UserContext} from '../platform/context';
 import {getReference, readDocument} from '../platform/documents';
 import {readEnrollment, writeEnrollment} from './enrollment';
-
-/** Asks about `date` rather than today, because a queued task can arrive after the membership has ended. */
-export async function hadProgramAccess(
-  transaction: Transaction,
-  {uid, profile}: UserContext,
-  date: LocalDate,
-): Promise<boolean> {
-  const entitlement = await readEntitlement(uid, transaction);
-  return (
-    entitlement !== null &&
-    (hasMemberAccess(entitlement.status) ||
-      date <= getLocalDate(entitlement.periodEnd, profile.timezone))
-  );
-}
 
 /**
  * Credits `date` to the streak and completes `programDay`. A repeated call changes nothing.

@@ -1,19 +1,23 @@
+import {AppError} from '@sotto/domain/errors';
 import {
+  canWriteJournal,
   clampPracticeDate,
   getReflectionsPath,
   type Reflection,
   reflectionSchema,
 } from '@sotto/domain/practice';
 
+import {readEntitlement} from '../billing/readEntitlement';
 import type {UserContext} from '../platform/context';
 import {
   getReference,
   readDocument,
   runUserTransaction,
 } from '../platform/documents';
-import {hadProgramAccess, recordPractice} from './recordPractice';
+import {hadProgramAccess} from './hadProgramAccess';
+import {recordPractice} from './recordPractice';
 
-/** Stores the text whatever the membership and however late it arrives. An edit changes only the answer. */
+/** Stores the text however late it arrives. An edit changes only the answer. */
 export async function saveReflection(
   context: UserContext,
   {id, ...reflection}: Reflection,
@@ -22,6 +26,13 @@ export async function saveReflection(
   const {answer, editedAtMs, programDay} = reflection;
   const path = `${getReflectionsPath(uid)}/${id}`;
   await runUserTransaction(uid, async transaction => {
+    const entitlement = await readEntitlement(uid, transaction);
+    if (!canWriteJournal(entitlement?.status ?? 'none')) {
+      throw new AppError(
+        'membership-required',
+        `uid=${uid} is in limited mode`,
+      );
+    }
     const storedReflection = await readDocument(
       path,
       reflectionSchema,
@@ -29,7 +40,7 @@ export async function saveReflection(
     );
     if (storedReflection === null) {
       const date = clampPracticeDate(reflection.date, nowMs, profile.timezone);
-      const hasAccess = await hadProgramAccess(transaction, context, date);
+      const hasAccess = hadProgramAccess(entitlement, date, profile.timezone);
       await recordPractice(
         transaction,
         context,

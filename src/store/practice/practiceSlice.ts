@@ -1,29 +1,40 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {
-  Enrollment,
-  ProgramDayKey,
-  Reflection,
-  Streak,
+import {
+  addCompletedDay,
+  addPracticeDate,
+  EMPTY_STREAK,
+  type Enrollment,
+  mergeReflections,
+  type Reflection,
+  type Streak,
 } from '@sotto/domain/practice';
 import type {LocalDate} from '@sotto/domain/schemas';
 
+import type {QueuedItem} from '../../services/practice/practiceQueue';
+
 /** What the streak and the program need from a queued item. Its text stays under its own storage key. */
-export interface QueuedItemSummary {
+type QueuedItemSummary = Pick<QueuedItem, 'date' | 'programDay'>;
+
+/** The listen day from whose screen a session was started, and when. */
+interface ListenChoice {
+  dayNumber: number;
   date: LocalDate;
-  programDay: ProgramDayKey | null;
 }
 
 /** A document is undefined until it has been read, and null when it does not exist. */
 interface PracticeState {
   enrollment?: Enrollment | null;
   streak?: Streak | null;
-  recentReflections?: Reflection[];
+  recentReflections: Reflection[];
   queuedItems: QueuedItemSummary[];
-  /** The listen day from which the user last started a session. */
-  listeningDay: ProgramDayKey | null;
+  listenChoice: ListenChoice | null;
 }
 
-const initialState: PracticeState = {queuedItems: [], listeningDay: null};
+const initialState: PracticeState = {
+  recentReflections: [],
+  queuedItems: [],
+  listenChoice: null,
+};
 
 export const practiceSlice = createSlice({
   name: 'practice',
@@ -39,10 +50,38 @@ export const practiceSlice = createSlice({
       state.recentReflections = action.payload;
     },
     setQueuedItems(state, action: PayloadAction<QueuedItemSummary[]>) {
-      state.queuedItems = action.payload;
+      state.queuedItems = action.payload.map(({date, programDay}) => ({
+        date,
+        programDay,
+      }));
     },
-    setListeningDay(state, action: PayloadAction<ProgramDayKey | null>) {
-      state.listeningDay = action.payload;
+    /** After a reconnection, listeners can lag behind a call by up to a minute. */
+    applySentItem(
+      state,
+      {
+        payload: {item, today},
+      }: PayloadAction<{item: QueuedItem; today: LocalDate}>,
+    ) {
+      state.streak = addPracticeDate(
+        state.streak ?? EMPTY_STREAK,
+        item.date,
+        today,
+      );
+      if (state.enrollment && item.programDay) {
+        state.enrollment = addCompletedDay(
+          state.enrollment,
+          item.programDay,
+          item.date,
+        );
+      }
+      if (item.kind === 'reflection') {
+        state.recentReflections = mergeReflections(state.recentReflections, [
+          item,
+        ]);
+      }
+    },
+    setListenChoice(state, action: PayloadAction<ListenChoice>) {
+      state.listenChoice = action.payload;
     },
   },
 });

@@ -1,19 +1,27 @@
+import {canWriteJournal} from '@sotto/domain/practice';
 import {MINUTE_MS} from '@sotto/domain/time';
 import moment from 'moment-timezone';
 import type {ReactElement} from 'react';
+
 import {CreditBadge} from '../../../components/features/membership/CreditBadge';
 import {MembershipNotice} from '../../../components/features/membership/MembershipNotice';
 import {Row, Screen, TabHeader} from '../../../components/layout';
 import {IconButton} from '../../../components/ui';
+import {useMembership} from '../../../hooks/account/useMembership';
 import {useProfile} from '../../../hooks/account/useProfile';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useNow} from '../../../hooks/useNow';
 import {ROUTES} from '../../../navigation/routes';
+import {EveningReflection} from './EveningReflection';
 import {getGreeting} from './getGreeting';
 import {Shortcuts} from './Shortcuts';
+import {StreakBadge} from './StreakBadge';
+import {TodayCard} from './TodayCard';
 
 export function Home(): ReactElement {
   const navigation = useAppNavigation();
+  const {status, hasAccess} = useMembership();
+  const canReflect = canWriteJournal(status);
   const localHour = moment.tz(useNow(MINUTE_MS), useProfile().timezone).hour();
   return (
     <Screen
@@ -32,10 +40,13 @@ export function Home(): ReactElement {
         />
       }>
       <Row gap="sm" isWrapping>
+        {canReflect && <StreakBadge />}
         <CreditBadge />
       </Row>
       <MembershipNotice />
+      {hasAccess && <TodayCard />}
       <Shortcuts />
+      {canReflect && <EveningReflection />}
     </Screen>
   );
 }

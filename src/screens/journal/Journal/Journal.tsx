@@ -1,6 +1,16 @@
 import type {ReactElement} from 'react';
-import {Text} from 'react-native';
+
+import {Screen, TabHeader} from '../../../components/layout';
+import {ReflectionList} from './ReflectionList';
 
 export function Journal(): ReactElement {
-  return <Text>Journal</Text>;
+  return (
+    <Screen
+      isTab
+      isScrollable={false}
+      hasGutter={false}
+      header={<TabHeader title="Journal" />}>
+      <ReflectionList />
+    </Screen>
+  );
 }

@@ -1,0 +1,97 @@
+import {getEveningPrompt} from '@sotto/content/eveningPrompts';
+import {getStatePath} from '@sotto/domain/paths';
+import {
+  getReflectionsPath,
+  reflectionSchema,
+  streakSchema,
+} from '@sotto/domain/practice';
+import {addDays, getEpochMs, getLocalDate} from '@sotto/domain/time';
+import type {Page} from '@playwright/test';
+import {getFirestore} from 'firebase-admin/firestore';
+
+import {updateServerSettings} from '../dev/functions/serverSettings';
+import {readDocument, readQuery} from '../functions/src/platform/documents';
+import {setDevSetting} from './support/devPanel';
+import {findText, openTab, pressButton} from './support/locators';
+import {saveAnswer} from './support/practice';
+import {openNewAccount} from './support/signIn';
+import {expect, test} from './support/test';
+
+const FIRST_DATE = getLocalDate(Date.now(), 'UTC');
+
+/** Runs no schedule, and returns once Home shows the new date's prompt. */
+async function goToEvening(page: Page, dayIndex: number) {
+  const date = addDays(FIRST_DATE, dayIndex);
+  await updateServerSettings({
+    clockOffsetMs: getEpochMs(date, '21:00', 'UTC') - Date.now(),
+  });
+  await expect(findText(page, getEveningPrompt(date))).toBeVisible();
+}
+
+async function writeEveningReflection(page: Page, answer: string) {
+  await pressButton(page, /^Evening reflection/);
+  await saveAnswer(page, answer);
+  await pressButton(page, 'Done');
+}
+
+function readStreak(uid: string) {
+  return readDocument(getStatePath(uid, 'streak'), streakSchema);
+}
+
+test('acceptance 10: a streak of 3 shows 0 after a skipped day', async ({
+  page,
+}) => {
+  const {uid} = await openNewAccount(page, {status: 'active'});
+  for (const dayIndex of [1, 2, 3]) {
+    await goToEvening(page, dayIndex);
+    await writeEveningReflection(page, 'I asked my question.');
+  }
+  await expect.poll(() => readStreak(uid)).toMatchObject({current: 3});
+  await goToEvening(page, 4);
+  await expect(findText(page, '3-day streak')).toBeVisible();
+
+  await goToEvening(page, 5);
+
+  await pressButton(page, '0-day streak');
+  await expect(page.getByLabel('Best streak: 3')).toBeVisible();
+});
+
+test('a reflection written offline survives a restart and syncs once', async ({
+  page,
+}) => {
+  const answer = 'Written in a tunnel 🌙';
+  const {uid} = await openNewAccount(page);
+  await findText(page, 'Evening reflection').waitFor();
+  await setDevSetting(page, 'Network', 'offline');
+  await writeEveningReflection(page, answer);
+  await page.reload();
+  await openTab(page, 'Journal');
+  await expect(findText(page, 'Waiting to sync')).toBeVisible();
+
+  await setDevSetting(page, 'Network', 'online');
+
+  await expect(findText(page, 'Waiting to sync')).toBeHidden();
+  await expect(findText(page, answer)).toBeVisible();
+  expect(
+    await readQuery(
+      getFirestore().collection(getReflectionsPath(uid)),
+      reflectionSchema,
+    ),
+  ).toMatchObject([{answer}]);
+  expect(await readStreak(uid)).toMatchObject({current: 1});
+});
+
+test('a new program leads to the script of its first session', async ({
+  page,
+}) => {
+  await openNewAccount(page);
+  await openTab(page, 'Program');
+  await pressButton(page, 'Choose your focus');
+  await pressButton(page, 'Begin day 1');
+  await pressButton(page, 'Day 1, today');
+
+  await pressButton(page, 'Prepare this week’s session');
+
+  await expect(findText(page, 'Week 1: Arriving')).toBeVisible();
+  await expect(page.getByRole('button', {name: /^Approve/})).toBeEnabled();
+});

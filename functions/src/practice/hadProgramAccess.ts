@@ -1,0 +1,16 @@
+import {type Entitlement, hasMemberAccess} from '@sotto/domain/entitlement';
+import type {LocalDate} from '@sotto/domain/schemas';
+import {getLocalDate} from '@sotto/domain/time';
+
+/** Asks about `date` rather than today, because a queued task can arrive after the membership has ended. */
+export function hadProgramAccess(
+  entitlement: Entitlement | null,
+  date: LocalDate,
+  timezone: string,
+): boolean {
+  return (
+    entitlement !== null &&
+    (hasMemberAccess(entitlement.status) ||
+      date <= getLocalDate(entitlement.periodEnd, timezone))
+  );
+}

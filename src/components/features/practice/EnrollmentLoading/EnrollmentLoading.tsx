@@ -1,0 +1,30 @@
+import type {ReactElement} from 'react';
+
+import {useEnrollmentSync} from '../../../../hooks/practice/useEnrollmentSync';
+import {useIsOnline} from '../../../../hooks/useIsOnline';
+import {LoadingState, Notice} from '../../../ui';
+
+/** Shown until the enrollment has been read once. It has its own listener, so that it can retry. */
+export function EnrollmentLoading(): ReactElement {
+  const {errorMessage, retry} = useEnrollmentSync();
+  const isOnline = useIsOnline();
+  if (errorMessage) {
+    return (
+      <Notice
+        variant="error"
+        title="Your program didn’t load"
+        message={errorMessage}
+        action={{label: 'Try again', onPress: retry}}
+      />
+    );
+  }
+  if (!isOnline) {
+    return (
+      <Notice
+        icon="wifi-off"
+        message="Your program will load when you’re back online."
+      />
+    );
+  }
+  return <LoadingState shape="card" rowCount={1} onRetry={retry} />;
+}

@@ -1,0 +1,1 @@
+export {OpenDayButton} from './OpenDayButton';

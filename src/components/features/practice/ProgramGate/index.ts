@@ -1,0 +1,1 @@
+export {ProgramGate} from './ProgramGate';

@@ -1,0 +1,87 @@
+import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
+
+import {Row, Stack} from '../../../components/layout';
+import {
+  AppText,
+  BreathingRing,
+  IconButton,
+  StepProgress,
+  useAnnouncement,
+} from '../../../components/ui';
+import {motion} from '../../../theme';
+import {styles} from './styles';
+import {usePacing} from './usePacing';
+
+const RING_TO_WINDOW_HEIGHT_RATIO = 0.22;
+const MAX_CUE_FONT_SCALE = 1.3;
+
+interface PacedLinesProps {
+  lines: string[];
+  instruction: string;
+  onFinish: () => void;
+}
+
+export function PacedLines({
+  lines,
+  instruction,
+  onFinish,
+}: PacedLinesProps): ReactElement {
+  const ringSize = Math.round(
+    useWindowDimensions().height * RING_TO_WINDOW_HEIGHT_RATIO,
+  );
+  const {lineIndex, cue, isPaused, togglePause, goToLine} = usePacing(
+    lines.length,
+    onFinish,
+  );
+  const isLastLine = lineIndex === lines.length - 1;
+  useAnnouncement(lines[lineIndex]);
+  return (
+    <>
+      <StepProgress stepNumber={lineIndex + 1} stepCount={lines.length} />
+      {/* Remounting restarts the ring on an in-breath. */}
+      <Animated.View
+        key={lineIndex}
+        entering={FadeIn.duration(motion.fadeMs)}
+        style={styles.stage}>
+        <BreathingRing size={ringSize} isActive={!isPaused}>
+          <AppText
+            variant="label"
+            align="center"
+            maxFontSizeMultiplier={MAX_CUE_FONT_SCALE}>
+            {isPaused ? 'Paused' : cue}
+          </AppText>
+        </BreathingRing>
+        <AppText variant="spokenLarge" align="center" style={styles.line}>
+          {lines[lineIndex]}
+        </AppText>
+      </Animated.View>
+      <Stack gap="lg">
+        <AppText variant="bodySmall" color="textSecondary" align="center">
+          {instruction}
+        </AppText>
+        <Row gap="xxl" justify="center">
+          <IconButton
+            icon="chevron-left"
+            accessibilityLabel="Previous line"
+            isDisabled={lineIndex === 0}
+            onPress={() => goToLine(lineIndex - 1)}
+          />
+          <IconButton
+            icon={isPaused ? 'play' : 'pause'}
+            variant="primary"
+            size="large"
+            accessibilityLabel={isPaused ? 'Resume' : 'Pause'}
+            onPress={togglePause}
+          />
+          <IconButton
+            icon={isLastLine ? 'check' : 'chevron-right'}
+            accessibilityLabel={isLastLine ? 'Finish' : 'Next line'}
+            onPress={() => goToLine(lineIndex + 1)}
+          />
+        </Row>
+      </Stack>
+    </>
+  );
+}

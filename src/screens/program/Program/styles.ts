@@ -1,0 +1,42 @@
+import {StyleSheet} from 'react-native';
+
+import {colors, radii, sizes, spacing} from '../../../theme';
+
+/** Larger text would overflow a circle of fixed size. */
+export const MAX_CIRCLE_FONT_SCALE = 1.3;
+
+export const styles = StyleSheet.create({
+  progress: {paddingBottom: spacing.xs},
+  phaseHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+  phaseName: {flexGrow: 1},
+  phaseNote: {padding: spacing.sm},
+  grid: {flexDirection: 'row', flexWrap: 'wrap'},
+  cell: {width: '16.6%', alignItems: 'center', paddingVertical: spacing.xs},
+  fiveColumnCell: {width: '19.9%'},
+  circle: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  completed: {backgroundColor: colors.accent},
+  today: {
+    borderWidth: sizes.border,
+    borderColor: colors.primary,
+    boxShadow: `0 0 ${spacing.md}px ${colors.glow}`,
+  },
+  missed: {
+    borderWidth: sizes.hairline,
+    borderStyle: 'dashed',
+    borderColor: colors.highlight,
+  },
+  future: {backgroundColor: colors.surface},
+});

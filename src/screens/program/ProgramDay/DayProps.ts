@@ -1,0 +1,6 @@
+import type {Enrollment} from '@sotto/domain/practice';
+
+export interface DayProps {
+  enrollment: Enrollment;
+  dayNumber: number;
+}
