@@ -1,5 +1,9 @@
 import type {Page} from '@playwright/test';
 
+import {
+  seedCatalogFiles,
+  STARTER_FILES,
+} from '../../dev/seed/catalog/seedCatalogFiles';
 import {seedAccount} from '../../dev/seed/seedAccount';
 import {seedPracticeHistory} from '../../dev/seed/seedPracticeHistory';
 import {setDevSetting} from '../support/devPanel';
@@ -16,6 +20,8 @@ async function captureWithText(page: Page, text: string, name: string) {
   await findText(page, text).waitFor();
   await captureScreen(page, name);
 }
+
+test.beforeAll(() => seedCatalogFiles(Object.values(STARTER_FILES)));
 
 test('day 13', async ({page}) => {
   const {uid} = await seedAccount({status: 'active'});

@@ -36,7 +36,6 @@ test.each([
     const second = await composeProgram(otherFocus, 'allow');
 
     expect([first.themeId, second.themeId]).toEqual(['social', otherThemeId]);
-    console.log('DIFF', countDifferentDays(first.tasks, second.tasks));
     expect(
       countDifferentDays(first.tasks, second.tasks),
     ).toBeGreaterThanOrEqual(60);

@@ -3,6 +3,7 @@ import {MINUTE_MS} from '@sotto/domain/time';
 import moment from 'moment-timezone';
 import type {ReactElement} from 'react';
 
+import {NextLiveCard} from '../../../components/features/live/NextLiveCard';
 import {CreditBadge} from '../../../components/features/membership/CreditBadge';
 import {MembershipNotice} from '../../../components/features/membership/MembershipNotice';
 import {Row, Screen, TabHeader} from '../../../components/layout';
@@ -14,6 +15,7 @@ import {useNow} from '../../../hooks/useNow';
 import {ROUTES} from '../../../navigation/routes';
 import {EveningReflection} from './EveningReflection';
 import {getGreeting} from './getGreeting';
+import {ResetCard} from './ResetCard';
 import {Shortcuts} from './Shortcuts';
 import {StreakBadge} from './StreakBadge';
 import {TodayCard} from './TodayCard';
@@ -44,8 +46,9 @@ export function Home(): ReactElement {
         <CreditBadge />
       </Row>
       <MembershipNotice />
-      {hasAccess && <TodayCard />}
+      {hasAccess ? <TodayCard /> : <ResetCard />}
       <Shortcuts />
+      <NextLiveCard />
       {canReflect && <EveningReflection />}
     </Screen>
   );

@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
+
 import {Row} from '../../../components/layout';
 import {AppText, Card, Icon, type IconName} from '../../../components/ui';
+import {usePlayReset} from '../../../hooks/catalog/usePlayReset';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ROUTES} from '../../../navigation/routes';
 import {sizes} from '../../../theme';
@@ -27,6 +29,7 @@ function Shortcut({label, icon, onPress}: ShortcutProps): ReactElement {
 
 export function Shortcuts(): ReactElement {
   const navigation = useAppNavigation();
+  const playReset = usePlayReset();
   return (
     <Row gap="sm" align="stretch" isWrapping>
       <Shortcut
@@ -39,11 +42,7 @@ export function Shortcuts(): ReactElement {
         icon="message-circle"
         onPress={() => navigation.navigate(ROUTES.GUIDE)}
       />
-      <Shortcut
-        label="Reset"
-        icon="wind"
-        onPress={() => navigation.navigate(ROUTES.RESET)}
-      />
+      <Shortcut label="Reset" icon="wind" onPress={() => playReset()} />
     </Row>
   );
 }
