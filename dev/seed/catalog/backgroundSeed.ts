@@ -7,7 +7,8 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {fillLiveSchedule} from '../../../functions/src/live/fillLiveSchedule';
 import {listCatalogFiles} from '../../../tools/catalog/catalogFiles';
 import {connectToEmulator} from './connectToEmulator';
-import {seedCatalogFiles, STARTER_FILES} from './seedCatalogFiles';
+import {seedCatalogFiles} from './seedCatalogFiles';
+import {STARTER_FILES} from './starterFiles';
 
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
@@ -28,7 +29,7 @@ async function refillLiveSchedule(nowMs: number): Promise<void> {
 
 async function main(): Promise<void> {
   const clock = await connectToEmulator();
-  await seedCatalogFiles(Object.values(STARTER_FILES));
+  await seedCatalogFiles(STARTER_FILES);
   console.log('Library, Live and Reset have their first items.');
 
   const results = await seedCatalogFiles(listCatalogFiles());

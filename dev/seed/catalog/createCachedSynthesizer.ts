@@ -5,7 +5,7 @@ import path from 'node:path';
 import {deserialize, serialize} from 'node:v8';
 
 import {calculateHash} from '../../../functions/src/catalog/calculateHash';
-import type {SpeechSynthesizer} from '../../../functions/src/speech/SpeechSynthesizer';
+import type {CatalogSynthesizer} from '../../../functions/src/catalog/Publisher';
 import {createLocalSpeechSynthesizer} from '../../../tools/build/buildSpeechRuntime';
 import {PROJECT_ROOT} from '../../../tools/projectRoot';
 
@@ -34,13 +34,13 @@ function calculateEngineHash(): string {
 }
 
 /** The real synthesizer behind a disk cache. It is built only on a cache miss. */
-export function createCachedSynthesizer(): SpeechSynthesizer {
+export function createCachedSynthesizer(): CatalogSynthesizer {
   const engineHash = calculateEngineHash();
-  let localSynthesizer: Promise<SpeechSynthesizer> | undefined;
+  let localSynthesizer: Promise<CatalogSynthesizer> | undefined;
 
   async function readOrRender<Result>(
     request: object,
-    render: (synthesizer: SpeechSynthesizer) => Promise<Result>,
+    render: (synthesizer: CatalogSynthesizer) => Promise<Result>,
   ): Promise<Result> {
     const cacheKey = calculateHash(JSON.stringify([engineHash, request]));
     const cachePath = path.join(CACHE_DIRECTORY, cacheKey);

@@ -11,14 +11,6 @@ import {publishEntry} from '../../../tools/catalog/publishEntry';
 import type {PublishResult} from '../../../tools/catalog/PublishResult';
 import {createSeedPublisher} from './createSeedPublisher';
 
-/** The items that are quickest to render, one for each screen. */
-export const STARTER_FILES = {
-  reset: 'resets/cool-the-soup.txt',
-  library: 'library/kindling.txt',
-  liveMorning: 'live/the-first-move.txt',
-  liveEvening: 'live/coming-in-to-roost.txt',
-};
-
 /** Publishes files of content/catalog, with drops dated from the current month, and fills the live schedule. */
 export async function seedCatalogFiles(
   filePaths: string[],

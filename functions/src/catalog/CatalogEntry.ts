@@ -1,6 +1,7 @@
 import type {ScriptLine, ScriptTiming} from '@sotto/domain/scripts';
 
-import type {SpeechAudio, SpeechSynthesizer} from '../speech/SpeechSynthesizer';
+import type {SpeechAudio} from '../speech/SpeechSynthesizer';
+import type {CatalogSynthesizer} from './Publisher';
 import type {CollectionId, RowFields} from './sourceSchemas';
 
 /** A validated library item, reset or live session that is ready to publish. */
@@ -16,7 +17,7 @@ export interface CatalogEntry {
   /** A hash of everything that determines the audio. */
   audioKey: string;
   createAudio(
-    synthesizer: SpeechSynthesizer,
+    synthesizer: CatalogSynthesizer,
   ): Promise<SpeechAudio & {timing?: ScriptTiming}>;
 }
 

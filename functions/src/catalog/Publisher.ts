@@ -1,7 +1,15 @@
-import type {ServerServices} from '../platform/ServerServices';
+import type {FileStore} from '../files/FileStore';
+import type {ServerClock} from '../platform/ServerServices';
+import type {SpeechSynthesizer} from '../speech/SpeechSynthesizer';
+
+export type CatalogSynthesizer = Pick<
+  SpeechSynthesizer,
+  'renderScript' | 'speakText'
+>;
 
 /** The services that publishing needs. The command line builds them without the rest of the server. */
-export type Publisher = Pick<
-  ServerServices,
-  'clock' | 'fileStore' | 'speechSynthesizer'
->;
+export interface Publisher {
+  clock: ServerClock;
+  fileStore: FileStore;
+  speechSynthesizer: CatalogSynthesizer;
+}
