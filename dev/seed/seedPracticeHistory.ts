@@ -52,7 +52,7 @@ export interface ProgramSeed {
 }
 
 /** Enrolls the account with its profile's focus, and writes the streak that the completed days give. */
-export async function seedProgram(
+async function seedProgram(
   uid: string,
   {dayNumber, missedDays = []}: ProgramSeed,
 ): Promise<Enrollment> {
@@ -85,11 +85,18 @@ export async function seedProgram(
   return enrollment;
 }
 
-export async function seedPracticeHistory(uid: string): Promise<void> {
-  const {enrollmentId, startDate, tasks} = await seedProgram(uid, {
-    dayNumber: MEMBER_DAY_NUMBER,
-  });
-  for (const [dayNumber, answer] of SAMPLE_ANSWERS) {
+export async function seedPracticeHistory(
+  uid: string,
+  seed: ProgramSeed = {dayNumber: MEMBER_DAY_NUMBER},
+): Promise<void> {
+  const {enrollmentId, startDate, tasks, completedDays} = await seedProgram(
+    uid,
+    seed,
+  );
+  const answers = [...SAMPLE_ANSWERS].filter(([dayNumber]) =>
+    completedDays.includes(dayNumber),
+  );
+  for (const [dayNumber, answer] of answers) {
     const date = getDayDate(startDate, dayNumber);
     const {prompt} = tasks[dayNumber - 1];
     const reflection: Omit<Reflection, 'id'> = {

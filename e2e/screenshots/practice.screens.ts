@@ -1,15 +1,9 @@
 import type {Page} from '@playwright/test';
 
-import {
-  seedCatalogFiles,
-  STARTER_FILES,
-} from '../../dev/seed/catalog/seedCatalogFiles';
-import {seedAccount} from '../../dev/seed/seedAccount';
-import {seedPracticeHistory} from '../../dev/seed/seedPracticeHistory';
 import {setDevSetting} from '../support/devPanel';
 import {findText, openTab, pressButton} from '../support/locators';
 import {openEnrolledAccount, saveAnswer} from '../support/practice';
-import {openAppAs, openNewAccount} from '../support/signIn';
+import {openNewAccount} from '../support/signIn';
 import {test} from '../support/test';
 import {captureScreen} from './captureScreen';
 
@@ -21,12 +15,8 @@ async function captureWithText(page: Page, text: string, name: string) {
   await captureScreen(page, name);
 }
 
-test.beforeAll(() => seedCatalogFiles(Object.values(STARTER_FILES)));
-
 test('day 13', async ({page}) => {
-  const {uid} = await seedAccount({status: 'active'});
-  await seedPracticeHistory(uid);
-  await openAppAs(page, uid);
+  await openEnrolledAccount(page, {dayNumber: 13});
   await captureWithText(page, 'The exceptions', 'home-member');
   await pressButton(page, '12-day streak');
   await captureWithText(page, 'Best streak', 'home-streak');

@@ -1,21 +1,20 @@
 import type {Page} from '@playwright/test';
 
+import {callDevAction} from '../../dev/fakes/callDevAction';
 import {type AccountOptions, seedAccount} from '../../dev/seed/seedAccount';
-import {
-  type ProgramSeed,
-  seedProgram,
-} from '../../dev/seed/seedPracticeHistory';
+import type {ProgramSeed} from '../../dev/seed/seedPracticeHistory';
+import {LAUNCHER_URL} from './launcher';
 import {pressButton} from './locators';
 import {openAppAs} from './signIn';
 
 /** Opens Home for an active member who is part of the way through the program. */
 export async function openEnrolledAccount(
   page: Page,
-  programSeed: ProgramSeed,
+  seed: ProgramSeed,
   options?: AccountOptions,
 ) {
   const account = await seedAccount({status: 'active', ...options});
-  await seedProgram(account.uid, programSeed);
+  await callDevAction(LAUNCHER_URL, 'addProgram', {uid: account.uid, seed});
   await openAppAs(page, account.uid);
   return account;
 }
