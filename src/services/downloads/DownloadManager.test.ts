@@ -4,6 +4,7 @@ import {
   startTestPlayback,
 } from '../../../dev/testing/app/createTestAudio';
 import {getDownloadDirectory} from './downloadPaths';
+import {cacheScript} from './loadScript';
 
 async function createDeviceWithDownload() {
   const audio = await startTestPlayback();
@@ -113,4 +114,18 @@ test('cancelling discards the running download and the queued ones', async () =>
 
   expect(files.requestCount).toBe(1);
   expect(files.contents.size).toBe(0);
+});
+
+test('removing a download removes its audio and its script', async () => {
+  const audio = createTestAudio();
+  const audioPath = audio.files.serveAudio('voice');
+  await audio.downloads.downloadAudio(audioPath);
+  await cacheScript(audio, audioPath, {
+    script: [{line: 'Rest.'}],
+    timing: null,
+  });
+
+  await audio.downloads.removeDownload(audioPath);
+
+  expect(audio.files.contents.size).toBe(0);
 });

@@ -113,3 +113,16 @@ test('a meditation ignores the mixing setting', async () => {
 
   expect(voicePlayer.sessionOptions?.isMixing).toBe(false);
 });
+
+test('a retry sets the gain again, since the failed attempt may not have applied it', async () => {
+  const {voicePlayer, playItem} = await startTestPlayback({
+    modality: 'subliminal',
+  });
+  const expectedGain = voicePlayer.gain;
+  voicePlayer.gain = 1;
+  voicePlayer.events.emit('failed');
+
+  await playItem({modality: 'subliminal'});
+
+  expect(voicePlayer.gain).toBe(expectedGain);
+});

@@ -84,6 +84,7 @@ export class Mixer {
   private updateGains(): void {
     const {item} = this.state.current;
     if (!item || !isTrackLoaded(this.state.current)) {
+      this.voiceGain = null;
       return;
     }
     const gains = applyFades(

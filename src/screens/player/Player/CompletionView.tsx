@@ -1,20 +1,13 @@
 import type {ReactElement} from 'react';
 
-import {Stack} from '../../../components/layout';
-import {
-  AppText,
-  BreathingRing,
-  Button,
-  Icon,
-  useAnnouncement,
-} from '../../../components/ui';
+import {Button} from '../../../components/ui';
 import {useAudioServices} from '../../../hooks/playback/useAudioServices';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {
   hasRatings,
   type PlayableItem,
 } from '../../../services/playback/PlayableItem';
-import {sizes} from '../../../theme';
+import {OutcomeSummary} from './OutcomeSummary';
 import {PlayerFrame} from './PlayerFrame';
 import {RatingScale} from './RatingScale';
 import {styles} from './styles';
@@ -37,7 +30,6 @@ export function CompletionView({item}: {item: PlayableItem}): ReactElement {
     ratingBefore === null || ratingAfter === null
       ? item.title
       : `You started at ${ratingBefore} and finished at ${ratingAfter}.`;
-  useAnnouncement(`${TITLES[item.kind]}. ${summary}`);
 
   return (
     <PlayerFrame
@@ -56,19 +48,11 @@ export function CompletionView({item}: {item: PlayableItem}): ReactElement {
           )}
         </>
       }>
-      {!(hasRatings(item) && isCompact) && (
-        <BreathingRing size={sizes.ring}>
-          <Icon name="check" size={sizes.iconExtraLarge} />
-        </BreathingRing>
-      )}
-      <Stack gap="sm">
-        <AppText variant="title" align="center">
-          {TITLES[item.kind]}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {summary}
-        </AppText>
-      </Stack>
+      <OutcomeSummary
+        icon={hasRatings(item) && isCompact ? null : 'check'}
+        title={TITLES[item.kind]}
+        message={summary}
+      />
       {hasRatings(item) && (
         <RatingScale
           question="How strong is it now?"

@@ -1,14 +1,16 @@
 import {type ReactElement, useEffect} from 'react';
 
 import {Screen} from '../../../components/layout';
-import {EmptyState, ErrorState} from '../../../components/ui';
+import {Button, EmptyState} from '../../../components/ui';
 import {useAudioServices} from '../../../hooks/playback/useAudioServices';
 import {usePlaybackState} from '../../../hooks/playback/usePlaybackState';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {CompletionView} from './CompletionView';
 import {FirstRatingView} from './FirstRatingView';
 import {NowPlayingView} from './NowPlayingView';
+import {OutcomeSummary} from './OutcomeSummary';
 import {PlayerFrame} from './PlayerFrame';
+import {styles} from './styles';
 
 export function Player(): ReactElement {
   const navigation = useAppNavigation();
@@ -41,11 +43,16 @@ export function Player(): ReactElement {
   }
   if (errorMessage) {
     return (
-      <PlayerFrame item={item}>
-        <ErrorState
-          title={`Couldn’t play “${item.title}”`}
+      <PlayerFrame
+        item={item}
+        contentStyle={styles.centeredContent}
+        footer={
+          <Button label="Try again" onPress={() => controller.playItem(item)} />
+        }>
+        <OutcomeSummary
+          icon="volume-x"
+          title="This couldn’t play"
           message={errorMessage}
-          onRetry={() => controller.playItem(item)}
         />
       </PlayerFrame>
     );

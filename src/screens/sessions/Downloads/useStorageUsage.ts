@@ -1,4 +1,4 @@
-import {useEffect, useState, useSyncExternalStore} from 'react';
+import {useEffect, useState} from 'react';
 
 import type {FileEntry} from '../../../device/files';
 import {useMusicTracks} from '../../../hooks/catalog/useMusicTracks';
@@ -18,16 +18,14 @@ export function useStorageUsage(): StorageUsage | null {
   const savedSessions = useAppSelector(({sessions}) => sessions.savedSessions);
   const musicTracks = useMusicTracks();
   const [entries, setEntries] = useState<FileEntry[] | null>(null);
-  const downloadedCount = useSyncExternalStore(
-    state.subscribe,
-    () =>
-      Object.values(state.current).filter(({status}) => status === 'downloaded')
-        .length,
-  );
 
   useEffect(() => {
-    files.listFiles(getDownloadDirectory(uid)).then(setEntries);
-  }, [files, uid, downloadedCount]);
+    function readEntries(): void {
+      files.listFiles(getDownloadDirectory(uid)).then(setEntries);
+    }
+    readEntries();
+    return state.subscribe(readEntries);
+  }, [files, uid, state]);
 
   return (
     entries &&

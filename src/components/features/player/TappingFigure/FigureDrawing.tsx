@@ -17,11 +17,12 @@ import {
   FIGURE_WIDTH,
   HAIR_PATH,
   POINT_POSITIONS,
+  SHIRT_PATH,
   SKIN_PATHS,
 } from './figureGeometry';
 
 const PALETTE = artworkPalettes.eft;
-const POINT_RADIUS = 3.6;
+const POINT_RADIUS = 2.6;
 
 /** A top-to-bottom gradient that dissolves the figure's lower edge. */
 function renderFade(
@@ -53,6 +54,7 @@ function renderPaths(paths: Record<string, string>): ReactElement[] {
 
 export function FigureDrawing(): ReactElement {
   const skinId = useId();
+  const shirtId = useId();
   const outlineId = useId();
   return (
     <Svg
@@ -61,6 +63,7 @@ export function FigureDrawing(): ReactElement {
       viewBox={`0 0 ${FIGURE_WIDTH} ${FIGURE_HEIGHT}`}>
       <Defs>
         {renderFade(skinId, PALETTE.horizon, 0.34, 0.14)}
+        {renderFade(shirtId, PALETTE.ground, 0.8, 0.65)}
         {renderFade(outlineId, PALETTE.disc, 1, 0.85)}
       </Defs>
       <G
@@ -70,6 +73,7 @@ export function FigureDrawing(): ReactElement {
         strokeLinecap="round"
         strokeLinejoin="round">
         <G fill={`url(#${skinId})`}>{renderPaths(SKIN_PATHS)}</G>
+        <Path d={SHIRT_PATH} fill={`url(#${shirtId})`} />
         <Path d={HAIR_PATH} fill={PALETTE.ground} fillOpacity={0.7} />
         {renderPaths(FEATURE_PATHS)}
         <G opacity={0.5}>{renderPaths(CONTOUR_PATHS)}</G>
@@ -80,9 +84,10 @@ export function FigureDrawing(): ReactElement {
           cx={POINT_POSITIONS[point].x}
           cy={POINT_POSITIONS[point].y}
           r={POINT_RADIUS}
-          fill={PALETTE.shade}
+          fill={colors.highlight}
           stroke={colors.highlight}
-          strokeWidth={1.5}
+          strokeOpacity={0.25}
+          strokeWidth={2 * POINT_RADIUS}
         />
       ))}
     </Svg>

@@ -16,7 +16,7 @@ import {styles} from './styles';
 import {useTappingHaptics} from './useTappingHaptics';
 
 /** The figure has no halo, so it can be taller than the ring. */
-const EXTRA_FIGURE_HEIGHT = 28;
+const FIGURE_SCALE = 1.22;
 
 function getRoundLabel(lines: ScriptLine[], lineIndex: number): string {
   const line: ScriptLine | undefined = lines[lineIndex];
@@ -43,7 +43,7 @@ export function TappingCaption({
   return (
     <View style={styles.container}>
       <TappingFigure
-        height={illustrationHeight + EXTRA_FIGURE_HEIGHT}
+        height={illustrationHeight * FIGURE_SCALE}
         activePoint={point}
         isPulsing={isPlaying}
       />

@@ -2,39 +2,11 @@ import type {ReactElement} from 'react';
 
 import {PlayPauseButton} from '../../../../components/features/player/PlayPauseButton';
 import {Row} from '../../../../components/layout';
-import {AppText, Icon, IconButton, Touchable} from '../../../../components/ui';
+import {IconButton} from '../../../../components/ui';
 import {SKIP_INTERVAL_SEC} from '../../../../device/voicePlayer';
-import {useAudioServices} from '../../../../hooks/playback/useAudioServices';
-import {usePlaybackState} from '../../../../hooks/playback/usePlaybackState';
-import {isTrackLoaded} from '../../../../services/playback/playbackState';
-import {sizes} from '../../../../theme';
 import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
+import {SkipButton} from './SkipButton';
 import {SleepTimerButton} from './SleepTimerButton';
-import {styles} from './styles';
-
-function SkipButton({offsetSec}: {offsetSec: number}): ReactElement {
-  const {controller} = useAudioServices();
-  const isLoaded = usePlaybackState(isTrackLoaded);
-  const isForward = offsetSec > 0;
-  return (
-    <Touchable
-      accessibilityLabel={`${isForward ? 'Forward' : 'Back'} ${Math.abs(offsetSec)} seconds`}
-      isDisabled={!isLoaded}
-      style={styles.skipButton}
-      onPress={() => controller.skipBy(offsetSec)}>
-      <Icon
-        name={isForward ? 'rotate-cw' : 'rotate-ccw'}
-        size={sizes.iconExtraLarge}
-      />
-      <AppText
-        variant="tabLabel"
-        allowFontScaling={false}
-        style={styles.skipLabel}>
-        {Math.abs(offsetSec)}
-      </AppText>
-    </Touchable>
-  );
-}
 
 interface TransportControlsProps {
   isLive: boolean;

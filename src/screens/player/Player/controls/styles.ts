@@ -15,5 +15,6 @@ export const styles = StyleSheet.create({
   levelSlider: {height: sizes.touchTarget},
   subliminalCard: {paddingBottom: spacing.xs},
   skipButton: {alignItems: 'center', justifyContent: 'center'},
+  mirrored: {transform: [{scaleX: -1}]},
   skipLabel: {position: 'absolute'},
 });
