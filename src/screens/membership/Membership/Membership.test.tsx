@@ -18,7 +18,7 @@ test.each([
   [
     'grace',
     'Full access until April 2, 2027',
-    '100 more once your payment goes through',
+    '100 more with your next payment',
   ],
   [
     'expired',

@@ -3,6 +3,10 @@ import type {EntitlementStatus} from '@sotto/domain/entitlement';
 import type {ReactElement} from 'react';
 
 import {BalanceCard} from '../../../components/features/membership/BalanceCard';
+import {
+  MembershipActions,
+  useOpenSubscriptionPage,
+} from '../../../components/features/membership/MembershipActions';
 import {MembershipBenefits} from '../../../components/features/membership/MembershipBenefits';
 import {Screen, ScreenHeader} from '../../../components/layout';
 import {
@@ -19,8 +23,6 @@ import {useMembership} from '../../../hooks/account/useMembership';
 import {useMembershipSummary} from '../../../hooks/membership/useMembershipSummary';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ROUTES} from '../../../navigation/routes';
-import {MembershipActions} from './MembershipActions';
-import {useOpenSubscriptionPage} from './useOpenSubscriptionPage';
 
 const ARTWORKS: Record<EntitlementStatus, ArtworkSource> = {
   none: {modality: 'meditation', seed: 'limited', scene: 'pines'},
@@ -57,13 +59,13 @@ export function Membership(): ReactElement {
         />
       )}
       <BalanceCard />
+      <MembershipActions />
       {!hasAccess && (
         <Card padding="gutter" gap="lg">
           <AppText variant="subheading">What membership adds</AppText>
           <MembershipBenefits />
         </Card>
       )}
-      <MembershipActions />
       <ListGroup
         title="What one credit buys"
         footnote="Unused credits carry over. Writing and editing a script is free, and a session that fails is refunded.">

@@ -13,7 +13,6 @@ import {
 import {useMembership} from '../../../hooks/account/useMembership';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import {PlanCard} from './PlanCard';
 import {PurchaseControls} from './PurchaseControls';
 import {RenewalTerms} from './RenewalTerms';
 import {styles} from './styles';
@@ -48,7 +47,6 @@ export function Paywall(): ReactElement {
       artwork={{...ARTWORK, showDisc: scrim === 'hero'}}
       scrim={scrim}
       gap="none"
-      contentStyle={styles.content}
       header={
         <Row justify="space-between">
           <IconButton
@@ -65,26 +63,20 @@ export function Paywall(): ReactElement {
             onPress={restore.run}
           />
         </Row>
-      }
-      footer={
-        <>
-          <PurchaseControls
-            product={product}
-            purchase={purchase}
-            isUnconfirmed={isUnconfirmed}
-            isDisabled={restore.isPending}
-          />
-          <RenewalTerms product={product.data} />
-        </>
       }>
       <View style={styles.sky} onLayout={onSkyLayout} />
-      <Stack gap="lg">
+      <Stack gap="lg" style={styles.offer}>
         <AppText variant="title">{getTitle(status, hasTrialGrant)}</AppText>
         <MembershipBenefits hasTrialGrant={hasTrialGrant} />
-        <PlanCard
-          product={product.data}
-          isLoading={isOnline && !product.errorMessage}
+      </Stack>
+      <Stack gap="md">
+        <PurchaseControls
+          product={product}
+          purchase={purchase}
+          isUnconfirmed={isUnconfirmed}
+          isDisabled={restore.isPending}
         />
+        <RenewalTerms product={product.data} />
       </Stack>
     </Screen>
   );

@@ -9,17 +9,11 @@ import {colors} from '../../../theme';
 import {styles} from './styles';
 
 interface PlanCardProps {
+  /** Undefined while it loads. */
   product: Product | undefined;
-  isLoading: boolean;
 }
 
-export function PlanCard({
-  product,
-  isLoading,
-}: PlanCardProps): ReactElement | null {
-  if (!product && !isLoading) {
-    return null;
-  }
+export function PlanCard({product}: PlanCardProps): ReactElement {
   return (
     <Card style={styles.plan}>
       <Row accessible isWrapping justify="space-between" align="center">

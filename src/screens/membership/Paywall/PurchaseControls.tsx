@@ -5,6 +5,7 @@ import type {Product} from '../../../device/billing';
 import type {Action} from '../../../hooks/useAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {Resource} from '../../../hooks/useSubscription';
+import {PlanCard} from './PlanCard';
 
 const UNCONFIRMED_MESSAGE =
   'Your purchase is saved, but we couldn’t confirm it yet. Confirming won’t charge you again.';
@@ -23,6 +24,7 @@ function getPurchaseLabel(product: Product | undefined): string {
   return product.hasFreeTrial ? 'Start free trial' : 'Subscribe';
 }
 
+/** A notice takes the plan card's position, so the layout above it does not move. */
 export function PurchaseControls({
   product,
   purchase,
@@ -55,7 +57,11 @@ export function PurchaseControls({
     : purchase.errorMessage;
   return (
     <>
-      {errorMessage ? <Notice variant="error" message={errorMessage} /> : null}
+      {errorMessage ? (
+        <Notice variant="error" message={errorMessage} />
+      ) : (
+        <PlanCard product={product.data} />
+      )}
       <Button
         label={label}
         isLoading={purchase.isPending}

@@ -1,17 +1,11 @@
 import {TRIAL_DAY_COUNT} from '@sotto/domain/entitlement';
 import type {ReactElement} from 'react';
 
-import {Row, Stack} from '../../../components/layout';
-import {AppText, Touchable} from '../../../components/ui';
+import {LegalLinks} from '../../../components/features/account/LegalLinks';
+import {Stack} from '../../../components/layout';
+import {AppText} from '../../../components/ui';
 import type {Product} from '../../../device/billing';
-import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {ROUTES} from '../../../navigation/routes';
 import {styles} from './styles';
-
-const LEGAL_LINKS = [
-  {page: 'terms', label: 'Terms'},
-  {page: 'privacy', label: 'Privacy'},
-] as const;
 
 function describePrice({formattedPrice, hasFreeTrial}: Product): string {
   return hasFreeTrial
@@ -24,7 +18,6 @@ export function RenewalTerms({
 }: {
   product: Product | undefined;
 }): ReactElement {
-  const navigation = useAppNavigation();
   return (
     <Stack gap="none" style={styles.terms}>
       <AppText variant="caption" color="textSecondary" align="center">
@@ -33,20 +26,7 @@ export function RenewalTerms({
           : 'Membership is billed every month. '}
         Renews until you cancel in your store settings.
       </AppText>
-      <Row justify="center" gap="none">
-        {LEGAL_LINKS.map(({page, label}) => (
-          <Touchable
-            key={page}
-            role="link"
-            accessibilityLabel={label}
-            style={styles.link}
-            onPress={() => navigation.navigate(ROUTES.LEGAL, {page})}>
-            <AppText variant="caption" style={styles.linkText}>
-              {label}
-            </AppText>
-          </Touchable>
-        ))}
-      </Row>
+      <LegalLinks />
     </Stack>
   );
 }

@@ -8,7 +8,7 @@ import {Button, ListGroup, Notice, useToast} from '../../../components/ui';
 import {useDeleteAccount} from '../../../hooks/account/useDeleteAccount';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import {useOpenSubscriptionPage} from '../../membership/Membership/useOpenSubscriptionPage';
+import {useOpenSubscriptionPage} from '../../../components/features/membership/MembershipActions';
 import {DeletedDataList} from './DeletedDataList';
 
 export function DeleteAccount(): ReactElement {

@@ -7,7 +7,7 @@ import {useMembershipSummary} from '../../../hooks/membership/useMembershipSumma
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ROUTES} from '../../../navigation/routes';
 import {formatCount} from '../../../services/format/formatCount';
-import {MembershipActions} from '../../membership/Membership/MembershipActions';
+import {MembershipActions} from '../../../components/features/membership/MembershipActions';
 
 const ARTWORK: ArtworkSource = {
   modality: 'eft',

@@ -17,7 +17,7 @@ function describeNextGrant(
     case 'none':
       return 'Credits come with a membership';
     case 'grace':
-      return `${MONTHLY_GRANT_CREDITS} more once your payment goes through`;
+      return `${MONTHLY_GRANT_CREDITS} more with your next payment`;
     case 'expired':
       return 'Kept for when you come back';
     default:

@@ -14,14 +14,13 @@ export function MembershipBenefits({
   hasTrialGrant = false,
 }: MembershipBenefitsProps): ReactElement {
   const creditsText = hasTrialGrant
-    ? `${TRIAL_GRANT_CREDITS} credits today, then ${MONTHLY_GRANT_CREDITS} a month`
+    ? `${TRIAL_GRANT_CREDITS} credits now, then ${MONTHLY_GRANT_CREDITS} a month`
     : `${MONTHLY_GRANT_CREDITS} credits every month`;
   return (
     <BenefitList
       benefits={[
         {icon: 'sparkles', text: creditsText},
-        {icon: 'feather', text: 'Sessions written from your words'},
-        {icon: 'message-circle', text: 'A guide to talk things through'},
+        {icon: 'message-circle', text: 'Personal sessions and a guide'},
         {icon: 'library', text: 'The full library, new every month'},
         {icon: 'route', text: 'Your own 90-day program'},
       ]}

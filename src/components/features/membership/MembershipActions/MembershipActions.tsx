@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 
-import {ListGroup, ListRow, useToast} from '../../../components/ui';
-import {useMembership} from '../../../hooks/account/useMembership';
-import {useRestorePurchases} from '../../../hooks/membership/useRestorePurchases';
-import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {useIsOnline} from '../../../hooks/useIsOnline';
-import {ROUTES} from '../../../navigation/routes';
+import {ListGroup, ListRow, useToast} from '../../../ui';
+import {useMembership} from '../../../../hooks/account/useMembership';
+import {useRestorePurchases} from '../../../../hooks/membership/useRestorePurchases';
+import {useAppNavigation} from '../../../../hooks/useAppNavigation';
+import {useIsOnline} from '../../../../hooks/useIsOnline';
+import {ROUTES} from '../../../../navigation/routes';
 import {useOpenSubscriptionPage} from './useOpenSubscriptionPage';
 
 export function MembershipActions(): ReactElement {

@@ -1,0 +1,2 @@
+export {MembershipActions} from './MembershipActions';
+export {useOpenSubscriptionPage} from './useOpenSubscriptionPage';

@@ -1,0 +1,11 @@
+import {useToast} from '../../../ui';
+import {getErrorMessage} from '../../../../services/errors/getErrorMessage';
+import {openSubscriptionPage} from '../../../../services/membership/openSubscriptionPage';
+
+export function useOpenSubscriptionPage(): () => void {
+  const {showErrorToast} = useToast();
+  return () =>
+    openSubscriptionPage().catch(error =>
+      showErrorToast(getErrorMessage(error)),
+    );
+}
