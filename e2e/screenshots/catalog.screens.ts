@@ -1,0 +1,133 @@
+import type {Page} from '@playwright/test';
+
+import {addCatalogFiles, openLive, setLiveOffset} from '../support/catalog';
+import {setDevSetting} from '../support/devPanel';
+import {findText, openTab, pressButton} from '../support/locators';
+import {expectAudioPlaying} from '../support/player';
+import {openNewAccount} from '../support/signIn';
+import {expect, test} from '../support/test';
+import {captureScreen} from './captureScreen';
+
+const LIBRARY_IDS = [
+  'after-i-lost-my-patience',
+  'kindling',
+  'easy-in-company',
+  'on-my-own-side',
+  'the-garden-gate',
+  'the-jar-of-river-water',
+  'the-reading-room',
+];
+const RESET_IDS = [
+  'in-pencil',
+  'cool-the-soup',
+  'count-the-corners',
+  'before-you-send-it',
+  'open-the-blinds',
+  'the-office-is-closed',
+];
+
+async function captureWhenVisible(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+) {
+  await expect(findText(page, text)).toBeVisible();
+  await captureScreen(page, name);
+}
+
+function selectOption(page: Page, name: string) {
+  return page.getByRole('radio', {name}).click();
+}
+
+test('catalog: never connected', async ({page}) => {
+  await openNewAccount(page);
+  await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
+  await setDevSetting(page, 'Network', 'offline');
+  await openTab(page, 'Library');
+  await captureWhenVisible(page, 'No connection', 'library-offline');
+});
+
+test('catalog: locked', async ({page}) => {
+  await openNewAccount(page, {status: 'none'});
+  await openTab(page, 'Library');
+  await pressButton(page, 'Skip');
+  await captureWhenVisible(page, 'Open the full library', 'library-locked');
+});
+
+test('catalog: Reset', async ({page}) => {
+  await openNewAccount(page);
+  await pressButton(page, 'Reset');
+  await captureWhenVisible(page, 'No resets yet', 'reset-empty');
+  await addCatalogFiles(RESET_IDS.map(id => `resets/${id}.txt`));
+  await captureWhenVisible(page, 'Can’t sleep', 'reset-idle');
+
+  await selectOption(page, 'Doubt');
+  await expectAudioPlaying(page, 'voice', 3);
+  await captureScreen(page, 'reset-playing');
+  await page
+    .locator('audio[data-layer="voice"]')
+    .evaluate(audio => Reflect.set(audio, 'currentTime', 44));
+  await captureWhenVisible(page, 'Stay a moment', 'reset-done');
+});
+
+test('catalog: Live', async ({page}) => {
+  await setLiveOffset('evening', -45 * 60);
+  await openNewAccount(page);
+  await openLive(page);
+  await captureWhenVisible(page, 'Nothing scheduled yet', 'live-empty');
+  await addCatalogFiles([
+    'live/the-first-move.txt',
+    'live/coming-in-to-roost.txt',
+    'live/bread-rising.txt',
+  ]);
+  await captureWhenVisible(page, 'Begins in', 'live-upcoming');
+
+  await setLiveOffset('evening', -5 * 60);
+  await expect(findText(page, '1 here now')).toBeVisible();
+  await captureWhenVisible(page, 'starts by itself', 'live-waiting');
+  await setLiveOffset('evening', 30);
+  await captureWhenVisible(page, /^Leave$/, 'live-joined');
+  await pressButton(page, 'Leave');
+  await captureWhenVisible(page, 'Join now', 'live-in-progress');
+  await setDevSetting(page, 'Network', 'offline');
+  await captureWhenVisible(page, 'Reconnect to join', 'live-offline');
+  await setLiveOffset('morning', 15 * 60);
+  await expect(page.getByRole('timer', {name: 'Ended'})).toBeVisible();
+  await setDevSetting(page, 'Network', 'online');
+  await captureScreen(page, 'live-ended');
+});
+
+test('catalog: Library', async ({page}) => {
+  await openNewAccount(page);
+  await openTab(page, 'Library');
+  await captureWhenVisible(page, 'Nothing here yet', 'library-empty');
+  await addCatalogFiles(LIBRARY_IDS.map(id => `library/${id}.txt`));
+  await captureWhenVisible(page, 'New this month', 'library-browse');
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 520);
+  await captureScreen(page, 'library-scrolled');
+
+  await selectOption(page, 'Favorites');
+  await captureWhenVisible(page, 'No favorites yet', 'library-no-favourites');
+  await selectOption(page, 'Subliminal');
+  await page.getByRole('checkbox', {name: 'Kindling'}).click();
+  await captureScreen(page, 'library-filtered');
+  await pressButton(page, 'Search');
+  await page.getByRole('textbox').fill('volcano');
+  await captureWhenVisible(page, 'Nothing matches', 'library-no-results');
+  await page.getByRole('textbox').fill('river');
+  await captureScreen(page, 'library-search');
+
+  await pressButton(page, /^The jar of river water/);
+  await captureWhenVisible(page, 'undisturbed', 'library-item');
+  await setDevSetting(page, 'Network', 'offline');
+  await captureWhenVisible(page, 'isn’t downloaded', 'library-item-offline');
+  await setDevSetting(page, 'Network', 'online');
+  await pressButton(page, 'Download');
+  await pressButton(page, 'Remove download');
+  await captureWhenVisible(
+    page,
+    'Remove this download?',
+    'library-item-remove',
+  );
+});
