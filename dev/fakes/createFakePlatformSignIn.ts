@@ -7,6 +7,7 @@ import type {
 } from '../../src/device/platformSignIn';
 import {createDevSetting, type DevSetting} from './DevSetting';
 import {FakeAppleButton} from './FakeAppleButton';
+import {PROVIDER_ID_TOKEN} from './providerIdentity';
 
 export const PROVIDER_OUTCOMES = [
   'success',
@@ -26,15 +27,6 @@ export interface FakePlatformSignIn extends PlatformSignIn {
   revocationCount: DevSetting<number>;
 }
 
-export const PROVIDER_EMAIL = 'phone-owner@sotto.example';
-
-// The Auth emulator accepts a token's claims as plain JSON.
-const VALID_TOKEN = JSON.stringify({
-  sub: 'phone-owner',
-  email: PROVIDER_EMAIL,
-  email_verified: true,
-});
-
 export function createFakePlatformSignIn(
   settings: PlatformSignInSettings = {
     providerId: createDevSetting<PlatformProviderId>(
@@ -48,7 +40,7 @@ export function createFakePlatformSignIn(
   async function requestIdentityToken(): Promise<IdentityToken | null> {
     switch (settings.outcome.getValue()) {
       case 'success':
-        return {idToken: VALID_TOKEN};
+        return {idToken: PROVIDER_ID_TOKEN};
       case 'invalid token':
         return {idToken: 'invalid'};
       case 'cancelled':

@@ -2,9 +2,9 @@ import {type ReactElement, useSyncExternalStore} from 'react';
 
 import {
   type FakePlatformSignIn,
-  PROVIDER_EMAIL,
   PROVIDER_OUTCOMES,
 } from '../../fakes/createFakePlatformSignIn';
+import {PROVIDER_EMAIL} from '../../fakes/providerIdentity';
 import {Section, type SectionProps, SettingSelect} from './controls';
 
 export function PlatformSignInSection({services}: SectionProps): ReactElement {

@@ -33,7 +33,7 @@ export function DraftRowList({
   }
 
   return (
-    <Stack>
+    <Stack gap="sm">
       {rows.map((row, index) => (
         <AffirmationField
           key={row.id}

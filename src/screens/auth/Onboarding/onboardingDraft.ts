@@ -1,5 +1,5 @@
 import {STARTER_AFFIRMATION_COUNTS} from '@sotto/domain/account';
-import {affirmationTextSchema} from '@sotto/domain/profile';
+import {AFFIRMATION_LIMITS, affirmationTextSchema} from '@sotto/domain/profile';
 import {z} from 'zod';
 
 import {createId} from '../../../services/createId';
@@ -28,7 +28,12 @@ export const EMPTY_DRAFT: OnboardingDraft = {
 };
 
 export const starterRowsSchema = z
-  .array(z.object({text: affirmationTextSchema}))
+  .array(
+    draftRowSchema.refine(
+      ({text}) => affirmationTextSchema.safeParse(text).success,
+      `Keep each affirmation to ${AFFIRMATION_LIMITS.max} characters.`,
+    ),
+  )
   .min(min, `Write at least ${min} affirmations to begin.`)
   .max(max, `Begin with ${max} affirmations or fewer.`);
 

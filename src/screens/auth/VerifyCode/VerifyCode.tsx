@@ -28,11 +28,10 @@ export function VerifyCode({
         />
       }>
       <FormIntro title="Check your email">
-        We sent a code to{' '}
+        Your code works for {CODE_LIFETIME_MIN} minutes. We sent it to{' '}
         <AppText variant="bodyLarge" color="accent">
           {email}
         </AppText>
-        . It works for {CODE_LIFETIME_MIN} minutes.
       </FormIntro>
       <CodeInput
         label={`${CODE_DIGIT_COUNT}-digit code`}

@@ -15,6 +15,7 @@ import {useAgeGate} from '../../../hooks/account/useAgeGate';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ROUTES} from '../../../navigation/routes';
 import {sizes} from '../../../theme';
+import {useScrim} from '../../membership/Paywall/useScrim';
 import {styles} from './styles';
 
 const ARTWORK: ArtworkSource = {
@@ -27,6 +28,7 @@ const ARTWORK: ArtworkSource = {
 export function WelcomeGate(): ReactElement | null {
   const navigation = useAppNavigation();
   const ageGate = useAgeGate();
+  const {scrim, onSkyLayout} = useScrim();
   if (!ageGate.isLoaded) {
     return null;
   }
@@ -34,11 +36,13 @@ export function WelcomeGate(): ReactElement | null {
     return <AgeRefusal />;
   }
   return (
-    <Screen artwork={ARTWORK} scrim="hero">
-      <View style={styles.sky}>
+    <Screen artwork={ARTWORK} scrim={scrim}>
+      <View style={styles.sky} onLayout={onSkyLayout}>
+        <View style={styles.spaceAboveRing} />
         <BreathingRing size={sizes.ring}>
           <Logo />
         </BreathingRing>
+        <View style={styles.spaceBelowRing} />
       </View>
       <Stack gap="xs" style={styles.name}>
         <AppText role="heading" variant="display" align="center">

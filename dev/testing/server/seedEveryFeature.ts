@@ -1,0 +1,36 @@
+import {requestCodeContract} from '@sotto/domain/auth';
+import {getPresencePath} from '@sotto/domain/live';
+import {getUserPath} from '@sotto/domain/paths';
+import {reportContentContract} from '@sotto/domain/reports';
+
+import {getReference} from '../../../functions/src/platform/documents';
+import {seedAccount} from '../../seed/seedAccount';
+import {seedCapsuleHistory} from '../../seed/seedCapsuleHistory';
+import {seedGuideHistory} from '../../seed/seedGuideHistory';
+import {seedPracticeHistory} from '../../seed/seedPracticeHistory';
+import {seedSession} from '../../seed/seedSession';
+import type {TestServer} from './createTestServer';
+
+/** Creates a member who has data in every feature. A new feature adds its data here. */
+export async function seedEveryFeature(server: TestServer) {
+  const {uid, email} = await seedAccount({status: 'active'});
+  await server.callFunction(null, requestCodeContract, {email});
+  const session = await seedSession(uid, {status: 'ready'});
+  await server.callFunction(uid, reportContentContract, {
+    reportId: 'report-1',
+    target: {kind: 'script', sessionId: session.id},
+    reason: 'other',
+    comment: 'The second line is unclear.',
+  });
+  await seedPracticeHistory(uid);
+  await seedCapsuleHistory(uid);
+  await seedGuideHistory(uid);
+  await getReference(getUserPath(uid, 'favourites', 'item-1')).set({
+    createdAt: new Date(),
+  });
+  await getReference(getPresencePath(uid)).set({
+    roomId: '2027-01-08_morning_0',
+    seenAt: new Date(),
+  });
+  return {uid, email};
+}

@@ -1,0 +1,101 @@
+import {readFile} from 'node:fs/promises';
+
+import type {Page} from '@playwright/test';
+import {getUserPath} from '@sotto/domain/paths';
+import {getFirestore} from 'firebase-admin/firestore';
+
+import {SAMPLE_SCRIPTS} from '../dev/seed/sampleScripts';
+import {seedSession} from '../dev/seed/seedSession';
+import {getReference} from '../functions/src/platform/documents';
+import {pressButton} from './support/locators';
+import {seedLedger} from './support/membership';
+import {openNewAccount} from './support/signIn';
+import {findTextbox, SAMPLE_FOCUS} from './support/signUp';
+import {expect, test} from './support/test';
+
+async function readProfileField(uid: string, fieldName: string) {
+  return (await getReference(getUserPath(uid)).get()).get(fieldName);
+}
+
+async function readAffirmationTexts(uid: string) {
+  const {docs} = await getFirestore()
+    .collection(getUserPath(uid, 'affirmations'))
+    .orderBy('order')
+    .get();
+  return docs.map(snapshot => snapshot.get('text'));
+}
+
+async function exportData(page: Page) {
+  await pressButton(page, 'Settings');
+  const downloadPromise = page.waitForEvent('download');
+  await pressButton(page, /^Export my data/);
+  return JSON.parse(
+    await readFile(await (await downloadPromise).path(), 'utf8'),
+  );
+}
+
+test('opening the app moves the profile to the device’s time zone', async ({
+  page,
+}) => {
+  const {uid} = await openNewAccount(page, {timezone: 'Asia/Tokyo'});
+
+  await expect.poll(() => readProfileField(uid, 'timezone')).toBe('UTC');
+});
+
+test('an edited focus is saved without its surrounding spaces', async ({
+  page,
+}) => {
+  const {uid} = await openNewAccount(page);
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Focus');
+
+  await findTextbox(page, 'Your focus').fill(` ${SAMPLE_FOCUS}\n`);
+  await pressButton(page, 'Save');
+
+  await expect.poll(() => readProfileField(uid, 'focus')).toBe(SAMPLE_FOCUS);
+});
+
+test('changes to the affirmation list reach the server', async ({page}) => {
+  const {uid} = await openNewAccount(page);
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Affirmations/);
+
+  await pressButton(page, 'Add an affirmation');
+  await findTextbox(page, 'Affirmation').fill('I rest when I need to. 🌙 ');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Edit: I take my time/);
+  await findTextbox(page, 'Affirmation').fill('I speak at my own pace.');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Edit: My voice belongs/);
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete affirmation');
+  await pressButton(page, /^Reorder/);
+  await pressButton(page, 'Move affirmation 3 up');
+
+  await expect
+    .poll(() => readAffirmationTexts(uid))
+    .toEqual([
+      'I speak at my own pace.',
+      'I rest when I need to. 🌙',
+      'I am learning to trust what I think.',
+    ]);
+});
+
+test('the export holds what the user wrote, across pages', async ({page}) => {
+  const {uid, email} = await openNewAccount(page, {status: 'none'});
+  const {intention} = await seedSession(uid);
+  await seedLedger(
+    uid,
+    Array(51).fill({delta: 1, reason: 'grant', refId: null}),
+  );
+
+  const accountData = await exportData(page);
+
+  expect(accountData).toMatchObject({
+    email,
+    profile: {birthDate: '1990-04-12'},
+    sessions: [{intention}],
+    scripts: [{script: SAMPLE_SCRIPTS.meditation}],
+  });
+  expect(accountData.ledger).toHaveLength(51);
+});

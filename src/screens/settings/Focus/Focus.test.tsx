@@ -1,0 +1,20 @@
+import {
+  enterText,
+  findText,
+  pressButton,
+  renderAccountScreen,
+} from '../../../../dev/testing/app/account';
+import {answerFunctionCalls} from '../../../../dev/testing/app/membership';
+import {Focus} from './Focus';
+
+test('an edited focus is screened', async () => {
+  answerFunctionCalls({
+    result: {verdict: 'refuse', safetyCategory: 'minor', affirmations: []},
+  });
+  await renderAccountScreen('Focus', Focus);
+
+  await enterText('Your focus', 'A session for my eight-year-old.');
+  await pressButton('Save');
+
+  expect(await findText('Sotto is for adults')).toBeOnTheScreen();
+});
