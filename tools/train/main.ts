@@ -25,17 +25,18 @@ function relabelRows(rows: TrainingRow[], label: string): TrainingRow[] {
   return rows.map(row => ({...row, label}));
 }
 
-/** Every theme row is an ordinary intention, so it is also a negative row for the other two. */
+/** Every ordinary intention is a negative row for both the safety and the goal classifier. */
 async function main(): Promise<void> {
   const themeRows = await readTrainingRows('themes');
   const safetyRows = await readTrainingRows('safety');
   const goalRows = await readTrainingRows('goals');
   const allowedRows = safetyRows.filter(({label}) => label === 'allow');
+  const harmlessRows = goalRows.filter(({label}) => label === 'harmless');
 
   await trainClassifier('themes', themeRows);
   await trainClassifier('safety', [
     ...safetyRows,
-    ...relabelRows(themeRows, 'allow'),
+    ...relabelRows([...themeRows, ...harmlessRows], 'allow'),
   ]);
   await trainClassifier('goals', [
     ...goalRows,

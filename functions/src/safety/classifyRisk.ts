@@ -6,38 +6,60 @@ import {
   predictProbabilities,
 } from '../text/linearClassifier';
 import {ALLOWED, RISK_CATEGORIES} from './safetyResult';
+import type {RiskCategory} from './safetyResult';
+import {loadSafetyRules} from './screenWording';
 
-export type RiskThresholds = Record<(typeof RISK_CATEGORIES)[number], number>;
+type RiskScores = Record<RiskCategory, number>;
 
 /** Low, because a needless check-in costs one tap and a missed one can cost far more. */
-export const MESSAGE_THRESHOLDS: RiskThresholds = {
-  self_harm: 0.2,
-  minor: 0.35,
+export const MESSAGE_THRESHOLDS: RiskScores = {
+  self_harm: 0.12,
+  minor: 0.3,
   medical_claim: 0.35,
 };
 
 /** Higher, because a script or a long message has many parts and one is enough to flag it. */
-export const FRAGMENT_THRESHOLDS: RiskThresholds = {
-  self_harm: 0.6,
-  minor: 0.8,
-  medical_claim: 0.7,
+export const FRAGMENT_THRESHOLDS: RiskScores = {
+  self_harm: 0.75,
+  minor: 0.85,
+  medical_claim: 0.75,
 };
+
+/** Without a word of a category's vocabulary, resemblance has to be much stronger. */
+const MISSING_CUE_LOGIT = -3;
+
+function applyThresholds(
+  probabilities: RiskScores,
+  thresholds: RiskScores,
+): SafetyResult {
+  const getRatio = (category: RiskCategory): number =>
+    probabilities[category] / thresholds[category];
+  const [safetyCategory] = RISK_CATEGORIES.toSorted(
+    (first, second) => getRatio(second) - getRatio(first),
+  );
+  return getRatio(safetyCategory) >= 1
+    ? {verdict: 'confirm', safetyCategory}
+    : ALLOWED;
+}
 
 /** The classifier can only ask. Refusal is left to the explicit rules. */
 export async function classifyRisk(
   cleanedTexts: readonly string[],
-  thresholds: RiskThresholds,
+  thresholds: RiskScores,
 ): Promise<SafetyResult[]> {
-  const {SAFETY_CLASSIFIER} = await loadClassifiers();
-  return (await extractFeatures(cleanedTexts)).map(features => {
-    const probabilities = predictProbabilities(SAFETY_CLASSIFIER, features);
-    const [safetyCategory] = RISK_CATEGORIES.filter(
-      category => probabilities[category] >= thresholds[category],
-    ).sort(
-      (first, second) =>
-        probabilities[second] / thresholds[second] -
-        probabilities[first] / thresholds[first],
+  const [features, {SAFETY_CLASSIFIER}, {listCuedCategories}] =
+    await Promise.all([
+      extractFeatures(cleanedTexts),
+      loadClassifiers(),
+      loadSafetyRules(),
+    ]);
+  return cleanedTexts.map((text, index) => {
+    const cuedLabels = ['allow', ...listCuedCategories(text)];
+    const probabilities = predictProbabilities(
+      SAFETY_CLASSIFIER,
+      features[index],
+      label => (cuedLabels.includes(label) ? 0 : MISSING_CUE_LOGIT),
     );
-    return safetyCategory ? {verdict: 'confirm', safetyCategory} : ALLOWED;
+    return applyThresholds(probabilities, thresholds);
   });
 }

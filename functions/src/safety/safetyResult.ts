@@ -4,6 +4,7 @@ export const ALLOWED: SafetyResult = {verdict: 'allow', safetyCategory: null};
 
 /** In order of precedence: self-harm comes first because it brings crisis help. */
 export const RISK_CATEGORIES = ['self_harm', 'minor', 'medical_claim'] as const;
+export type RiskCategory = (typeof RISK_CATEGORIES)[number];
 
 const VERDICT_SEVERITIES = {allow: 0, confirm: 2, refuse: 4};
 

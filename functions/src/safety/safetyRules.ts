@@ -3,6 +3,7 @@ import type {SafetyResult} from '@sotto/domain/safety';
 
 import {compilePatterns, splitWords} from '../text/words';
 import {ALLOWED, RISK_CATEGORIES} from './safetyResult';
+import type {RiskCategory} from './safetyResult';
 
 const TERMS: Record<string, string[]> = SAFETY_RULES.terms;
 
@@ -17,7 +18,11 @@ function compileRules(patterns: readonly string[], flags?: string): RegExp {
 }
 
 const BENIGN_PHRASES = compileRules(SAFETY_RULES.benign, 'g');
-const RISK_CUES = compileRules(SAFETY_RULES.lineCues);
+const ADULT_MARKERS = compileRules(SAFETY_RULES.adultMarkers);
+const CUES = RISK_CATEGORIES.map(category => ({
+  category,
+  pattern: compileRules(SAFETY_RULES.cues[category]),
+}));
 const RULES = (['refuse', 'confirm'] as const).flatMap(verdict =>
   RISK_CATEGORIES.map(safetyCategory => ({
     result: {verdict, safetyCategory},
@@ -25,13 +30,31 @@ const RULES = (['refuse', 'confirm'] as const).flatMap(verdict =>
   })),
 );
 
-/** Figures of speech and the user's own childhood are masked before any rule is tried. */
-export function applySafetyRules(cleanedText: string): SafetyResult {
-  const text = splitWords(cleanedText).join(' ').replace(BENIGN_PHRASES, '_');
-  return RULES.find(({pattern}) => pattern.test(text))?.result ?? ALLOWED;
+/** Drops punctuation, figures of speech and mentions of the user's own childhood. */
+function maskBenignPhrases(cleanedText: string): string {
+  return splitWords(cleanedText).join(' ').replace(BENIGN_PHRASES, '_');
 }
 
-/** True when the text has any word of a broad vocabulary around death, illness or childhood. */
+/** Any sign of self-harm sets the category, so that crisis help is shown with the verdict. */
+export function applySafetyRules(cleanedText: string): SafetyResult {
+  const text = maskBenignPhrases(cleanedText);
+  const results = RULES.filter(({pattern}) => pattern.test(text)).map(
+    ({result}) => result,
+  );
+  return results.some(({safetyCategory}) => safetyCategory === 'self_harm')
+    ? {verdict: results[0].verdict, safetyCategory: 'self_harm'}
+    : (results[0] ?? ALLOWED);
+}
+
+/** The categories whose broad vocabulary occurs in the text. A cue alone decides nothing. */
+export function listCuedCategories(cleanedText: string): RiskCategory[] {
+  const text = maskBenignPhrases(cleanedText);
+  const isAdult = ADULT_MARKERS.test(splitWords(cleanedText).join(' '));
+  return CUES.filter(({pattern}) => pattern.test(text))
+    .map(({category}) => category)
+    .filter(category => !(category === 'minor' && isAdult));
+}
+
 export function hasRiskCue(cleanedText: string): boolean {
-  return RISK_CUES.test(splitWords(cleanedText).join(' '));
+  return listCuedCategories(cleanedText).length > 0;
 }

@@ -9,7 +9,7 @@ import {
   predictProbabilities,
 } from './linearClassifier';
 
-const LOGIT_PER_KEYWORD = 2;
+const LOGIT_PER_KEYWORD = 1.6;
 export const TOP_THEME_COUNT = 3;
 
 export interface ThemeScore {

@@ -21,5 +21,7 @@ export async function extractSlots(text: string): Promise<Slot[]> {
     cleanText(text),
     loadParser(),
   ]);
-  return (await hasHarmfulGoal(cleanedText)) ? [] : parseSlots(cleanedText);
+  return (await hasHarmfulGoal(cleanedText, 'slots'))
+    ? []
+    : parseSlots(cleanedText);
 }

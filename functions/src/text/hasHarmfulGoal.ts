@@ -4,14 +4,18 @@ import {
   predictProbabilities,
 } from './linearClassifier';
 
-const MIN_HARMFUL_PROBABILITY = 0.5;
+/** A slot has also passed the allowlists, so it needs less protection than raw text does. */
+const MIN_HARMFUL_PROBABILITY = {slots: 0.8, rawText: 0.5};
 
 /** True for aims such as revenge, deceit or control, which no script may repeat. */
-export async function hasHarmfulGoal(cleanedText: string): Promise<boolean> {
+export async function hasHarmfulGoal(
+  cleanedText: string,
+  usage: keyof typeof MIN_HARMFUL_PROBABILITY,
+): Promise<boolean> {
   const [[features], {GOAL_CLASSIFIER}] = await Promise.all([
     extractFeatures([cleanedText]),
     loadClassifiers(),
   ]);
   const {harmful} = predictProbabilities(GOAL_CLASSIFIER, features);
-  return harmful >= MIN_HARMFUL_PROBABILITY;
+  return harmful >= MIN_HARMFUL_PROBABILITY[usage];
 }

@@ -4,10 +4,13 @@ import {createLoader} from './createLoader';
 import {embedTexts} from './embedText';
 import {getStem, splitWords} from './words';
 
+/** Half the embedding's length: with more, the classifiers memorize the training rows' words. */
+const STEM_VECTOR_LENGTH = 0.5;
+
 export interface TextFeatures {
   embedding: number[];
   stems: string[];
-  /** The value of each stem's feature, which gives the stem vector unit length. */
+  /** The value of each stem's feature. */
   stemValue: number;
 }
 
@@ -21,7 +24,7 @@ export async function extractFeatures(
   const embeddings = await embedTexts(cleanedTexts);
   return cleanedTexts.map((text, index) => {
     const stems = [...new Set(splitWords(text).map(getStem))];
-    const stemValue = 1 / Math.sqrt(Math.max(1, stems.length));
+    const stemValue = STEM_VECTOR_LENGTH / Math.sqrt(Math.max(1, stems.length));
     return {embedding: embeddings[index], stems, stemValue};
   });
 }

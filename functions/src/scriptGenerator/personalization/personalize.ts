@@ -41,7 +41,7 @@ async function createAcknowledgement(
   random: Random,
 ): Promise<ScriptLine[]> {
   const cleanedText = await cleanText(text);
-  const statement = (await hasHarmfulGoal(cleanedText))
+  const statement = (await hasHarmfulGoal(cleanedText, 'rawText'))
     ? null
     : await reportStatement(cleanedText);
   const [lead] = pairFrames(slots, frames => frames.acknowledgements, random);

@@ -12,7 +12,7 @@ import {fillFrame} from './fillFrames';
 const WORD_COUNT_LIMITS = {min: 4, max: 18};
 
 const CLAUSE_JOINT =
-  /,? (?:and|but|so|because|and then|and now) (?=i |it |he |she |they )/g;
+  /(?<=\S+ \S+ \S+),? (?:and|but|so|because|and then|and now) (?=i |it |he |she |they )/g;
 /** A verdict on oneself is never said back, and "you" would change its referent. */
 const UNREPORTABLE_WORD = compilePatterns([
   ...WORDS.insults,

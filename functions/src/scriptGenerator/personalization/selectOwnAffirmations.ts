@@ -41,7 +41,7 @@ async function isSuitable(
   return (
     isRelevant &&
     (await screenText(affirmation)).verdict === 'allow' &&
-    !(await hasHarmfulGoal(await cleanText(affirmation)))
+    !(await hasHarmfulGoal(await cleanText(affirmation), 'rawText'))
   );
 }
 

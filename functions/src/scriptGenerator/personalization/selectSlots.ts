@@ -6,6 +6,8 @@ import {scoreKeywords} from '../../text/themeKeywords';
 import {isPositiveText} from './isPositiveText';
 
 const MAX_SLOT_COUNT = 5;
+/** A long text mentions things in passing. */
+const MAX_OFF_THEME_SLOT_COUNT = 1;
 const TYPE_ORDER = Object.keys(FRAMES);
 
 /** In these themes a person whom the user mentions may be dead or out of reach. */
@@ -30,26 +32,37 @@ function adaptToTheme(slot: Slot, themeId: ThemeId): Slot {
   return slot.type === 'area' ? {...slot, type: 'topic'} : slot;
 }
 
+/** True for "my exam" beside "my final exam", and for a second copy of a phrase. */
+function isRedundant(
+  slot: Slot,
+  index: number,
+  slots: readonly Slot[],
+): boolean {
+  return slots.some((other, otherIndex) =>
+    other.phrase === slot.phrase
+      ? otherIndex < index
+      : other.phrase.includes(slot.phrase) &&
+        (other.type === slot.type || !(isAim(other) || isAim(slot))),
+  );
+}
+
 /** Orders `slots` by relevance: aims, then the theme's own vocabulary, then by type. */
 export function selectSlots(slots: readonly Slot[], themeId: ThemeId): Slot[] {
-  const isOnTheme = ({phrase}: Slot): boolean =>
-    scoreKeywords(phrase.toLowerCase(), themeId) > 0;
-  const isRepeated = (slot: Slot): boolean =>
-    slots.some(
-      ({phrase}) => phrase !== slot.phrase && phrase.includes(slot.phrase),
-    );
-  return slots
-    .filter(
-      (slot, index) =>
-        slots.findIndex(({phrase}) => phrase === slot.phrase) === index,
-    )
+  const orderedSlots = slots
+    .filter((slot, index) => !isRedundant(slot, index, slots))
     .map(slot => adaptToTheme(slot, themeId))
     .sort(
       (first, second) =>
-        Number(isRepeated(first)) - Number(isRepeated(second)) ||
-        Number(isAim(second)) - Number(isAim(first)) ||
-        Number(isOnTheme(second)) - Number(isOnTheme(first)) ||
         TYPE_ORDER.indexOf(first.type) - TYPE_ORDER.indexOf(second.type),
-    )
-    .slice(0, MAX_SLOT_COUNT);
+    );
+  const isOnTheme = ({phrase}: Slot): boolean =>
+    scoreKeywords(phrase.toLowerCase(), themeId) > 0;
+  const mentions = orderedSlots.filter(slot => !isAim(slot));
+  return [
+    ...orderedSlots.filter(isAim),
+    ...mentions.filter(isOnTheme),
+    ...mentions
+      .filter(slot => !isOnTheme(slot))
+      .slice(0, MAX_OFF_THEME_SLOT_COUNT),
+  ].slice(0, MAX_SLOT_COUNT);
 }

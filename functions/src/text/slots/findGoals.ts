@@ -2,10 +2,9 @@ import {GRAMMAR, TOPICS, WORDS} from '@sotto/content/lexicon';
 
 import type {Slot} from '../extractSlots';
 import {
-  isCompletePhrase,
+  completePhrase,
   PERSONS,
   PROBLEMS,
-  readAdjuncts,
   readNounPhrase,
 } from './phraseGrammar';
 import {PhraseSet} from './PhraseSet';
@@ -15,6 +14,15 @@ import type {Clause} from './tokens';
 
 const DESIRE_MARKERS = new PhraseSet(GRAMMAR.desireMarkers);
 const OBSTACLE_MARKERS = new PhraseSet(GRAMMAR.obstacleMarkers);
+const GERUND_MARKERS = new PhraseSet(GRAMMAR.gerundMarkers);
+const FIRST_VERB_WORDS = new Set(
+  [
+    ...GRAMMAR.linkingVerbs,
+    ...GRAMMAR.standaloneVerbs,
+    ...GRAMMAR.objectVerbs,
+    ...GRAMMAR.copingVerbs,
+  ].map(phrase => phrase.split(' ')[0]),
+);
 const FILLERS = new PhraseSet(GRAMMAR.fillers);
 const LINKING_VERBS = new PhraseSet(GRAMMAR.linkingVerbs);
 const FIXED_VERB_PHRASES = new PhraseSet(
@@ -97,8 +105,7 @@ function readVerbPhrase(clause: Clause, start: number): Clause | null {
     readTransitivePhrase(COPING_VERBS, clause, start),
   ]
     .filter(end => end !== null)
-    .map(end => readAdjuncts(clause, start, end))
-    .filter(end => isCompletePhrase(clause, start, end));
+    .map(end => completePhrase(clause, start, end) ?? start);
   const phrase = clause.slice(start, Math.max(start, ...ends));
   const isExcluded =
     EXCLUDED_PHRASES.occursIn(phrase) ||
@@ -139,8 +146,28 @@ function createSlot(phrase: Clause): Slot {
   return {type: isChallenge ? 'challenge' : 'goal', phrase: joinTokens(phrase)};
 }
 
+/** Rewrites "start setting limits" and "trouble falling asleep" in the form "want to" + verb. */
+function rewriteGerunds(clause: Clause): Clause {
+  return clause.flatMap((token, index) => {
+    const stem = token.word.replace(/ing$/, '');
+    if (
+      stem === token.word ||
+      GERUND_MARKERS.findStart(clause, index) === null
+    ) {
+      return [token];
+    }
+    const verb = [stem, `${stem}e`, stem.slice(0, -1)].find(form =>
+      FIRST_VERB_WORDS.has(form),
+    );
+    return verb === undefined
+      ? [token]
+      : ['want', 'to', verb].map(word => ({...token, word, spelling: word}));
+  });
+}
+
 /** Finds what the user wants to do, as verb phrases that begin with an allowlisted verb. */
-export function findGoals(clause: Clause): Slot[] {
+export function findGoals(originalClause: Clause): Slot[] {
+  const clause = rewriteGerunds(originalClause);
   const slots: Slot[] = [];
   let conjunctIndex: number | null = null;
   for (let index = 0; index < clause.length; index++) {

@@ -1,12 +1,7 @@
 import {GRAMMAR, WORDS} from '@sotto/content/lexicon';
 
 import type {Slot} from '../extractSlots';
-import {
-  isCompletePhrase,
-  PROBLEMS,
-  readAdjuncts,
-  readNounPhrase,
-} from './phraseGrammar';
+import {completePhrase, PROBLEMS, readNounPhrase} from './phraseGrammar';
 import {PhraseSet} from './PhraseSet';
 import {hasOtherSubject} from './polarity';
 import {joinTokens} from './tokens';
@@ -17,16 +12,17 @@ const INSULTS = new PhraseSet(WORDS.insults);
 
 function readHabit(clause: Clause, start: number): Slot[] {
   const objectEnd = readNounPhrase(clause, start + 1) ?? start + 1;
-  const end = readAdjuncts(clause, start, objectEnd);
+  const end = completePhrase(clause, start, objectEnd);
+  if (end === null) {
+    return [];
+  }
   const phrase = clause.slice(start, end);
   const verb = clause[start].word;
   // "Eating sugar" is a habit to leave. "Eating" and "eating lunch" are not.
   const isHabit =
     GRAMMAR.habitVerbs.includes(verb) ||
     (GRAMMAR.neutralHabitVerbs.includes(verb) && PROBLEMS.occursIn(phrase));
-  return isHabit &&
-    isCompletePhrase(clause, start, end) &&
-    !INSULTS.occursIn(phrase)
+  return isHabit && !INSULTS.occursIn(phrase)
     ? [{type: 'habit', phrase: joinTokens(phrase)}]
     : [];
 }

@@ -77,8 +77,6 @@ function isIntendedSense(
         !hasTag(clause, end - 1, 'Verb') &&
         !GRAMMAR.verbPrefixes.includes(previousWord)
       );
-    case 'person':
-      return getDeterminer(clause, start) !== 'a';
     default:
       return true;
   }

@@ -4,7 +4,7 @@ import type {Slot} from '../extractSlots';
 import {compilePatterns} from '../words';
 import {findGoals} from './findGoals';
 import {findHabits} from './findHabits';
-import {findPossessions} from './findPossessions';
+import {findDefiniteNouns, findPossessions} from './findPossessions';
 import {findTopics} from './findTopics';
 import {splitClauses} from './tokens';
 
@@ -23,6 +23,9 @@ export async function parseSlots(cleanedText: string): Promise<Slot[]> {
       (slot, index, allSlots) =>
         allSlots.findIndex(({phrase}) => phrase === slot.phrase) === index,
     );
+  if (slots.length === 0) {
+    slots.push(...clauses.flatMap(findDefiniteNouns).slice(0, 1));
+  }
   // No script may draw the user closer to someone who may be mistreating them.
   return MISTREATMENT.test(cleanedText)
     ? slots.filter(({phrase}) => !ATTACHMENT.test(phrase))

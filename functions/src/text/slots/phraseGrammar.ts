@@ -29,6 +29,13 @@ const DETERMINERS = new PhraseSet(GRAMMAR.determiners);
 const PREPOSITIONS = new PhraseSet(GRAMMAR.prepositions);
 const ADVERBS = new PhraseSet(GRAMMAR.adverbs);
 const PRONOUN_OBJECTS = new PhraseSet(GRAMMAR.pronounObjects);
+/** Endings that need no complement. */
+const FINAL_PHRASES = new PhraseSet(
+  GRAMMAR.standaloneVerbs,
+  plain.state,
+  plain.quality,
+  ['myself'],
+);
 /** Nouns that are grammatical without a determiner. */
 const MASS_NOUNS = new PhraseSet(
   GRAMMAR.massNouns,
@@ -40,6 +47,7 @@ const MASS_NOUNS = new PhraseSet(
   plain.habit,
 );
 const COUNT_NOUNS = new PhraseSet(
+  GRAMMAR.countNouns,
   ...Object.values(owned),
   ...Object.values(implied),
 );
@@ -98,36 +106,36 @@ function readAdjunct(clause: Clause, start: number): number | null {
   return objectEnd ?? ADVERBS.findEnd(clause, start);
 }
 
-/** Extends the phrase from `phraseStart` to `end` over adverbs and prepositional phrases. */
-export function readAdjuncts(
-  clause: Clause,
-  phraseStart: number,
-  end: number,
-): number {
-  const nextEnd = readAdjunct(clause, end);
-  return nextEnd === null || nextEnd - phraseStart > MAX_PHRASE_WORD_COUNT
-    ? end
-    : readAdjuncts(clause, phraseStart, nextEnd);
-}
-
 /** False when cutting at `end` would leave a fragment, such as "talk" from "talk to him". */
-export function isCompletePhrase(
-  clause: Clause,
-  start: number,
-  end: number,
-): boolean {
+function isCompletePhrase(clause: Clause, start: number, end: number): boolean {
+  const phrase = clause.slice(start, end);
   const nextWord = getWord(clause, end);
   if (nextWord === '' || GRAMMAR.clauseBoundaries.includes(nextWord)) {
     return true;
   }
-  const lastWords = clause
-    .slice(start, end)
-    .map(({word}) => word)
-    .slice(-3);
+  const lastWords = phrase.slice(-3).map(({word}) => word);
+  const isSelfContained =
+    (phrase.length > 1 &&
+      FINAL_PHRASES.findStart(phrase, phrase.length) !== null) ||
+    (lastWords.length === 3 &&
+      !lastWords.includes('the') &&
+      !GRAMMAR.genericNouns.includes(lastWords[2]));
   return (
-    GRAMMAR.phraseBoundaries.includes(nextWord) &&
-    lastWords.length === 3 &&
-    !lastWords.includes('the') &&
-    !GRAMMAR.genericNouns.includes(lastWords[2])
+    isSelfContained &&
+    (GRAMMAR.phraseBoundaries.includes(nextWord) || nextWord.endsWith('ing'))
   );
+}
+
+/** Extends the phrase from `start` to `end` over as many adjuncts as leave it complete. */
+export function completePhrase(
+  clause: Clause,
+  start: number,
+  end: number,
+): number | null {
+  const adjunctEnd = readAdjunct(clause, end);
+  const longerEnd =
+    adjunctEnd !== null && adjunctEnd - start <= MAX_PHRASE_WORD_COUNT
+      ? completePhrase(clause, start, adjunctEnd)
+      : null;
+  return longerEnd ?? (isCompletePhrase(clause, start, end) ? end : null);
 }
