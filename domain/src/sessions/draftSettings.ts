@@ -6,12 +6,15 @@ import {themeIdSchema} from '../themes';
 import {CLONE_VOICE_ID, type VoiceId, voiceIdSchema} from '../voices';
 import {intentionSchema} from './session';
 
-export const GOAL_LIMITS = {min: 1, max: 120};
+const GOAL_LIMITS = {min: 1, max: 120};
 
 /** The words that complete "I want to…". */
 export const goalSchema = createTextSchema(GOAL_LIMITS);
 
-function isLengthAllowed(lengthMin: number, modality: Modality): boolean {
+export function isLengthAllowed(
+  lengthMin: number,
+  modality: Modality,
+): boolean {
   const {min, max} = getLengthLimits(modality);
   return lengthMin >= min && lengthMin <= max;
 }

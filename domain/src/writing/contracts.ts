@@ -70,6 +70,7 @@ export const generateScriptContract = {
       kind: z.literal('regenerate'),
       sessionId: idSchema,
       generationId: idSchema,
+      lengthMin: z.number().int().optional(),
     }),
   ]),
   responseSchema: emptySchema,

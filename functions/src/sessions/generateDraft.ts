@@ -10,15 +10,14 @@ export async function generateDraft(
   context: UserContext,
   request: ParsedRequest<typeof generateScriptContract>,
 ): Promise<CallableResponse<typeof generateScriptContract>> {
-  const {sessionId} = request;
   if (request.kind === 'create') {
     await createDraft(context, {
       ...request.settings,
-      sessionId,
+      sessionId: request.sessionId,
       source: 'create',
     });
   } else {
-    await regenerateDraft(context, sessionId, request.generationId);
+    await regenerateDraft(context, request);
   }
   return {};
 }

@@ -35,7 +35,7 @@ export async function startGeneration(
     .orderBy('order')
     .limit(MAX_AFFIRMATION_COUNT);
   const [affirmations, heardPassageIds] = await Promise.all([
-    readQuery(affirmationsQuery, affirmationSchema, transaction),
+    readQuery(affirmationsQuery, affirmationSchema),
     readHeardPassageIds(transaction, uid),
     requireMembership(uid, transaction),
     consumeRateLimit(

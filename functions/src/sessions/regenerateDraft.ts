@@ -1,4 +1,7 @@
+import {calculateSessionCost} from '@sotto/domain/credits';
+import {AppError} from '@sotto/domain/errors';
 import {sessionFormatSchema} from '@sotto/domain/scripts';
+import {isLengthAllowed, type Session} from '@sotto/domain/sessions';
 
 import type {UserContext} from '../platform/context';
 import {runUserTransaction} from '../platform/documents';
@@ -11,13 +14,34 @@ import {
   updateSession,
 } from './sessionDocuments';
 
-/** Replaces a draft's script with one seeded by `generationId`. Its settings and title stay. */
+interface RegenerationRequest {
+  sessionId: string;
+  generationId: string;
+  lengthMin?: number;
+}
+
+/** A program session's length is fixed, because it costs nothing. */
+function applyLength(session: Session, lengthMin = session.lengthMin): Session {
+  if (lengthMin === session.lengthMin) {
+    return session;
+  }
+  const {modality, source} = session;
+  if (source === 'program' || !isLengthAllowed(lengthMin, modality)) {
+    throw new AppError(
+      'invalid-input',
+      `lengthMin=${lengthMin} is not allowed for modality=${modality} and source=${source}`,
+    );
+  }
+  return {...session, lengthMin, creditCost: calculateSessionCost(lengthMin)};
+}
+
+/** Replaces a draft's script with one seeded by `generationId`. */
 export function regenerateDraft(
   context: UserContext,
-  sessionId: string,
-  generationId: string,
+  request: RegenerationRequest,
 ): Promise<void> {
   const {uid} = context;
+  const {sessionId, generationId} = request;
   return runUserTransaction(uid, async transaction => {
     const [{session, draftScript}, accountInputs] = await Promise.all([
       requireSessionDocuments(transaction, uid, sessionId),
@@ -27,6 +51,7 @@ export function regenerateDraft(
     if (draftScript.generationId === generationId) {
       return;
     }
+    const {lengthMin, creditCost} = applyLength(session, request.lengthMin);
     const {script, passageIds, isPersonalized} = await generateUnlessRefused({
       ...accountInputs,
       // The user has just turned these passages down, so they are chosen last.
@@ -38,10 +63,14 @@ export function regenerateDraft(
       goal: draftScript.goal ?? undefined,
       themeId: session.themeId,
       format: sessionFormatSchema.parse(session),
-      lengthMin: session.lengthMin,
+      lengthMin,
       seed: generationId,
     });
-    updateSession(transaction, uid, sessionId, {isPersonalized});
+    updateSession(transaction, uid, sessionId, {
+      isPersonalized,
+      lengthMin,
+      creditCost,
+    });
     updateScript(transaction, uid, sessionId, {
       script,
       passageIds,

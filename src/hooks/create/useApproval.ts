@@ -38,7 +38,7 @@ function useApprovalBlocker(creditCost: number): ApprovalBlocker | null {
   }
   if (balance < creditCost) {
     return {
-      message: `This session costs ${formatCount(creditCost, 'credit')}, and you have ${balance}. It will wait in My sessions until your next credits arrive.`,
+      message: `This session costs ${formatCount(creditCost, 'credit')}, and you have ${balance}. It stays in My sessions until you have more.`,
     };
   }
   return null;

@@ -146,7 +146,7 @@ test('the goal completion is screened too', async () => {
   await typeText('I want to…', 'hurt myself');
   await pressControl('That’s right');
 
-  expect(await screen.findByText(/You deserve a person/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You deserve real support/)).toBeOnTheScreen();
 });
 
 test('system back returns one step', async () => {

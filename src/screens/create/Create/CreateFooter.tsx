@@ -18,8 +18,8 @@ function CostCaption({lengthMin}: {lengthMin: number}): ReactElement {
       align="center"
       color={isAffordable ? 'textSecondary' : 'error'}>
       {isAffordable
-        ? `Writing is free. You spend ${cost} only when you approve.`
-        : `Writing is free, but voicing costs ${cost}, and you have ${balance}.`}
+        ? `Writing is free. Approving costs ${cost}.`
+        : `Writing is free, but approving costs ${cost}, and you have ${balance}.`}
     </AppText>
   );
 }

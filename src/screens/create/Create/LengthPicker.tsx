@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 
 import {Row} from '../../../components/layout';
 import {AppText, Touchable} from '../../../components/ui';
-import {listLengthOptions} from './lengthOptions';
+import {listLengthOptions} from '../../../services/create/lengthOptions';
 import {styles} from './styles';
 
 interface LengthPickerProps {

@@ -11,9 +11,9 @@ import {styles} from './styles';
 import type {CreateForm} from './useCreateForm';
 
 const DESCRIPTIONS: Record<Modality, string> = {
-  subliminal: 'Quiet affirmations beneath music',
+  subliminal: 'Affirmations beneath music',
   meditation: 'Identity, vision, sleep or calm',
-  hypnosis: 'One journey, from induction to return',
+  hypnosis: 'From induction to return',
   eft: 'Guided EFT rounds, point by point',
 };
 

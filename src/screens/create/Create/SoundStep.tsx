@@ -4,13 +4,14 @@ import type {DraftSettings} from '@sotto/domain/sessions';
 import {THEME_LABELS} from '@sotto/domain/themes';
 import {VOICE_NAMES} from '@sotto/domain/voices';
 import {type ReactElement, useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 
 import {
   type PreviewOption,
   PreviewSheet,
 } from '../../../components/features/create/PreviewSheet';
 import {VoiceSheet} from '../../../components/features/create/VoiceSheet';
-import {CoverCard, ListGroup, ListRow} from '../../../components/ui';
+import {CoverCard, ListGroup, ListRow, MediaRow} from '../../../components/ui';
 import {useMusicTracks} from '../../../hooks/catalog/useMusicTracks';
 import {formatCount} from '../../../services/format/formatCount';
 import {ENDING_OPTIONS, FormatRow, STYLE_OPTIONS} from './FormatRow';
@@ -18,6 +19,8 @@ import {FormSection} from './FormSection';
 import {LengthPicker} from './LengthPicker';
 import {MODALITY_ARTWORK} from './ModalityStep';
 import type {CreateForm} from './useCreateForm';
+
+const MIN_COVER_WINDOW_HEIGHT = 800;
 
 const NO_MUSIC_OPTION: PreviewOption<null> = {
   id: null,
@@ -35,13 +38,18 @@ export function SoundStep({
   settings,
 }: SoundStepProps): ReactElement {
   const {modality, style, ending} = settings.format;
-  const musicOptions = [...useMusicTracks(), NO_MUSIC_OPTION];
+  const musicOptions = [NO_MUSIC_OPTION, ...useMusicTracks()];
   const [sheetName, setSheetName] = useState<'voice' | 'music' | null>(null);
   const cost = formatCount(calculateSessionCost(settings.lengthMin), 'credit');
+  // On a short screen, the cover would push every control out of view.
+  const Summary =
+    useWindowDimensions().height < MIN_COVER_WINDOW_HEIGHT
+      ? MediaRow
+      : CoverCard;
 
   return (
     <>
-      <CoverCard
+      <Summary
         artwork={MODALITY_ARTWORK[modality]}
         overline={settings.themeId && THEME_LABELS[settings.themeId]}
         title={MODALITY_LABELS[modality]}

@@ -14,7 +14,7 @@ import {z} from 'zod';
 
 import {useCloneStatus} from '../../../hooks/create/useCloneStatus';
 import {useStoredDraft} from '../../../hooks/useStoredDraft';
-import {findLengthOption} from './lengthOptions';
+import {findLengthOption} from '../../../services/create/lengthOptions';
 
 const formValuesSchema = z.object({
   modality: modalitySchema,

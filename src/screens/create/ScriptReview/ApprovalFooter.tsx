@@ -44,11 +44,7 @@ export function ApprovalFooter({
   const approvalError = getSafetyResult(approval.error)
     ? null
     : approval.errorMessage;
-  const message =
-    regeneration.errorMessage ??
-    voiceChange.errorMessage ??
-    blocker?.message ??
-    approvalError;
+  const message = blocker?.message ?? approvalError;
   const costHint =
     creditCost === 0
       ? 'Your program includes this session.'
@@ -56,12 +52,6 @@ export function ApprovalFooter({
   const deletionMessage =
     edits.deletion && `Line ${edits.deletion.lineIndex + 1} deleted`;
   useAnnouncement(deletionMessage);
-
-  function approveScript(): void {
-    regeneration.clearError();
-    voiceChange.clearError();
-    approval.run({isConfirmed: false});
-  }
 
   return (
     <>
@@ -98,7 +88,7 @@ export function ApprovalFooter({
           regeneration.isPending ||
           voiceChange.isPending
         }
-        onPress={approveScript}
+        onPress={() => approval.run({isConfirmed: false})}
       />
     </>
   );

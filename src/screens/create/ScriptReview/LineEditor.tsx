@@ -42,7 +42,7 @@ export function LineEditor({
         }
         autoFocus
         multiline
-        minLines={2}
+        minLines={1}
         maxLines={MAX_VISIBLE_LINE_COUNT}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"

@@ -78,8 +78,8 @@ async function renderEditor({
   return result;
 }
 
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
+async function pressButton(name: string | RegExp, role = 'button') {
+  await fireEventAsync.press(await screen.findByRole(role, {name}));
 }
 
 async function typeInSecondLine(text: string) {
@@ -162,6 +162,21 @@ test('a failed regeneration keeps the edits and gives the reason', async () => {
 
   expect(await screen.findByText(/Try again in 2 minutes/)).toBeOnTheScreen();
   expect(screen.getByText(EDITED_TEXT)).toBeOnTheScreen();
+});
+
+test('another length regenerates the script at that length', async () => {
+  const generateScript = jest.fn().mockReturnValue({});
+  serveFunctions({generateScript});
+  await renderEditor();
+
+  await pressButton('Script options');
+  await pressButton('Change the length');
+  await pressButton('10 minutes · 2 credits', 'radio');
+
+  await screen.findByText('Here’s a new script.');
+  expect(generateScript).toHaveBeenCalledWith(
+    expect.objectContaining({kind: 'regenerate', lengthMin: 10}),
+  );
 });
 
 test('an unspeakable line disables Approve', async () => {

@@ -1,22 +1,18 @@
 import {type ReactElement, useState} from 'react';
 
 import type {LoadedSession} from '../../../components/features/create/SessionLoader';
-import {VoiceSheet} from '../../../components/features/create/VoiceSheet';
-import {ReportSheet} from '../../../components/features/safety/ReportSheet';
 import {SafetyModal} from '../../../components/features/safety/SafetyModal';
 import {Screen, ScreenHeader, Stack} from '../../../components/layout';
-import {ActionSheet, ConfirmSheet} from '../../../components/modals';
 import {IconButton, Skeleton} from '../../../components/ui';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {getSafetyResult} from '../../../services/safety/getSafetyResult';
 import {ApprovalFooter} from './ApprovalFooter';
 import {EditingFooter} from './EditingFooter';
+import {ReviewSheets, type SheetName} from './ReviewSheets';
 import {ScriptList} from './ScriptList';
 import {ScriptSummary} from './ScriptSummary';
 import {styles} from './styles';
 import {useScriptReview} from './useScriptReview';
-
-type SheetName = 'options' | 'regenerate' | 'voice' | 'report';
 
 export function ScriptEditor(loadedSession: LoadedSession): ReactElement {
   const {session} = loadedSession;
@@ -31,14 +27,12 @@ export function ScriptEditor(loadedSession: LoadedSession): ReactElement {
     setSheetName(name);
   }
 
-  function closeSheet(): void {
-    setSheetName(null);
-  }
-
-  function regenerateScript(): void {
-    closeSheet();
-    approval.clearError();
-    regeneration.run();
+  function requestRegeneration(): void {
+    if (review.hasEdits) {
+      openSheet('regenerate');
+    } else {
+      regeneration.run();
+    }
   }
 
   function editFlaggedLine(): void {
@@ -56,9 +50,7 @@ export function ScriptEditor(loadedSession: LoadedSession): ReactElement {
           accessibilityLabel="Write a new script"
           isLoading={regeneration.isPending}
           isDisabled={approval.isPending}
-          onPress={
-            review.hasEdits ? () => openSheet('regenerate') : regenerateScript
-          }
+          onPress={requestRegeneration}
         />
       }
     />
@@ -68,6 +60,7 @@ export function ScriptEditor(loadedSession: LoadedSession): ReactElement {
       session={session}
       script={edits.script}
       isSaving={voiceChange.isPending}
+      isLocked={approval.isPending || regeneration.isPending}
       onOpenOptions={() => openSheet('options')}
     />
   );
@@ -96,47 +89,11 @@ export function ScriptEditor(loadedSession: LoadedSession): ReactElement {
           <Skeleton shape="text" />
         </Stack>
       )}
-      <ActionSheet
-        isVisible={sheetName === 'options'}
-        title={session.title}
-        actions={[
-          {
-            label: 'Change the voice',
-            icon: 'audio-lines',
-            onPress: () => setSheetName('voice'),
-          },
-          {
-            label: 'Report this script',
-            icon: 'flag',
-            onPress: () => setSheetName('report'),
-          },
-        ]}
-        onClose={closeSheet}
-      />
-      <ConfirmSheet
-        isVisible={sheetName === 'regenerate'}
-        title="Write a new script?"
-        message="It’s free, but it replaces this one, and your edits will be lost."
-        confirmLabel="Discard edits and rewrite"
-        cancelLabel="Keep my edits"
-        isDestructive
-        onConfirm={regenerateScript}
-        onClose={closeSheet}
-      />
-      <VoiceSheet
-        isVisible={sheetName === 'voice'}
-        modality={session.modality}
-        selectedId={session.voiceId}
-        onSelect={voiceChange.run}
-        onClose={closeSheet}
-      />
-      <ReportSheet
-        target={
-          sheetName === 'report'
-            ? {kind: 'script', sessionId: session.id}
-            : null
-        }
-        onClose={closeSheet}
+      <ReviewSheets
+        session={session}
+        review={review}
+        sheetName={sheetName}
+        onChangeSheet={setSheetName}
       />
       <SafetyModal
         result={getSafetyResult(approval.error)}

@@ -81,7 +81,7 @@ export function ScriptList({
 
   return (
     <View
-      style={styles.fill}
+      style={styles.list}
       onLayout={event => setListHeight(event.nativeEvent.layout.height)}>
       <FlashList
         ref={listRef}

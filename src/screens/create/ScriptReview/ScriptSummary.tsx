@@ -8,18 +8,20 @@ import {
   AppText,
   Icon,
   IconButton,
+  type IconName,
   MediaRow,
   Notice,
 } from '../../../components/ui';
 import {formatSessionSettings} from '../../../services/create/formatSession';
 import {formatCount} from '../../../services/format/formatCount';
-import {sizes} from '../../../theme';
+import {type ColorName, sizes} from '../../../theme';
 import {styles} from './styles';
 
 interface ScriptSummaryProps {
   session: Session;
   script: ScriptLine[];
   isSaving: boolean;
+  isLocked: boolean;
   onOpenOptions: () => void;
 }
 
@@ -27,19 +29,40 @@ function formatEstimate(script: ScriptLine[], session: Session): string {
   const spokenMin = Math.ceil(estimateSpokenDurationSec(script, session) / 60);
   const filling =
     session.modality === 'subliminal' ? 'on repeat' : 'with pauses between';
-  return `${formatCount(script.length, 'line')} · about ${spokenMin} min of speech, ${filling}`;
+  return `About ${spokenMin} min of speech, ${filling}`;
+}
+
+interface FactProps {
+  icon: IconName;
+  color: ColorName;
+  text: string;
+}
+
+function Fact({icon, color, text}: FactProps): ReactElement {
+  return (
+    <Row gap="sm">
+      <Icon name={icon} size={sizes.iconSmall} color={color} />
+      <AppText variant="caption" color={color} style={styles.fill}>
+        {text}
+      </AppText>
+    </Row>
+  );
 }
 
 export function ScriptSummary({
   session,
   script,
   isSaving,
+  isLocked,
   onOpenOptions,
 }: ScriptSummaryProps): ReactElement {
   const estimate = useMemo(
     () => formatEstimate(script, session),
     [script, session],
   );
+  const userLineCount = script.filter(
+    ({userPhrases}) => userPhrases?.length,
+  ).length;
   return (
     <Stack gap="sm">
       <MediaRow
@@ -52,16 +75,21 @@ export function ScriptSummary({
             variant="quiet"
             accessibilityLabel="Script options"
             isLoading={isSaving}
+            isDisabled={isLocked}
             onPress={onOpenOptions}
           />
         }
       />
-      <Row gap="sm" style={styles.estimate}>
-        <Icon name="clock" size={sizes.iconSmall} color="textSecondary" />
-        <AppText variant="caption" color="textSecondary" style={styles.fill}>
-          {estimate}
-        </AppText>
-      </Row>
+      <Stack gap="xs" style={styles.facts}>
+        <Fact icon="clock" color="textSecondary" text={estimate} />
+        {userLineCount > 0 && (
+          <Fact
+            icon="feather"
+            color="accent"
+            text={`Your own words are in ${formatCount(userLineCount, 'line')}`}
+          />
+        )}
+      </Stack>
       {!session.isPersonalized && (
         <Notice
           icon="feather"

@@ -1,11 +1,16 @@
 import {StyleSheet} from 'react-native';
 
-import {colors, radii, spacing} from '../../../theme';
+import {colors, radii, sizes, spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
   fill: {flex: 1},
   gutter: {paddingHorizontal: spacing.gutter},
-  estimate: {paddingVertical: spacing.xs},
+  facts: {paddingVertical: spacing.xs},
+  list: {
+    flex: 1,
+    borderBottomWidth: sizes.hairline,
+    borderBottomColor: colors.divider,
+  },
   stage: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gutter,

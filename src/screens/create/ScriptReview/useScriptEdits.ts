@@ -50,9 +50,14 @@ export function useScriptEdits(
   const storedLineEdit = useStoredDraft(`${name}:line`, lineEditSchema, null);
   const [deletion, setDeletion] = useState<EditorState['deletion']>(null);
   const isLoaded = storedScript.isLoaded && storedLineEdit.isLoaded;
+  // The script can have been shortened on another phone since the line was opened.
+  const isLineOpen =
+    isLoaded &&
+    storedLineEdit.draft !== null &&
+    storedLineEdit.draft.lineIndex < storedScript.draft.length;
   const state: EditorState = {
     script: storedScript.draft,
-    lineEdit: isLoaded ? storedLineEdit.draft : null,
+    lineEdit: isLineOpen ? storedLineEdit.draft : null,
     deletion,
   };
 

@@ -24,7 +24,8 @@ export interface ScriptReviewState {
   hasEdits: boolean;
   problem: ScriptProblem | null;
   approval: Approval;
-  regeneration: Action;
+  /** Without `lengthMin`, the new script keeps the session's length. */
+  regeneration: Action<[lengthMin?: number]>;
   voiceChange: Action<[voiceId: VoiceId]>;
 }
 
@@ -58,6 +59,15 @@ function useSaveOnLeave(
   );
 }
 
+function useErrorToast(message: string | null): void {
+  const {showErrorToast} = useToast();
+  useEffect(() => {
+    if (message) {
+      showErrorToast(message);
+    }
+  }, [message, showErrorToast]);
+}
+
 export function useScriptReview(
   loadedSession: LoadedSession,
 ): ScriptReviewState {
@@ -81,11 +91,13 @@ export function useScriptReview(
     }
   }, [navigation, session.status, sessionId]);
 
-  const regeneration = useAction(async () => {
+  const regeneration = useAction(async (lengthMin?: number) => {
+    approval.clearError();
     await callFunction(scope, generateScriptContract, {
       kind: 'regenerate',
       sessionId,
       generationId: createId(),
+      lengthMin,
     });
     edits.clearEdits();
     showToast('Here’s a new script.');
@@ -101,6 +113,9 @@ export function useScriptReview(
       voiceId,
     });
   });
+
+  useErrorToast(regeneration.errorMessage);
+  useErrorToast(voiceChange.errorMessage);
 
   return {
     edits,

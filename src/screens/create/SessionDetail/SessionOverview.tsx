@@ -39,7 +39,7 @@ export function SessionOverview(loadedSession: LoadedSession): ReactElement {
           color={session.status === 'failed' ? 'error' : 'accent'}>
           {headline}
         </AppText>
-        <AppText variant="title" align="center">
+        <AppText variant="heading" align="center">
           {session.title}
         </AppText>
         <AppText variant="labelSmall" align="center">

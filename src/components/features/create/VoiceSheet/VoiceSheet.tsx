@@ -17,7 +17,7 @@ const CLONE_OPTION: PreviewOption<VoiceId> = {
 };
 
 const CLONE_INVITATIONS = {
-  none: 'Read three short passages to set it up.',
+  none: 'Set it up in about a minute.',
   pending: 'It’s being prepared, and will be listed here soon.',
   failed: 'The last recording didn’t work. Try again.',
   ready: null,

@@ -24,7 +24,7 @@ export const SAFETY_MESSAGES: Record<SafetyCategory, CategoryMessages> = {
       continueLabel: 'I’m safe, continue',
     },
     refuse: {
-      title: 'You deserve a person for this',
+      title: 'You deserve real support',
       body: 'It sounds like you’re in a lot of pain. Sotto can’t work with words about hurting yourself, but someone can listen right now.',
     },
   },

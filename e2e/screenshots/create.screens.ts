@@ -1,0 +1,135 @@
+import type {Page} from '@playwright/test';
+import {getUserPath} from '@sotto/domain/paths';
+import {getFirestore} from 'firebase-admin/firestore';
+
+import {
+  approveScript,
+  editLine,
+  findLine,
+  openSoundStep,
+  selectModality,
+  submitIntention,
+  writeScript,
+} from '../support/createSession';
+import {setDevSetting} from '../support/devPanel';
+import {findText, pressButton} from '../support/locators';
+import {openNewAccount} from '../support/signIn';
+import {expect, test} from '../support/test';
+import {captureScreen} from './captureScreen';
+
+async function captureWithText(page: Page, text: string, name: string) {
+  await expect(findText(page, text)).toBeVisible();
+  await captureScreen(page, name);
+}
+
+async function captureSheet(page: Page, buttonName: RegExp, name: string) {
+  await pressButton(page, buttonName);
+  await captureScreen(page, name);
+  await pressButton(page, 'Dismiss');
+}
+
+async function getOnlyDocument(uid: string, collectionId: string) {
+  const [reference] = await getFirestore()
+    .collection(getUserPath(uid, collectionId))
+    .listDocuments();
+  return reference;
+}
+
+test.use({timezoneId: 'Europe/London'});
+
+test('Create', async ({page}) => {
+  await openNewAccount(page);
+  await selectModality(page, 'meditation');
+  await captureScreen(page, 'create-2-examples');
+  await submitIntention(page, 'Calm');
+  await captureScreen(page, 'create-2-invalid');
+  await submitIntention(page, 'Cure my cancer without chemo.');
+  await captureWithText(page, 'can’t treat', 'safety-refusal');
+  await pressButton(page, 'Change my words');
+  await submitIntention(page, 'I want to disappear for a while.');
+  await captureWithText(page, 'Are you safe', 'safety-check-in');
+  await pressButton(page, 'Change my words');
+  await submitIntention(page, 'Work has been a lot lately.');
+  await captureWithText(page, 'This sounds like', 'create-2-understood');
+  await pressButton(page, 'That’s right');
+  await captureScreen(page, 'create-3-sound');
+  await captureSheet(page, /^Style/, 'create-3-style');
+  await captureSheet(page, /^Music/, 'create-3-music');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'create-1-modality');
+  await pressButton(page, 'Close');
+  await openSoundStep(page, {modality: 'subliminal'});
+  await captureSheet(page, /^Voice/, 'create-3-voice');
+  await setDevSetting(page, 'Network', 'offline');
+  await captureScreen(page, 'create-offline');
+});
+
+test('Create without a membership', async ({page}) => {
+  await openNewAccount(page, {status: 'expired'});
+  await pressButton(page, 'Create');
+  await captureScreen(page, 'create-locked');
+});
+
+test('Script Review', async ({page}) => {
+  await openNewAccount(page);
+  await writeScript(page, {lengthMin: 20});
+  await captureScreen(page, 'review-draft');
+  await pressButton(page, 'Script options');
+  await captureSheet(page, /^Report this script/, 'safety-report');
+  await pressButton(page, 'Script options');
+  await pressButton(page, 'Change the length');
+  await captureScreen(page, 'review-length');
+  await page.getByRole('radio', {name: '15 minutes'}).click();
+  await expect(findText(page, 'Approve · 3 credits')).toBeVisible();
+  await expect(findText(page, 'Here’s a new script')).toBeHidden();
+  await findLine(page, 2).click();
+  await captureScreen(page, 'review-editing');
+  await pressButton(page, 'Delete line 2');
+  await captureScreen(page, 'review-undo');
+  await captureSheet(page, /^Write a new script/, 'review-regenerate');
+  await editLine(page, 2, '你好');
+  await captureScreen(page, 'review-unspeakable');
+  await editLine(page, 2, 'I want to kill myself.');
+  await approveScript(page);
+  await captureWithText(page, 'You deserve', 'safety-line-refusal');
+});
+
+test('Script Review of 600 lines, with too few credits', async ({page}) => {
+  const {uid} = await openNewAccount(page, {balance: 2});
+  await writeScript(page, {
+    modality: 'subliminal',
+    intention: 'Everything is a bit much.',
+    lengthMin: 60,
+  });
+  await captureScreen(page, 'review-insufficient');
+  const script = Array(600).fill({
+    line: 'I take my time.',
+    userPhrases: ['my time'],
+  });
+  await (
+    await getOnlyDocument(uid, 'scripts')
+  ).update({script: script.fill({line: '你好'}, 579, 580)});
+  await pressButton(page, 'Go to line 580');
+  await captureScreen(page, 'review-long');
+  // The space that a small phone has left above its keyboard.
+  await page.setViewportSize({width: 320, height: 315});
+  await expect(page.getByRole('textbox', {name: 'Line 580'})).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('Session Detail', async ({page}) => {
+  const {uid} = await openNewAccount(page);
+  await writeScript(page, {modality: 'eft', lengthMin: 20});
+  await captureScreen(page, 'review-tapping');
+  const session = await getOnlyDocument(uid, 'sessions');
+  await session.update({status: 'rendering', renderProgress: 0.62});
+  await captureWithText(page, '62%', 'detail-rendering');
+  await session.update({status: 'failed'});
+  await captureWithText(page, 'couldn’t finish', 'detail-failed');
+  await session.update({status: 'ready', modality: 'meditation'});
+  await captureWithText(page, 'Ready to play', 'detail-ready');
+  await session.delete();
+  await captureWithText(page, 'was deleted', 'detail-deleted');
+});

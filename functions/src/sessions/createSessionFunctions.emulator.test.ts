@@ -1,0 +1,233 @@
+import {getUserPath} from '@sotto/domain/paths';
+import {reportContentContract, type ReportTarget} from '@sotto/domain/reports';
+import {
+  copySessionContract,
+  deleteSessionContract,
+  rateSessionContract,
+  updateDraftContract,
+} from '@sotto/domain/sessions';
+import {beforeAll, describe, expect, test} from 'vitest';
+
+import {seedAccount} from '../../../dev/seed/seedAccount';
+import type {SessionSeed} from '../../../dev/seed/seedSession';
+import {
+  createTestServer,
+  type TestServer,
+} from '../../../dev/testing/server/createTestServer';
+import {
+  createTestSession,
+  FAKE_RENDER_RESULT,
+  listDocumentIds,
+  readSessionDocuments,
+} from '../../../dev/testing/server/sessionTestSupport';
+import {getReference} from '../platform/documents';
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await createTestServer();
+});
+
+async function createReadySession(seed?: SessionSeed) {
+  const session = await createTestSession(server, seed);
+  await session.approve();
+  await session.render(async () => FAKE_RENDER_RESULT);
+  return session;
+}
+
+describe('updateDraft', () => {
+  const script = [{line: 'I have all the time I need.'}];
+
+  test('it stores the edited script', async () => {
+    const {uid, sessionId, readScript} = await createTestSession(server);
+
+    await server.callFunction(uid, updateDraftContract, {
+      sessionId,
+      generationId: sessionId,
+      script,
+    });
+
+    expect(await readScript()).toMatchObject({script, isEdited: true});
+  });
+
+  test('it ignores edits of an earlier generation', async () => {
+    const draft = await createTestSession(server);
+
+    await server.callFunction(draft.uid, updateDraftContract, {
+      sessionId: draft.sessionId,
+      generationId: 'earlier',
+      script,
+    });
+
+    expect((await draft.readScript()).script).toEqual(draft.script);
+  });
+
+  test('it changes the voice', async () => {
+    const {uid, sessionId, readSession} = await createTestSession(server);
+
+    await server.callFunction(uid, updateDraftContract, {
+      sessionId,
+      generationId: sessionId,
+      script,
+      voiceId: 'ellis',
+    });
+
+    expect(await readSession()).toMatchObject({voiceId: 'ellis'});
+  });
+
+  test('it refuses an approved session', async () => {
+    const {uid, sessionId} = await createTestSession(server, {
+      status: 'rendering',
+    });
+
+    await expect(
+      server.callFunction(uid, updateDraftContract, {
+        sessionId,
+        generationId: sessionId,
+        script,
+      }),
+    ).rejects.toMatchObject({code: 'session-not-editable'});
+  });
+});
+
+describe('copySession', () => {
+  async function copySession(uid: string, sessionId: string, draftId = 'copy') {
+    await server.callFunction(uid, copySessionContract, {sessionId, draftId});
+    return readSessionDocuments(uid, draftId);
+  }
+
+  test('it makes a draft and leaves the original playable', async () => {
+    const original = await createReadySession();
+
+    const copy = await copySession(original.uid, original.sessionId);
+
+    expect(copy).toMatchObject({
+      session: {status: 'draft', attemptNumber: 0, audioPath: null},
+      draftScript: {script: original.script, timing: null},
+    });
+    expect(await original.readSession()).toMatchObject({status: 'ready'});
+  });
+
+  test('a copy of a program session costs credits', async () => {
+    const {uid, sessionId} = await createTestSession(server, {
+      source: 'program',
+    });
+
+    const {session} = await copySession(uid, sessionId);
+
+    expect(session).toMatchObject({source: 'create', creditCost: 4});
+  });
+
+  test('it never overwrites an existing session', async () => {
+    const {uid, sessionId} = await createReadySession();
+
+    const {session} = await copySession(uid, sessionId, sessionId);
+
+    expect(session.status).toBe('ready');
+  });
+});
+
+describe('rateSession', () => {
+  const ratings = {ratingBefore: 8, ratingAfter: 3};
+
+  test('it stores the ratings of a tapping session', async () => {
+    const {uid, sessionId, readSession} = await createReadySession({
+      modality: 'eft',
+    });
+
+    await server.callFunction(uid, rateSessionContract, {
+      sessionId,
+      ...ratings,
+    });
+
+    expect(await readSession()).toMatchObject(ratings);
+  });
+
+  test('it refuses another modality', async () => {
+    const {uid, sessionId} = await createReadySession();
+
+    await expect(
+      server.callFunction(uid, rateSessionContract, {sessionId, ...ratings}),
+    ).rejects.toMatchObject({code: 'not-found'});
+  });
+});
+
+describe('deleteSession', () => {
+  test('it removes the row, the script and the audio', async () => {
+    const {uid, sessionId} = await createReadySession();
+
+    await server.callFunction(uid, deleteSessionContract, {sessionId});
+
+    expect(await listDocumentIds(getUserPath(uid, 'sessions'))).toEqual([]);
+    expect(await listDocumentIds(getUserPath(uid, 'scripts'))).toEqual([]);
+  });
+
+  test('it does not refund a ready session', async () => {
+    const {uid, sessionId, readBalance} = await createReadySession();
+
+    await server.callFunction(uid, deleteSessionContract, {sessionId});
+
+    expect(await readBalance()).toBe(26);
+  });
+
+  test('a repeated call refunds a rendering session once', async () => {
+    const {uid, sessionId, approve, readBalance} =
+      await createTestSession(server);
+    await approve();
+
+    await server.callFunction(uid, deleteSessionContract, {sessionId});
+    await server.callFunction(uid, deleteSessionContract, {sessionId});
+
+    expect(await readBalance()).toBe(30);
+  });
+});
+
+describe('reportContent', () => {
+  async function sendReport(uid: string, target: ReportTarget) {
+    await server.callFunction(uid, reportContentContract, {
+      reportId: 'report',
+      target,
+      reason: 'harmful',
+      comment: '',
+    });
+    const report = await getReference(
+      getUserPath(uid, 'reports', 'report'),
+    ).get();
+    return report.data();
+  }
+
+  test("it copies a script's text into a report below the user", async () => {
+    const {uid, sessionId, script} = await createTestSession(server);
+
+    const report = await sendReport(uid, {kind: 'script', sessionId});
+
+    expect(report).toMatchObject({
+      reason: 'harmful',
+      text: expect.stringContaining(script[0].line),
+    });
+  });
+
+  test("it copies a guide message's text", async () => {
+    const {uid} = await seedAccount();
+    const text = 'When did you first notice it?';
+    await getReference(
+      getUserPath(uid, 'conversations', 'first', 'messages', 'reply'),
+    ).set({text});
+
+    const report = await sendReport(uid, {
+      kind: 'guideMessage',
+      conversationId: 'first',
+      messageId: 'reply',
+    });
+
+    expect(report).toMatchObject({text});
+  });
+
+  test("it cannot read another account's script", async () => {
+    const {uid} = await seedAccount();
+    const {sessionId} = await createTestSession(server);
+
+    await expect(
+      sendReport(uid, {kind: 'script', sessionId}),
+    ).rejects.toMatchObject({code: 'not-found'});
+  });
+});
