@@ -7,7 +7,7 @@ export interface LineEdit {
 
 export interface EditorState {
   script: ScriptLine[];
-  /** The open line. Its text enters `script` when the edit finishes, so typing costs the same in any script. */
+  /** The open line. Its text enters `script` when the edit finishes, so a keystroke leaves `script` untouched. */
   lineEdit: LineEdit | null;
   /** The deletion that can still be undone. */
   deletion: {lineIndex: number; scriptLine: ScriptLine} | null;
