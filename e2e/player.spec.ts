@@ -59,7 +59,7 @@ test('acceptance 11: a downloaded session plays offline, and Create shows the of
   await pressButton(page, 'Collapse');
   await pressButton(page, 'Back');
   await pressButton(page, 'New session');
-  await expect(page.getByRole('tab', {name: 'Sessions'})).toBeHidden();
+  await expect(page.getByRole('button', {name: 'Continue'})).toBeDisabled();
   await expect(findText(page, 'You’re offline')).toBeVisible();
 });
 

@@ -16,7 +16,7 @@ import {styles} from './styles';
 import {useTappingHaptics} from './useTappingHaptics';
 
 /** The figure has no halo, so it can be taller than the ring. */
-const FIGURE_SCALE = 1.22;
+const FIGURE_SCALE = 1.13;
 
 function getRoundLabel(lines: ScriptLine[], lineIndex: number): string {
   const line: ScriptLine | undefined = lines[lineIndex];

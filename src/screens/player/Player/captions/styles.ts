@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    paddingTop: spacing.sm,
   },
   ring: {flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg},
 });

@@ -36,7 +36,7 @@ export function SubliminalControls(): ReactElement {
       <SwitchRow
         title="Mix with other audio"
         subtitle={Platform.select({
-          ios: 'Play under your music or a podcast. Sotto has no lock-screen controls while mixing.',
+          ios: 'Play under other apps. No lock-screen controls while mixing.',
           default: 'Play under your music or a podcast',
         })}
         value={settings.shouldMixWithOthers}
