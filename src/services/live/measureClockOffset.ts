@@ -10,10 +10,9 @@ import {callFunction} from '../server/callFunction';
 /** The first request can include a cold start or a token refresh. */
 const SAMPLE_COUNT = 3;
 
-/** Server time minus device time, in milliseconds. */
-export async function measureClockOffset(
-  services: DeviceServices,
-): Promise<number> {
+const pendingMeasurements = new WeakMap<DeviceServices, Promise<number>>();
+
+async function sampleClockOffset(services: DeviceServices): Promise<number> {
   const {clock} = services;
   const samples: ClockSample[] = [];
   while (samples.length < SAMPLE_COUNT) {
@@ -26,4 +25,15 @@ export async function measureClockOffset(
     });
   }
   return estimateClockOffsetMs(samples);
+}
+
+/** Server time minus device time, in milliseconds. Concurrent callers share one measurement. */
+export function measureClockOffset(services: DeviceServices): Promise<number> {
+  const measurement =
+    pendingMeasurements.get(services) ??
+    sampleClockOffset(services).finally(() =>
+      pendingMeasurements.delete(services),
+    );
+  pendingMeasurements.set(services, measurement);
+  return measurement;
 }

@@ -68,7 +68,7 @@ function Carousel({header, items, Card}: CarouselProps): ReactElement {
   const navigation = useAppNavigation();
   return (
     <View style={styles.carousel}>
-      <View style={styles.carouselHeader}>{header}</View>
+      <View style={styles.sectionHeader}>{header}</View>
       <FlashList
         horizontal
         data={items}

@@ -1,4 +1,4 @@
-import {MODALITIES, MODALITY_LABELS} from '@sotto/domain/scripts';
+import {MODALITIES} from '@sotto/domain/scripts';
 import type {ReactElement} from 'react';
 
 import {TabHeader} from '../../../components/layout';
@@ -9,15 +9,19 @@ import {
   type IconName,
   TextField,
 } from '../../../components/ui';
-import type {LibraryFilter} from './libraryRows';
+import {FILTER_LABELS, type LibraryFilter} from './libraryRows';
 import type {LibraryModel} from './useLibrary';
 
-const FILTERS: {value: LibraryFilter; label: string; icon?: IconName}[] = [
-  {value: 'all', label: 'All'},
-  {value: 'favourites', label: 'Favorites', icon: 'heart'},
-  ...MODALITIES.map(value => ({value, label: MODALITY_LABELS[value]})),
-  {value: 'downloaded', label: 'Downloaded', icon: 'circle-arrow-down'},
+const FILTERS: LibraryFilter[] = [
+  'all',
+  'favourites',
+  ...MODALITIES,
+  'downloaded',
 ];
+const FILTER_ICONS: Partial<Record<LibraryFilter, IconName>> = {
+  favourites: 'heart',
+  downloaded: 'circle-arrow-down',
+};
 
 export function LibraryHeader({
   filter,
@@ -65,10 +69,11 @@ export function LibraryHeader({
         />
       )}
       <ChipRow isScrollable>
-        {FILTERS.map(({value, ...chipProps}) => (
+        {FILTERS.map(value => (
           <Chip
             key={value}
-            {...chipProps}
+            label={FILTER_LABELS[value]}
+            icon={FILTER_ICONS[value]}
             isSelected={value === filter}
             onPress={() => setFilter(value)}
           />

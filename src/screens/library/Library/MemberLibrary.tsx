@@ -3,13 +3,28 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Screen} from '../../../components/layout';
+import {SectionHeader, useAnnouncement} from '../../../components/ui';
+import {formatCount} from '../../../services/format/formatCount';
 import {ModalityCarousel, NewItemsCarousel} from './LibraryCarousels';
 import {LibraryEmpty} from './LibraryEmpty';
 import {LibraryHeader} from './LibraryHeader';
 import {LibraryItemRow} from './LibraryItemRow';
-import type {LibraryRow} from './libraryRows';
+import {FILTER_LABELS, type LibraryRow} from './libraryRows';
 import {styles} from './styles';
-import {useLibrary} from './useLibrary';
+import {type LibraryModel, useLibrary} from './useLibrary';
+
+function ResultsHeader({filter, rows}: LibraryModel): ReactElement {
+  const caption = formatCount(rows.length, 'session');
+  useAnnouncement(caption);
+  return (
+    <View style={styles.sectionHeader}>
+      <SectionHeader
+        title={filter === 'all' ? 'Results' : FILTER_LABELS[filter]}
+        caption={caption}
+      />
+    </View>
+  );
+}
 
 export function MemberLibrary(): ReactElement {
   const library = useLibrary();
@@ -50,6 +65,11 @@ export function MemberLibrary(): ReactElement {
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
         contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          library.rows[0]?.type === 'item' ? (
+            <ResultsHeader {...library} />
+          ) : null
+        }
         ListEmptyComponent={
           <View style={styles.empty}>
             <LibraryEmpty {...library} />

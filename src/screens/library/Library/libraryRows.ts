@@ -4,9 +4,20 @@ import {
   type Month,
   searchLibrary,
 } from '@sotto/domain/catalog';
-import {MODALITIES, type Modality} from '@sotto/domain/scripts';
+import {
+  MODALITIES,
+  type Modality,
+  MODALITY_LABELS,
+} from '@sotto/domain/scripts';
 
 export type LibraryFilter = 'all' | 'favourites' | 'downloaded' | Modality;
+
+export const FILTER_LABELS: Record<LibraryFilter, string> = {
+  all: 'All',
+  favourites: 'Favorites',
+  downloaded: 'Downloaded',
+  ...MODALITY_LABELS,
+};
 
 export type LibraryRow =
   | {type: 'new'; key: string; items: LibraryItem[]}

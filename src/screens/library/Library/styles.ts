@@ -10,7 +10,7 @@ export const styles = StyleSheet.create({
   gutter: {paddingHorizontal: spacing.gutter},
   empty: {paddingHorizontal: spacing.gutter, paddingTop: spacing.lg},
   carousel: {paddingBottom: spacing.lg},
-  carouselHeader: {
+  sectionHeader: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.gutter,

@@ -9,6 +9,7 @@ import {AppText, Badge, Button, Notice} from '../../../components/ui';
 import {useMusicTracks} from '../../../hooks/catalog/useMusicTracks';
 import {useDownload} from '../../../hooks/playback/useDownload';
 import {usePlayback} from '../../../hooks/playback/usePlayback';
+import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {formatItemSummary} from '../../../services/catalog/formatCatalogItem';
@@ -31,22 +32,16 @@ export function LibraryItemDetails({item}: {item: LibraryItem}): ReactElement {
   const download = useDownload(item.audioPath);
   const isPlayable = useIsOnline() || download.status === 'downloaded';
   const music = useMusicTracks().find(track => track.id === item.musicId);
+  const errorMessage = isPlayable && download.errorMessage;
+  const {isCompact} = usePlayerLayout();
 
   const footer = (
     <>
-      {!isPlayable && (
-        <Notice
-          icon="cloud-off"
-          message="This session isn’t downloaded. Reconnect to play it."
-        />
-      )}
-      {isPlayable && download.errorMessage ? (
-        <Notice variant="error" message={download.errorMessage} />
-      ) : null}
+      {errorMessage ? <Notice variant="error" message={errorMessage} /> : null}
       <Row gap="md">
         <Button
-          label="Play"
-          icon="play"
+          label={isPlayable ? 'Play' : 'Not downloaded'}
+          icon={isPlayable ? 'play' : 'cloud-off'}
           isDisabled={!isPlayable}
           style={styles.playButton}
           onPress={() => playItem(createLibraryPlayable(item))}
@@ -58,8 +53,9 @@ export function LibraryItemDetails({item}: {item: LibraryItem}): ReactElement {
 
   return (
     <Screen
-      artwork={{modality: item.modality, seed: item.id}}
-      scrim="hero"
+      artwork={{modality: item.modality, seed: item.id, showDisc: !isCompact}}
+      // In these cases the text reaches the bright upper half of the artwork.
+      scrim={isCompact || errorMessage ? 'full' : 'hero'}
       header={
         <ScreenHeader
           onBack={navigation.goBack}

@@ -1,6 +1,7 @@
 import {MINUTE_MS, SECOND_MS} from '@sotto/domain/time';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {flushPromises} from '../../../../dev/testing/app/createTestAudio';
 import {createTestServices} from '../../../../dev/testing/app/createTestServices';
 import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
 import {createLiveEvent} from '../../../../dev/testing/catalogFixtures';
@@ -27,8 +28,11 @@ async function renderLive(
   return services;
 }
 
-const findText = (text: string | RegExp) =>
-  screen.findByText(text, {}, WAIT_OPTIONS);
+async function findText(text: string | RegExp) {
+  const element = await screen.findByText(text, {}, WAIT_OPTIONS);
+  await act(flushPromises);
+  return element;
+}
 
 afterEach(() => jest.spyOn(globalThis, 'fetch').mockRestore());
 

@@ -27,10 +27,10 @@ function WaitingStatus({download, retryDownload}: LiveRoomModel): ReactElement {
     <MediaRow
       isCard
       icon={isReady ? 'headphones' : 'download'}
-      title="You’re in the waiting room"
+      title="Waiting room"
       subtitle={
         isReady
-          ? 'Keep this open and it starts by itself.'
+          ? 'Stay here and it starts by itself.'
           : formatDownloadProgress(download.progress)
       }
     />

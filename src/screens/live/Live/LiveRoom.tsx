@@ -73,17 +73,14 @@ export function LiveRoom({
             variant="bodySmall"
             color="textSecondary">{`${formatItemLength(event)} · Free`}</AppText>
         </Row>
-        {event.description && !room.isListening ? (
-          <AppText variant="bodySmall" color="textSecondary" align="center">
-            {event.description}
-          </AppText>
-        ) : null}
       </Stack>
-      {room.isListening ? (
-        <Stack flex={1} justify="center">
-          <CurrentLine />
-        </Stack>
-      ) : (
+      {room.isListening && <CurrentLine />}
+      {phase === 'waiting' && (
+        <AppText color="textSecondary" align="center">
+          {event.description}
+        </AppText>
+      )}
+      {!room.isListening && phase !== 'waiting' && (
         <LiveSchedule nowMs={nowMs} />
       )}
     </Screen>

@@ -12,12 +12,12 @@ import {useProfile} from '../../../hooks/account/useProfile';
 import {useLiveOccurrences} from '../../../hooks/live/useLiveOccurrences';
 import {formatStartTime} from '../../../services/live/formatLive';
 
-/** Today and tomorrow. */
-const ROW_COUNT = 4;
+/** Today and tomorrow morning. */
+const ROW_COUNT = 3;
 const SLOT_ICONS = {morning: 'sunrise', evening: 'moon-star'} as const;
 const PHASE_LABELS = {
   upcoming: 'Next',
-  waiting: 'Soon',
+  waiting: 'Next',
   live: 'Live',
   ended: 'Ended',
 };

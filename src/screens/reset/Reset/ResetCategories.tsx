@@ -5,10 +5,17 @@ import {
   type ResetClip,
 } from '@sotto/domain/catalog';
 import type {ReactElement} from 'react';
-import {useWindowDimensions} from 'react-native';
 
 import {Row, Stack} from '../../../components/layout';
-import {AppText, Icon, type IconName, Touchable} from '../../../components/ui';
+import {
+  AppText,
+  Chip,
+  ChipRow,
+  Icon,
+  type IconName,
+  Touchable,
+} from '../../../components/ui';
+import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
 import {styles} from './styles';
 
 const CATEGORY_ICONS: Record<ResetCategory, IconName> = {
@@ -19,9 +26,6 @@ const CATEGORY_ICONS: Record<ResetCategory, IconName> = {
   'low-energy': 'sunrise',
   night: 'moon',
 };
-
-/** Above this, a label no longer fits a third of the screen's width. */
-const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
 
 interface ResetCategoriesProps {
   clips: ResetClip[];
@@ -34,13 +38,12 @@ export function ResetCategories({
   selectedCategory,
   onSelect,
 }: ResetCategoriesProps): ReactElement {
-  const hasLargeText =
-    useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
+  const {isCompact} = usePlayerLayout();
   const categories = RESET_CATEGORIES.filter(category =>
     clips.some(clip => clip.category === category),
   );
 
-  function renderCategory(category: ResetCategory): ReactElement {
+  function renderTile(category: ResetCategory): ReactElement {
     const isSelected = category === selectedCategory;
     const color = isSelected ? 'textOnPrimary' : 'text';
     return (
@@ -49,11 +52,7 @@ export function ResetCategories({
         role="radio"
         aria-checked={isSelected}
         accessibilityLabel={RESET_CATEGORY_LABELS[category]}
-        style={[
-          styles.category,
-          hasLargeText && styles.wideCategory,
-          isSelected && styles.selectedCategory,
-        ]}
+        style={[styles.category, isSelected && styles.selectedCategory]}
         onPress={() => onSelect(category)}>
         <Icon name={CATEGORY_ICONS[category]} color={color} />
         <AppText variant="labelSmall" color={color} align="center">
@@ -63,6 +62,21 @@ export function ResetCategories({
     );
   }
 
+  if (isCompact) {
+    return (
+      <ChipRow isScrollable>
+        {categories.map(category => (
+          <Chip
+            key={category}
+            icon={CATEGORY_ICONS[category]}
+            label={RESET_CATEGORY_LABELS[category]}
+            isSelected={category === selectedCategory}
+            onPress={() => onSelect(category)}
+          />
+        ))}
+      </ChipRow>
+    );
+  }
   return (
     <Stack gap="md">
       <AppText
@@ -73,7 +87,7 @@ export function ResetCategories({
         What’s coming up?
       </AppText>
       <Row gap="sm" align="stretch" isWrapping>
-        {categories.map(renderCategory)}
+        {categories.map(renderTile)}
       </Row>
     </Stack>
   );

@@ -50,7 +50,7 @@ export function ResetPlayer({header, clips}: ResetPlayerProps): ReactElement {
   );
 
   return (
-    <Screen artwork={ARTWORK} header={header} footer={footer}>
+    <Screen artwork={ARTWORK} header={header} footer={footer} gap="sm">
       {clip ? <ResetProgress clip={clip} /> : <ResetPrompt />}
       <ResetCategories
         clips={clips}

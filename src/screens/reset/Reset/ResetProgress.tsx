@@ -63,7 +63,7 @@ export function ResetPrompt(): ReactElement {
     <>
       <TimerRing label="At most" value="2:00" isActive />
       <AppText variant="spoken" align="center" style={styles.caption}>
-        A short spoken pause, for right now.
+        A short spoken pause, for whatever this moment holds.
       </AppText>
     </>
   );

@@ -5,7 +5,7 @@ import {colors, radii, sizes, spacing} from '../../../theme';
 export const styles = StyleSheet.create({
   fill: {flex: 1},
   // Holds the ring still as the caption changes.
-  caption: {minHeight: sizes.coverSmall},
+  caption: {minHeight: sizes.coverSmall - spacing.sm},
   category: {
     flexGrow: 1,
     flexBasis: '30%',
@@ -15,6 +15,5 @@ export const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.control,
   },
-  wideCategory: {flexBasis: '45%'},
   selectedCategory: {backgroundColor: colors.primary},
 });
