@@ -68,6 +68,7 @@ const MATRIX: MatrixRow[] = [
   ['livePresence/owner', WRITE, NONE, PRESENCE],
 
   ['accountDeletions/id', NONE, NONE],
+  ['liveRooms/id', NONE, NONE],
   ['rateLimits/id', NONE, NONE],
   ['receipts/id', NONE, NONE],
   ['signInCodes/id', NONE, NONE],

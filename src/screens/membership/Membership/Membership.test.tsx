@@ -1,9 +1,7 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 
-import {
-  answerFunctionCalls,
-  renderMembershipRoute,
-} from '../../../../dev/testing/app/membership';
+import {renderMembershipRoute} from '../../../../dev/testing/app/renderMembershipRoute';
+import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -43,7 +41,7 @@ test.each([
     status: 'none',
   });
   await services.billing.purchase('sotto.monthly');
-  answerFunctionCalls({result: {status}});
+  serveFunctions({validateReceipt: () => ({status})});
 
   await fireEventAsync.press(
     screen.getByRole('button', {name: 'Restore purchases'}),

@@ -1,10 +1,9 @@
+import {AppError} from '@sotto/domain/errors';
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
 
 import {createTestServices} from '../../../../dev/testing/app/createTestServices';
-import {
-  answerFunctionCalls,
-  renderMembershipRoute,
-} from '../../../../dev/testing/app/membership';
+import {renderMembershipRoute} from '../../../../dev/testing/app/renderMembershipRoute';
+import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
 import {createNativeBilling} from '../../../device/native/billing';
 import {accountSlice} from '../../../store/account/accountSlice';
 
@@ -74,7 +73,7 @@ test('a purchase that did not reach the server is confirmed with no second purch
   await pressButton('Start free trial');
   await screen.findByText(/Your purchase is saved/);
 
-  answerFunctionCalls({result: {status: 'trial'}});
+  serveFunctions({validateReceipt: () => ({status: 'trial'})});
   await pressButton('Confirm purchase');
 
   expect(
@@ -84,11 +83,8 @@ test('a purchase that did not reach the server is confirmed with no second purch
 });
 
 test('a receipt that the server refuses shows the reason', async () => {
-  answerFunctionCalls({
-    error: {
-      status: 'FAILED_PRECONDITION',
-      details: {code: 'receipt-invalid', details: {}},
-    },
+  serveFunctions({
+    validateReceipt: () => new AppError('receipt-invalid', 'Unknown token'),
   });
   await renderPaywall();
 

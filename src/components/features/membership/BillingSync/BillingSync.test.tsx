@@ -1,23 +1,19 @@
 import {act, waitFor} from '@testing-library/react-native';
 
-import {answerFunctionCalls} from '../../../../../dev/testing/app/membership';
+import {serveFunctions} from '../../../../../dev/testing/app/serveFunctions';
 import {renderInAccount} from '../../../../../dev/testing/app/renderInAccount';
 import {BillingSync} from './BillingSync';
 
 test('a store update that arrives offline is sent on reconnection', async () => {
-  const fetch = answerFunctionCalls({result: {status: 'trial'}});
+  const validateReceipt = jest.fn(() => ({status: 'trial'}));
+  serveFunctions({validateReceipt});
   const {services} = await renderInAccount(<BillingSync />);
-  await services.billing.purchase('sotto.monthly');
+  const receipt = await services.billing.purchase('sotto.monthly');
   await act(async () => services.settings.network.setValue('offline'));
   await act(() => services.billing.updateSubscription('cancelled'));
-  expect(fetch).not.toHaveBeenCalled();
+  expect(validateReceipt).not.toHaveBeenCalled();
 
   await act(async () => services.settings.network.setValue('online'));
 
-  await waitFor(() =>
-    expect(fetch).toHaveBeenCalledWith(
-      expect.stringContaining('validateReceipt'),
-      expect.anything(),
-    ),
-  );
+  await waitFor(() => expect(validateReceipt).toHaveBeenCalledWith({receipt}));
 });
