@@ -9,8 +9,14 @@ export const CONSENT_PARAGRAPHS = [
 export const SPOKEN_CONSENT =
   'This is my own voice, and I agree to let Sotto make a likeness of it.';
 
-/** The word of SPOKEN_CONSENT that must itself be heard, and not negated. */
+/** The word of SPOKEN_CONSENT that must itself be heard. */
 export const CONSENT_VERB = 'agree';
+/** Hearing one of these instead withholds consent. */
+export const CONSENT_REFUSALS = [
+  'i do not agree',
+  "i don't agree",
+  'i disagree',
+];
 
 /** Each takes under 20 seconds to read. Together they use every English phoneme. */
 export const ENROLLMENT_PROMPTS = [

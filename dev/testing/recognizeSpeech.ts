@@ -11,7 +11,7 @@ import {transcribeLines} from '../../functions/src/speech/text/transcribeLines';
 
 /**
  * The share of the words of `expectedText` that are heard, in order, in `range` of `audio`.
- * The spoken text scores above 0.7, and an unrelated sentence below 0.5.
+ * The spoken text scores above 0.7, and an unrelated sentence of similar length below 0.5.
  */
 export async function scoreSpokenText(
   audio: Buffer,

@@ -10,7 +10,7 @@ const PHRASE_BREAK_DURATION_SEC = 0.75;
 const LINE_END_DURATION_SEC = 0.55;
 const PHRASE_BREAK = /[,;:.!?]["'”)]*\s+\S|[—–(]/g;
 
-function estimateLineDurationsSec(
+export function estimateLineDurationsSec(
   script: readonly ScriptLine[],
   format: SessionFormat,
 ): number[] {

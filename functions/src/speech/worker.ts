@@ -12,6 +12,7 @@ import type {RenderedLine} from './render/assembleSession';
 import {synthesizeLine, type LineDelivery} from './render/synthesizeLine';
 import {loadVoice} from './render/voice';
 import {masterSpeech} from './signal/masterSpeech';
+import {REVERB_TAIL_SEC} from './signal/reverb';
 import {SAMPLE_RATE_HZ} from './signal/speechParameters';
 import type {VoiceSelection} from './SpeechSynthesizer';
 import type {Sentence} from './text/sentence';
@@ -47,12 +48,13 @@ export async function renderLines(task: {
 }): Promise<RenderedLine[]> {
   const voice = loadVoice(VOICE_DIRECTORY, task.voice);
   const waveforms = task.deliveries.map(delivery =>
-    synthesizeLine(voice, delivery),
+    masterSpeech(synthesizeLine(voice, delivery)),
   );
-  const clips = await encodeClips(waveforms.map(masterSpeech));
+  const clips = await encodeClips(waveforms);
   return clips.map((clip, index) => ({
     clip,
-    speechDurationSec: waveforms[index].length / SAMPLE_RATE_HZ,
+    speechDurationSec:
+      waveforms[index].length / SAMPLE_RATE_HZ - REVERB_TAIL_SEC,
   }));
 }
 

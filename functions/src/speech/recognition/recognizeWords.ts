@@ -1,8 +1,10 @@
 import path from 'node:path';
 
 import {DECOY_WORDS} from '@sotto/content/pronunciation';
+import {createRandom, pickNumber} from '@sotto/domain/random';
 import type {Decoder, Segment} from 'soundswallower';
 
+import {convertDbToGain, measurePower} from '../signal/levels';
 import {SAMPLE_RATE_HZ} from '../signal/speechParameters';
 import {removeStress, type Word} from '../text/sentence';
 import {matchSequences} from './matchSequences';
@@ -19,6 +21,11 @@ export interface RecognizedWord {
 }
 
 const RUN_LENGTHS = [1, 2, 3];
+// Without these two penalties, slow or noisy speech decodes as a string of short decoys.
+const DECOY_WEIGHT = '/0.00000001/';
+const WORD_INSERTION_PENALTY = 0.05;
+/** The noise's peak, relative to the recording's root-mean-square level. */
+const NOISE_FLOOR_DB = -30;
 /** Such as "<sil>" and "[NOISE]". */
 const FILLER_WORD = /^[^a-z]/;
 
@@ -33,6 +40,7 @@ async function createDecoder(): Promise<Decoder> {
   const decoder = new soundSwallower.Decoder({
     hmm: path.join(packageDirectory, 'model/en-us'),
     samprate: SAMPLE_RATE_HZ,
+    wip: WORD_INSERTION_PENALTY,
     loglevel: 'FATAL',
   });
   await decoder.initialize();
@@ -43,49 +51,74 @@ async function createDecoder(): Promise<Decoder> {
  * Accepts decoys and runs of expected words in any order, so a skipped, repeated or extra word costs
  * only itself. A run pays the grammar's penalty once, which favors the words in their right order.
  */
-function createGrammar(expectedTexts: string[]): string {
+function createGrammar(
+  expectedTexts: string[],
+  competingPhrases: string[],
+): string {
   const runs = expectedTexts.flatMap((_, index) =>
     RUN_LENGTHS.map(length =>
       expectedTexts.slice(index, index + length).join(' '),
     ),
   );
-  const alternatives = [...new Set([...runs, ...DECOY_WORDS])].join(' | ');
+  const decoys = DECOY_WORDS.map(word => `${DECOY_WEIGHT} ${word}`);
+  const alternatives = [...new Set(runs), ...competingPhrases, ...decoys].join(
+    ' | ',
+  );
   return `#JSGF V1.0; grammar speech; public <speech> = (${alternatives})+;`;
+}
+
+/** The acoustic model fails on the near-digital silence of synthesis and of phones' noise gates. */
+function addNoiseFloor(samples: Float32Array): Float32Array {
+  const random = createRandom('noise floor');
+  const amplitude =
+    Math.sqrt(measurePower(samples)) * convertDbToGain(NOISE_FLOOR_DB);
+  return samples.map(
+    sample => sample + pickNumber(-amplitude, amplitude, random),
+  );
+}
+
+function addUnknownWords(decoder: Decoder, words: Word[]): void {
+  for (const {text, phones} of words) {
+    if (!decoder.lookup_word(text)) {
+      decoder.add_words([text, phones.map(removeStress).join(' ')]);
+    }
+  }
 }
 
 function decodeWords(
   decoder: Decoder,
   samples: Float32Array,
-  expectedWords: Word[],
+  grammar: string,
 ): Segment[] {
-  for (const {text, phones} of expectedWords) {
-    if (!decoder.lookup_word(text)) {
-      decoder.add_words([text, phones.map(removeStress).join(' ')]);
-    }
-  }
-  decoder.set_grammar(createGrammar(expectedWords.map(({text}) => text)));
+  decoder.set_grammar(grammar);
   decoder.start();
-  decoder.process_audio(samples, false, true);
+  decoder.process_audio(addNoiseFloor(samples), false, true);
   decoder.stop();
   return decoder.get_text()
     ? (decoder.get_alignment({align_level: 1}).w ?? [])
     : [];
 }
 
-/** Finds `expectedWords`, in order, in mono `samples` at SAMPLE_RATE_HZ. A word that is not heard is null. */
+/**
+ * Finds `expectedWords`, in order, in mono `samples` at SAMPLE_RATE_HZ. A word that is not heard is
+ * null. `competingPhrases` are recognized as readily as the expected words, unlike the decoys.
+ */
 export async function recognizeWords(
   samples: Float32Array,
   expectedWords: Word[],
+  competingPhrases: string[] = [],
 ): Promise<(RecognizedWord | null)[]> {
   const decoder = await (sharedDecoder ??= createDecoder());
-  const decodedWords = decodeWords(decoder, samples, expectedWords).filter(
+  addUnknownWords(decoder, expectedWords);
+  const expectedTexts = expectedWords.map(({text}) => text);
+  const grammar = createGrammar(expectedTexts, competingPhrases);
+  const decodedWords = decodeWords(decoder, samples, grammar).filter(
     ({t: text}) => !FILLER_WORD.test(text),
   );
   // Alternative pronunciations are numbered, as in "the(2)".
   const decodedTexts = decodedWords.map(({t: text}) =>
     text.replace(/\(\d+\)$/, ''),
   );
-  const expectedTexts = expectedWords.map(({text}) => text);
 
   return matchSequences(expectedTexts, decodedTexts).map(index => {
     if (index === null) {

@@ -1,5 +1,6 @@
 import {AppError} from '@sotto/domain/errors';
 import {
+  estimateLineDurationsSec,
   estimateMinimumDurationSec,
   findUnspeakableLineIndex,
   getLineTempos,
@@ -18,10 +19,10 @@ import type {PreparedLine} from '../worker';
 import type {WorkerPool} from '../workerPool';
 import {assembleSession, type RenderedLine} from './assembleSession';
 import type {LineDelivery} from './synthesizeLine';
-import {findSpeedUp} from './timeline';
+import {findSpeedUps} from './timeline';
 
 /** Large enough to amortize starting ffmpeg, small enough to keep all threads busy to the end. */
-const MAX_BATCH_LINE_COUNT = 6;
+const BATCH_LINE_COUNT = 6;
 const CONVERSATION_TEMPO = 1.08;
 
 function assertRenderable({script, format, durationSec}: RenderRequest): void {
@@ -47,7 +48,7 @@ async function prepareScript(
   pool: WorkerPool,
   {script, voice}: RenderRequest,
 ): Promise<PreparedLine[]> {
-  const batchCount = Math.ceil(script.length / MAX_BATCH_LINE_COUNT);
+  const batchCount = Math.ceil(script.length / BATCH_LINE_COUNT);
   const [preparedLines] = await Promise.all([
     pool.runTask('prepareLines', {voice, texts: script.map(({line}) => line)}),
     ...Array.from({length: Math.min(pool.threadCount, batchCount) - 1}, () =>
@@ -65,7 +66,7 @@ async function renderInBatches(
 ): Promise<RenderedLine[]> {
   let renderedCount = 0;
   const batches = await Promise.all(
-    splitIntoBatches(deliveries, MAX_BATCH_LINE_COUNT).map(async batch => {
+    splitIntoBatches(deliveries, BATCH_LINE_COUNT).map(async batch => {
       const lines = await pool.runTask('renderLines', {
         voice,
         deliveries: batch,
@@ -97,11 +98,16 @@ export async function renderScript(
   const speechDurationsSec = preparedLines.map(
     (line, index) => line.durationSec / tempos[index],
   );
-  const speedUp = findSpeedUp(script, speechDurationsSec, durationSec);
+  const speedUps = findSpeedUps(
+    script,
+    speechDurationsSec,
+    estimateLineDurationsSec(script, format),
+    durationSec,
+  );
   const deliveries = preparedLines.map(({sentences}, index) => ({
     sentences,
     tempo: tempos[index],
-    speedUp,
+    speedUp: speedUps[index],
   }));
 
   const lines = await renderInBatches(pool, voice, deliveries, onProgress);

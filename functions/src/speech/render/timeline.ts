@@ -7,29 +7,34 @@ import type {PauseRange} from '@sotto/domain/pacing';
 import type {ScriptLine} from '@sotto/domain/scripts';
 
 const SPEED_UP_STEP = 1.01;
-const MAX_SPEED_UP = 4;
 /** Subliminal affirmations follow each other closely: this is added to each shortest pause. */
 const SUBLIMINAL_EXTRA_PAUSE_SEC = 1.5;
 
 /**
- * The smallest factor on the speaking rate at which the script fits `durationSec`. It exceeds 1
- * only when the speech is longer than the estimate from spelling that admitted the script.
+ * For each line, the smallest factor on its speaking rate at which the script fits `durationSec`.
+ * No line is made shorter than its estimate, at which an admitted script is known to fit.
  */
-export function findSpeedUp(
+export function findSpeedUps(
   script: ScriptLine[],
   speechDurationsSec: number[],
+  estimatedDurationsSec: number[],
   durationSec: number,
-): number {
-  let speedUp = 1;
-  const getMinimumSec = (): number =>
-    calculateMinimumDurationSec(
-      script,
-      speechDurationsSec.map(speechSec => speechSec / speedUp),
+): number[] {
+  const overruns = speechDurationsSec.map((speechSec, index) =>
+    Math.max(1, speechSec / estimatedDurationsSec[index]),
+  );
+  for (let limit = 1; limit < Math.max(...overruns); limit *= SPEED_UP_STEP) {
+    const speedUps = overruns.map(overrun => Math.min(overrun, limit));
+    const shortenedDurationsSec = speechDurationsSec.map(
+      (speechSec, index) => speechSec / speedUps[index],
     );
-  while (speedUp < MAX_SPEED_UP && getMinimumSec() > durationSec) {
-    speedUp *= SPEED_UP_STEP;
+    if (
+      calculateMinimumDurationSec(script, shortenedDurationsSec) <= durationSec
+    ) {
+      return speedUps;
+    }
   }
-  return speedUp;
+  return overruns;
 }
 
 /** Moves all pauses together from their minimum to their maximum, then shares the rest by weight. */

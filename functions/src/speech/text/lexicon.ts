@@ -11,12 +11,16 @@ interface AffixRule {
 const MIN_STEM_LENGTH = 3;
 const MAX_AFFIX_COUNT = 2;
 
-const AMERICAN_SPELLINGS: [RegExp, string][] = [
+/** British spellings, then letters repeated for emphasis. */
+const SPELLING_VARIANTS: [RegExp, string][] = [
   [/(?<=\w{2})our/, 'or'],
   [/(?<=\w{3}[iy])s(?=e|ing|ation)/, 'z'],
   [/(?<=[bt])re(?=s?$)/, 'er'],
   [/(?<=[bt])red$/, 'ered'],
   [/ll(?=ed|ing|er|or|ous)/, 'l'],
+  [/(.)\1{2,}$/, '$1'],
+  [/(.)\1{2,}/g, '$1$1'],
+  [/(.)\1{2,}/g, '$1'],
 ];
 
 function addPluralEnding(phones: string): string {
@@ -70,7 +74,7 @@ function findEntry(word: string): string | undefined {
 function findEntryInAnySpelling(word: string): string | undefined {
   return (
     findEntry(word) ??
-    AMERICAN_SPELLINGS.map(([pattern, replacement]) =>
+    SPELLING_VARIANTS.map(([pattern, replacement]) =>
       findEntry(word.replace(pattern, replacement)),
     ).find(Boolean)
   );
@@ -92,7 +96,7 @@ function deriveEntry(word: string, maxAffixCount: number): string | undefined {
     .at(0);
 }
 
-/** Finds a lower-case word, its American spelling or its stem in the overrides or the CMU dictionary. */
+/** Finds a lower-case word, a spelling variant or its stem in the overrides or the CMU dictionary. */
 export function lookUpWord(word: string): string[] | undefined {
   return deriveEntry(word, MAX_AFFIX_COUNT)?.split(' ');
 }

@@ -1,4 +1,5 @@
 import {
+  CONSENT_REFUSALS,
   CONSENT_VERB,
   ENROLLMENT_PROMPTS,
   SPOKEN_CONSENT,
@@ -31,7 +32,6 @@ const MIN_PROMPT_SHARE = 0.5;
 const MIN_CONSENT_SHARE = 0.6;
 /** Two seconds. A whisper has no pitch to measure. */
 const MIN_VOICED_FRAME_COUNT = 200;
-const NEGATIONS = ['not', "don't", 'never'];
 
 function findSignalFailure(samples: Float32Array): EnrollmentFailure | null {
   if (samples.length > MAX_DURATION_SEC * SAMPLE_RATE_HZ) {
@@ -49,11 +49,15 @@ function findSignalFailure(samples: Float32Array): EnrollmentFailure | null {
 /** `recognizedWords` are those of a prompt that starts with SPOKEN_CONSENT. */
 function hasSpokenConsent(recognizedWords: (RecognizedWord | null)[]): boolean {
   const consentWords = transcribeLines([SPOKEN_CONSENT]).flatMap(listWords);
-  const verb =
-    recognizedWords[consentWords.findIndex(({text}) => text === CONSENT_VERB)];
-  return (
+  const verbIndex = consentWords.findIndex(({text}) => text === CONSENT_VERB);
+  const [subject, verb] = recognizedWords.slice(verbIndex - 1);
+  // "I do not agree" contains every expected word, so nothing may come between subject and verb.
+  const isAffirmed =
     verb !== null &&
-    !NEGATIONS.includes(verb.precedingText) &&
+    (subject === null ||
+      verb.precedingText === consentWords[verbIndex - 1].text);
+  return (
+    isAffirmed &&
     calculateRecognizedShare(recognizedWords.slice(0, consentWords.length)) >=
       MIN_CONSENT_SHARE
   );
@@ -64,7 +68,11 @@ async function analyzeSpeech(
   prompt: string,
 ): Promise<RecordingAnalysis> {
   const [sentences] = transcribeLines([prompt]);
-  const recognizedWords = await recognizeWords(samples, listWords(sentences));
+  const recognizedWords = await recognizeWords(
+    samples,
+    listWords(sentences),
+    CONSENT_REFUSALS,
+  );
   if (prompt.startsWith(SPOKEN_CONSENT) && !hasSpokenConsent(recognizedWords)) {
     return {failure: 'consent-missing'};
   }
