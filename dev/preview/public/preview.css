@@ -39,6 +39,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 #dev-drawer {
   position: fixed;
   z-index: 100000;
