@@ -1,6 +1,6 @@
 import type {ProviderOutcome} from '../../../dev/fakes/createFakePlatformSignIn';
 import {createTestServices} from '../../../dev/testing/app/createTestServices';
-import {answerFunctionCalls} from '../../../dev/testing/app/membership';
+import {answerFunctionCalls} from '../../../dev/testing/app/answerFunctionCalls';
 import {deleteAccount} from './deleteAccount';
 import {signInWithPlatform} from './signInWithPlatform';
 

@@ -8,7 +8,7 @@ import {
   submitBirthDate,
 } from '../../../../dev/testing/app/account';
 import {createTestServices} from '../../../../dev/testing/app/createTestServices';
-import {answerFunctionCalls} from '../../../../dev/testing/app/membership';
+import {answerFunctionCalls} from '../../../../dev/testing/app/answerFunctionCalls';
 import {accountSlice} from '../../../store/account/accountSlice';
 import {Onboarding} from './Onboarding';
 

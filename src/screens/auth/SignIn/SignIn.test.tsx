@@ -9,7 +9,7 @@ import {
   submitBirthDate,
 } from '../../../../dev/testing/app/account';
 import {TEST_NOW_MS} from '../../../../dev/testing/app/createTestServices';
-import {answerFunctionCalls} from '../../../../dev/testing/app/membership';
+import {answerFunctionCalls} from '../../../../dev/testing/app/answerFunctionCalls';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -6,7 +6,7 @@ import {
   pressButton,
   renderAccountScreen,
 } from '../../../../dev/testing/app/account';
-import {answerFunctionCalls} from '../../../../dev/testing/app/membership';
+import {answerFunctionCalls} from '../../../../dev/testing/app/answerFunctionCalls';
 import {accountSlice} from '../../../store/account/accountSlice';
 import {Affirmations} from './Affirmations';
 

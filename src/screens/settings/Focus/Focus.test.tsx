@@ -4,7 +4,7 @@ import {
   pressButton,
   renderAccountScreen,
 } from '../../../../dev/testing/app/account';
-import {answerFunctionCalls} from '../../../../dev/testing/app/membership';
+import {answerFunctionCalls} from '../../../../dev/testing/app/answerFunctionCalls';
 import {Focus} from './Focus';
 
 test('an edited focus is screened', async () => {
