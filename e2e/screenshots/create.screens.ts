@@ -81,7 +81,7 @@ test('Script Review', async ({page}) => {
   await pressButton(page, 'Change the length');
   await captureScreen(page, 'review-length');
   await page.getByRole('radio', {name: '15 minutes'}).click();
-  await expect(findText(page, 'Approve · 3 credits')).toBeVisible();
+  await captureWithText(page, 'Here’s a new script', 'review-regenerated');
   await expect(findText(page, 'Here’s a new script')).toBeHidden();
   await findLine(page, 2).click();
   await captureScreen(page, 'review-editing');
@@ -132,4 +132,11 @@ test('Session Detail', async ({page}) => {
   await captureWithText(page, 'Ready to play', 'detail-ready');
   await session.delete();
   await captureWithText(page, 'was deleted', 'detail-deleted');
+});
+
+test('Crisis help', async ({page}) => {
+  await openNewAccount(page, {status: 'none'});
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Crisis help/);
+  await captureWithText(page, 'Call 116 123', 'safety-crisis-help');
 });
