@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 
-import {getEveningPrompt} from '@sotto/content/eveningPrompts';
 import {getStatePath, getUserPath} from '@sotto/domain/paths';
 import {
   addPracticeDate,
@@ -8,7 +7,6 @@ import {
   type Enrollment,
   getDayDate,
   getReflectionsPath,
-  type Reflection,
 } from '@sotto/domain/practice';
 import {profileSchema} from '@sotto/domain/profile';
 import {addDays, getEpochMs, getLocalDate} from '@sotto/domain/time';
@@ -20,29 +18,37 @@ import {getDevNow} from '../functions/createDevServices';
 
 const MEMBER_DAY_NUMBER = 13;
 
-/** By day number. A day that is not a reflect day gets an evening reflection. */
-const SAMPLE_ANSWERS = new Map([
-  [
-    2,
-    'On Monday I had the answer and sat on it until someone else said it. I was annoyed all the way home. Most days I rehearse a sentence three times and then let the moment go.',
-  ],
-  [
-    5,
-    'Ten past ten, by the whiteboard, with cold hands. I asked one question and the meeting carried on as if it were normal.',
-  ],
-  [
-    9,
-    'Someone says “any thoughts?” and I look down at my notes. It is the looking down that decides it.',
-  ],
-  [
-    11,
-    'Lunch outside, with nobody to impress. I talked for ten minutes without checking how it was going.',
-  ],
-  [
-    12,
-    'I said the deadline was too tight, and gave one reason. My voice shook a little. Two people agreed.',
-  ],
-]);
+/** A row with `eveningPrompt` is an evening reflection. Any other answers its reflect day. */
+const SAMPLE_ANSWERS = [
+  {
+    dayNumber: 2,
+    answer:
+      'On Monday I had the answer and sat on it until someone else said it. I was annoyed all the way home. Most days I rehearse a sentence three times and then let the moment go.',
+  },
+  {
+    dayNumber: 6,
+    eveningPrompt: 'Which small thing went right?',
+    answer:
+      'Ten past ten, by the whiteboard, with cold hands. I asked one question and the meeting carried on as if it were normal.',
+  },
+  {
+    dayNumber: 9,
+    answer:
+      'Someone says “any thoughts?” and I look down at my notes. It is the looking down that decides it.',
+  },
+  {
+    dayNumber: 11,
+    eveningPrompt: 'When did you feel most like yourself today?',
+    answer:
+      'Lunch outside, with nobody to impress. I talked for ten minutes without checking how it was going.',
+  },
+  {
+    dayNumber: 12,
+    eveningPrompt: 'When were you a little braver than usual?',
+    answer:
+      'I said the deadline was too tight, and gave one reason. My voice shook a little. Two people agreed.',
+  },
+];
 
 export interface ProgramSeed {
   /** Today's day number. */
@@ -93,17 +99,16 @@ export async function seedPracticeHistory(
     uid,
     seed,
   );
-  const answers = [...SAMPLE_ANSWERS].filter(([dayNumber]) =>
+  const answers = [...SAMPLE_ANSWERS].filter(({dayNumber}) =>
     completedDays.includes(dayNumber),
   );
-  for (const [dayNumber, answer] of answers) {
+  for (const {dayNumber, eveningPrompt, answer} of answers) {
     const date = getDayDate(startDate, dayNumber);
-    const {prompt} = tasks[dayNumber - 1];
-    const reflection: Omit<Reflection, 'id'> = {
+    const reflection = {
       date,
-      prompt: prompt ?? getEveningPrompt(date),
+      prompt: eveningPrompt ?? tasks[dayNumber - 1].prompt,
       answer,
-      programDay: prompt === null ? null : {enrollmentId, dayNumber},
+      programDay: eveningPrompt ? null : {enrollmentId, dayNumber},
       editedAtMs: getEpochMs(date, '21:00', 'UTC'),
     };
     await getFirestore().collection(getReflectionsPath(uid)).add(reflection);

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 
+import {addCatalogFiles, setLiveOffset} from '../support/catalog';
 import {setDevSetting} from '../support/devPanel';
 import {findText, openTab, pressButton} from '../support/locators';
 import {openEnrolledAccount, saveAnswer} from '../support/practice';
@@ -16,6 +17,8 @@ async function captureWithText(page: Page, text: string, name: string) {
 }
 
 test('day 13', async ({page}) => {
+  await addCatalogFiles();
+  await setLiveOffset('evening', -2530);
   await openEnrolledAccount(page, {dayNumber: 13});
   await captureWithText(page, 'The exceptions', 'home-member');
   await pressButton(page, '12-day streak');

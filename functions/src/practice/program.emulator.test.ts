@@ -9,9 +9,12 @@ import {
   streakSchema,
 } from '@sotto/domain/practice';
 import {
+  approveSessionContract,
   deleteSessionContract,
+  getScriptPath,
   getSessionPath,
   sessionSchema,
+  sessionScriptSchema,
 } from '@sotto/domain/sessions';
 import {getEpochMs} from '@sotto/domain/time';
 import {beforeAll, beforeEach, describe, expect, test} from 'vitest';
@@ -72,6 +75,16 @@ async function draftSession(uid: string, dayNumber: number) {
     {dayNumber},
   );
   return sessionId;
+}
+
+async function approveSession(uid: string, sessionId: string) {
+  const snapshot = await getReference(getScriptPath(uid, sessionId)).get();
+  const {script} = sessionScriptSchema.parse(snapshot.data());
+  await server.callFunction(uid, approveSessionContract, {
+    sessionId,
+    script,
+    attemptNumber: 1,
+  });
 }
 
 function readStreak(uid: string) {
@@ -236,7 +249,7 @@ describe('draftProgramSession', () => {
   });
 });
 
-test('a member walks all 90 days, with 13 sessions at 0 credits', async () => {
+test('a member walks all 90 days, and approves 13 sessions at 0 credits', async () => {
   const uid = await createEnrolledUser({status: 'active'});
   const {tasks} = await requireEnrollment(uid);
   const sessionIds = new Set<string>();
@@ -245,7 +258,9 @@ test('a member walks all 90 days, with 13 sessions at 0 credits', async () => {
     const dayNumber = index + 1;
     await goToDay(dayNumber);
     if (getLesson(dayNumber).taskType === 'listen') {
-      sessionIds.add(await draftSession(uid, dayNumber));
+      const sessionId = await draftSession(uid, dayNumber);
+      await approveSession(uid, sessionId);
+      sessionIds.add(sessionId);
     }
     if (prompt === null) {
       await completeDay(uid, dayNumber);
@@ -272,7 +287,7 @@ test('a member walks all 90 days, with 13 sessions at 0 credits', async () => {
     WEEKS.map(({format, lengthMin}) => ({
       ...format,
       lengthMin,
-      source: 'program',
+      status: 'rendering',
       creditCost: 0,
     })),
   );

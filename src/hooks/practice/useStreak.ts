@@ -12,6 +12,7 @@ import {useAppSelector} from '../../store/typedHooks';
 import {useToday} from '../useToday';
 
 interface StreakSummary {
+  isLoaded: boolean;
   current: number;
   best: number;
   hasPracticedToday: boolean;
@@ -29,6 +30,7 @@ export function useStreak(): StreakSummary {
     storedStreak ?? EMPTY_STREAK,
   );
   return {
+    isLoaded: storedStreak !== undefined,
     current: getCurrentStreak(streak, today),
     best: streak.best,
     hasPracticedToday: hasPracticeDate(streak, today),

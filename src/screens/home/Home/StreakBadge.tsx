@@ -23,9 +23,12 @@ const RULES: Benefit[] = [
   },
 ];
 
-export function StreakBadge(): ReactElement {
-  const {current, best} = useStreak();
+export function StreakBadge(): ReactElement | null {
+  const {isLoaded, current, best} = useStreak();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  if (!isLoaded) {
+    return null;
+  }
   return (
     <>
       <Badge

@@ -7,6 +7,7 @@ import {AppText, Badge, Button, Card} from '../../../components/ui';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ROUTES} from '../../../navigation/routes';
 import {formatDate} from '../../../services/format/formatDate';
+import {useAppSelector} from '../../../store/typedHooks';
 import {styles} from './styles';
 
 interface ReflectionCardProps {
@@ -22,8 +23,15 @@ export function ReflectionCard({
 }: ReflectionCardProps): ReactElement {
   const navigation = useAppNavigation();
   const {date, prompt, answer, programDay} = reflection;
-  const isEditable = date === today;
-  const dateLabel = isEditable ? 'Today' : formatDate(date);
+  const enrollmentId = useAppSelector(
+    state => state.practice.enrollment?.enrollmentId,
+  );
+  const isToday = date === today;
+  // The editor finds a reflect day by its number, which names a day of the current program only.
+  const isEditable =
+    isToday &&
+    (programDay === null || programDay.enrollmentId === enrollmentId);
+  const dateLabel = isToday ? 'Today' : formatDate(date);
   const openEditor = (): void =>
     navigation.navigate(
       ROUTES.REFLECTION,

@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {getEveningPrompt} from '@sotto/content/eveningPrompts';
 import {mergeReflections} from '@sotto/domain/practice';
 import type {ReactElement} from 'react';
+import {ScrollView} from 'react-native';
 
 import {EVENING_ARTWORK} from '../../../components/features/practice/practiceArtwork';
 import {CoverCard, IconButton} from '../../../components/ui';
@@ -42,7 +43,13 @@ export function ReflectionList(): ReactElement {
   const pages = useReflectionPages();
   const local = useLocalReflections();
   const reflections = mergeReflections(pages.data ?? [], local.reflections);
-  const hasRows = reflections.length > 0;
+  if (reflections.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={[styles.list, styles.placeholder]}>
+        <ListPlaceholder pages={pages} />
+      </ScrollView>
+    );
+  }
   const isWrittenToday = reflections.some(
     ({date, programDay}) => date === today && programDay === null,
   );
@@ -62,12 +69,9 @@ export function ReflectionList(): ReactElement {
       maintainVisibleContentPosition={{disabled: true}}
       indicatorStyle="white"
       contentContainerStyle={styles.list}
-      ListHeaderComponent={hasRows && !isWrittenToday ? <PromptCard /> : null}
-      ListEmptyComponent={<ListPlaceholder pages={pages} />}
+      ListHeaderComponent={isWrittenToday ? null : <PromptCard />}
       ListFooterComponent={
-        hasRows ? (
-          <ListFooter pages={pages} rowCount={reflections.length} />
-        ) : null
+        <ListFooter pages={pages} rowCount={reflections.length} />
       }
     />
   );

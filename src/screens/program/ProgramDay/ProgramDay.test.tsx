@@ -58,7 +58,11 @@ function endPlayback() {
 
 beforeEach(() => {
   services = createTestServices();
+  // The stack's transitions would otherwise run between the steps of a test.
+  jest.useFakeTimers();
 });
+
+afterEach(() => jest.useRealTimers());
 
 test('starting the session does not complete a listen day', async () => {
   await openDay(4);

@@ -30,7 +30,7 @@ function listBenefits(today: LocalDate): Benefit[] {
     {icon: 'book-open', text: 'A short teaching and one task a day'},
     {
       icon: 'headphones',
-      text: 'A personal session each week, at no credit cost',
+      text: 'A personal session each week, included',
     },
     {icon: 'calendar-check', text: `From today to ${endDate}`},
   ];
@@ -67,7 +67,7 @@ export function ProgramStart(): ReactElement {
         />
       }>
       <AppText variant="title" role="heading">
-        What are these 90 days for?
+        What would you like to give 90 days to?
       </AppText>
       {!isOnline && (
         <Notice

@@ -9,7 +9,7 @@ export function JournalLock(): ReactElement {
   return (
     <LockedState
       title="One question an evening"
-      message="A membership opens your journal. It stays yours to write in, even if the membership ends."
+      message="A membership opens your journal, and it stays yours to write in afterward."
       onUnlock={() => navigation.navigate(ROUTES.PAYWALL)}
     />
   );

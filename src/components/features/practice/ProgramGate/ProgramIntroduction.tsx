@@ -32,7 +32,7 @@ export function ProgramIntroduction(
       <CoverCard
         size="large"
         artwork={PROGRAM_ARTWORK}
-        title="One focus, a few minutes a day"
+        title="One focus, day by day"
         subtitle="A daily practice, and a personal session each week"
       />
       {PHASES.map(({name, summary}, index) => (
