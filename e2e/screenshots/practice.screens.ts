@@ -1,8 +1,10 @@
 import type {Page} from '@playwright/test';
 
 import {addCatalogFiles, setLiveOffset} from '../support/catalog';
+import {approveScript, waitUntilReady} from '../support/createSession';
 import {setDevSetting} from '../support/devPanel';
 import {findText, openTab, pressButton} from '../support/locators';
+import {expectAudioPlaying, pressScrubBar} from '../support/player';
 import {openEnrolledAccount, saveAnswer} from '../support/practice';
 import {openNewAccount} from '../support/signIn';
 import {test} from '../support/test';
@@ -70,6 +72,21 @@ test('not started', async ({page}) => {
   await captureWithText(page, 'Choose your focus', 'program-introduction');
   await pressButton(page, 'Choose your focus');
   await captureWithText(page, 'Begin day 1', 'program-start');
+});
+
+test('a listen day', async ({page}) => {
+  await openEnrolledAccount(page, {dayNumber: 1});
+  await pressButton(page, 'Open today’s practice');
+  await pressButton(page, 'Prepare this week’s session');
+  await approveScript(page);
+  await waitUntilReady(page);
+  await pressButton(page, /^(Back|Close)$/);
+  await captureWithText(page, 'Hear it to the end', 'programday-ready');
+  await pressButton(page, 'Play the session');
+  await expectAudioPlaying(page, 'voice');
+  await pressScrubBar(page, 1);
+  await pressButton(page, 'Collapse');
+  await captureWithText(page, 'Completed', 'programday-heard');
 });
 
 test('a new phase with missed days', async ({page}) => {
