@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {getUserPath} from '@sotto/domain/paths';
+import {getStatePath, getUserPath} from '@sotto/domain/paths';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import {
@@ -13,6 +13,7 @@ import {
 } from '../support/createSession';
 import {setDevSetting} from '../support/devPanel';
 import {findText, pressButton} from '../support/locators';
+import {expectAudioPlaying} from '../support/player';
 import {openNewAccount} from '../support/signIn';
 import {expect, test} from '../support/test';
 import {captureScreen} from './captureScreen';
@@ -63,6 +64,18 @@ test('Create', async ({page}) => {
   await captureSheet(page, /^Voice/, 'create-3-voice');
   await setDevSetting(page, 'Network', 'offline');
   await captureScreen(page, 'create-offline');
+});
+
+test('Create with a ready clone', async ({page}) => {
+  const {uid} = await openNewAccount(page);
+  await getFirestore()
+    .doc(getStatePath(uid, 'voiceClone'))
+    .set({cloneStatus: 'ready'});
+  await openSoundStep(page, {modality: 'subliminal'});
+  await pressButton(page, /^Voice/);
+  await pressButton(page, 'Preview Maren');
+  await expectAudioPlaying(page, 'sound');
+  await captureWithText(page, 'A likeness of your', 'create-3-clone');
 });
 
 test('Create without a membership', async ({page}) => {

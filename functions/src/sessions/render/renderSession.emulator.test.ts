@@ -167,7 +167,8 @@ describe('a dead render', () => {
   test('the schedule fails and refunds it after the timeout', async () => {
     const session = await createApprovedSession();
 
-    await runCleanupAfter(RENDER_TIMEOUT_MS + MINUTE_MS);
+    await server.advanceClock(RENDER_TIMEOUT_MS + MINUTE_MS);
+    await server.runSchedules();
 
     expect(await session.readSession()).toMatchObject({status: 'failed'});
     expect(await session.readBalance()).toBe(30);

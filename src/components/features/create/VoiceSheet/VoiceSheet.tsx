@@ -7,7 +7,7 @@ import {useVoices} from '../../../../hooks/catalog/useVoices';
 import {useCloneStatus} from '../../../../hooks/create/useCloneStatus';
 import {useAppNavigation} from '../../../../hooks/useAppNavigation';
 import {ROUTES} from '../../../../navigation/routes';
-import {MediaRow} from '../../../ui';
+import {MediaRow, Skeleton} from '../../../ui';
 import {type PreviewOption, PreviewSheet} from '../PreviewSheet';
 
 const CLONE_OPTION: PreviewOption<VoiceId> = {
@@ -50,6 +50,7 @@ export function VoiceSheet({
 
   return (
     <PreviewSheet title="Choose a voice" options={options} {...sheetProps}>
+      {options.length === 0 && <Skeleton shape="list" />}
       {modality === 'subliminal' && invitation && (
         <MediaRow
           icon="mic"
