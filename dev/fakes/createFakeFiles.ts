@@ -1,4 +1,4 @@
-import {SHA256} from 'crypto-es';
+import {Base64, SHA256, Utf8} from 'crypto-es';
 
 import type {DownloadRequest, Files} from '../../src/device/files';
 
@@ -69,6 +69,8 @@ export function createFakeFiles(): FakeFiles {
           sizeBytes: content.length,
         })),
     readText: async path => contents.get(path) ?? null,
+    readBase64: async path =>
+      Base64.stringify(Utf8.parse(contents.get(path) ?? '')),
     async writeText(path, text) {
       contents.set(path, text);
     },

@@ -21,6 +21,7 @@ export interface Files {
   listFiles(directory: string): Promise<FileEntry[]>;
   /** A missing file gives null. */
   readText(path: string): Promise<string | null>;
+  readBase64(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
   /** Writes the file only when the status code is 200. */
   downloadFile(request: DownloadRequest): Promise<{statusCode: number}>;

@@ -1,6 +1,7 @@
 import {createStore, del, delMany, entries, get, keys, set} from 'idb-keyval';
 
 import type {DownloadRequest, Files} from '../../../src/device/files';
+import {encodeBase64} from '../base64';
 import {networkSetting} from '../settings';
 
 const blobStore = createStore('sotto-files', 'files');
@@ -11,6 +12,10 @@ async function readBlob(path: string): Promise<Blob> {
     throw new Error(`No file exists at path=${path}`);
   }
   return blob;
+}
+
+export function writeBlob(path: string, blob: Blob): Promise<void> {
+  return set(path, blob, blobStore);
 }
 
 // Unlike fetch, XMLHttpRequest reports download progress.
@@ -51,11 +56,12 @@ export function createPreviewFiles(): Files {
         }));
     },
     readText: async path => (await get<Blob>(path, blobStore))?.text() ?? null,
-    writeText: (path, text) => set(path, new Blob([text]), blobStore),
+    readBase64: async path => encodeBase64(await readBlob(path)),
+    writeText: (path, text) => writeBlob(path, new Blob([text])),
     async downloadFile(request) {
       const {status, response} = await requestBlob(request);
       if (status === 200) {
-        await set(request.path, response, blobStore);
+        await writeBlob(request.path, response);
       }
       return {statusCode: status};
     },
@@ -69,7 +75,7 @@ export function createPreviewFiles(): Files {
       ).join('');
     },
     async moveFile(sourcePath, targetPath) {
-      await set(targetPath, await readBlob(sourcePath), blobStore);
+      await writeBlob(targetPath, await readBlob(sourcePath));
       await del(sourcePath, blobStore);
     },
     async removePath(removedPath) {

@@ -4,7 +4,7 @@ import type {Files} from '../files';
 
 const PROGRESS_INTERVAL_MS = 200;
 
-function resolvePath(path: string): string {
+export function resolvePath(path: string): string {
   return `${fileSystem.DocumentDirectoryPath}/${path}`;
 }
 
@@ -12,7 +12,7 @@ function hasPath(path: string): Promise<boolean> {
   return fileSystem.exists(resolvePath(path));
 }
 
-function createParentDirectory(path: string): Promise<void> {
+export function createParentDirectory(path: string): Promise<void> {
   // Apple requires that files which can be downloaded again stay out of backups.
   return fileSystem.mkdir(resolvePath(path.slice(0, path.lastIndexOf('/'))), {
     NSURLIsExcludedFromBackupKey: true,
@@ -33,6 +33,7 @@ export function createNativeFiles(): Files {
         ? fileSystem.readFile(resolvePath(path))
         : null;
     },
+    readBase64: path => fileSystem.readFile(resolvePath(path), 'base64'),
     async writeText(path, text) {
       await createParentDirectory(path);
       await fileSystem.writeFile(resolvePath(path), text);
