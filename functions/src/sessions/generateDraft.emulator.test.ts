@@ -1,5 +1,3 @@
-import {randomUUID} from 'node:crypto';
-
 import {getUserPath} from '@sotto/domain/paths';
 import {
   approveSessionContract,
@@ -42,7 +40,7 @@ beforeAll(async () => {
 async function generateDraft(
   uid: string,
   overrides: Partial<Settings> = {},
-  sessionId: string = randomUUID(),
+  sessionId = 'draft',
 ) {
   await server.callFunction(uid, generateScriptContract, {
     kind: 'create',
@@ -60,7 +58,7 @@ async function regenerateDraft(
   await server.callFunction(uid, generateScriptContract, {
     kind: 'regenerate',
     sessionId,
-    generationId: randomUUID(),
+    generationId: 'regenerated',
     ...overrides,
   });
   return readSessionDocuments(uid, sessionId);
