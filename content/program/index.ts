@@ -19,14 +19,14 @@ const lessonSchema = z.object({
   /** A reflect day without one takes a prompt from the focus's theme. */
   prompt: z.string().optional(),
 });
-export type Lesson = z.infer<typeof lessonSchema>;
+type Lesson = z.infer<typeof lessonSchema>;
 
 const phaseSchema = z.object({
   name: z.string(),
   summary: z.string(),
   days: z.array(lessonSchema),
 });
-export type Phase = z.infer<typeof phaseSchema>;
+type Phase = z.infer<typeof phaseSchema>;
 
 /** The settings of the week's personal session. */
 const weekSchema = z.object({
@@ -35,7 +35,7 @@ const weekSchema = z.object({
   lengthMin: z.number().int(),
   musicId: z.string(),
 });
-export type Week = z.infer<typeof weekSchema>;
+type Week = z.infer<typeof weekSchema>;
 
 export const PHASES = z
   .array(phaseSchema)

@@ -44,7 +44,7 @@ export const programDayKeySchema = z.object({
 });
 export type ProgramDayKey = z.infer<typeof programDayKeySchema>;
 
-export type ProgramProgress = Pick<Enrollment, 'startDate' | 'completedDays'>;
+type ProgramProgress = Pick<Enrollment, 'startDate' | 'completedDays'>;
 export type DayStatus = 'completed' | 'today' | 'missed' | 'future';
 
 /** Exceeds PROGRAM_DAY_COUNT after the last day. Never below 1, because a move west can put `date` before `startDate`. */
