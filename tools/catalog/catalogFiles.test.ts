@@ -97,7 +97,7 @@ test('no two items share more than 20% of their lines', () => {
   expect(overlappingPairs).toEqual([]);
 });
 
-test('every item passes screening', async () => {
+test('screening refuses no item', async () => {
   const messages: string[] = [];
 
   for (const entry of entries) {

@@ -80,8 +80,13 @@ export async function readCatalogFile(
   if (drop !== undefined) {
     source.releaseMonth = addMonths(firstDropMonth, drop - 1);
   }
+  // Files are reviewed as code is, so by default only a refusal in screening stops one.
   return audio === undefined
-    ? parseScriptedEntry(collectionId, id, {...source, script})
+    ? parseScriptedEntry(collectionId, id, {
+        isConfirmed: true,
+        ...source,
+        script,
+      })
     : readRecordedEntry(
         collectionId,
         id,

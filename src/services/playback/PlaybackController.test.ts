@@ -101,6 +101,32 @@ describe('a live event', () => {
     expect(voicePlayer.positionSec).toBe(100);
   });
 
+  test.each([
+    [39.8, 40.1, 40],
+    [40, 41, 41],
+  ])(
+    'at positionSec=%d and offsetSec=%d, was last sought to %d',
+    async (positionSec, offsetSec, expectedSec) => {
+      const {emitProgress, voicePlayer, getLiveOffsetSec} =
+        await joinLiveEvent();
+      getLiveOffsetSec.mockReturnValue(offsetSec);
+
+      await emitProgress(positionSec);
+
+      expect(voicePlayer.positionSec).toBe(expectedSec);
+    },
+  );
+
+  test('does not correct drift twice in a row', async () => {
+    const {emitProgress, voicePlayer, getLiveOffsetSec} = await joinLiveEvent();
+    await emitProgress(39);
+    getLiveOffsetSec.mockReturnValue(41);
+
+    await emitProgress(40);
+
+    expect(voicePlayer.positionSec).toBe(40);
+  });
+
   test('ends when resumed after its end', async () => {
     const {controller, getLiveOffsetSec} = await joinLiveEvent();
     controller.pause();

@@ -13,6 +13,10 @@ import {PlaybackTimers} from './PlaybackTimers';
 import {readStartState, saveResumePoint} from './resumePoints';
 
 const SAVE_INTERVAL_SEC = 10;
+/** Keeps any two listeners of a live event within a second of each other. */
+const MAX_LIVE_DRIFT_SEC = 0.4;
+/** A slow seek causes drift itself, so corrections are spaced out. */
+const DRIFT_CORRECTION_INTERVAL_MS = 10_000;
 
 export interface ItemCompletion {
   item: PlayableItem;
@@ -29,6 +33,7 @@ export class PlaybackController {
   }>();
   /** Changes on every unload, so that a load which was overtaken can tell. */
   private loadNumber = 0;
+  private driftCorrectedAtMs = 0;
 
   constructor(
     private readonly scope: AccountScope,
@@ -132,6 +137,7 @@ export class PlaybackController {
       return;
     }
     this.state.update({positionSec});
+    this.correctLiveDrift();
     if (this.timers.hasExpired()) {
       this.pause();
       this.timers.clearIfExpired();
@@ -170,6 +176,22 @@ export class PlaybackController {
 
   handleFailure(error: unknown): void {
     this.unloadTrack({status: 'failed', errorMessage: getErrorMessage(error)});
+  }
+
+  private correctLiveDrift(): void {
+    const {item, positionSec} = this.state.current;
+    if (!item?.getLiveOffsetSec) {
+      return;
+    }
+    const offsetSec = Math.min(item.getLiveOffsetSec(), item.durationSec);
+    const nowMs = this.scope.clock.getNow();
+    if (
+      Math.abs(offsetSec - positionSec) > MAX_LIVE_DRIFT_SEC &&
+      Math.abs(nowMs - this.driftCorrectedAtMs) >= DRIFT_CORRECTION_INTERVAL_MS
+    ) {
+      this.driftCorrectedAtMs = nowMs;
+      this.setPosition(offsetSec);
+    }
   }
 
   private setPosition(requestedSec: number): void {
