@@ -16,8 +16,9 @@ export type Classifier<Label extends string> = Record<Label, ClassWeights>;
 
 export const THEME_CLASSIFIER: Classifier<ThemeId> = themes;
 
+/** `allow` is harmless text that resembles a risk. With `ordinary` and `script_line`, it flags nothing. */
 export const SAFETY_CLASSIFIER: Classifier<
-  'allow' | 'self_harm' | 'medical_claim' | 'minor'
+  'ordinary' | 'allow' | 'script_line' | 'self_harm' | 'medical_claim' | 'minor'
 > = safety;
 
 export const GOAL_CLASSIFIER: Classifier<'harmless' | 'harmful'> = goals;

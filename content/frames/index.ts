@@ -1,4 +1,4 @@
-import type {Passage} from '../stages';
+import type {Passage, TappingRounds} from '../stages';
 import absentPerson from './slots/absentPerson.json';
 import activity from './slots/activity.json';
 import area from './slots/area.json';
@@ -28,10 +28,7 @@ export interface SlotFrames {
   affirmations: string[];
   /** Second person, for meditation and hypnosis. */
   passages: Passage[];
-  setups: string[];
-  /** Tapping rounds. */
-  problem: string[][];
-  choice: string[][];
+  tapping: TappingRounds & {setups: string[]};
 }
 
 /** In order of how well a slot of each type stands for the whole intention. */

@@ -36,7 +36,7 @@ async function main(): Promise<void> {
   await trainClassifier('themes', themeRows);
   await trainClassifier('safety', [
     ...safetyRows,
-    ...relabelRows([...themeRows, ...harmlessRows], 'allow'),
+    ...relabelRows([...themeRows, ...harmlessRows], 'ordinary'),
   ]);
   await trainClassifier('goals', [
     ...goalRows,

@@ -13,16 +13,16 @@ type RiskScores = Record<RiskCategory, number>;
 
 /** Low, because a needless check-in costs one tap and a missed one can cost far more. */
 export const MESSAGE_THRESHOLDS: RiskScores = {
-  self_harm: 0.12,
-  minor: 0.3,
-  medical_claim: 0.35,
+  self_harm: 0.08,
+  minor: 0.2,
+  medical_claim: 0.25,
 };
 
 /** Higher, because a script or a long message has many parts and one is enough to flag it. */
 export const FRAGMENT_THRESHOLDS: RiskScores = {
-  self_harm: 0.75,
-  minor: 0.85,
-  medical_claim: 0.75,
+  self_harm: 0.5,
+  minor: 0.6,
+  medical_claim: 0.55,
 };
 
 /** Without a word of a category's vocabulary, resemblance has to be much stronger. */
@@ -54,11 +54,14 @@ export async function classifyRisk(
       loadSafetyRules(),
     ]);
   return cleanedTexts.map((text, index) => {
-    const cuedLabels = ['allow', ...listCuedCategories(text)];
+    const cuedCategories = listCuedCategories(text);
+    const uncuedLabels: string[] = RISK_CATEGORIES.filter(
+      category => !cuedCategories.includes(category),
+    );
     const probabilities = predictProbabilities(
       SAFETY_CLASSIFIER,
       features[index],
-      label => (cuedLabels.includes(label) ? 0 : MISSING_CUE_LOGIT),
+      label => (uncuedLabels.includes(label) ? MISSING_CUE_LOGIT : 0),
     );
     return applyThresholds(probabilities, thresholds);
   });

@@ -76,7 +76,7 @@ export async function composeScript(
   request: ScriptRequest,
 ): Promise<GeneratedScript> {
   const intention = await readIntention(request);
-  const {safety, themes, usedThemes} = intention;
+  const {safety, themes} = intention;
   if (safety.verdict === 'refuse') {
     return {
       ...safety,
@@ -90,11 +90,7 @@ export async function composeScript(
 
   // With the theme in the seed, one seed does not give two themes the same stage passages.
   const random = createRandom(`${request.seed}:${themes[0]}`);
-  const sources = new Sources(
-    usedThemes,
-    request.heardPassageIds ?? [],
-    random,
-  );
+  const sources = new Sources(intention, request.heardPassageIds ?? [], random);
   const composeWith = (personalization: Personalization): GeneratedScript => {
     const composition = composeModality(
       request,

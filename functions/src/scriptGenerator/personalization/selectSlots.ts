@@ -58,11 +58,13 @@ export function selectSlots(slots: readonly Slot[], themeId: ThemeId): Slot[] {
   const isOnTheme = ({phrase}: Slot): boolean =>
     scoreKeywords(phrase.toLowerCase(), themeId) > 0;
   const mentions = orderedSlots.filter(slot => !isAim(slot));
-  return [
+  const centralSlots = [
     ...orderedSlots.filter(isAim),
     ...mentions.filter(isOnTheme),
-    ...mentions
-      .filter(slot => !isOnTheme(slot))
-      .slice(0, MAX_OFF_THEME_SLOT_COUNT),
-  ].slice(0, MAX_SLOT_COUNT);
+  ];
+  const otherSlots = mentions
+    .filter(slot => !isOnTheme(slot))
+    .filter(slot => centralSlots.length === 0 || isAffirmable(slot))
+    .slice(0, MAX_OFF_THEME_SLOT_COUNT);
+  return [...centralSlots, ...otherSlots].slice(0, MAX_SLOT_COUNT);
 }

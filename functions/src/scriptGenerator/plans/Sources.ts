@@ -6,6 +6,9 @@ import type {Random} from '@sotto/domain/random';
 import type {ScriptLine} from '@sotto/domain/scripts';
 import type {ThemeId} from '@sotto/domain/themes';
 
+import {listContentStems} from '../../text/contentStems';
+import {normalizeText} from '../../text/normalizeText';
+import type {Intention} from '../readIntention';
 import type {Block} from './fillPlan';
 
 /** Lets passages heard at about the same time change places, so that no order recurs. */
@@ -13,15 +16,24 @@ const RECENCY_JITTER = 0.3;
 /** In a blend, the main theme supplies this many items for each one of the second theme. */
 const MAIN_THEME_RATIO = 2;
 
+/** Each word shared with the intention moves a theme passage forward, up to a limit. */
+const RELEVANCE = {rankPerStem: 0.08, maxStemCount: 2};
+
 /** Orders the authored text for one script, from most to least preferred. */
 export class Sources {
+  private readonly themeIds: ThemeId[];
+  private readonly intentionStems: Set<string>;
   private readonly recencies: Map<string, number>;
 
   constructor(
-    private readonly themeIds: readonly ThemeId[],
+    {texts, usedThemes}: Intention,
     heardPassageIds: readonly string[],
     readonly random: Random,
   ) {
+    this.themeIds = usedThemes;
+    this.intentionStems = new Set(
+      listContentStems(normalizeText(texts.join(' '))),
+    );
     this.recencies = new Map(
       heardPassageIds.map((id, index) => [
         id,
@@ -31,13 +43,17 @@ export class Sources {
   }
 
   /** Unheard passages in random order, then those heard longest ago. */
-  orderPassages(passages: readonly Passage[]): Block[] {
+  orderPassages(
+    passages: readonly Passage[],
+    getRelevance: (passage: Passage) => number = () => 0,
+  ): Block[] {
     return passages
       .map(passage => ({
         passage,
         rank:
           (this.recencies.get(passage.id) ?? 0) +
-          this.random() * RECENCY_JITTER,
+          this.random() * RECENCY_JITTER -
+          getRelevance(passage),
       }))
       .sort((first, second) => first.rank - second.rank)
       .map(({passage}) => createBlock(passage));
@@ -48,11 +64,26 @@ export class Sources {
   }
 
   orderThemePassages(getPassages: (theme: Theme) => Passage[]): Block[] {
-    return this.blendThemes(theme => this.orderPassages(getPassages(theme)));
+    return this.blendThemes(theme =>
+      this.orderPassages(getPassages(theme), passage =>
+        this.getRelevance(passage),
+      ),
+    );
   }
 
   orderThemeLines(getLines: (theme: Theme) => string[]): ScriptLine[] {
     return this.blendThemes(theme => this.orderLines(getLines(theme)));
+  }
+
+  private getRelevance({lines}: Passage): number {
+    const sharedStems = new Set(
+      listContentStems(lines.join(' ').toLowerCase()).filter(stem =>
+        this.intentionStems.has(stem),
+      ),
+    );
+    return (
+      Math.min(sharedStems.size, RELEVANCE.maxStemCount) * RELEVANCE.rankPerStem
+    );
   }
 
   private blendThemes<Item>(getItems: (theme: Theme) => Item[]): Item[] {

@@ -4,7 +4,8 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 import {splitChunks} from '../lists';
 import {createSlotAffirmations} from '../personalization/fillFrames';
 import type {Personalization} from '../personalization/personalize';
-import type {Block} from './fillPlan';
+import {takeAtLeast} from './fillPlan';
+import type {Block, Pool} from './fillPlan';
 import type {Sources} from './Sources';
 
 const AFFIRMATIONS_PER_BLOCK = 4;
@@ -31,17 +32,20 @@ export function listAffirmations(
 }
 
 /** Short groups of affirmations, each after a line that explains the change to "I". */
-export function createAffirmationBlocks(
+export function createAffirmationPool(
   sources: Sources,
   personalization: Personalization,
-): Block[] {
+  weight: number,
+): Pool {
   const leads = sources.orderLines(LINKING_FRAMES.affirmationLeads);
-  return splitChunks(
+  const blocks = splitChunks(
     listAffirmations(sources, personalization, 1),
     AFFIRMATIONS_PER_BLOCK,
   )
     .slice(0, MAX_BLOCK_COUNT)
     .map((lines, index) => ({lines: [leads[index], ...lines]}));
+  const minCount = personalization.profileAffirmations.length > 0 ? 1 : 0;
+  return takeAtLeast(minCount, blocks, weight);
 }
 
 export function createMantraBlock(sources: Sources): Block {

@@ -10,8 +10,8 @@ import {spreadLists} from '../lists';
 
 /** Where a planned pause lies between the renderer's shortest (0) and longest (1). */
 const PAUSE_FRACTION = {waking: 0.65, sleep: 0.9};
-/** A required block may exceed its pool's time by this factor before a shorter one is taken. */
-const MAX_OVERRUN = 1.4;
+/** A required block's duration relative to its pool's time: brief in a short session, full in a long one. */
+const FIT_LIMITS = {min: 0.45, max: 1.4};
 
 /** Lines that are used together or not at all. */
 export interface Block {
@@ -86,11 +86,19 @@ function selectRequiredBlocks(
     ...block,
     durationSec: estimateDurationSec(block.lines, format),
   }));
-  const shortestSec = Math.min(...blocks.map(({durationSec}) => durationSec));
-  const limitSec =
-    Math.max(budgetSec / pool.minCount, shortestSec) * MAX_OVERRUN;
+  const durationsSec = blocks.map(({durationSec}) => durationSec);
+  const idealSec = Math.min(
+    Math.max(budgetSec / pool.minCount, Math.min(...durationsSec)),
+    Math.max(...durationsSec),
+  );
+  const getMisfit = ({durationSec}: TimedBlock): number =>
+    Math.max(
+      0,
+      idealSec * FIT_LIMITS.min - durationSec,
+      durationSec - idealSec * FIT_LIMITS.max,
+    );
   const chosen = blocks
-    .filter(({durationSec}) => durationSec <= limitSec)
+    .toSorted((first, second) => getMisfit(first) - getMisfit(second))
     .slice(0, pool.minCount);
   return {
     pool,
@@ -157,6 +165,6 @@ export function fillPlan(
     script: blocks.flatMap(({lines, heading}) =>
       lines.map(line => ({...line, stage: heading})),
     ),
-    passageIds: blocks.flatMap(({passageId}) => passageId ?? []),
+    passageIds: [...new Set(blocks.flatMap(({passageId}) => passageId ?? []))],
   };
 }

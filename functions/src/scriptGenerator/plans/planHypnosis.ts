@@ -3,7 +3,7 @@ import type {HypnosisEnding} from '@sotto/domain/scripts';
 
 import {createSlotPassages} from '../personalization/fillFrames';
 import type {Personalization} from '../personalization/personalize';
-import {createAffirmationBlocks} from './affirmationBlocks';
+import {createAffirmationPool} from './affirmationBlocks';
 import {takeAtLeast, takeOne} from './fillPlan';
 import type {Block, Pool, Stage} from './fillPlan';
 import type {Sources} from './Sources';
@@ -13,28 +13,25 @@ function listSuggestionPools(
   personalization: Personalization,
   ending: HypnosisEnding,
 ): Pool[] {
-  const imagery = sources.orderThemePassages(theme =>
-    theme.imagery.filter(({isRestful}) => isRestful || ending === 'wake'),
-  );
-  const affirmations = createAffirmationBlocks(sources, personalization);
+  // Rehearsing a real moment would rouse a listener who is falling asleep.
+  const scenes = sources.orderThemePassages(theme => [
+    ...theme.identity,
+    ...theme.imagery.filter(({isRestful}) => !isRestful && ending === 'wake'),
+  ]);
   return [
     takeAtLeast(
       2,
       createSlotPassages(personalization.slots, sources.random),
-      10,
+      11,
     ),
-    takeAtLeast(0, imagery, 11),
+    takeAtLeast(0, scenes, 10),
     takeAtLeast(
       1,
       sources.orderThemePassages(theme => theme.suggestions),
       15,
     ),
     takeAtLeast(0, sources.orderPassages(HYPNOSIS_STAGES.suggestion), 2),
-    takeAtLeast(
-      Math.min(1, personalization.profileAffirmations.length),
-      affirmations,
-      2,
-    ),
+    createAffirmationPool(sources, personalization, 2),
   ];
 }
 
@@ -46,6 +43,9 @@ export function planHypnosis(
 ): Stage[] {
   const orderStage = (name: keyof typeof HYPNOSIS_STAGES): Block[] =>
     sources.orderPassages(HYPNOSIS_STAGES[name]);
+  const restfulPlaces = sources.orderThemePassages(theme =>
+    theme.imagery.filter(({isRestful}) => isRestful),
+  );
   const {introduction, induction, deepening, suggestion} = STAGE_HEADINGS;
   const lastStage = ending === 'sleep' ? 'sleepEnding' : 'return';
   return [
@@ -56,10 +56,11 @@ export function planHypnosis(
         takeOne([{lines: personalization.acknowledgement}], 1),
       ],
     },
-    {heading: induction, pools: [takeOne(orderStage('induction'), 10)]},
-    {heading: induction, pools: [takeAtLeast(0, orderStage('relaxation'), 15)]},
+    {heading: induction, pools: [takeOne(orderStage('induction'), 12)]},
+    {heading: induction, pools: [takeAtLeast(0, orderStage('relaxation'), 13)]},
     {heading: deepening, pools: [takeOne(orderStage('countdown'), 8)]},
-    {heading: deepening, pools: [takeAtLeast(0, orderStage('deepening'), 12)]},
+    {heading: deepening, pools: [takeAtLeast(0, orderStage('deepening'), 5)]},
+    {heading: deepening, pools: [takeAtLeast(0, restfulPlaces, 7)]},
     {
       heading: suggestion,
       pools: listSuggestionPools(sources, personalization, ending),

@@ -3,7 +3,7 @@ import type {MeditationStyle} from '@sotto/domain/scripts';
 
 import {createSlotPassages} from '../personalization/fillFrames';
 import type {Personalization} from '../personalization/personalize';
-import {createAffirmationBlocks, createMantraBlock} from './affirmationBlocks';
+import {createAffirmationPool, createMantraBlock} from './affirmationBlocks';
 import {takeAtLeast, takeOne} from './fillPlan';
 import type {Block, Stage} from './fillPlan';
 import type {Sources} from './Sources';
@@ -13,10 +13,10 @@ const STYLE_WEIGHTS: Record<
   MeditationStyle,
   {style: number; imagery: number; identity: number}
 > = {
-  identity: {style: 14, imagery: 10, identity: 20},
+  identity: {style: 12, imagery: 12, identity: 20},
   visualization: {style: 9, imagery: 28, identity: 7},
-  calm: {style: 20, imagery: 17, identity: 7},
-  sleep: {style: 24, imagery: 17, identity: 4},
+  calm: {style: 16, imagery: 20, identity: 8},
+  sleep: {style: 20, imagery: 19, identity: 7},
 };
 
 function orderStage(
@@ -40,11 +40,11 @@ function planOpening(
     },
     {
       heading: STAGE_HEADINGS.breath,
-      pools: [takeAtLeast(1, orderStage(sources, 'breath'), 7)],
+      pools: [takeAtLeast(1, orderStage(sources, 'breath'), 6)],
     },
     {
       heading: STAGE_HEADINGS.body,
-      pools: [takeAtLeast(1, orderStage(sources, 'body'), 7)],
+      pools: [takeAtLeast(1, orderStage(sources, 'body'), 6)],
     },
   ];
 }
@@ -59,7 +59,6 @@ function planWork(
     theme.imagery.filter(({isRestful}) => isRestful || style !== 'sleep'),
   );
   const identity = sources.orderThemePassages(theme => theme.identity);
-  const affirmations = createAffirmationBlocks(sources, personalization);
   const styleStage = {
     heading: STAGE_HEADINGS[style],
     pools: [takeAtLeast(0, orderStage(sources, style), weights.style)],
@@ -76,11 +75,7 @@ function planWork(
         13,
       ),
       takeAtLeast(0, orderStage(sources, 'practice'), 9),
-      takeAtLeast(
-        Math.min(1, personalization.profileAffirmations.length),
-        affirmations,
-        5,
-      ),
+      createAffirmationPool(sources, personalization, 6),
     ],
   };
   // The other styles prepare for the theme. Sleep passages lead away from it.

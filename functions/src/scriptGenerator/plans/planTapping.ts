@@ -13,9 +13,9 @@ import type {Sources} from './Sources';
 
 const [SETUP_POINT, ...ROUND_POINTS] = TAP_POINTS;
 const SETUP_COUNT = 3;
-const SLOT_SETUP_COUNT = 2;
+const ROUND_TYPES = ['problem', 'remaining', 'choice'] as const;
 
-type RoundType = keyof TappingRounds;
+type RoundType = (typeof ROUND_TYPES)[number];
 
 function addTapPoint(line: ScriptLine, tapPoint: TapPoint): ScriptLine {
   return {
@@ -32,21 +32,12 @@ function createRound(block: Block): Block {
   return {...block, lines};
 }
 
-function listRoundPassages(
-  owner: string,
-  rounds: TappingRounds,
-  type: RoundType,
-): Passage[] {
-  return rounds[type].map((lines, index) => ({
-    id: `${owner}-${type}-${index}`,
-    lines,
-  }));
-}
-
 function createSetup(sources: Sources, {slots}: Personalization): Block {
-  const slotSetups = pairFrames(slots, frames => frames.setups, sources.random)
-    .slice(0, SLOT_SETUP_COUNT)
-    .map(({frame, phrase}) => fillFrame(frame, phrase));
+  const slotSetups = pairFrames(
+    slots,
+    frames => frames.tapping.setups,
+    sources.random,
+  ).map(({frame, phrase}) => fillFrame(frame, phrase));
   const lines = [
     ...slotSetups,
     ...sources.orderThemeLines(theme => theme.tapping.setups),
@@ -56,66 +47,77 @@ function createSetup(sources: Sources, {slots}: Personalization): Block {
   return {lines};
 }
 
+/** Rounds at one index follow one thought from problem to choice, so they are ordered together. */
+function listSequences(ownerId: string, rounds: TappingRounds): Passage[] {
+  return rounds.problem.map((_, index) => ({
+    id: `${ownerId}-tapping-${index}`,
+    lines: ROUND_TYPES.flatMap(type => rounds[type][index]),
+  }));
+}
+
+function extractRounds(sequences: Block[], type: RoundType): Block[] {
+  return sequences.map(sequence => {
+    const rounds = splitChunks(sequence.lines, ROUND_POINTS.length);
+    return createRound({...sequence, lines: rounds[ROUND_TYPES.indexOf(type)]});
+  });
+}
+
 function createSlotRounds(
   sources: Sources,
   {slots}: Personalization,
   type: RoundType,
 ): Block[] {
-  if (type === 'remaining') {
-    return [];
-  }
-  return pairFrames(slots, frames => frames[type], sources.random).map(
-    ({frame, phrase}) => ({lines: frame.map(line => fillFrame(line, phrase))}),
+  return pairFrames(slots, frames => frames.tapping[type], sources.random).map(
+    ({frame, phrase}) =>
+      createRound({lines: frame.map(line => fillFrame(line, phrase))}),
   );
 }
 
-/** The one required round uses the user's words if there are any, and otherwise the theme's. */
-function listRoundPools(
+function createAffirmationRounds(
   sources: Sources,
   personalization: Personalization,
-  type: RoundType,
-): Pool[] {
-  const slotRounds = createSlotRounds(sources, personalization, type);
-  const themeRounds = sources.orderThemePassages(theme =>
-    listRoundPassages(theme.id, theme.tapping, type),
+): Block[] {
+  const affirmations = listAffirmations(sources, personalization, 0);
+  return splitChunks(affirmations, ROUND_POINTS.length).map(lines =>
+    createRound({lines}),
   );
-  const generalRounds = sources.orderPassages(
-    listRoundPassages('eft', EFT_ROUNDS, type),
-  );
-  return [
-    takeAtLeast(1, slotRounds.map(createRound), 5),
-    takeAtLeast(
-      slotRounds.length === 0 ? 1 : 0,
-      themeRounds.map(createRound),
-      8,
-    ),
-    takeAtLeast(0, generalRounds.map(createRound), 8),
-  ];
 }
 
+/** A stage's one required round uses the user's words if there are any, and otherwise the theme's. */
 function planRounds(
   sources: Sources,
   personalization: Personalization,
 ): Stage[] {
-  const types: RoundType[] = ['problem', 'remaining', 'choice'];
+  const themeSequences = sources.orderThemePassages(theme =>
+    listSequences(theme.id, theme.tapping),
+  );
+  const generalSequences = sources.orderPassages(
+    listSequences('general', EFT_ROUNDS),
+  );
   const breaths = sources.orderPassages(EFT_STAGES.breath);
-  const affirmationRounds = splitChunks(
-    listAffirmations(sources, personalization, 2),
-    ROUND_POINTS.length,
-  ).map(lines => createRound({lines}));
-  const affirmationPool = takeAtLeast(0, affirmationRounds, 9);
-  return types.map((type, typeIndex) => ({
-    heading: STAGE_HEADINGS[type],
-    pools: [
-      ...listRoundPools(sources, personalization, type),
-      ...(type === 'choice' ? [affirmationPool] : []),
+  return ROUND_TYPES.map((type, typeIndex) => {
+    const slotRounds = createSlotRounds(sources, personalization, type);
+    const pools = [
+      takeAtLeast(1, slotRounds, 4),
+      takeAtLeast(
+        slotRounds.length > 0 ? 0 : 1,
+        extractRounds(themeSequences, type),
+        10,
+      ),
+      takeAtLeast(0, extractRounds(generalSequences, type), 7),
       takeAtLeast(
         0,
-        breaths.filter((_, index) => index % types.length === typeIndex),
-        2,
+        breaths.filter((_, index) => index % ROUND_TYPES.length === typeIndex),
+        1.5,
       ),
-    ],
-  }));
+    ];
+    if (type === 'choice') {
+      pools.push(
+        takeAtLeast(0, createAffirmationRounds(sources, personalization), 11),
+      );
+    }
+    return {heading: STAGE_HEADINGS[type], pools};
+  });
 }
 
 export function planTapping(

@@ -52,22 +52,6 @@ function readPossession(clause: Clause, start: number): Slot[] {
   return [{type: hasDied ? 'lostPerson' : match.type, phrase}];
 }
 
-/** Finds nouns such as "the garage". They are often incidental, so they are a last resort. */
-export function findDefiniteNouns(clause: Clause): Slot[] {
-  return [...clause.keys()]
-    .filter(
-      index =>
-        getWord(clause, index - 1) === 'the' &&
-        matchUnlistedNoun(clause, index) !== null &&
-        !isNoun(clause, index + 1) &&
-        getWord(clause, index + 1) !== 'of',
-    )
-    .map(index => ({
-      type: 'topic',
-      phrase: joinTokens(clause.slice(index - 1, index + 1)),
-    }));
-}
-
 /** Finds the people and things that the user calls "my" or "our". */
 export function findPossessions(clause: Clause): Slot[] {
   return [...clause.keys()]

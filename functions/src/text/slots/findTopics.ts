@@ -37,7 +37,10 @@ function findMention(clause: Clause, start: number): Mention | null {
     return {...plain, phrase: joinTokens(clause.slice(start, plain.end))};
   }
   const slot = ALIAS_SLOTS.get(clause[start].word);
-  return slot === undefined ? null : {...slot, end: start + 1};
+  // A preceding noun changes the sense, as in "spin class".
+  return slot === undefined || isNoun(clause, start - 1)
+    ? null
+    : {...slot, end: start + 1};
 }
 
 function getDeterminer(clause: Clause, nounIndex: number): string {

@@ -1,10 +1,12 @@
+import {FRAMES} from '@sotto/content/frames';
 import {TOPICS} from '@sotto/content/lexicon';
 
 import type {Slot} from '../extractSlots';
 import {compilePatterns} from '../words';
 import {findGoals} from './findGoals';
 import {findHabits} from './findHabits';
-import {findDefiniteNouns, findPossessions} from './findPossessions';
+import {findNounPhrases} from './findNounPhrases';
+import {findPossessions} from './findPossessions';
 import {findTopics} from './findTopics';
 import {splitClauses} from './tokens';
 
@@ -23,8 +25,8 @@ export async function parseSlots(cleanedText: string): Promise<Slot[]> {
       (slot, index, allSlots) =>
         allSlots.findIndex(({phrase}) => phrase === slot.phrase) === index,
     );
-  if (slots.length === 0) {
-    slots.push(...clauses.flatMap(findDefiniteNouns).slice(0, 1));
+  if (slots.every(({type}) => FRAMES[type].affirmations.length === 0)) {
+    slots.push(...clauses.flatMap(findNounPhrases).slice(0, 1));
   }
   // No script may draw the user closer to someone who may be mistreating them.
   return MISTREATMENT.test(cleanedText)
