@@ -1,8 +1,53 @@
+import {
+  deleteVoiceCloneContract,
+  submitVoiceCloneContract,
+} from '@sotto/domain/voiceClone';
+import {onDocumentCreated} from 'firebase-functions/v2/firestore';
+
+import {createServerContext} from '../platform/context';
+import {createCallable} from '../platform/createCallable';
+import {createSchedule} from '../platform/createSchedule';
 import type {FunctionMap} from '../platform/FunctionMap';
+import {SPEECH_RUNTIME} from '../platform/runtimeOptions';
 import type {ServerServices} from '../platform/ServerServices';
+import {closeDeadSubmissions} from './closeSubmission';
+import {deleteVoiceClone} from './deleteVoiceClone';
+import {runEnrollmentJob} from './runEnrollmentJob';
+import {getEnrollmentJobPath, submissionSchema} from './submission';
+import {submitVoiceClone} from './submitVoiceClone';
 
 export function createVoiceCloneFunctions(
-  _services: ServerServices,
+  services: ServerServices,
 ): FunctionMap {
-  return {};
+  return {
+    submitVoiceClone: createCallable(
+      services,
+      submitVoiceCloneContract,
+      submitVoiceClone,
+    ),
+    deleteVoiceClone: createCallable(
+      services,
+      deleteVoiceCloneContract,
+      deleteVoiceClone,
+    ),
+    runEnrollmentJob: onDocumentCreated(
+      {
+        ...SPEECH_RUNTIME,
+        document: getEnrollmentJobPath({
+          uid: '{uid}',
+          submissionId: '{submissionId}',
+        }),
+      },
+      async event =>
+        runEnrollmentJob(
+          await createServerContext(services),
+          submissionSchema.parse(event.params),
+        ),
+    ),
+    closeDeadSubmissions: createSchedule(
+      services,
+      'every 2 minutes',
+      closeDeadSubmissions,
+    ),
+  };
 }
