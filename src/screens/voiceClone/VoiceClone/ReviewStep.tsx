@@ -1,0 +1,99 @@
+import type {AppError} from '@sotto/domain/errors';
+import type {CloneFailure} from '@sotto/domain/voiceClone';
+import type {ReactElement} from 'react';
+
+import {Button, Icon, Notice} from '../../../components/ui';
+import {useAction} from '../../../hooks/useAction';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {sizes} from '../../../theme';
+import {CloneScreen} from './CloneScreen';
+import {describeFailure} from './describeFailure';
+import {DiscardTakesButton} from './DiscardTakesButton';
+import {StatusHero} from './StatusHero';
+import {TakeList} from './TakeList';
+import type {Takes} from './useTakes';
+
+const INTRODUCTION = {
+  title: 'Ready to send',
+  message: 'Listen once more if you like, or tap a recording to redo it.',
+};
+
+interface ReviewStepProps {
+  takes: Takes;
+  onSelectPrompt: (promptIndex: number) => void;
+}
+
+function getUploadFailure(error: AppError | null): CloneFailure | null {
+  return error?.code === 'recording-too-large'
+    ? {reason: 'too-long', promptIndex: error.details.lineIndex ?? null}
+    : null;
+}
+
+export function ReviewStep({
+  takes,
+  onSelectPrompt,
+}: ReviewStepProps): ReactElement {
+  const isOnline = useIsOnline();
+  const upload = useAction(takes.submitTakes);
+  const failure = takes.failure ?? getUploadFailure(upload.error);
+  const refusedIndex = failure?.promptIndex ?? null;
+
+  if (upload.isPending) {
+    return (
+      <CloneScreen>
+        <StatusHero
+          title="Sending your recordings"
+          message="Keep Sotto open for a moment.">
+          <Icon name="cloud-upload" size={sizes.touchTarget} />
+        </StatusHero>
+      </CloneScreen>
+    );
+  }
+
+  const footer =
+    refusedIndex === null ? (
+      <>
+        {!isOnline && (
+          <Notice
+            icon="wifi-off"
+            message="Your recordings are saved on this phone. Reconnect to send them."
+          />
+        )}
+        {isOnline && upload.errorMessage && (
+          <Notice variant="error" message={upload.errorMessage} />
+        )}
+        <Button
+          label="Send recordings"
+          isDisabled={!isOnline}
+          onPress={() => upload.run()}
+        />
+      </>
+    ) : (
+      <Button
+        label={`Redo recording ${refusedIndex + 1}`}
+        icon="mic"
+        onPress={() => onSelectPrompt(refusedIndex)}
+      />
+    );
+
+  return (
+    <CloneScreen
+      trailing={<DiscardTakesButton onDiscard={takes.discardTakes} />}
+      footer={footer}>
+      <StatusHero
+        {...(failure ? describeFailure(failure) : INTRODUCTION)}
+        size="small">
+        <Icon
+          name={failure ? 'circle-alert' : 'audio-lines'}
+          color={failure ? 'error' : 'text'}
+          size={sizes.iconExtraLarge}
+        />
+      </StatusHero>
+      <TakeList
+        uris={takes.uris}
+        refusedIndex={refusedIndex}
+        onSelectPrompt={onSelectPrompt}
+      />
+    </CloneScreen>
+  );
+}
