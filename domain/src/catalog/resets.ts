@@ -11,7 +11,7 @@ export const RESET_CATEGORIES = [
   'low-energy',
   'night',
 ] as const;
-export const resetCategorySchema = z.enum(RESET_CATEGORIES);
+const resetCategorySchema = z.enum(RESET_CATEGORIES);
 export type ResetCategory = z.infer<typeof resetCategorySchema>;
 
 export const RESET_CATEGORY_LABELS: Record<ResetCategory, string> = {

@@ -5,7 +5,7 @@ import {type EpochMs, type LocalDate, timestampSchema} from '../schemas';
 import {getEpochMs, getLocalDate} from '../time';
 
 export const LIVE_SLOTS = ['morning', 'evening'] as const;
-export const liveSlotSchema = z.enum(LIVE_SLOTS);
+const liveSlotSchema = z.enum(LIVE_SLOTS);
 export type LiveSlot = z.infer<typeof liveSlotSchema>;
 
 export const LIVE_SLOT_TIMES: Record<LiveSlot, string> = {

@@ -7,7 +7,7 @@ import {
   type LiveSlot,
 } from './liveEvent';
 
-export const WAITING_ROOM_DURATION_MS = 10 * MINUTE_MS;
+const WAITING_ROOM_DURATION_MS = 10 * MINUTE_MS;
 /** How long a finished session stays on the Live screen before the next one replaces it. */
 const ENDED_DISPLAY_DURATION_MS = 30 * MINUTE_MS;
 

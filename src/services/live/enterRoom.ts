@@ -10,7 +10,7 @@ import type {AccountScope} from '../AccountScope';
 import {callFunction} from '../server/callFunction';
 import {sendRequest} from '../server/sendRequest';
 
-export interface RoomPresence {
+interface RoomPresence {
   /** Call about once a second. It keeps no timer, since Android suspends timers in the background. */
   sendDueRequests(): void;
   leaveRoom(): void;
