@@ -42,6 +42,20 @@ export const STOCK_VOICES: StockVoiceContent[] = STOCK_VOICE_IDS.map(id => ({
   ...VOICE_TEXTS[id],
 }));
 
+interface VoiceTimbre {
+  /** Scales formant frequencies. Below 1 sounds darker. */
+  formantRatio: number;
+  /** Scales the depth of formants. 1 leaves the model's muffled average. */
+  formantEmphasis: number;
+}
+
+export const VOICE_TIMBRES: Record<StockVoiceId, VoiceTimbre> = {
+  wren: {formantRatio: 0.94, formantEmphasis: 1.42},
+  maren: {formantRatio: 0.98, formantEmphasis: 1.3},
+  rowan: {formantRatio: 1, formantEmphasis: 1.3},
+  ellis: {formantRatio: 1.03, formantEmphasis: 1.3},
+};
+
 export interface PitchRange {
   medianHz: number;
   interquartileOctaves: number;

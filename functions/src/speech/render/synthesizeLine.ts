@@ -26,5 +26,5 @@ export function synthesizeLine(
   applyIntonation(speech, tempo);
   voice.transformParameters(speech);
   fadePauses(speech);
-  return renderWaveform(speech, voice.model.bandResponses);
+  return renderWaveform(speech, voice.model.bandResponses, voice.formantRatio);
 }

@@ -1,3 +1,5 @@
+import {VOICE_TIMBRES} from '@sotto/content/voices';
+
 import {loadVoiceModel, type VoiceModel} from '../model/voiceModel';
 import {sharpenFormants} from '../signal/postfilter';
 import type {SpeechParameters} from '../signal/speechParameters';
@@ -6,6 +8,8 @@ import {applyCloneProfile, parseCloneProfile} from './cloneProfile';
 
 export interface Voice {
   model: VoiceModel;
+  /** Scales formant frequencies in the vocoder. */
+  formantRatio: number;
   /** Turns the model's output into the voice's final pitch and timbre, in place. */
   transformParameters(parameters: SpeechParameters): void;
 }
@@ -19,12 +23,16 @@ export function loadVoice(
     const model = loadVoiceModel(voiceDirectory, profile.baseVoiceId);
     return {
       model,
+      formantRatio: 1,
       transformParameters: parameters =>
         applyCloneProfile(parameters, profile, model.pitchRange),
     };
   }
+  const {formantRatio, formantEmphasis} = VOICE_TIMBRES[selection.voiceId];
   return {
     model: loadVoiceModel(voiceDirectory, selection.voiceId),
-    transformParameters: ({cepstra}) => sharpenFormants(cepstra),
+    formantRatio,
+    transformParameters: ({cepstra}) =>
+      sharpenFormants(cepstra, formantEmphasis),
   };
 }

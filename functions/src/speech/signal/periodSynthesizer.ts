@@ -12,12 +12,14 @@ const PRE_DELAY_SAMPLES = 32;
 const BIN_COUNT = RESPONSE_LENGTH / 2;
 const RADIANS_PER_BIN = Math.PI / BIN_COUNT;
 
-/** For each linear-frequency bin, its fractional index on the mel-warped axis. */
-const WARPED_BINS = Float64Array.from(
-  {length: BIN_COUNT},
-  (_, bin) =>
-    warpFrequency(bin * RADIANS_PER_BIN, WARPING_ALPHA) / RADIANS_PER_BIN,
-);
+/** For each linear-frequency bin, the fractional index on the mel-warped axis that it reads. */
+function calculateWarpedBins(formantRatio: number): Float64Array {
+  return Float64Array.from({length: BIN_COUNT}, (_, bin) => {
+    const radians =
+      Math.min(bin / formantRatio, BIN_COUNT - 1) * RADIANS_PER_BIN;
+    return warpFrequency(radians, WARPING_ALPHA) / RADIANS_PER_BIN;
+  });
+}
 
 /** The gain in each bin of the linear-phase filter with the given `taps`. */
 export function calculateBandResponse(taps: number[]): Float64Array {
@@ -39,6 +41,7 @@ export function calculateBandResponse(taps: number[]): Float64Array {
 export class PeriodSynthesizer {
   private readonly fft = new FFT(RESPONSE_LENGTH);
   private readonly random = createRandom('excitation');
+  private readonly warpedBins: Float64Array;
   private readonly fftInput = new Float64Array(RESPONSE_LENGTH);
   private readonly fftOutput = new Float64Array(2 * RESPONSE_LENGTH);
   /** [log magnitude, phase] on the mel-warped axis. */
@@ -46,7 +49,12 @@ export class PeriodSynthesizer {
   private readonly noiseSpectrum = new Float64Array(2 * RESPONSE_LENGTH);
   private readonly noiseShares = new Float64Array(BIN_COUNT);
 
-  constructor(private readonly bandResponses: Float64Array[]) {}
+  constructor(
+    private readonly bandResponses: Float64Array[],
+    formantRatio: number,
+  ) {
+    this.warpedBins = calculateWarpedBins(formantRatio);
+  }
 
   /** The Fourier transform of a causal cepstrum is the complex logarithm of its minimum-phase filter. */
   setEnvelope(cepstrum: Float64Array): void {
@@ -94,11 +102,11 @@ export class PeriodSynthesizer {
     pulseAmplitude: number,
     pulseDelaySamples: number,
   ): void {
-    const {envelope, noiseSpectrum, noiseShares} = this;
+    const {envelope, noiseSpectrum, noiseShares, warpedBins} = this;
     const hartleySpectrum = this.fftInput.fill(0);
     for (let bin = 1; bin < BIN_COUNT; bin++) {
-      const warpedBin = Math.floor(WARPED_BINS[bin]);
-      const fraction = WARPED_BINS[bin] - warpedBin;
+      const warpedBin = Math.floor(warpedBins[bin]);
+      const fraction = warpedBins[bin] - warpedBin;
       const offset = 2 * warpedBin;
       const logMagnitude =
         envelope[offset] + fraction * (envelope[offset + 2] - envelope[offset]);

@@ -1,8 +1,6 @@
 import {calculatePower} from './melSpectrum';
 import {CEPSTRUM_LENGTH, getCepstrum} from './speechParameters';
 
-const FORMANT_EMPHASIS = 1.33;
-
 /** Applies `transformCepstrum` to each frame in place, and restores the frame's power. */
 export function reshapeEnvelopes(
   cepstra: Float64Array,
@@ -20,10 +18,10 @@ export function reshapeEnvelopes(
  * The mel-cepstral postfilter. Statistical averaging flattens formants, which sounds muffled; this
  * deepens them and leaves gain and spectral tilt (coefficients 0 and 1) unchanged.
  */
-export function sharpenFormants(cepstra: Float64Array): void {
+export function sharpenFormants(cepstra: Float64Array, emphasis: number): void {
   reshapeEnvelopes(cepstra, cepstrum => {
     for (let order = 2; order < CEPSTRUM_LENGTH; order++) {
-      cepstrum[order] *= FORMANT_EMPHASIS;
+      cepstrum[order] *= emphasis;
     }
   });
 }

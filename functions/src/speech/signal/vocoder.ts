@@ -31,9 +31,10 @@ function interpolateFrame(
 export function renderWaveform(
   {cepstra, f0Hz, aperiodicityDb}: SpeechParameters,
   bandResponses: Float64Array[],
+  formantRatio: number,
 ): Float32Array {
   const samples = new Float32Array(f0Hz.length * FRAME_SIZE + RESPONSE_LENGTH);
-  const synthesizer = new PeriodSynthesizer(bandResponses);
+  const synthesizer = new PeriodSynthesizer(bandResponses, formantRatio);
   const cepstrum = new Float64Array(CEPSTRUM_LENGTH);
   const bandsDb = new Float64Array(BAND_COUNT);
   const lastFramePosition = (f0Hz.length - 1) * FRAME_SIZE;

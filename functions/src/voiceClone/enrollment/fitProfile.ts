@@ -56,7 +56,10 @@ export function fitProfile(
   segments: AlignedSegment[],
 ): FittedProfile {
   const model = loadVoiceModel(voiceDirectory, baseVoiceId);
-  const pairs = pairFrames({model, transformParameters: () => {}}, segments);
+  const pairs = pairFrames(
+    {model, formantRatio: 1, transformParameters: () => {}},
+    segments,
+  );
   const {transform, residual} = fitCepstrumTransform(pairs);
   return {
     profile: {

@@ -21,7 +21,11 @@ export function pairFrames(
 ): FramePair[] {
   const speech = generateParameters(voice.model, segments, 1);
   voice.transformParameters(speech);
-  const samples = renderWaveform(speech, voice.model.bandResponses);
+  const samples = renderWaveform(
+    speech,
+    voice.model.bandResponses,
+    voice.formantRatio,
+  );
 
   return segments.flatMap(({frames}, segmentIndex) =>
     frames.map(speaker => {
