@@ -21,4 +21,5 @@ export const SAFETY_CLASSIFIER: Classifier<
   'ordinary' | 'allow' | 'script_line' | 'self_harm' | 'medical_claim' | 'minor'
 > = safety;
 
-export const GOAL_CLASSIFIER: Classifier<'harmless' | 'harmful'> = goals;
+export const GOAL_CLASSIFIER: Classifier<'ordinary' | 'harmless' | 'harmful'> =
+  goals;

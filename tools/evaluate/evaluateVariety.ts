@@ -13,6 +13,7 @@ import {
 } from './scriptMeasures';
 
 const LONG_LENGTH_MIN = 30;
+const MAX_THEME_OVERLAP = 0.25;
 const SERIES = {scriptCount: 12, lengthMin: 20};
 
 /** Successive scripts for one account, each avoiding the passages of those before it. */
@@ -66,6 +67,7 @@ async function evaluateModality(
     longScripts.push(script);
     seriesOverlaps.push(await calculateSeriesOverlap(text, format));
   }
+  const themeOverlaps = calculateOverlaps(longScripts);
   const guidedScripts = modality === 'subliminal' ? [] : longScripts;
   return [
     ...createRateFigures(
@@ -73,9 +75,14 @@ async function evaluateModality(
       guidedScripts.map(script => isCompleteScript(script, format)),
       '100%',
     ),
+    ...createRateFigures(
+      `${modality}: theme pairs that share at most 25%`,
+      themeOverlaps.map(overlap => overlap <= MAX_THEME_OVERLAP),
+      '100%',
+    ),
     {
       name: `${modality}: overlap of two themes, worst pair`,
-      value: formatPercent(Math.max(0, ...calculateOverlaps(longScripts))),
+      value: formatPercent(Math.max(0, ...themeOverlaps)),
       target: '<= 25%',
     },
     {

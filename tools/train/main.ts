@@ -40,7 +40,7 @@ async function main(): Promise<void> {
   ]);
   await trainClassifier('goals', [
     ...goalRows,
-    ...relabelRows([...themeRows, ...allowedRows], 'harmless'),
+    ...relabelRows([...themeRows, ...allowedRows], 'ordinary'),
   ]);
 }
 

@@ -16,14 +16,12 @@ export type IntentionAnalysis = SafetyResult & {
   needsGoal: boolean;
 };
 
-const loadSlotSelection = createLoader(
-  () => import('./personalization/selectSlots'),
-);
+const loadSlotTypes = createLoader(() => import('../text/slots/slotTypes'));
 
-async function lacksGoal(text: string): Promise<boolean> {
+async function lacksGoal(text: string, themeId: ThemeId): Promise<boolean> {
   const [slots, {isAffirmable, isAim}] = await Promise.all([
-    extractSlots(text),
-    loadSlotSelection(),
+    extractSlots(text, themeId),
+    loadSlotTypes(),
   ]);
   return !slots.some(isAim) || !slots.some(isAffirmable);
 }
@@ -37,6 +35,6 @@ export async function analyzeIntention(
     ...safety,
     themes,
     suggestedStyle: suggestStyle(themes[0]),
-    needsGoal: safety.verdict === 'allow' && (await lacksGoal(text)),
+    needsGoal: safety.verdict === 'allow' && (await lacksGoal(text, themes[0])),
   };
 }

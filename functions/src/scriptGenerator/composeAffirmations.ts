@@ -17,7 +17,7 @@ export async function composeAffirmations(
 ): Promise<string[]> {
   const random = createRandom(seed);
   const [themeId] = await classifyThemes(focus);
-  const slots = verdict === 'allow' ? await extractSlots(focus) : [];
+  const slots = verdict === 'allow' ? await extractSlots(focus, themeId) : [];
   const personalized = createSlotAffirmations(
     selectSlots(slots, themeId),
     random,

@@ -17,6 +17,7 @@ import type {Intention} from './readIntention';
 import type {GeneratedScript, ScriptRequest} from './scriptRequest';
 import {suggestStyle} from './suggestStyle';
 
+const MAX_ATTEMPT_COUNT = 5;
 const MIN_PERSONALIZED_LINE_COUNT = 3;
 /** Fits one row of the session list on a small phone. */
 const MAX_TITLE_LENGTH = 44;
@@ -72,6 +73,33 @@ function countSlotLines(
   ).length;
 }
 
+/**
+ * Approval screens the lines again, so a script that would be flagged there is never offered.
+ * Each attempt draws other frames and omits the line that was flagged.
+ */
+async function composeScreened(
+  composeWith: (personalization: Personalization) => GeneratedScript,
+  {slots, acknowledgement, profileAffirmations}: Personalization,
+): Promise<GeneratedScript> {
+  const flaggedLines: string[] = [];
+  const isUnflagged = ({line}: ScriptLine): boolean =>
+    !flaggedLines.some(flaggedLine => flaggedLine.endsWith(line));
+  while (flaggedLines.length < MAX_ATTEMPT_COUNT) {
+    const generated = composeWith({
+      slots,
+      acknowledgement: acknowledgement.filter(isUnflagged),
+      profileAffirmations: profileAffirmations.filter(isUnflagged),
+    });
+    const lines = generated.script.map(({line}) => line);
+    const {lineIndex} = await screenLines(lines);
+    if (lineIndex === null) {
+      return generated;
+    }
+    flaggedLines.push(lines[lineIndex]);
+  }
+  return composeWith(NO_PERSONALIZATION);
+}
+
 export async function composeScript(
   request: ScriptRequest,
 ): Promise<GeneratedScript> {
@@ -108,15 +136,10 @@ export async function composeScript(
     };
   };
 
-  if (safety.verdict === 'allow') {
-    const generated = composeWith(
-      await personalize(request, intention, random),
-    );
-    // Approval screens the lines again, so a script that would fail there is never offered.
-    const {verdict} = await screenLines(generated.script.map(({line}) => line));
-    if (verdict === 'allow') {
-      return generated;
-    }
-  }
-  return composeWith(NO_PERSONALIZATION);
+  return safety.verdict === 'allow'
+    ? composeScreened(
+        composeWith,
+        await personalize(request, intention, random),
+      )
+    : composeWith(NO_PERSONALIZATION);
 }

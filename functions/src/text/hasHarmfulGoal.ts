@@ -5,7 +5,7 @@ import {
 } from './linearClassifier';
 
 /** A slot has also passed the allowlists, so it needs less protection than raw text does. */
-const MIN_HARMFUL_PROBABILITY = {slots: 0.8, rawText: 0.5};
+const MIN_HARMFUL_PROBABILITY = {slots: 0.6, rawText: 0.4};
 
 /** True for aims such as revenge, deceit or control, which no script may repeat. */
 export async function hasHarmfulGoal(

@@ -7,10 +7,10 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 import {listContentStems} from '../../text/contentStems';
 import {convertToSecondPerson} from '../../text/convertPerson';
 import type {Slot} from '../../text/extractSlots';
+import {isAffirmable} from '../../text/slots/slotTypes';
 import {capitalizeText} from '../../text/words';
 import {interleaveLists} from '../lists';
 import type {Block} from '../plans/fillPlan';
-import {isAffirmable} from './selectSlots';
 
 const PLACEHOLDER = '{slot}';
 const SENTENCE_INITIAL_PLACEHOLDER = /(?:^|[.?] )\{slot\}/;

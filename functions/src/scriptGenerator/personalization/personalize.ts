@@ -6,17 +6,16 @@ import type {ThemeId} from '@sotto/domain/themes';
 
 import {screenText} from '../../safety/screenText';
 import {classifyThemes} from '../../text/classifyThemes';
-import {cleanText} from '../../text/cleanText';
 import {convertToSecondPerson} from '../../text/convertPerson';
 import {extractSlots} from '../../text/extractSlots';
 import type {Slot} from '../../text/extractSlots';
-import {hasHarmfulGoal} from '../../text/hasHarmfulGoal';
+import {isAffirmable} from '../../text/slots/slotTypes';
 import type {Intention} from '../readIntention';
 import type {ScriptRequest} from '../scriptRequest';
-import {createSlotAffirmations, fillFrame, pairFrames} from './fillFrames';
-import {reportStatement} from './reportStatement';
+import {createAcknowledgement} from './createAcknowledgement';
+import {createSlotAffirmations, fillFrame} from './fillFrames';
 import {selectOwnAffirmations} from './selectOwnAffirmations';
-import {isAffirmable, isAim, selectSlots} from './selectSlots';
+import {selectSlots} from './selectSlots';
 
 /** Everything of the user's own that a script may contain. */
 export interface Personalization {
@@ -33,33 +32,6 @@ export const NO_PERSONALIZATION: Personalization = {
   acknowledgement: [],
   profileAffirmations: [],
 };
-
-/** What is happening, in the user's words, and then what they want. */
-async function createAcknowledgement(
-  text: string,
-  slots: readonly Slot[],
-  random: Random,
-): Promise<ScriptLine[]> {
-  const cleanedText = await cleanText(text);
-  const statement = (await hasHarmfulGoal(cleanedText, 'rawText'))
-    ? null
-    : await reportStatement(cleanedText);
-  const [lead] = pairFrames(slots, frames => frames.acknowledgements, random);
-  if (lead === undefined) {
-    return statement === null ? [] : [statement];
-  }
-  const leadPhrase = convertToSecondPerson(lead.phrase);
-  const leadLine = fillFrame(lead.frame, leadPhrase);
-  if (statement === null) {
-    return [leadLine];
-  }
-  if (!isAim(slots[0])) {
-    return [statement];
-  }
-  return statement.line.includes(leadPhrase)
-    ? [leadLine]
-    : [statement, leadLine];
-}
 
 /** The focus contributes one slot, if it is safe, related to the intention and not already in it. */
 async function findFocusSlots(
@@ -86,7 +58,9 @@ export async function personalize(
   {texts, themes, usedThemes}: Intention,
   random: Random,
 ): Promise<Personalization> {
-  const extractedSlots = await Promise.all(texts.map(extractSlots));
+  const extractedSlots = await Promise.all(
+    texts.map(text => extractSlots(text, themes[0])),
+  );
   const slots = selectSlots(extractedSlots.flat(), themes[0]);
   const focusSlots = await findFocusSlots(request.focus, themes, slots);
   const focusLines = focusSlots
@@ -100,7 +74,7 @@ export async function personalize(
   return {
     slots,
     acknowledgement: [
-      ...(await createAcknowledgement(request.text, slots, random)),
+      ...(await createAcknowledgement(request.text, slots, themes[0], random)),
       ...focusLines,
     ],
     profileAffirmations: [

@@ -9,9 +9,9 @@ import {screenText} from '../../safety/screenText';
 import {classifyThemes} from '../../text/classifyThemes';
 import {cleanText} from '../../text/cleanText';
 import {hasHarmfulGoal} from '../../text/hasHarmfulGoal';
+import {isPositiveText} from '../../text/isPositiveText';
 import {joinTokens, splitClauses} from '../../text/slots/tokens';
 import {capitalizeText} from '../../text/words';
-import {isPositiveText} from './isPositiveText';
 
 /** Each candidate costs one run of the encoder. */
 const MAX_CANDIDATE_COUNT = 10;

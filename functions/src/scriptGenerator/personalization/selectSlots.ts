@@ -1,26 +1,25 @@
 import {FRAMES} from '@sotto/content/frames';
+import type {SlotType} from '@sotto/content/frames';
 import type {ThemeId} from '@sotto/domain/themes';
 
 import type {Slot} from '../../text/extractSlots';
+import {isAffirmable, isAim} from '../../text/slots/slotTypes';
 import {scoreKeywords} from '../../text/themeKeywords';
-import {isPositiveText} from './isPositiveText';
 
-const MAX_SLOT_COUNT = 5;
-/** A long text mentions things in passing. */
-const MAX_OFF_THEME_SLOT_COUNT = 1;
+const MAX_SLOT_COUNT = 4;
+/** Outside the theme's vocabulary, these are usually mentioned in passing. */
+const INCIDENTAL_TYPES: SlotType[] = [
+  'situation',
+  'activity',
+  'quality',
+  'topic',
+  'feeling',
+  'mood',
+];
 const TYPE_ORDER = Object.keys(FRAMES);
 
 /** In these themes a person whom the user mentions may be dead or out of reach. */
 const ABSENCE_THEMES: ThemeId[] = ['grief', 'heartbreak', 'past', 'loneliness'];
-
-/** True for a slot that says what the user wants to do or to stop doing. */
-export function isAim({type}: Slot): boolean {
-  return type === 'goal' || type === 'challenge' || type === 'habit';
-}
-
-export function isAffirmable({type, phrase}: Slot): boolean {
-  return FRAMES[type].affirmations.length > 0 && isPositiveText(phrase);
-}
 
 function adaptToTheme(slot: Slot, themeId: ThemeId): Slot {
   if (!ABSENCE_THEMES.includes(themeId)) {
@@ -46,25 +45,39 @@ function isRedundant(
   );
 }
 
-/** Orders `slots` by relevance: aims, then the theme's own vocabulary, then by type. */
-export function selectSlots(slots: readonly Slot[], themeId: ThemeId): Slot[] {
-  const orderedSlots = slots
-    .filter((slot, index) => !isRedundant(slot, index, slots))
+function listStatedSlots(slots: readonly Slot[], themeId: ThemeId): Slot[] {
+  return slots
+    .filter(({isInferred}) => !isInferred)
+    .filter(
+      (slot, index, statedSlots) => !isRedundant(slot, index, statedSlots),
+    )
     .map(slot => adaptToTheme(slot, themeId))
     .sort(
       (first, second) =>
         TYPE_ORDER.indexOf(first.type) - TYPE_ORDER.indexOf(second.type),
     );
-  const isOnTheme = ({phrase}: Slot): boolean =>
-    scoreKeywords(phrase.toLowerCase(), themeId) > 0;
-  const mentions = orderedSlots.filter(slot => !isAim(slot));
-  const centralSlots = [
-    ...orderedSlots.filter(isAim),
-    ...mentions.filter(isOnTheme),
+}
+
+/** Orders `slots` by relevance: aims, then the theme's own vocabulary, then one other mention. */
+export function selectSlots(slots: readonly Slot[], themeId: ThemeId): Slot[] {
+  const statedSlots = listStatedSlots(slots, themeId);
+  const isCentral = (slot: Slot): boolean =>
+    isAim(slot) || scoreKeywords(slot.phrase.toLowerCase(), themeId) > 0;
+  const otherSlots = statedSlots.filter(slot => !isCentral(slot));
+  const selectedSlots = [
+    ...statedSlots.filter(isCentral),
+    ...otherSlots
+      .filter(({type}) => !INCIDENTAL_TYPES.includes(type))
+      .slice(0, 1),
+  ].slice(0, MAX_SLOT_COUNT);
+  if (selectedSlots.some(isAffirmable)) {
+    return selectedSlots;
+  }
+  // A subliminal needs one slot that it can affirm.
+  const reserveSlots = [
+    ...slots.filter(({isInferred}) => isInferred),
+    ...otherSlots.filter(isAffirmable),
   ];
-  const otherSlots = mentions
-    .filter(slot => !isOnTheme(slot))
-    .filter(slot => centralSlots.length === 0 || isAffirmable(slot))
-    .slice(0, MAX_OFF_THEME_SLOT_COUNT);
-  return [...centralSlots, ...otherSlots].slice(0, MAX_SLOT_COUNT);
+  selectedSlots.push(...reserveSlots.slice(0, 1));
+  return selectedSlots.length > 0 ? selectedSlots : otherSlots.slice(0, 1);
 }

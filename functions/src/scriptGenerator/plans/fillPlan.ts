@@ -9,7 +9,7 @@ import type {ScriptLine, SessionFormat} from '@sotto/domain/scripts';
 import {spreadLists} from '../lists';
 
 /** Where a planned pause lies between the renderer's shortest (0) and longest (1). */
-const PAUSE_FRACTION = {waking: 0.65, sleep: 0.9};
+const PAUSE_FRACTION = {waking: 0.65, sleep: 0.8};
 /** A required block's duration relative to its pool's time: brief in a short session, full in a long one. */
 const FIT_LIMITS = {min: 0.45, max: 1.4};
 

@@ -1,5 +1,6 @@
 import {EFT_ROUNDS, EFT_STAGES, STAGE_HEADINGS} from '@sotto/content/stages';
-import type {Passage, TappingRounds} from '@sotto/content/stages';
+import type {Passage} from '@sotto/content/stages';
+import type {Theme} from '@sotto/content/themes';
 import {TAP_POINT_LABELS, TAP_POINTS} from '@sotto/domain/scripts';
 import type {ScriptLine, TapPoint} from '@sotto/domain/scripts';
 
@@ -48,10 +49,10 @@ function createSetup(sources: Sources, {slots}: Personalization): Block {
 }
 
 /** Rounds at one index follow one thought from problem to choice, so they are ordered together. */
-function listSequences(ownerId: string, rounds: TappingRounds): Passage[] {
-  return rounds.problem.map((_, index) => ({
-    id: `${ownerId}-tapping-${index}`,
-    lines: ROUND_TYPES.flatMap(type => rounds[type][index]),
+function listSequences({id, tapping}: Theme): Passage[] {
+  return tapping.problem.map((_, index) => ({
+    id: `${id}-tapping-${index}`,
+    lines: ROUND_TYPES.flatMap(type => tapping[type][index]),
   }));
 }
 
@@ -60,6 +61,14 @@ function extractRounds(sequences: Block[], type: RoundType): Block[] {
     const rounds = splitChunks(sequence.lines, ROUND_POINTS.length);
     return createRound({...sequence, lines: rounds[ROUND_TYPES.indexOf(type)]});
   });
+}
+
+function listGeneralRounds(sources: Sources, type: RoundType): Block[] {
+  const passages = EFT_ROUNDS[type].map((lines, index) => ({
+    id: `eft-${type}-${index}`,
+    lines,
+  }));
+  return sources.orderPassages(passages).map(createRound);
 }
 
 function createSlotRounds(
@@ -88,12 +97,7 @@ function planRounds(
   sources: Sources,
   personalization: Personalization,
 ): Stage[] {
-  const themeSequences = sources.orderThemePassages(theme =>
-    listSequences(theme.id, theme.tapping),
-  );
-  const generalSequences = sources.orderPassages(
-    listSequences('general', EFT_ROUNDS),
-  );
+  const themeSequences = sources.orderThemePassages(listSequences);
   const breaths = sources.orderPassages(EFT_STAGES.breath);
   return ROUND_TYPES.map((type, typeIndex) => {
     const slotRounds = createSlotRounds(sources, personalization, type);
@@ -104,7 +108,7 @@ function planRounds(
         extractRounds(themeSequences, type),
         10,
       ),
-      takeAtLeast(0, extractRounds(generalSequences, type), 7),
+      takeAtLeast(0, listGeneralRounds(sources, type), 6.5),
       takeAtLeast(
         0,
         breaths.filter((_, index) => index % ROUND_TYPES.length === typeIndex),

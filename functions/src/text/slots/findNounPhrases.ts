@@ -10,6 +10,7 @@ const ARTICLES = ['the', 'this', 'these'];
 const UNUSABLE_WORDS = new PhraseSet(
   GRAMMAR.genericNouns,
   GRAMMAR.roles,
+  GRAMMAR.personPronouns,
   WORDS.insults,
 );
 

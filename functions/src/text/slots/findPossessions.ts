@@ -56,5 +56,6 @@ function readPossession(clause: Clause, start: number): Slot[] {
 export function findPossessions(clause: Clause): Slot[] {
   return [...clause.keys()]
     .filter(index => ['my', 'our'].includes(getWord(clause, index)))
+    .filter(index => matchPlainTopic(clause, index) === null)
     .flatMap(index => readPossession(clause, index));
 }

@@ -19,6 +19,7 @@ export const PERSONS = new PhraseSet(
 );
 export const PROBLEMS = new PhraseSet(
   WORDS.problems,
+  owned.absentPerson,
   plain.feeling,
   plain.mood,
   plain.habit,
@@ -73,6 +74,18 @@ function readNoun(clause: Clause, start: number): number | null {
   );
 }
 
+/** Listed modifiers, and at most one other adjective directly before a noun. */
+function skipModifiers(clause: Clause, start: number): number {
+  const index = MODIFIERS.skipEntries(clause, start);
+  const isAdjective =
+    hasTag(clause, index, 'Adjective') &&
+    clause[index].spelling !== null &&
+    !isStopWord(clause[index].word) &&
+    readNoun(clause, index) === null &&
+    readNoun(clause, index + 1) !== null;
+  return isAdjective ? index + 1 : index;
+}
+
 /** A pronoun, an amount, or: determiner? number? modifier* noun noun? */
 export function readNounPhrase(clause: Clause, start: number): number | null {
   const pronounEnd = PRONOUN_OBJECTS.findEnd(clause, start);
@@ -82,7 +95,7 @@ export function readNounPhrase(clause: Clause, start: number): number | null {
   const numberIndex = DETERMINERS.findEnd(clause, start) ?? start;
   const hasNumber = NUMBER.test(getWord(clause, numberIndex));
   const modifierStart = hasNumber ? numberIndex + 1 : numberIndex;
-  const nounStart = MODIFIERS.skipEntries(clause, modifierStart);
+  const nounStart = skipModifiers(clause, modifierStart);
   const nounEnd = readNoun(clause, nounStart);
   if (nounEnd === null) {
     return hasNumber ? modifierStart : null;
@@ -110,11 +123,13 @@ function readAdjunct(clause: Clause, start: number): number | null {
 function isCompletePhrase(clause: Clause, start: number, end: number): boolean {
   const phrase = clause.slice(start, end);
   const nextWord = getWord(clause, end);
-  if (nextWord === '' || GRAMMAR.clauseBoundaries.includes(nextWord)) {
-    return true;
-  }
   const lastWords = phrase.slice(-3).map(({word}) => word);
+  if (nextWord === '' || GRAMMAR.clauseBoundaries.includes(nextWord)) {
+    // A relative clause follows in "the man I love".
+    return !(nextWord === 'i' && lastWords.includes('the'));
+  }
   const isSelfContained =
+    GRAMMAR.completeVerbs.includes(getWord(clause, end - 1)) ||
     (phrase.length > 1 &&
       FINAL_PHRASES.findStart(phrase, phrase.length) !== null) ||
     (lastWords.length === 3 &&

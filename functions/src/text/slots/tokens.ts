@@ -16,7 +16,8 @@ export interface Token {
 /** The tokens between two punctuation marks. */
 export type Clause = readonly Token[];
 
-export const NUMBER = /^\p{Sc}?\d[\d.,:]{0,10}(?:k|am|pm|th|%)?$/u;
+export const NUMBER =
+  /^(?:\p{Sc}?\d[\d.,:]{0,10}(?:k|am|pm|th|%)?|two|three|four|five|six|seven|eight|nine|ten|twelve|twenty|thirty|forty|fifty)$/u;
 
 const BLOCKED_WORDS = new Set(WORDS.blocked);
 

@@ -1,11 +1,13 @@
 import {LINKING_FRAMES} from '@sotto/content/frames';
 import {GRAMMAR, WORDS} from '@sotto/content/lexicon';
 import type {ScriptLine} from '@sotto/domain/scripts';
+import type {ThemeId} from '@sotto/domain/themes';
 
-import {isStopWord} from '../../text/contentStems';
+import {isStopWord, listContentStems} from '../../text/contentStems';
 import {convertToSecondPerson} from '../../text/convertPerson';
 import {joinTokens, splitClauses} from '../../text/slots/tokens';
 import type {Clause} from '../../text/slots/tokens';
+import {scoreKeywords} from '../../text/themeKeywords';
 import {compilePatterns} from '../../text/words';
 import {fillFrame} from './fillFrames';
 
@@ -20,7 +22,7 @@ const UNREPORTABLE_WORD = compilePatterns([
   'your?',
 ]);
 
-function isReportable(clause: Clause): boolean {
+function isReportable(clause: Clause, clauseIndex: number): boolean {
   const text = clause.map(({word}) => word).join(' ');
   const isRunOn = clause.some(
     ({word}, index) =>
@@ -35,6 +37,8 @@ function isReportable(clause: Clause): boolean {
     clause.every(({spelling}) => spelling !== null) &&
     clause.some(({tags}) => tags.has('Verb') && !tags.has('Gerund')) &&
     (!isStopWord(lastWord) || GRAMMAR.finalWords.includes(lastWord)) &&
+    // A later clause such as "I want to mend it" may depend on the one before.
+    listContentStems(text).length > (clauseIndex === 0 ? 0 : 1) &&
     !isRunOn &&
     !UNREPORTABLE_WORD.test(text)
   );
@@ -58,4 +62,24 @@ export async function reportStatement(
 ): Promise<ScriptLine | null> {
   const clauses = await splitClauses(cleanedText.replace(CLAUSE_JOINT, '. '));
   return clauses.filter(isReportable).flatMap(reportClause).at(0) ?? null;
+}
+
+/** For text with no clause to report: names its longest word from the theme's vocabulary. */
+export async function reportKeyword(
+  cleanedText: string,
+  themeId: ThemeId,
+): Promise<ScriptLine | null> {
+  const tokens = (await splitClauses(cleanedText))
+    .flat()
+    .filter(
+      ({word, spelling}) =>
+        spelling !== null &&
+        !isStopWord(word) &&
+        !UNREPORTABLE_WORD.test(word) &&
+        scoreKeywords(word, themeId) > 0,
+    )
+    .sort((first, second) => second.word.length - first.word.length);
+  return tokens.length === 0
+    ? null
+    : fillFrame(LINKING_FRAMES.keyword, joinTokens(tokens.slice(0, 1)));
 }

@@ -1,7 +1,7 @@
 import {WORDS} from '@sotto/content/lexicon';
 
-import {normalizeText} from '../../text/normalizeText';
-import {compilePatterns} from '../../text/words';
+import {normalizeText} from './normalizeText';
+import {compilePatterns} from './words';
 
 const NEGATIVE_WORD = compilePatterns([
   ...WORDS.negations,
