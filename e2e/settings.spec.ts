@@ -4,6 +4,7 @@ import type {Page} from '@playwright/test';
 import {getUserPath} from '@sotto/domain/paths';
 import {getFirestore} from 'firebase-admin/firestore';
 
+import {seedCapsule} from '../dev/seed/seedCapsule';
 import {SAMPLE_SCRIPTS} from '../dev/seed/sampleScripts';
 import {seedSession} from '../dev/seed/seedSession';
 import {getReference} from '../functions/src/platform/documents';
@@ -98,4 +99,20 @@ test('the export holds what the user wrote, across pages', async ({page}) => {
     scripts: [{script: SAMPLE_SCRIPTS.meditation}],
   });
   expect(accountData.ledger).toHaveLength(51);
+});
+
+test('the export has the body of a delivered capsule but not of a sealed one', async ({
+  page,
+}) => {
+  const {uid} = await openNewAccount(page);
+  await seedCapsule(uid, {status: 'delivered', body: 'Readable now.'});
+  await seedCapsule(uid, {status: 'sealed'});
+
+  const {capsules} = await exportData(page);
+
+  expect(capsules[0]).toMatchObject({
+    status: 'delivered',
+    body: 'Readable now.',
+  });
+  expect(capsules[1]).not.toHaveProperty('body');
 });

@@ -7,6 +7,10 @@ import {LOOPBACK_HOST} from '../environment';
 import {fakePushSender} from '../push/fakePushSender';
 import {readServerSettings} from './serverSettings';
 
+export const DEV_MASTER_KEYS = [
+  {id: 'dev', key: Buffer.alloc(32, 'dev-capsule-master-key')},
+];
+
 export async function getDevNow(): Promise<number> {
   const {clockOffsetMs} = await readServerSettings();
   return Date.now() + clockOffsetMs;
@@ -40,9 +44,7 @@ export function createDevServices(
     receiptVerifier: fakeReceiptVerifier,
     secrets: {
       getCodeHashKey: () => 'dev-code-hash-key',
-      getCapsuleMasterKeys: () => [
-        {id: 'dev', key: Buffer.alloc(32, 'dev-capsule-master-key')},
-      ],
+      getCapsuleMasterKeys: () => DEV_MASTER_KEYS,
     },
     speechSynthesizer: addForcedFailure(speechSynthesizer),
   };

@@ -54,6 +54,8 @@ export const motion = {
   sheetMs: 320,
   fadeMs: 600,
   pulseMs: 1200,
+  /** Sealing or opening a time capsule. */
+  envelopeMs: 2200,
   /** One in-breath or one out-breath. */
   breathMs: 5000,
 } as const;

@@ -103,6 +103,11 @@ textarea {
 #dev-panel button:disabled {
   opacity: 0.5;
 }
+#dev-panel .notification {
+  display: grid;
+  width: 100%;
+  text-align: left;
+}
 #dev-panel [role='alert'] {
   color: #ffc7bd;
 }

@@ -1,5 +1,6 @@
 import {requestCodeContract} from '@sotto/domain/auth';
 import {getPresencePath} from '@sotto/domain/live';
+import {registerPushDeviceContract} from '@sotto/domain/notifications';
 import {getUserPath} from '@sotto/domain/paths';
 import {reportContentContract} from '@sotto/domain/reports';
 
@@ -24,6 +25,10 @@ export async function seedEveryFeature(server: TestServer) {
   });
   await seedPracticeHistory(uid);
   await seedCapsuleHistory(uid);
+  await server.callFunction(uid, registerPushDeviceContract, {
+    token: 'token-1',
+    scheduledCapsuleIds: [],
+  });
   await seedGuideHistory(uid);
   await getReference(getUserPath(uid, 'favourites', 'item-1')).set({
     createdAt: new Date(),

@@ -1,3 +1,5 @@
+import {createCapsuleNotification} from '@sotto/content/notifications';
+
 import {createTestServices} from '../../../dev/testing/app/createTestServices';
 import {getAccountKey} from '../storage/storedValue';
 import {clearDeviceData} from './clearDeviceData';
@@ -67,4 +69,15 @@ test('a cleanup that failed is finished by the next one', async () => {
   await clearDeviceData(scope);
 
   expect(scope.files.contents.size).toBe(0);
+});
+
+test('an involuntary sign-out cancels scheduled notifications', async () => {
+  const scope = await createUsedDevice();
+  await scope.push.schedule(
+    createCapsuleNotification('first', Date.parse('2030-01-01')),
+  );
+
+  await clearDeviceData(scope);
+
+  expect(await scope.push.getScheduledIds()).toEqual([]);
 });

@@ -35,4 +35,5 @@ export async function clearDeviceData(services: DeviceServices): Promise<void> {
     await removeAccountData(services, uid);
     await storage.removeItem(DEVICE_KEYS.signedOutUid);
   }
+  await services.push.cancelAll();
 }

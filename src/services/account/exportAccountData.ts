@@ -2,6 +2,7 @@ import type {Profile} from '@sotto/domain/profile';
 import {getLocalDate} from '@sotto/domain/time';
 
 import type {AccountScope} from '../AccountScope';
+import {readCapsuleBody} from '../capsules/readCapsuleBody';
 import {type ExportedRow, readAllRows} from './readAllRows';
 
 const FORMAT_VERSION = 1;
@@ -40,7 +41,11 @@ async function readConversations(scope: AccountScope): Promise<ExportedRow[]> {
 }
 
 async function readCapsules(scope: AccountScope): Promise<ExportedRow[]> {
-  return readAllRows(scope, 'capsules');
+  const capsules = await readAllRows(scope, 'capsules');
+  for (const capsule of capsules.filter(({status}) => status !== 'sealed')) {
+    capsule.body = await readCapsuleBody(scope, capsule.id);
+  }
+  return capsules;
 }
 
 /** Reads as the user, so the rules withhold the body of a sealed capsule here too. */

@@ -13,6 +13,7 @@ import {
 import moment from 'moment';
 
 import {formatDuration} from '../format/formatDuration';
+import {formatTime} from '../format/formatTime';
 
 const DAY_NAMES = new Map([
   [-1, 'Yesterday'],
@@ -22,7 +23,7 @@ const DAY_NAMES = new Map([
 
 /** "8:00 PM". */
 export function formatSlotTime(slot: LiveSlot): string {
-  return moment.utc(LIVE_SLOT_TIMES[slot], 'HH:mm').format('h:mm A');
+  return formatTime(LIVE_SLOT_TIMES[slot]);
 }
 
 /** "Tomorrow, 8:00 AM". */

@@ -1,1 +1,7 @@
-export const capsuleReducers = {};
+import {capsulesSlice} from './capsulesSlice';
+import {remindersSlice} from './remindersSlice';
+
+export const capsuleReducers = {
+  capsules: capsulesSlice.reducer,
+  reminders: remindersSlice.reducer,
+};

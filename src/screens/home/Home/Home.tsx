@@ -3,9 +3,11 @@ import {MINUTE_MS} from '@sotto/domain/time';
 import moment from 'moment-timezone';
 import type {ReactElement} from 'react';
 
+import {DeliveredCapsuleCard} from '../../../components/features/capsules/DeliveredCapsuleCard';
 import {NextLiveCard} from '../../../components/features/live/NextLiveCard';
 import {CreditBadge} from '../../../components/features/membership/CreditBadge';
 import {MembershipNotice} from '../../../components/features/membership/MembershipNotice';
+import {TrialReminderPrompt} from '../../../components/features/reminders/TrialReminderPrompt';
 import {Row, Screen, TabHeader} from '../../../components/layout';
 import {IconButton} from '../../../components/ui';
 import {useMembership} from '../../../hooks/account/useMembership';
@@ -46,10 +48,12 @@ export function Home(): ReactElement {
         <CreditBadge />
       </Row>
       <MembershipNotice />
+      <DeliveredCapsuleCard />
       {hasAccess ? <TodayCard /> : <ResetCard />}
       <Shortcuts />
       <NextLiveCard />
       {canReflect && <EveningReflection />}
+      <TrialReminderPrompt />
     </Screen>
   );
 }

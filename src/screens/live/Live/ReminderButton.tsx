@@ -1,16 +1,26 @@
 import type {LiveSlot} from '@sotto/domain/live';
 import type {ReactElement} from 'react';
 
+import {PermissionNotice} from '../../../components/features/reminders/PermissionNotice';
 import {Button} from '../../../components/ui';
-import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {ROUTES} from '../../../navigation/routes';
+import {useLiveReminder} from '../../../hooks/reminders/useLiveReminder';
 
 export function ReminderButton({slot}: {slot: LiveSlot}): ReactElement {
-  const navigation = useAppNavigation();
+  const {isEnabled, toggleReminder} = useLiveReminder(slot);
   return (
-    <Button
-      label={`Remind me each ${slot}`}
-      onPress={() => navigation.navigate(ROUTES.REMINDERS)}
-    />
+    <>
+      {isEnabled && <PermissionNotice subject="reminder" />}
+      {isEnabled ? (
+        <Button
+          label="Reminder on"
+          accessibilityHint={`Turns off the ${slot} reminder`}
+          icon="bell-ring"
+          variant="outline"
+          onPress={toggleReminder}
+        />
+      ) : (
+        <Button label={`Remind me each ${slot}`} onPress={toggleReminder} />
+      )}
+    </>
   );
 }

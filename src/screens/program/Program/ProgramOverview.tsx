@@ -2,6 +2,7 @@ import {PHASES} from '@sotto/content/program';
 import {type Enrollment, isProgramFinished} from '@sotto/domain/practice';
 import type {ReactElement} from 'react';
 
+import {ReminderPrompt} from '../../../components/features/reminders/ReminderPrompt';
 import {Button} from '../../../components/ui';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useToday} from '../../../hooks/useToday';
@@ -34,6 +35,7 @@ export function ProgramOverview({
   return (
     <>
       <CurrentDay enrollment={enrollment} />
+      <ReminderPrompt />
       {phaseCards}
       <Button
         label="Start over with a new focus"

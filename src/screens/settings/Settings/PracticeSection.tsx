@@ -10,6 +10,11 @@ import {useAppSelector} from '../../../store/typedHooks';
 export function PracticeSection(): ReactElement {
   const navigation = useAppNavigation();
   const {reminderTime, reflectionReminderTime} = useProfile();
+  const {liveSlots, permissionStatus} = useAppSelector(
+    state => state.reminders,
+  );
+  const hasReminder =
+    Boolean(reminderTime || reflectionReminderTime) || liveSlots.length > 0;
   const widgetCount = useAppSelector(state =>
     countWidgetAffirmations(state.account.affirmations),
   );
@@ -29,7 +34,7 @@ export function PracticeSection(): ReactElement {
       <ListRow
         icon="bell"
         title="Reminders"
-        value={reminderTime || reflectionReminderTime ? 'On' : 'Off'}
+        value={hasReminder && permissionStatus === 'granted' ? 'On' : 'Off'}
         onPress={() => navigation.navigate(ROUTES.REMINDERS)}
       />
       <ListRow

@@ -1,0 +1,1 @@
+export {dequeuePushes} from '../../push/fakePushSender';

@@ -1,0 +1,4 @@
+export * from './capsule';
+export * from './contracts';
+export * from './delivery';
+export * from './encryptedBody';

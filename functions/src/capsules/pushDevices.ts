@@ -1,0 +1,69 @@
+import {createCapsuleNotification} from '@sotto/content/notifications';
+import {type PushDevice, pushDeviceSchema} from '@sotto/domain/notifications';
+import {getPrivatePath} from '@sotto/domain/paths';
+import type {Transaction} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import {z} from 'zod';
+
+import type {ServerContext, UserContext} from '../platform/context';
+import {
+  getReference,
+  readDocument,
+  runUserTransaction,
+} from '../platform/documents';
+
+const MAX_DEVICE_COUNT = 10;
+
+/** The most recently registered device is first. */
+const deviceListSchema = z.object({devices: z.array(pushDeviceSchema)});
+
+function getDeviceListPath(uid: string): string {
+  return getPrivatePath(uid, 'pushDevices');
+}
+
+async function readPushDevices(
+  uid: string,
+  transaction?: Transaction,
+): Promise<PushDevice[]> {
+  const deviceList = await readDocument(
+    getDeviceListPath(uid),
+    deviceListSchema,
+    transaction,
+  );
+  return deviceList?.devices ?? [];
+}
+
+export async function registerPushDevice(
+  {uid}: UserContext,
+  device: PushDevice,
+): Promise<Record<string, never>> {
+  await runUserTransaction(uid, async transaction => {
+    const devices = await readPushDevices(uid, transaction);
+    const otherDevices = devices.filter(({token}) => token !== device.token);
+    transaction.set(getReference(getDeviceListPath(uid)), {
+      devices: [device, ...otherDevices].slice(0, MAX_DEVICE_COUNT),
+    });
+  });
+  return {};
+}
+
+/** Pushes to each device that has no local notification for the capsule. A failed push is not repeated. */
+export async function sendCapsulePushes(
+  {services, nowMs}: ServerContext,
+  uid: string,
+  capsuleId: string,
+): Promise<void> {
+  const notification = createCapsuleNotification(capsuleId, nowMs);
+  const devices = await readPushDevices(uid);
+  await Promise.all(
+    devices
+      .filter(device => !device.scheduledCapsuleIds.includes(capsuleId))
+      .map(({token}) =>
+        services.pushSender
+          .sendPush(token, notification)
+          .catch(error =>
+            logger.warn(`Push failed for capsuleId=${capsuleId}`, error),
+          ),
+      ),
+  );
+}

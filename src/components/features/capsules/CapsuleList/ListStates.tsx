@@ -1,0 +1,87 @@
+import {canWriteJournal} from '@sotto/domain/practice';
+import type {ReactElement} from 'react';
+
+import {useMembership} from '../../../../hooks/account/useMembership';
+import {useAppNavigation} from '../../../../hooks/useAppNavigation';
+import {useIsOnline} from '../../../../hooks/useIsOnline';
+import {ROUTES} from '../../../../navigation/routes';
+import {Stack} from '../../../layout';
+import {
+  CoverCard,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  LoadingState,
+  Notice,
+} from '../../../ui';
+import {WRITING_ARTWORK} from '../capsuleArtwork';
+import {CapsuleLock} from '../CapsuleLock';
+import {styles} from './styles';
+import type {CapsuleListModel} from './useCapsuleList';
+
+export function ListHeader({
+  errorMessage,
+  retry,
+}: CapsuleListModel): ReactElement {
+  const navigation = useAppNavigation();
+  const openEditor = (): void => navigation.navigate(ROUTES.CAPSULE_EDITOR);
+  return (
+    <Stack gap="md" style={styles.item}>
+      {errorMessage ? (
+        <Notice
+          variant="error"
+          message={errorMessage}
+          action={{label: 'Try again', onPress: retry}}
+        />
+      ) : null}
+      <CoverCard
+        artwork={WRITING_ARTWORK}
+        title="Write to your future self"
+        subtitle="Sealed until the day you choose"
+        onPress={openEditor}
+        trailing={
+          <IconButton
+            icon="feather"
+            variant="primary"
+            accessibilityLabel="Write a letter"
+            onPress={openEditor}
+          />
+        }
+      />
+    </Stack>
+  );
+}
+
+export function ListPlaceholder({
+  isLoaded,
+  errorMessage,
+  retry,
+}: CapsuleListModel): ReactElement {
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  if (!canWriteJournal(useMembership().status)) {
+    return <CapsuleLock />;
+  }
+  if (errorMessage) {
+    return <ErrorState message={errorMessage} onRetry={retry} />;
+  }
+  if (!isLoaded && isOnline) {
+    return <LoadingState shape="list" onRetry={retry} />;
+  }
+  return (
+    <EmptyState
+      artwork={WRITING_ARTWORK}
+      icon="mail"
+      title="Write to your future self"
+      message={
+        isLoaded
+          ? 'Seal a letter today. It comes back on the morning you choose, up to ten years from now.'
+          : 'Your letters will load when you’re back online. You can start a new one now.'
+      }
+      action={{
+        label: 'Write a letter',
+        onPress: () => navigation.navigate(ROUTES.CAPSULE_EDITOR),
+      }}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export {CapsuleLock} from './CapsuleLock';

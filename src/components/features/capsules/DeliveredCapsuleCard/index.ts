@@ -1,0 +1,1 @@
+export {DeliveredCapsuleCard} from './DeliveredCapsuleCard';

@@ -1,0 +1,1 @@
+export {EnvelopeScene} from './EnvelopeScene';

@@ -1,0 +1,1 @@
+export {ReminderPrompt} from './ReminderPrompt';

@@ -1,0 +1,1 @@
+export {TrialReminderPrompt} from './TrialReminderPrompt';

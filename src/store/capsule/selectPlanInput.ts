@@ -1,0 +1,46 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import type {PlanInput} from '../../services/reminders/PlanInput';
+import type {RootState} from '../createAccountStore';
+import {selectEnrollment} from '../practice/selectEnrollment';
+import {capsulesSlice} from './capsulesSlice';
+
+const selectReflectionDates = createSelector(
+  [
+    (state: RootState) => state.practice.recentReflections,
+    (state: RootState) => state.practice.queuedItems,
+  ],
+  (reflections, queuedItems) =>
+    [...reflections, ...queuedItems]
+      .filter(({programDay}) => programDay === null)
+      .map(({date}) => date),
+);
+
+export const selectPlanInput = createSelector(
+  [
+    (state: RootState) => state.account.profile,
+    (state: RootState) => state.account.entitlement,
+    (state: RootState) => state.reminders,
+    capsulesSlice.selectors.selectCapsules,
+    selectEnrollment,
+    selectReflectionDates,
+  ],
+  (
+    profile,
+    entitlement,
+    reminders,
+    capsules,
+    enrollment,
+    reflectionDates,
+  ): PlanInput => ({
+    isPermissionGranted: reminders.permissionStatus === 'granted',
+    entitlement: entitlement ?? null,
+    capsules,
+    practiceTime: profile?.reminderTime ?? null,
+    reflectionTime: profile?.reflectionReminderTime ?? null,
+    liveSlots: reminders.liveSlots,
+    isTrialReminderEnabled: reminders.isTrialReminderEnabled,
+    program: enrollment ?? null,
+    reflectionDates,
+  }),
+);
