@@ -121,7 +121,7 @@ test('catalog: Library', async ({page}) => {
   await pressButton(page, /^The jar of river water/);
   await captureWhenVisible(page, 'undisturbed', 'library-item');
   await setDevSetting(page, 'Network', 'offline');
-  await captureWhenVisible(page, 'isn’t downloaded', 'library-item-offline');
+  await captureWhenVisible(page, 'Not downloaded', 'library-item-offline');
   await setDevSetting(page, 'Network', 'online');
   await pressButton(page, 'Download');
   await pressButton(page, 'Remove download');
