@@ -5,6 +5,7 @@ import {createDevClock} from '../fakes/createDevClock';
 import {createFakeHaptics} from '../fakes/createFakeHaptics';
 import {createFakeNetwork} from '../fakes/createFakeNetwork';
 import {createFakePermissions} from '../fakes/createFakePermissions';
+import {createFakeWidget} from '../fakes/createFakeWidget';
 import {createMemoryStorage} from '../fakes/createMemoryStorage';
 import {createPreviewBilling} from './services/billing';
 import {createPreviewFiles} from './services/files';
@@ -17,7 +18,6 @@ import {createPreviewSoundPlayer} from './services/soundPlayer';
 import {createPreviewTranscriber} from './services/transcriber';
 import {previewViews} from './services/views';
 import {createPreviewVoicePlayer} from './services/voicePlayer';
-import {createPreviewWidget} from './services/widget';
 import {LAUNCHER_URL, networkSetting, permissionSettings} from './settings';
 
 export async function createPreviewServices(): Promise<DeviceServices> {
@@ -41,6 +41,6 @@ export async function createPreviewServices(): Promise<DeviceServices> {
     transcriber: createPreviewTranscriber(),
     views: previewViews,
     voicePlayer: createPreviewVoicePlayer(),
-    widget: createPreviewWidget(),
+    widget: createFakeWidget(),
   };
 }

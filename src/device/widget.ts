@@ -1,1 +1,4 @@
-export interface Widget {}
+export interface Widget {
+  /** Stores `texts` where the home-screen widget reads them, and requests its update. */
+  setAffirmations(texts: string[]): Promise<void>;
+}

@@ -81,3 +81,20 @@ test('an involuntary sign-out cancels scheduled notifications', async () => {
 
   expect(await scope.push.getScheduledIds()).toEqual([]);
 });
+
+test('sign-out empties the widget', async () => {
+  const scope = await createUsedDevice();
+
+  await signOutAccount(scope);
+  await clearDeviceData(scope);
+
+  expect(scope.widget.updates).toEqual([[]]);
+});
+
+test('an involuntary sign-out empties the widget', async () => {
+  const scope = await createUsedDevice();
+
+  await clearDeviceData(scope);
+
+  expect(scope.widget.updates).toEqual([[]]);
+});

@@ -20,11 +20,8 @@ async function removeAccountData(
   ]);
 }
 
-/**
- * Runs whenever the app is signed out, so it also resumes after an interruption.
- * An involuntary sign-out records no signedOutUid, which keeps drafts and the queue.
- */
-export async function clearDeviceData(services: DeviceServices): Promise<void> {
+/** An involuntary sign-out records no signedOutUid, which keeps drafts and the queue. */
+async function removeSignedOutAccount(services: DeviceServices): Promise<void> {
   const {storage} = services;
   const uid = await readStoredValue(
     storage,
@@ -35,5 +32,13 @@ export async function clearDeviceData(services: DeviceServices): Promise<void> {
     await removeAccountData(services, uid);
     await storage.removeItem(DEVICE_KEYS.signedOutUid);
   }
-  await services.push.cancelAll();
+}
+
+/** Runs whenever the app is signed out, so it also resumes after an interruption. */
+export async function clearDeviceData(services: DeviceServices): Promise<void> {
+  await Promise.all([
+    removeSignedOutAccount(services),
+    services.push.cancelAll(),
+    services.widget.setAffirmations([]),
+  ]);
 }

@@ -75,3 +75,9 @@ test('text that failed to save is there when the editor reopens', async () => {
     'I rest when I need to.',
   );
 });
+
+test('the widget preview shows a flagged affirmation', async () => {
+  await renderAffirmations(1);
+
+  expect(screen.getByLabelText('Widget preview: Line 1')).toBeOnTheScreen();
+});

@@ -70,7 +70,7 @@ export function Affirmations(): ReactElement {
         />
       ) : (
         <>
-          <WidgetSummary affirmations={affirmations} />
+          <WidgetSummary />
           <SectionHeader
             title="In your words"
             action={rows.length > 1 || isReordering ? reorderAction : undefined}

@@ -1,29 +1,26 @@
-import {countWidgetAffirmations} from '@sotto/domain/account';
-import {
-  type Affirmation,
-  MAX_WIDGET_AFFIRMATION_COUNT,
-} from '@sotto/domain/profile';
+import {MAX_WIDGET_AFFIRMATION_COUNT} from '@sotto/domain/profile';
 import type {ReactElement} from 'react';
 
-import {type ArtworkSource, MediaRow} from '../../../components/ui';
+import {WidgetPreview} from '../../../components/features/widget/WidgetPreview';
+import {Stack} from '../../../components/layout';
+import {AppText} from '../../../components/ui';
+import {useWidgetTexts} from '../../../hooks/widget/useWidgetTexts';
 
-const ARTWORK: ArtworkSource = {
-  modality: 'subliminal',
-  seed: 'widget',
-  scene: 'lake',
-};
-
-export function WidgetSummary({
-  affirmations,
-}: {
-  affirmations: Affirmation[];
-}): ReactElement {
+export function WidgetSummary(): ReactElement {
+  const texts = useWidgetTexts();
   return (
-    <MediaRow
-      isCard
-      artwork={ARTWORK}
-      title={`${countWidgetAffirmations(affirmations)} of ${MAX_WIDGET_AFFIRMATION_COUNT} on your widget`}
-      subtitle="Switch on the ones you want to see on your home screen."
-    />
+    <Stack gap="md">
+      <WidgetPreview texts={texts} />
+      <Stack gap="xs">
+        <AppText variant="label" align="center">
+          {`${texts.length} of ${MAX_WIDGET_AFFIRMATION_COUNT} on your widget`}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" align="center">
+          {texts.length === 0
+            ? 'Switch on the ones you want to see on your home screen.'
+            : 'To add it, touch and hold your home screen and look for Sotto among the widgets.'}
+        </AppText>
+      </Stack>
+    </Stack>
   );
 }

@@ -1,3 +1,18 @@
+import {useEffect} from 'react';
+
+import {useDeviceServices} from '../../../../hooks/useDeviceServices';
+import {useWidgetTexts} from '../../../../hooks/widget/useWidgetTexts';
+import {useWidgetTap} from './useWidgetTap';
+
 export function WidgetSync(): null {
+  const {widget} = useDeviceServices();
+  const texts = useWidgetTexts();
+
+  useEffect(() => {
+    // A failed update is repeated at the next change or launch.
+    Promise.allSettled([widget.setAffirmations(texts)]);
+  }, [widget, texts]);
+  useWidgetTap();
+
   return null;
 }

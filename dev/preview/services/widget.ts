@@ -1,5 +1,0 @@
-import type {Widget} from '../../../src/device/widget';
-
-export function createPreviewWidget(): Widget {
-  return {};
-}
