@@ -1,9 +1,10 @@
-import {GoogleSignin} from '@react-native-google-signin/google-signin';
-
 import appConfig from '../../../app.config.json';
 import type {IdentityToken} from '../platformSignIn';
 
 export async function requestGoogleToken(): Promise<IdentityToken | null> {
+  // The library throws on import where it is not linked, and iOS does not link it.
+  const {GoogleSignin} =
+    await import('@react-native-google-signin/google-signin');
   GoogleSignin.configure({webClientId: appConfig.googleWebClientId});
   await GoogleSignin.hasPlayServices();
   const response = await GoogleSignin.signIn();
