@@ -1,7 +1,11 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
-import {type BuildContext, context as createBuildContext} from 'esbuild';
+import {
+  type BuildContext,
+  context as createBuildContext,
+  type Plugin,
+} from 'esbuild';
 
 import domainPackage from '../../domain/package.json';
 import functionsPackage from '../../functions/package.json';
@@ -34,10 +38,11 @@ async function writePackageFile(outputDirectory: string): Promise<void> {
 export async function createFunctionsBuild(
   entryFile: string,
   outputDirectory: string,
-): Promise<BuildContext<{metafile: true}>> {
+  plugins: Plugin[] = [],
+): Promise<BuildContext> {
   await mkdir(outputDirectory, {recursive: true});
   await writePackageFile(outputDirectory);
-  await buildSpeechRuntime(path.join(outputDirectory, 'speech'));
+  await buildSpeechRuntime(path.join(outputDirectory, 'speech'), plugins);
   return createBuildContext({
     absWorkingDir: PROJECT_ROOT,
     entryPoints: [entryFile],
@@ -46,6 +51,6 @@ export async function createFunctionsBuild(
     platform: 'node',
     target: 'node20',
     external: Object.keys(externalDependencies),
-    metafile: true,
+    plugins,
   });
 }

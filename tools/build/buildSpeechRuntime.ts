@@ -1,7 +1,7 @@
 import {cp, mkdir, mkdtemp, readdir, rename, rmdir} from 'node:fs/promises';
 import path from 'node:path';
 
-import {build} from 'esbuild';
+import {build, type Plugin} from 'esbuild';
 
 import {dependencies} from '../../functions/package.json';
 import {createSpeechSynthesizer} from '../../functions/src/speech/createSpeechSynthesizer';
@@ -18,6 +18,7 @@ export const VOICE_DATA_DIRECTORY = path.join(
 /** Writes the bundled worker and the voice files. `outputDirectory` must be able to resolve node_modules. */
 export async function buildSpeechRuntime(
   outputDirectory: string,
+  plugins: Plugin[] = [],
 ): Promise<void> {
   await cp(VOICE_DATA_DIRECTORY, outputDirectory, {recursive: true});
   await build({
@@ -27,6 +28,7 @@ export async function buildSpeechRuntime(
     platform: 'node',
     format: 'cjs',
     target: 'node20',
+    plugins,
     external: Object.keys(dependencies).filter(
       name => !name.startsWith('@sotto/'),
     ),
