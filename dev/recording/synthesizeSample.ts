@@ -10,7 +10,8 @@ const SPEAKER_FILTER = 'asetrate=20000';
 const FILTERS: Record<SampleKind, string> = {
   clear: SPEAKER_FILTER,
   silent: 'volume=0',
-  clipped: `${SPEAKER_FILTER},volume=24dB:precision=fixed`,
+  // The conversion to 16 bits saturates, as a phone's input does.
+  clipped: `${SPEAKER_FILTER},volume=24dB,aformat=s16`,
   'wrong-words': SPEAKER_FILTER,
 };
 

@@ -10,6 +10,7 @@ import {seedCapsuleHistory} from '../../seed/seedCapsuleHistory';
 import {seedGuideHistory} from '../../seed/seedGuideHistory';
 import {seedPracticeHistory} from '../../seed/seedPracticeHistory';
 import {seedSession} from '../../seed/seedSession';
+import {createTestClone} from './createTestClone';
 import type {TestServer} from './createTestServer';
 
 /** Creates a member who has data in every feature. A new feature adds its data here. */
@@ -23,6 +24,7 @@ export async function seedEveryFeature(server: TestServer) {
     reason: 'other',
     comment: 'The second line is unclear.',
   });
+  await createTestClone(server, uid).enroll();
   await seedPracticeHistory(uid);
   await seedCapsuleHistory(uid);
   await server.callFunction(uid, registerPushDeviceContract, {
