@@ -46,7 +46,7 @@ export function CloneContent({
     }
     if (!hasAccess) {
       return (
-        <CloneScreen>
+        <CloneScreen hasArtwork={false}>
           <MembershipLock feature="clone" />
         </CloneScreen>
       );

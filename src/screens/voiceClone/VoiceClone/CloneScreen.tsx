@@ -6,13 +6,15 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 
 const ARTWORK: ArtworkSource = {
   modality: 'subliminal',
-  seed: 'voice-clone',
+  seed: 'own-voice',
   scene: 'ridges',
   showDisc: false,
 };
 
 interface CloneScreenProps {
   title?: string;
+  /** False for a state that has its own illustration. */
+  hasArtwork?: boolean;
   trailing?: ReactNode;
   /** Pinned under the title. */
   progress?: ReactNode;
@@ -22,6 +24,7 @@ interface CloneScreenProps {
 
 export function CloneScreen({
   title = 'Voice clone',
+  hasArtwork = true,
   trailing,
   progress,
   ...screenProps
@@ -37,5 +40,11 @@ export function CloneScreen({
       {progress}
     </>
   );
-  return <Screen artwork={ARTWORK} header={header} {...screenProps} />;
+  return (
+    <Screen
+      artwork={hasArtwork ? ARTWORK : undefined}
+      header={header}
+      {...screenProps}
+    />
+  );
 }

@@ -20,7 +20,7 @@ interface PromptStepProps extends Omit<TakeControlsProps, 'hint'> {
   failure: CloneFailure | null;
 }
 
-const DEFAULT_HINT = `Somewhere quiet, with the phone a hand’s length away. You have ${PROMPT_DURATION_SEC} seconds.`;
+const DEFAULT_HINT = `Find a quiet place and speak naturally. You have ${PROMPT_DURATION_SEC} seconds.`;
 
 export function PromptStep({
   promptIndex,
@@ -33,7 +33,7 @@ export function PromptStep({
   const prompt = ENROLLMENT_PROMPTS[promptIndex];
   const consent = prompt.startsWith(SPOKEN_CONSENT) ? SPOKEN_CONSENT : '';
   // The whole prompt must fit, because nobody can scroll while reading against a countdown.
-  const variant = isCompact ? 'bodyLarge' : 'spokenLarge';
+  const variant = isCompact ? 'spoken' : 'spokenLarge';
   useAnnouncement(title);
 
   return (

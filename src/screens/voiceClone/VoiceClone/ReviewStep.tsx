@@ -15,7 +15,7 @@ import type {Takes} from './useTakes';
 
 const INTRODUCTION = {
   title: 'Ready to send',
-  message: 'Listen once more if you like, or tap a recording to redo it.',
+  message: 'Listen back, or tap one to redo it.',
 };
 
 interface ReviewStepProps {

@@ -3,13 +3,15 @@ import {useWindowDimensions} from 'react-native';
 
 import {Stack} from '../../../components/layout';
 import {AppText, BreathingRing, useAnnouncement} from '../../../components/ui';
+import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
 import {styles} from './styles';
 
-const RING_TO_WINDOW_HEIGHT_RATIOS = {small: 0.13, large: 0.22};
+const RING_TO_WINDOW_HEIGHT_RATIOS = {small: 0.13, large: 0.2};
 
 interface StatusHeroProps {
   title: string;
   message?: string;
+  /** A short screen leaves a small ring out, to make room for the content below. */
   size?: keyof typeof RING_TO_WINDOW_HEIGHT_RATIOS;
   /** Drawn inside the ring. */
   children: ReactNode;
@@ -22,27 +24,28 @@ export function StatusHero({
   children,
 }: StatusHeroProps): ReactElement {
   const {height} = useWindowDimensions();
+  const {isCompact} = usePlayerLayout();
   useAnnouncement(title);
   return (
-    <Stack
-      align="center"
-      justify="center"
-      gap={size === 'large' ? 'xxl' : 'xl'}
-      style={styles.hero}>
-      <BreathingRing
-        size={Math.round(height * RING_TO_WINDOW_HEIGHT_RATIOS[size])}>
-        {children}
-      </BreathingRing>
-      <Stack gap="sm">
-        <AppText role="heading" variant="title" align="center">
-          {title}
+    <Stack justify="center" gap="sm" style={styles.grow}>
+      {(size === 'large' || !isCompact) && (
+        <Stack
+          align="center"
+          style={isCompact ? styles.compactRing : styles.ring}>
+          <BreathingRing
+            size={Math.round(height * RING_TO_WINDOW_HEIGHT_RATIOS[size])}>
+            {children}
+          </BreathingRing>
+        </Stack>
+      )}
+      <AppText variant={isCompact ? 'heading' : 'title'} align="center">
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textSecondary" align="center">
+          {message}
         </AppText>
-        {message ? (
-          <AppText color="textSecondary" align="center">
-            {message}
-          </AppText>
-        ) : null}
-      </Stack>
+      ) : null}
     </Stack>
   );
 }

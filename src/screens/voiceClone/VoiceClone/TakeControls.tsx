@@ -57,7 +57,7 @@ export function TakeControls({
         <RecordingMeter {...recording} />
         <Button
           label="Done reading"
-          icon="square"
+          icon="check"
           isLoading={recording.status !== 'recording'}
           onPress={recording.stopRecording}
         />

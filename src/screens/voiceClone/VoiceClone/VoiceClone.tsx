@@ -19,7 +19,7 @@ export function VoiceClone(): ReactElement {
 
   if (errorMessage) {
     return (
-      <CloneScreen>
+      <CloneScreen hasArtwork={false}>
         <ErrorState message={errorMessage} onRetry={retry} />
       </CloneScreen>
     );
@@ -28,7 +28,7 @@ export function VoiceClone(): ReactElement {
     return <CloneContent state={data} />;
   }
   return (
-    <CloneScreen>
+    <CloneScreen hasArtwork={isOnline}>
       {isOnline ? (
         <LoadingState shape="card" onRetry={retry} />
       ) : (

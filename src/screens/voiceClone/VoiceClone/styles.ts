@@ -5,7 +5,8 @@ import {colors, radii, sizes, spacing} from '../../../theme';
 export const styles = StyleSheet.create({
   fill: {flex: 1},
   grow: {flexGrow: 1},
-  hero: {flexGrow: 1, paddingTop: spacing.gutter},
+  ring: {paddingVertical: spacing.xl},
+  compactRing: {paddingVertical: spacing.md},
   prompt: {paddingTop: spacing.xxxl},
   meter: {
     flex: 1,
