@@ -6,6 +6,7 @@ import {getFirestore} from 'firebase-admin/firestore';
 
 import {seedCapsule} from '../dev/seed/seedCapsule';
 import {SAMPLE_SCRIPTS} from '../dev/seed/sampleScripts';
+import {seedConversation} from '../dev/seed/seedGuideHistory';
 import {seedSession} from '../dev/seed/seedSession';
 import {getReference} from '../functions/src/platform/documents';
 import {pressButton} from './support/locators';
@@ -85,6 +86,7 @@ test('changes to the affirmation list reach the server', async ({page}) => {
 test('the export holds what the user wrote, across pages', async ({page}) => {
   const {uid, email} = await openNewAccount(page, {status: 'none'});
   const {intention} = await seedSession(uid);
+  await seedConversation(uid, ['Hello']);
   await seedLedger(
     uid,
     Array(51).fill({delta: 1, reason: 'grant', refId: null}),
@@ -96,6 +98,7 @@ test('the export holds what the user wrote, across pages', async ({page}) => {
     email,
     profile: {birthDate: '1990-04-12'},
     sessions: [{intention}],
+    conversations: [{messages: [{text: 'Hello'}, {role: 'guide'}]}],
     scripts: [{script: SAMPLE_SCRIPTS.meditation}],
   });
   expect(accountData.ledger).toHaveLength(51);

@@ -58,7 +58,6 @@ export const conversationSchema = z.object({
   id: idSchema,
   title: z.string(),
   themeId: themeIdSchema.nullable(),
-  messageCount: z.number().int(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
@@ -78,4 +77,9 @@ export function getConversationPath(
 
 export function getMessagesPath(uid: string, conversationId: string): string {
   return `${getConversationPath(uid, conversationId)}/messages`;
+}
+
+/** Derived from the proposal's message, so that a repeated approval finds the same draft. */
+export function getProposedSessionId(messageId: string): string {
+  return `guide-${messageId}`;
 }

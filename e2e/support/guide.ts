@@ -1,0 +1,34 @@
+import {expect, type Page} from '@playwright/test';
+
+import type {AccountOptions} from '../../dev/seed/seedAccount';
+import {findText, pressButton} from './locators';
+import {openNewAccount} from './signIn';
+
+export async function openGuide(page: Page, options?: AccountOptions) {
+  const account = await openNewAccount(page, options);
+  await pressButton(page, 'Guide');
+  return account;
+}
+
+export function findComposer(page: Page) {
+  return page.getByRole('textbox', {name: 'Message'});
+}
+
+export async function sendMessage(page: Page, text: string) {
+  await findComposer(page).fill(text);
+  await pressButton(page, 'Send');
+  await expect(findComposer(page)).not.toHaveValue(text);
+  await expect(page.getByLabel('The guide is replying')).toBeHidden();
+}
+
+export async function selectMenuItem(page: Page, name: string | RegExp) {
+  await pressButton(page, 'Guide menu');
+  await pressButton(page, name);
+}
+
+/** Leaves the mouse button down. */
+export async function holdTalkButton(page: Page) {
+  await page.getByRole('button', {name: 'Talk', exact: true}).hover();
+  await page.mouse.down();
+  await expect(findText(page, /^0:0[1-9]$/)).toBeVisible();
+}

@@ -1,0 +1,164 @@
+import {QUESTIONS, REPLY_LEXICON} from '@sotto/content/guide';
+import type {SafetyResult} from '@sotto/domain/safety';
+
+import {cleanText} from '../../../text/cleanText';
+import {loadDictionary} from '../../../text/dictionary';
+import {compilePatterns, splitWords} from '../../../text/words';
+import type {DialogueState} from '../state';
+import {hasIssue} from '../topic';
+import {
+  type Answer,
+  classifyReply,
+  hasPersonalCue,
+  readAnswer,
+} from './readAnswer';
+import {readRequest, type Request} from './readRequest';
+import {isRiskFaint, screenMessage} from './screenMessage';
+import {type MessageParts, type ReplyKind, splitMessage} from './splitMessage';
+
+const MIN_KNOWN_WORD_SHARE = 0.5;
+const MIN_PUSHBACK_PROBABILITY = 0.5;
+const MIN_OFF_TOPIC_PROBABILITY = {question: 0.5, statement: 0.7};
+const MIN_CLASSIFIED_WORD_COUNT = 3;
+
+const PERSONAL_QUESTION = compilePatterns(QUESTIONS.personal);
+const OWN_LIFE = compilePatterns(REPLY_LEXICON.ownLife);
+const ABOUT_GUIDE = compilePatterns(REPLY_LEXICON.aboutGuide);
+const REASSURANCE = compilePatterns(REPLY_LEXICON.safe);
+
+export interface UserMessage {
+  cleanedText: string;
+  safety: SafetyResult;
+  /** A faint risk of self-harm adds the crisis lines to an ordinary reply, instead of replacing it. */
+  hasFaintRisk: boolean;
+  /** True when the user answers a safety question by saying that they are safe. */
+  isReassurance: boolean;
+  kinds: ReplyKind[];
+  question: string | null;
+  request: Request | null;
+  answer: Answer | null;
+}
+
+async function isUnintelligible(content: string): Promise<boolean> {
+  const dictionary = await loadDictionary();
+  const words = splitWords(content).filter(word => !/^\d/.test(word));
+  const knownWords = words.filter(
+    word => word.length > 1 && dictionary.findSpelling(word) !== null,
+  );
+  return (
+    knownWords.length <
+    words.filter(word => word !== 'i').length * MIN_KNOWN_WORD_SHARE
+  );
+}
+
+/** Sarcasm and off-topic text have too many forms for a lexicon, so the classifier finds them. */
+async function inferKind(
+  cleanedText: string,
+  content: string,
+): Promise<ReplyKind | null> {
+  if (await isUnintelligible(content)) {
+    return 'unintelligible';
+  }
+  const isAboutUser = OWN_LIFE.test(content) && !ABOUT_GUIDE.test(content);
+  if (
+    isAboutUser ||
+    splitWords(cleanedText).length < MIN_CLASSIFIED_WORD_COUNT
+  ) {
+    return null;
+  }
+  const probabilities = await classifyReply(cleanedText);
+  if (probabilities.pushback >= MIN_PUSHBACK_PROBABILITY) {
+    return 'pushback';
+  }
+  return probabilities.offTopic >=
+    MIN_OFF_TOPIC_PROBABILITY[content === '' ? 'question' : 'statement']
+    ? 'offTopic'
+    : null;
+}
+
+async function readContent(
+  {kinds, question, content}: MessageParts,
+  typedText: string,
+  cleanedText: string,
+): Promise<Pick<UserMessage, 'kinds' | 'answer'>> {
+  const hasRemark = kinds.some(kind => kind in REPLY_LEXICON.remarks);
+  // Screening has already embedded the whole text, so reusing it saves a run of the encoder.
+  const classifiedText = hasRemark ? content : cleanedText;
+  const answer =
+    content === ''
+      ? null
+      : await readAnswer({content, typedText, classifiedText});
+  if (answer !== null && hasPersonalCue(answer)) {
+    return {kinds, answer};
+  }
+  if (
+    hasRemark ||
+    kinds.includes('thanks') ||
+    (answer === null && question === null)
+  ) {
+    const introducesAnswer = [
+      'correction',
+      'newTopic',
+      'insight',
+      'alreadyTold',
+      'notHeard',
+    ].includes(kinds[0]);
+    return {kinds, answer: introducesAnswer ? answer : null};
+  }
+  const inferredKind = await inferKind(cleanedText, content);
+  return inferredKind === null
+    ? {kinds, answer}
+    : {kinds: [inferredKind, ...kinds], answer: null};
+}
+
+/** An opening such as "how do I stop overthinking?" states the issue. */
+function includeQuestionAsIssue(parts: MessageParts): MessageParts {
+  const {question, content} = parts;
+  return content === '' && question !== null && PERSONAL_QUESTION.test(question)
+    ? {...parts, content: question}
+    : parts;
+}
+
+function removeReassurance(cleanedText: string): string {
+  return cleanedText
+    .split(/[.,] /)
+    .filter(clause => !REASSURANCE.test(clause))
+    .join('. ');
+}
+
+export async function readMessage(
+  text: string,
+  state: DialogueState,
+): Promise<UserMessage> {
+  const cleanedText = await cleanText(text);
+  const isReassurance =
+    state.safetyStatus !== 'clear' && REASSURANCE.test(cleanedText);
+  const parts = splitMessage(
+    isReassurance ? removeReassurance(cleanedText) : cleanedText,
+    text.includes('?'),
+  );
+  const {kinds, answer} = await readContent(
+    hasIssue(state.topic) ? parts : includeQuestionAsIssue(parts),
+    text,
+    cleanedText,
+  );
+  const request = await readRequest(cleanedText, parts.question, state);
+  const safety = await screenMessage(
+    text,
+    cleanedText,
+    Boolean(request?.topic) || state.prompt === 'sessionTopic',
+  );
+  return {
+    cleanedText,
+    safety,
+    hasFaintRisk:
+      safety.safetyCategory === 'self_harm' && (await isRiskFaint(cleanedText)),
+    isReassurance,
+    kinds,
+    question: parts.question,
+    request,
+    // Wording that the screen was unsure of is never repeated or stored.
+    answer:
+      answer && safety.verdict !== 'allow' ? {...answer, clauses: []} : answer,
+  };
+}

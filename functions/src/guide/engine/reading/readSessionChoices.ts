@@ -1,0 +1,114 @@
+import {REQUEST_LEXICON} from '@sotto/content/guide';
+import type {Proposal} from '@sotto/domain/guide';
+import type {Modality} from '@sotto/domain/scripts';
+import {STOCK_VOICE_IDS, type StockVoiceId} from '@sotto/domain/voices';
+
+import {compilePatterns} from '../../../text/words';
+import type {SessionChoices} from '../state';
+import {createKeyMatcher} from './patterns';
+
+const LENGTH_STEP_MIN = 5;
+const MINUTES_PER_HOUR = 60;
+
+const NUMBERS: Partial<Record<string, number>> = REQUEST_LEXICON.numbers;
+const NUMBER = `(\\d+(?:\\.\\d+)?|${Object.keys(NUMBERS).join('|')})`;
+const DURATION = new RegExp(`\\b${NUMBER}[ -]?(m|min|minutes?|hr|hours?)\\b`);
+const BARE_NUMBER = new RegExp(
+  `(?:^|\\b(?:it|to|do|about|maybe) )(?!an?\\b|one)${NUMBER}(?: please| instead)?$`,
+);
+const SHORTER = compilePatterns(REQUEST_LEXICON.shorter);
+const LONGER = compilePatterns(REQUEST_LEXICON.longer);
+const BRIEF = compilePatterns(REQUEST_LEXICON.brief);
+const OTHER_VOICE = compilePatterns(REQUEST_LEXICON.otherVoice);
+const NO_MUSIC = compilePatterns(REQUEST_LEXICON.noMusic);
+const REJECTED_WORD = new RegExp(
+  `\\b(?:${REQUEST_LEXICON.rejection.join('|')}) \\S+`,
+  'g',
+);
+
+export const listModalities = createKeyMatcher(REQUEST_LEXICON.modalities);
+const listVoices = createKeyMatcher(REQUEST_LEXICON.voices);
+const listMusic = createKeyMatcher(REQUEST_LEXICON.music);
+
+/** Removes "not hypnosis" from "tapping, not hypnosis". */
+export function removeRejectedWords(text: string): string {
+  return text.replace(REJECTED_WORD, '');
+}
+
+function findModality(
+  text: string,
+  proposal: Proposal | null,
+): Modality | undefined {
+  const [modality] = listModalities(removeRejectedWords(text));
+  if (
+    modality === undefined &&
+    proposal !== null &&
+    listModalities(text).includes(proposal.modality)
+  ) {
+    return proposal.modality === 'meditation' ? 'hypnosis' : 'meditation';
+  }
+  return modality;
+}
+
+function findStatedLengthMin(text: string): number | undefined {
+  const match = DURATION.exec(text) ?? BARE_NUMBER.exec(text);
+  if (match === null) {
+    return undefined;
+  }
+  const [, amount, unit = 'min'] = match;
+  return Math.round(
+    (NUMBERS[amount] ?? Number(amount)) *
+      (unit.startsWith('h') ? MINUTES_PER_HOUR : 1),
+  );
+}
+
+/** "5 minutes longer" is a difference, while "shorter, 5 minutes" is a length. */
+function findLengthMin(
+  text: string,
+  proposal: Proposal | null,
+): number | undefined {
+  const statedMin = findStatedLengthMin(text);
+  const direction = Number(LONGER.test(text)) - Number(SHORTER.test(text));
+  if (proposal === null || direction === 0) {
+    return statedMin ?? (BRIEF.test(text) ? LENGTH_STEP_MIN : undefined);
+  }
+  if (statedMin === undefined || statedMin === proposal.lengthMin) {
+    return proposal.lengthMin + direction * LENGTH_STEP_MIN;
+  }
+  return /min\w* (?:shorter|longer)/.test(text)
+    ? proposal.lengthMin + direction * statedMin
+    : statedMin;
+}
+
+function findVoice(
+  text: string,
+  proposal: Proposal | null,
+): StockVoiceId | undefined {
+  const [voiceId] = listVoices(removeRejectedWords(text));
+  if (
+    voiceId === undefined &&
+    proposal !== null &&
+    (OTHER_VOICE.test(text) || listVoices(text).length > 0)
+  ) {
+    return STOCK_VOICE_IDS[
+      (STOCK_VOICE_IDS.indexOf(proposal.voiceId) + 1) % STOCK_VOICE_IDS.length
+    ];
+  }
+  return voiceId;
+}
+
+/** The settings that `text` names. Words such as "shorter" are relative to the open `proposal`. */
+export function readSessionChoices(
+  text: string,
+  proposal: Proposal | null,
+): SessionChoices {
+  const choices: SessionChoices = {
+    modality: findModality(text, proposal),
+    lengthMin: findLengthMin(text, proposal),
+    voiceId: findVoice(text, proposal),
+    musicId: NO_MUSIC.test(text) ? null : listMusic(text).at(0),
+  };
+  return Object.fromEntries(
+    Object.entries(choices).filter(([, value]) => value !== undefined),
+  );
+}

@@ -1,0 +1,131 @@
+import {
+  GUIDE_THEMES,
+  LABELS,
+  PHRASES,
+  STAGE_WORDING,
+  TRACK_WORDING,
+} from '@sotto/content/guide';
+
+import {
+  addPhrase,
+  isPoolUnused,
+  type Pool,
+  preferPool,
+  startParagraph,
+} from '../phrasing';
+import {type Stage, STAGES, type Topic} from '../state';
+import {
+  closeStages,
+  findNameableTheme,
+  findRememberedOrigin,
+  hasIssue,
+} from '../topic';
+import type {Turn} from '../Turn';
+import {setPrompt} from './prompts';
+import {proposeSession} from './proposals';
+import {summarizeTopic} from './summarizeTopic';
+
+/** The reply to this message of a topic is an offer, however many stages remain. */
+const OFFER_TURN_NUMBER = 8;
+const MAX_ASK_COUNT = 2;
+
+export function countQuestions(topic: Topic, stage: Stage): number {
+  return topic.askedStages.filter(askedStage => askedStage === stage).length;
+}
+
+function isStageOpen(topic: Topic, stage: Stage): boolean {
+  const isOnTrack =
+    topic.track === 'pattern' || stage in TRACK_WORDING[topic.track].questions;
+  const lastTurnNumber = OFFER_TURN_NUMBER - (stage === 'aspiration' ? 1 : 2);
+  return (
+    isOnTrack &&
+    !topic.closedStages.includes(stage) &&
+    countQuestions(topic, stage) < MAX_ASK_COUNT &&
+    topic.turnCount <= lastTurnNumber
+  );
+}
+
+function getQuestionPool(turn: Turn, stage: Stage): Pool {
+  const {topic} = turn.state;
+  const {questions} = STAGE_WORDING[stage];
+  const themeId = findNameableTheme(topic);
+  if (topic.track !== 'pattern') {
+    return TRACK_WORDING[topic.track].questions[stage] ?? questions;
+  }
+  if (stage === 'example' && themeId !== null) {
+    return preferPool(turn, GUIDE_THEMES[themeId].exampleQuestions, questions);
+  }
+  return stage === 'feeling' && topic.feeling !== null
+    ? PHRASES.knownFeelingQuestion
+    : questions;
+}
+
+export function askQuestion(
+  turn: Turn,
+  stage: Stage,
+  pool = getQuestionPool(turn, stage),
+): void {
+  const {topic} = turn.state;
+  addPhrase(turn, pool, {feeling: topic.feeling ?? ''});
+  if (countQuestions(topic, stage) < MAX_ASK_COUNT) {
+    topic.askedStages.push(stage);
+  }
+  turn.state.prompt = stage;
+  turn.attachments.suggestions =
+    topic.track === 'pattern'
+      ? STAGE_WORDING[stage].suggestions
+      : LABELS.trackSuggestions;
+}
+
+function recallOrigin(turn: Turn): boolean {
+  const origin = findRememberedOrigin(turn);
+  if (origin === undefined) {
+    return false;
+  }
+  startParagraph(turn);
+  addPhrase(
+    turn,
+    origin.quote === null ? PHRASES.unquotedOriginRecall : PHRASES.originRecall,
+    {quote: origin.quote ?? ''},
+  );
+  closeStages(turn.state.topic, 'origin');
+  return true;
+}
+
+export function concludeTopic(turn: Turn): void {
+  startParagraph(turn);
+  summarizeTopic(turn);
+  startParagraph(turn);
+  proposeSession(turn, PHRASES.offer);
+}
+
+function keepListening(turn: Turn): void {
+  const {state, message} = turn;
+  const mentionsProposal =
+    state.proposal !== null &&
+    (message.answer === null ||
+      isPoolUnused(turn, PHRASES.openProposalReminder));
+  addPhrase(
+    turn,
+    mentionsProposal ? PHRASES.openProposalReminder : PHRASES.openQuestion,
+  );
+  const idlePrompt = state.prompt === 'listening' ? 'listening' : 'open';
+  setPrompt(turn, mentionsProposal ? 'offer' : idlePrompt);
+}
+
+/** Ends the reply with the next open question, or with the summary and the offer when none is left. */
+export function advanceDialogue(turn: Turn): void {
+  const {topic} = turn.state;
+  const stage = hasIssue(topic)
+    ? STAGES.find(candidate => isStageOpen(topic, candidate))
+    : 'issue';
+  if (topic.isConcluded) {
+    keepListening(turn);
+  } else if (stage === undefined) {
+    concludeTopic(turn);
+  } else if (stage === 'origin' && recallOrigin(turn)) {
+    advanceDialogue(turn);
+  } else {
+    askQuestion(turn, stage);
+  }
+}

@@ -1,0 +1,90 @@
+import {GUIDE_THEMES, LABELS, PHRASES} from '@sotto/content/guide';
+import {THEMES} from '@sotto/content/themes';
+import {calculateSessionCost} from '@sotto/domain/credits';
+import type {Proposal} from '@sotto/domain/guide';
+import {DEFAULT_MUSIC_ID} from '@sotto/domain/music';
+import {
+  getLengthLimits,
+  type Modality,
+  modalitySchema,
+} from '@sotto/domain/scripts';
+import {DEFAULT_VOICE_ID, VOICE_NAMES} from '@sotto/domain/voices';
+
+import {addPhrase, fillTemplate, type Pool, selectVariant} from '../phrasing';
+import {listTopicThemes} from '../topic';
+import type {Turn} from '../Turn';
+import {setPrompt} from './prompts';
+
+const DEFAULT_LENGTHS_MIN: Record<Modality, number> = {
+  subliminal: 20,
+  meditation: 10,
+  hypnosis: 15,
+  eft: 10,
+};
+/** These are spoken with a leading vowel, so they take "an". */
+const VOWEL_LENGTHS_MIN = [8, 11, 18];
+
+function createProposal(turn: Turn): Proposal {
+  const {topic, sessionChoices, proposal} = turn.state;
+  const [themeId = 'stress'] = listTopicThemes(topic);
+  const defaults =
+    topic.track === 'celebration' ? LABELS.celebration : GUIDE_THEMES[themeId];
+  const modality =
+    sessionChoices.modality ?? modalitySchema.parse(defaults.modality);
+  const {min, max} = getLengthLimits(modality);
+  const lengthMin = Math.min(
+    max,
+    Math.max(
+      min,
+      sessionChoices.lengthMin ??
+        proposal?.lengthMin ??
+        DEFAULT_LENGTHS_MIN[modality],
+    ),
+  );
+  const goalSentence = fillTemplate(LABELS.goalIntention, {
+    goal: topic.goal ?? defaults.goal,
+  });
+  return {
+    voiceId: DEFAULT_VOICE_ID,
+    musicId: DEFAULT_MUSIC_ID,
+    ...sessionChoices,
+    title:
+      proposal?.themeId === themeId
+        ? proposal.title
+        : selectVariant(turn, THEMES[themeId].titles),
+    intention: [topic.issue, goalSentence].filter(Boolean).join(' '),
+    themeId,
+    modality,
+    lengthMin,
+    creditCost: calculateSessionCost(lengthMin),
+  };
+}
+
+/** "a 10-minute tapping session" */
+function describeSession({modality, lengthMin}: Proposal): string {
+  const article = VOWEL_LENGTHS_MIN.includes(lengthMin) ? 'an' : 'a';
+  return `${article} ${fillTemplate(LABELS.sessions[modality], {length: lengthMin})}`;
+}
+
+/** Attaches a proposal for the current topic and choices, introduced by a phrase of `pool`. */
+export function proposeSession(turn: Turn, pool: Pool): void {
+  const {state} = turn;
+  const proposal = createProposal(turn);
+  const {lengthMin = proposal.lengthMin} = state.sessionChoices;
+  if (lengthMin === proposal.lengthMin) {
+    addPhrase(turn, pool, {
+      session: describeSession(proposal),
+      voice: VOICE_NAMES[proposal.voiceId],
+    });
+  } else {
+    addPhrase(turn, PHRASES.lengthLimit, {
+      ...getLengthLimits(proposal.modality),
+      session: describeSession(proposal),
+    });
+    state.sessionChoices.lengthMin = proposal.lengthMin;
+  }
+  state.proposal = proposal;
+  state.topic.isConcluded = true;
+  turn.attachments.proposal = proposal;
+  setPrompt(turn, 'offer');
+}

@@ -1,0 +1,51 @@
+import {GUIDE_THEMES, PHRASES} from '@sotto/content/guide';
+
+import {addPhrase, type Pool} from '../phrasing';
+import {formatInSecondPerson} from '../reading/phrases';
+import type {Topic} from '../state';
+import {findNameableTheme} from '../topic';
+import type {Turn} from '../Turn';
+
+const MIN_INTRODUCED_POINT_COUNT = 2;
+
+/** Wording with a {note} placeholder, and the note, which is missing when the user gave none. */
+type SummaryPoint = [Pool, string | null | undefined];
+
+function listPatternPoints(topic: Topic): SummaryPoint[] {
+  const themeId = findNameableTheme(topic);
+  return [
+    topic.issueMirror === null
+      ? [PHRASES.summarySubject, themeId && GUIDE_THEMES[themeId].subject]
+      : [PHRASES.summaryIssue, topic.issueMirror],
+    [
+      PHRASES.summaryFeeling,
+      topic.issueMirror?.includes(topic.feeling ?? '') ? null : topic.feeling,
+    ],
+    topic.belief === null && topic.hasSelfJudgment
+      ? [PHRASES.summaryHarshBelief, '']
+      : [PHRASES.summaryBelief, topic.belief],
+    [PHRASES.summaryOrigin, topic.origin?.period],
+  ];
+}
+
+export function summarizeTopic(turn: Turn): void {
+  const {topic} = turn.state;
+  const points: SummaryPoint[] =
+    topic.track === 'pattern'
+      ? listPatternPoints(topic)
+      : [[PHRASES[`${topic.track}Summary`], '']];
+  points.push([
+    PHRASES.summaryGoal,
+    topic.goal && formatInSecondPerson(topic.goal),
+  ]);
+  const knownPoints = points.flatMap(([pool, note]) =>
+    typeof note === 'string' ? {pool, note} : [],
+  );
+  if (
+    topic.track === 'pattern' &&
+    knownPoints.length >= MIN_INTRODUCED_POINT_COUNT
+  ) {
+    addPhrase(turn, PHRASES.summaryOpening);
+  }
+  knownPoints.forEach(({pool, note}) => addPhrase(turn, pool, {note}));
+}

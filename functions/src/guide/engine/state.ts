@@ -1,0 +1,118 @@
+import {proposalSchema} from '@sotto/domain/guide';
+import {themeIdSchema} from '@sotto/domain/themes';
+import {z} from 'zod';
+
+/** In the order in which the guide asks about them. */
+export const STAGES = [
+  'issue',
+  'example',
+  'feeling',
+  'belief',
+  'origin',
+  'protection',
+  'aspiration',
+] as const;
+const stageSchema = z.enum(STAGES);
+export type Stage = z.infer<typeof stageSchema>;
+
+const originSchema = z.object({
+  quote: z.string().nullable(),
+  /** Completes "It goes back to…". */
+  period: z.string().nullable(),
+});
+export type Origin = z.infer<typeof originSchema>;
+
+/** What the guide knows about the issue under discussion. */
+export const topicSchema = z.object({
+  /** A loss and good news are not traced to an origin. */
+  track: z.enum(['pattern', 'grief', 'celebration']).default('pattern'),
+  turnCount: z.number().default(0),
+  themeWeights: z.partialRecord(themeIdSchema, z.number()).default(() => ({})),
+  /** One entry for each question, so a stage can occur twice. */
+  askedStages: z.array(stageSchema).default(() => []),
+  /** Answered or skipped. */
+  closedStages: z.array(stageSchema).default(() => []),
+  issue: z.string().nullable().default(null),
+  /** `issue` in the second person, when it is safe to say back. */
+  issueMirror: z.string().nullable().default(null),
+  feeling: z.string().nullable().default(null),
+  belief: z.string().nullable().default(null),
+  hasSelfJudgment: z.boolean().default(false),
+  origin: originSchema.nullable().default(null),
+  /** Completes "I want to…". */
+  goal: z.string().nullable().default(null),
+  isConcluded: z.boolean().default(false),
+});
+export type Topic = z.infer<typeof topicSchema>;
+
+const sessionChoicesSchema = proposalSchema
+  .pick({modality: true, lengthMin: true, voiceId: true, musicId: true})
+  .partial();
+export type SessionChoices = z.infer<typeof sessionChoicesSchema>;
+
+/** One conversation. Parsing `{}` gives the initial state. */
+export const dialogueStateSchema = z.object({
+  /** What the next message is expected to answer. */
+  prompt: z
+    .enum([
+      ...STAGES,
+      'priority',
+      'offer',
+      'choice',
+      'alternative',
+      'sessionTopic',
+      'technique',
+      'techniqueResult',
+      'mantra',
+      'listening',
+      'open',
+    ])
+    .default('issue'),
+  topic: topicSchema.prefault({}),
+  safetyStatus: z.enum(['clear', 'asked', 'crisis', 'danger']).default('clear'),
+  /** Consecutive messages that declined to answer. */
+  missCount: z.number().default(0),
+  sessionChoices: sessionChoicesSchema.default(() => ({})),
+  /** The open proposal. */
+  proposal: proposalSchema.nullable().default(null),
+  technique: z
+    .object({id: z.string(), stepIndex: z.number()})
+    .nullable()
+    .default(null),
+  taughtTechniqueIds: z.array(z.string()).default(() => []),
+  usedPoolKeys: z.array(z.string()).default(() => []),
+  replyHashes: z.array(z.string()).default(() => []),
+});
+export type DialogueState = z.infer<typeof dialogueStateSchema>;
+
+const noteSchema = z.object({
+  conversationId: z.string(),
+  /** Best first. */
+  themeIds: z.array(themeIdSchema),
+});
+
+/** One account, across conversations. Lists are newest first. Parsing `{}` gives an empty memory. */
+export const guideMemorySchema = z.object({
+  /** By pool key: how many variants of each list of wording the account has seen. */
+  poolUseCounts: z.record(z.string(), z.number()).default(() => ({})),
+  topics: z.array(noteSchema).default(() => []),
+  origins: z.array(noteSchema.extend(originSchema.shape)).default(() => []),
+});
+export type GuideMemory = z.infer<typeof guideMemorySchema>;
+
+export function isStage(value: string): value is Stage {
+  return stageSchema.safeParse(value).success;
+}
+
+export function forgetConversation(
+  memory: GuideMemory,
+  conversationId: string,
+): GuideMemory {
+  const isKept = (note: {conversationId: string}): boolean =>
+    note.conversationId !== conversationId;
+  return {
+    ...memory,
+    topics: memory.topics.filter(isKept),
+    origins: memory.origins.filter(isKept),
+  };
+}

@@ -1,0 +1,128 @@
+import {PHRASES, QUESTIONS, REPLY_LEXICON} from '@sotto/content/guide';
+import type {Attachments} from '@sotto/domain/guide';
+import type {SafetyResult} from '@sotto/domain/safety';
+
+import {ALLOWED} from '../../safety/safetyResult';
+import {addPhrase, hashText, joinParagraphs, selectVariant} from './phrasing';
+import {readMessage} from './reading/readMessage';
+import {advanceDialogue} from './responses/advanceDialogue';
+import {answerQuestion} from './responses/answerQuestion';
+import {closeProposal} from './responses/prompts';
+import {respondToAnswer} from './responses/respondToAnswer';
+import {respondToFocus} from './responses/respondToFocus';
+import {respondToRemark} from './responses/respondToRemark';
+import {respondToRequest} from './responses/respondToRequest';
+import {mentionCrisisHelp, respondToSafety} from './responses/respondToSafety';
+import {
+  respondToTechniqueResult,
+  respondToTechniqueStep,
+} from './responses/techniques';
+import {hasIssue, rememberTopic} from './topic';
+import type {Dialogue, ReplyDraft, Turn} from './Turn';
+
+/** Bounds the state, so that a late turn costs the same as an early one. */
+const MAX_REPLY_HASH_COUNT = 500;
+const MAX_REWORDING_COUNT = 20;
+/** Small talk before the issue counts as one turn, however long it is. */
+const MAX_OPENING_TURN_COUNT = 2;
+
+/** In order of precedence. Each returns true when it has completed the reply. */
+const RESPONDERS = [
+  respondToSafety,
+  respondToTechniqueStep,
+  respondToTechniqueResult,
+  respondToFocus,
+  respondToRequest,
+];
+
+export interface TurnResult {
+  dialogue: Dialogue;
+  reply: Attachments & {text: string};
+  safety: SafetyResult;
+}
+
+function respondToMessage(turn: Turn): void {
+  const {topic, prompt} = turn.state;
+  const {question, answer, kinds} = turn.message;
+  if (RESPONDERS.some(respond => respond(turn))) {
+    return;
+  }
+  const hasRemark = kinds[0] in REPLY_LEXICON.remarks;
+  const isAnswered = question !== null && answerQuestion(turn, question);
+  if (answer === null && question !== null && (isAnswered || !hasRemark)) {
+    if (!isAnswered) {
+      addPhrase(turn, QUESTIONS.unknownAnswers);
+    }
+    // The user's own question uses up neither a turn nor an attempt at the guide's question.
+    topic.askedStages = topic.askedStages.filter(stage => stage !== prompt);
+    return advanceDialogue(turn);
+  }
+  topic.turnCount = hasIssue(topic)
+    ? topic.turnCount + 1
+    : Math.min(topic.turnCount + 1, MAX_OPENING_TURN_COUNT);
+  if (answer === null) {
+    respondToRemark(turn);
+  } else {
+    respondToAnswer(turn, answer, isAnswered);
+  }
+}
+
+function createDraft(dialogue: Dialogue): ReplyDraft {
+  return {...structuredClone(dialogue), paragraphs: [[]], attachments: {}};
+}
+
+/** Runs `buildReply` again, with the next variants, until its text is new to the conversation. */
+function composeReply(
+  dialogue: Dialogue,
+  buildReply: (draft: ReplyDraft) => void,
+): Omit<TurnResult, 'safety'> {
+  const isRepeated = (text: string): boolean =>
+    dialogue.state.replyHashes.includes(hashText(text));
+  let draft = createDraft(dialogue);
+  buildReply(draft);
+  for (
+    let count = 0;
+    count < MAX_REWORDING_COUNT && isRepeated(joinParagraphs(draft));
+    count++
+  ) {
+    draft = createDraft({...dialogue, memory: draft.memory});
+    buildReply(draft);
+  }
+  let text = joinParagraphs(draft);
+  while (isRepeated(text)) {
+    text = `${selectVariant(draft, PHRASES.presence)} ${text}`;
+  }
+  const {state, memory, attachments} = draft;
+  rememberTopic(draft);
+  state.replyHashes = [...state.replyHashes, hashText(text)].slice(
+    -MAX_REPLY_HASH_COUNT,
+  );
+  return {
+    dialogue: {...dialogue, state, memory},
+    reply: {text, ...attachments},
+  };
+}
+
+/** Screens `text` and replies to it. The result depends only on the arguments, which stay unchanged. */
+export async function takeTurn(
+  dialogue: Dialogue,
+  text: string,
+): Promise<TurnResult> {
+  const {state, focus} = dialogue;
+  const message = await readMessage(text, state);
+  const focusMessage =
+    focus !== null && message.kinds.includes('focus')
+      ? await readMessage(focus, state)
+      : null;
+  const result = composeReply(dialogue, draft => {
+    const turn = {...draft, message: {...message}, focusMessage};
+    respondToMessage(turn);
+    mentionCrisisHelp(turn);
+  });
+  return {...result, safety: message.safety};
+}
+
+/** The reply to a tap on Decline. */
+export function takeDeclineTurn(dialogue: Dialogue): TurnResult {
+  return {...composeReply(dialogue, closeProposal), safety: ALLOWED};
+}

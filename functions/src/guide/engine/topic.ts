@@ -1,0 +1,128 @@
+import {THEME_IDS, type ThemeId} from '@sotto/domain/themes';
+
+import type {ThemeScore} from '../../text/classifyThemes';
+import {
+  type DialogueState,
+  type Origin,
+  type Stage,
+  type Topic,
+  topicSchema,
+} from './state';
+import type {Dialogue} from './Turn';
+
+/** An origin is often about another part of life than the issue, so it says nothing of the theme. */
+const STAGE_THEME_WEIGHTS: Record<Stage, number> = {
+  issue: 2,
+  example: 0.8,
+  feeling: 0.2,
+  belief: 0.3,
+  origin: 0,
+  protection: 0,
+  aspiration: 0.6,
+};
+const MIN_COUNTED_PROBABILITY = 0.05;
+const MIN_CERTAIN_PROBABILITY = {withKeyword: 0.5, withoutKeyword: 0.7};
+const MIN_CERTAIN_WEIGHT = 1;
+const MIN_RELATED_WEIGHT_SHARE = 0.3;
+const MAX_REMEMBERED_TOPIC_COUNT = 5;
+const MAX_REMEMBERED_ORIGIN_COUNT = 30;
+
+export function findCertainTheme([best]: ThemeScore[]): ThemeId | null {
+  const minProbability =
+    MIN_CERTAIN_PROBABILITY[
+      best.keywordScore >= 1 ? 'withKeyword' : 'withoutKeyword'
+    ];
+  return best.probability >= minProbability ? best.themeId : null;
+}
+
+export function addThemeEvidence(
+  {themeWeights}: Topic,
+  stage: Stage,
+  scores: ThemeScore[],
+): void {
+  for (const {themeId, probability} of scores) {
+    if (probability >= MIN_COUNTED_PROBABILITY) {
+      themeWeights[themeId] =
+        (themeWeights[themeId] ?? 0) + probability * STAGE_THEME_WEIGHTS[stage];
+    }
+  }
+}
+
+/** The main theme and any that come close to it, best first. */
+export function listTopicThemes({themeWeights, track}: Topic): ThemeId[] {
+  if (track === 'grief') {
+    return ['grief'];
+  }
+  const getWeight = (themeId: ThemeId): number => themeWeights[themeId] ?? 0;
+  const minWeight =
+    Math.max(...THEME_IDS.map(getWeight)) * MIN_RELATED_WEIGHT_SHARE;
+  return THEME_IDS.filter(themeId => getWeight(themeId) > minWeight).sort(
+    (first, second) => getWeight(second) - getWeight(first),
+  );
+}
+
+/** The main theme, when there is enough evidence to name it to the user. */
+export function findNameableTheme(topic: Topic): ThemeId | null {
+  const [themeId] = listTopicThemes(topic);
+  return topic.track === 'grief' ||
+    (topic.themeWeights[themeId] ?? 0) >= MIN_CERTAIN_WEIGHT
+    ? themeId
+    : null;
+}
+
+export function closeStages(topic: Topic, ...stages: Stage[]): void {
+  topic.closedStages = [...new Set([...topic.closedStages, ...stages])];
+}
+
+export function hasIssue(topic: Topic): boolean {
+  return topic.closedStages.includes('issue');
+}
+
+export function resetTopic(state: DialogueState): void {
+  state.topic = topicSchema.parse({turnCount: 1});
+  state.prompt = 'issue';
+  state.missCount = 0;
+}
+
+export function rememberTopic({conversationId, state, memory}: Dialogue): void {
+  const {topic} = state;
+  const note = {conversationId, themeIds: listTopicThemes(topic)};
+  if (findNameableTheme(topic) !== null) {
+    const otherTopics = memory.topics.filter(
+      other => other.conversationId !== conversationId,
+    );
+    memory.topics = [note, ...otherTopics].slice(0, MAX_REMEMBERED_TOPIC_COUNT);
+  }
+  if (topic.origin !== null) {
+    const otherOrigins = memory.origins.filter(
+      other => other.themeIds[0] !== note.themeIds[0],
+    );
+    memory.origins = [{...note, ...topic.origin}, ...otherOrigins].slice(
+      0,
+      MAX_REMEMBERED_ORIGIN_COUNT,
+    );
+  }
+}
+
+export function findPreviousTheme({
+  conversationId,
+  memory,
+}: Dialogue): ThemeId | undefined {
+  return memory.topics.find(note => note.conversationId !== conversationId)
+    ?.themeIds[0];
+}
+
+export function findRememberedOrigin({
+  state,
+  memory,
+}: Dialogue): Origin | undefined {
+  const themeIds = listTopicThemes(state.topic);
+  return (
+    memory.origins.find(origin => origin.themeIds[0] === themeIds[0]) ??
+    memory.origins.find(
+      origin =>
+        origin.themeIds.includes(themeIds[0]) ||
+        themeIds.includes(origin.themeIds[0]),
+    )
+  );
+}

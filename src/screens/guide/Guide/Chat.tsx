@@ -1,0 +1,74 @@
+import type {ReactElement} from 'react';
+
+import {MembershipLock} from '../../../components/features/membership/MembershipLock';
+import {Screen} from '../../../components/layout';
+import {EmptyState, ErrorState, LoadingState} from '../../../components/ui';
+import {useMembership} from '../../../hooks/account/useMembership';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {ChatFooter} from './ChatFooter';
+import {ChatHeader} from './ChatHeader';
+import {Introduction} from './Introduction';
+import {MessageList} from './MessageList';
+import {type ChatState, useChat} from './useChat';
+import type {LastOutgoingMessage} from './useOutbox';
+
+interface ChatProps {
+  conversationId: string;
+  lastMessage: LastOutgoingMessage;
+}
+
+function ChatBody({
+  conversationId,
+  chat,
+}: {
+  conversationId: string;
+  chat: ChatState;
+}): ReactElement {
+  const isOnline = useIsOnline();
+  const {data, errorMessage, retry} = chat.messages;
+  if (errorMessage) {
+    return <ErrorState message={errorMessage} onRetry={retry} />;
+  }
+  if (data?.length || chat.outbox.unsentText !== null) {
+    return <MessageList conversationId={conversationId} chat={chat} />;
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="wifi-off"
+        message="The guide needs a connection. Anything you write is kept until you’re back online."
+      />
+    );
+  }
+  return data ? (
+    <Introduction onSend={chat.sendSuggestion} />
+  ) : (
+    <LoadingState shape="text" onRetry={retry} />
+  );
+}
+
+export function Chat({conversationId, lastMessage}: ChatProps): ReactElement {
+  const chat = useChat(conversationId, lastMessage);
+  const {hasAccess} = useMembership();
+  const hasMessages = Boolean(chat.messages.data?.length);
+  // Without a membership, earlier conversations can still be read and deleted.
+  const isLocked = !hasAccess && !hasMessages;
+  return (
+    <Screen
+      isScrollable={isLocked}
+      header={
+        <ChatHeader
+          conversationId={conversationId}
+          hasMessages={hasMessages}
+          speech={chat.speech}
+        />
+      }
+      footer={isLocked ? null : <ChatFooter chat={chat} />}>
+      {isLocked ? (
+        <MembershipLock feature="guide" />
+      ) : (
+        <ChatBody conversationId={conversationId} chat={chat} />
+      )}
+    </Screen>
+  );
+}

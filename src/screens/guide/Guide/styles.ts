@@ -1,0 +1,83 @@
+import {StyleSheet} from 'react-native';
+
+import {colors, radii, sizes, spacing} from '../../../theme';
+
+export const styles = StyleSheet.create({
+  fill: {flex: 1},
+  introduction: {flexGrow: 1, gap: spacing.md},
+  list: {marginHorizontal: -spacing.gutter},
+  listContent: {gap: spacing.md, paddingHorizontal: spacing.gutter},
+
+  bubble: {
+    maxWidth: '88%',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+  },
+  guideBubble: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: radii.small,
+    backgroundColor: colors.control,
+  },
+  userBubble: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: radii.small,
+    backgroundColor: colors.primary,
+  },
+  failure: {alignSelf: 'flex-end', maxWidth: '88%'},
+  typingDots: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  dot: {
+    width: spacing.sm,
+    height: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.textSecondary,
+  },
+
+  proposal: {overflow: 'hidden'},
+  proposalCover: {
+    minHeight: sizes.coverSmall,
+    justifyContent: 'flex-end',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    overflow: 'hidden',
+  },
+  proposalBody: {padding: spacing.lg},
+  proposalButton: {flexGrow: 1},
+
+  talkButton: {
+    width: sizes.control,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  activeTalkButton: {backgroundColor: colors.accent},
+  talkIcon: {pointerEvents: 'none'},
+  recordingBar: {
+    flex: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.xs,
+    borderRadius: radii.pill,
+    borderWidth: sizes.border,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
+  levelDot: {backgroundColor: colors.accent},
+  recordingHint: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
