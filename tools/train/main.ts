@@ -30,13 +30,15 @@ async function main(): Promise<void> {
   const themeRows = await readTrainingRows('themes');
   const safetyRows = await readTrainingRows('safety');
   const goalRows = await readTrainingRows('goals');
+  const replyRows = await readTrainingRows('replies');
   const allowedRows = safetyRows.filter(({label}) => label === 'allow');
   const harmlessRows = goalRows.filter(({label}) => label === 'harmless');
 
   await trainClassifier('themes', themeRows);
+  await trainClassifier('replies', replyRows);
   await trainClassifier('safety', [
     ...safetyRows,
-    ...relabelRows([...themeRows, ...harmlessRows], 'ordinary'),
+    ...relabelRows([...themeRows, ...harmlessRows, ...replyRows], 'ordinary'),
   ]);
   await trainClassifier('goals', [
     ...goalRows,

@@ -12,6 +12,9 @@ const TAP_POINT_PREFIX = new RegExp(
   `^(?:${Object.values(TAP_POINT_LABELS).join('|')})[.,:] `,
 );
 
+/** Bounds the encoder's time. It is more text than the longest session can speak. */
+const MAX_CLASSIFIED_CHARACTER_COUNT = 50_000;
+
 interface ScreenedLine {
   lineIndex: number;
   cleanedText: string;
@@ -42,7 +45,13 @@ async function classifyCuedLines(
   lines: readonly ScreenedLine[],
 ): Promise<ScreenedLine[]> {
   const {hasRiskCue} = await loadSafetyRules();
-  const cuedLines = lines.filter(({cleanedText}) => hasRiskCue(cleanedText));
+  let characterCount = 0;
+  const cuedLines = lines
+    .filter(({cleanedText}) => hasRiskCue(cleanedText))
+    .filter(({cleanedText}) => {
+      characterCount += cleanedText.length;
+      return characterCount <= MAX_CLASSIFIED_CHARACTER_COUNT;
+    });
   const results = await classifyRisk(
     cuedLines.map(({cleanedText}) => cleanedText),
     FRAGMENT_THRESHOLDS,
