@@ -1,5 +1,7 @@
+import SpeechTranscriber from '@sotto/speech-transcriber';
+
 import type {Transcriber} from '../transcriber';
 
 export function createNativeTranscriber(): Transcriber {
-  return {};
+  return SpeechTranscriber;
 }
