@@ -5,7 +5,7 @@ import {addDays, getLocalDate, MINUTE_MS} from '@sotto/domain/time';
 import {seedAccount} from '../dev/seed/seedAccount';
 import {seedCapsule} from '../dev/seed/seedCapsule';
 import {getReference} from '../functions/src/platform/documents';
-import {findNotifications, sealForTomorrow} from './support/capsules';
+import {sealForTomorrow} from './support/capsules';
 import {
   operateDevPanel,
   pressDevButton,
@@ -22,8 +22,15 @@ function getNextDeliveryMs() {
   return getDeliveryMs(addDays(getLocalDate(Date.now(), 'UTC'), 1), 'UTC');
 }
 
+function expectNotifications(page: Page, expectedTexts: RegExp[]) {
+  return operateDevPanel(page, async panel => {
+    await expect(panel).toContainText(` ${expectedTexts.length} arrived`);
+    await expect(panel.locator('.notification')).toHaveText(expectedTexts);
+  });
+}
+
 function tapNotification(page: Page) {
-  return operateDevPanel(page, () => findNotifications(page).click());
+  return operateDevPanel(page, panel => panel.locator('.notification').click());
 }
 
 async function closeAppAndClearStorage(page: Page) {
@@ -45,17 +52,15 @@ test('acceptance 9: a capsule sealed for tomorrow notifies at 09:00 and becomes 
 
   await setClock(getNextDeliveryMs() - 2 * MINUTE_MS);
   await expect(findText(page, 'Opens today')).toBeVisible();
-  await expect(findNotifications(page)).toHaveCount(0);
+  await expectNotifications(page, []);
 
   await setClock(getNextDeliveryMs());
-  await expect(findNotifications(page)).toHaveText([
-    /A letter has arrived.*9:00 AM/,
-  ]);
+  await expectNotifications(page, [/A letter has arrived.*9:00 AM/]);
   await tapNotification(page);
   await pressButton(page, 'Break the seal');
 
   await expect(findText(page, BODY)).toBeVisible();
-  await expect(findNotifications(page)).toHaveCount(0);
+  await expectNotifications(page, []);
 });
 
 test('10,000 characters with emoji open whole after local storage is wiped', async ({
@@ -85,7 +90,7 @@ test('with notifications denied, the capsule appears on Home', async ({
   await setClock(getNextDeliveryMs());
 
   await expect(findText(page, 'A letter for you')).toBeVisible();
-  await expect(findNotifications(page)).toHaveCount(0);
+  await expectNotifications(page, []);
 });
 
 test('a capsule sealed on another phone arrives as a server push', async ({
@@ -101,7 +106,7 @@ test('a capsule sealed on another phone arrives as a server push', async ({
   await setClock(getNextDeliveryMs());
   await page.goto('/');
 
-  await expect(findNotifications(page)).toHaveText([/A letter has arrived/]);
+  await expectNotifications(page, [/A letter has arrived/]);
 });
 
 test('opening the app in a new zone moves delivery to 09:00 there', async ({
@@ -131,7 +136,7 @@ test('a reflection reminder arrives at the chosen time and opens the reflection'
   await findText(page, 'at 9:45 PM').waitFor();
 
   await pressDevButton(page, 'Next notification');
-  await expect(findNotifications(page)).toHaveText([/9:45 PM/]);
+  await expectNotifications(page, [/9:45 PM/]);
   await tapNotification(page);
 
   await expect(page.getByRole('textbox', {name: 'Your answer'})).toBeVisible();

@@ -23,8 +23,3 @@ export async function sealForTomorrow(page: Page, body: string) {
   await findText(page, 'Sealed and on its way').waitFor();
   await pressButton(page, 'Done');
 }
-
-/** The notifications that have arrived, in the dev panel. */
-export function findNotifications(page: Page) {
-  return page.locator('#dev-panel .notification');
-}
