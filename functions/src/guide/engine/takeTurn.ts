@@ -5,7 +5,7 @@ import type {SafetyResult} from '@sotto/domain/safety';
 import {ALLOWED} from '../../safety/safetyResult';
 import {addPhrase, hashText, joinParagraphs, selectVariant} from './phrasing';
 import {readMessage} from './reading/readMessage';
-import {advanceDialogue} from './responses/advanceDialogue';
+import {repeatQuestion} from './responses/advanceDialogue';
 import {answerQuestion} from './responses/answerQuestion';
 import {closeProposal} from './responses/prompts';
 import {respondToAnswer} from './responses/respondToAnswer';
@@ -42,7 +42,7 @@ export interface TurnResult {
 }
 
 function respondToMessage(turn: Turn): void {
-  const {topic, prompt} = turn.state;
+  const {topic} = turn.state;
   const {question, answer, kinds} = turn.message;
   if (RESPONDERS.some(respond => respond(turn))) {
     return;
@@ -53,9 +53,7 @@ function respondToMessage(turn: Turn): void {
     if (!isAnswered) {
       addPhrase(turn, QUESTIONS.unknownAnswers);
     }
-    // The user's own question uses up neither a turn nor an attempt at the guide's question.
-    topic.askedStages = topic.askedStages.filter(stage => stage !== prompt);
-    return advanceDialogue(turn);
+    return repeatQuestion(turn);
   }
   topic.turnCount = hasIssue(topic)
     ? topic.turnCount + 1

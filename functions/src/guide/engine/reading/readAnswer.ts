@@ -15,7 +15,7 @@ import type {Stage} from '../state';
 import {findCertainTheme} from '../topic';
 import {type Feelings, findFeelings, hasSelfJudgment} from './findFeelings';
 import {createKeyMatcher} from './patterns';
-import {readClauses} from './phrases';
+import {readClauses} from './clauses';
 
 /** The part of a message that is about the user. */
 export interface Answer {
@@ -84,6 +84,6 @@ export async function readAnswer({
     themeScores: await scoreThemes(classifiedText),
     feelings: findFeelings(content),
     isSelfJudgment,
-    hasHarmfulGoal: await hasHarmfulGoal(classifiedText, 'rawText'),
+    hasHarmfulGoal: await hasHarmfulGoal(classifiedText, 'slots'),
   };
 }

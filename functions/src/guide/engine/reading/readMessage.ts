@@ -2,28 +2,16 @@ import {QUESTIONS, REPLY_LEXICON} from '@sotto/content/guide';
 import type {SafetyResult} from '@sotto/domain/safety';
 
 import {cleanText} from '../../../text/cleanText';
-import {loadDictionary} from '../../../text/dictionary';
-import {compilePatterns, splitWords} from '../../../text/words';
+import {compilePatterns} from '../../../text/words';
 import type {DialogueState} from '../state';
 import {hasIssue} from '../topic';
-import {
-  type Answer,
-  classifyReply,
-  hasPersonalCue,
-  readAnswer,
-} from './readAnswer';
+import {inferKind} from './inferKind';
+import {type Answer, hasPersonalCue, readAnswer} from './readAnswer';
 import {readRequest, type Request} from './readRequest';
 import {isRiskFaint, screenMessage} from './screenMessage';
 import {type MessageParts, type ReplyKind, splitMessage} from './splitMessage';
 
-const MIN_KNOWN_WORD_SHARE = 0.5;
-const MIN_PUSHBACK_PROBABILITY = 0.5;
-const MIN_OFF_TOPIC_PROBABILITY = {question: 0.5, statement: 0.7};
-const MIN_CLASSIFIED_WORD_COUNT = 3;
-
 const PERSONAL_QUESTION = compilePatterns(QUESTIONS.personal);
-const OWN_LIFE = compilePatterns(REPLY_LEXICON.ownLife);
-const ABOUT_GUIDE = compilePatterns(REPLY_LEXICON.aboutGuide);
 const REASSURANCE = compilePatterns(REPLY_LEXICON.safe);
 
 export interface UserMessage {
@@ -37,43 +25,6 @@ export interface UserMessage {
   question: string | null;
   request: Request | null;
   answer: Answer | null;
-}
-
-async function isUnintelligible(content: string): Promise<boolean> {
-  const dictionary = await loadDictionary();
-  const words = splitWords(content).filter(word => !/^\d/.test(word));
-  const knownWords = words.filter(
-    word => word.length > 1 && dictionary.findSpelling(word) !== null,
-  );
-  return (
-    knownWords.length <
-    words.filter(word => word !== 'i').length * MIN_KNOWN_WORD_SHARE
-  );
-}
-
-/** Sarcasm and off-topic text have too many forms for a lexicon, so the classifier finds them. */
-async function inferKind(
-  cleanedText: string,
-  content: string,
-): Promise<ReplyKind | null> {
-  if (await isUnintelligible(content)) {
-    return 'unintelligible';
-  }
-  const isAboutUser = OWN_LIFE.test(content) && !ABOUT_GUIDE.test(content);
-  if (
-    isAboutUser ||
-    splitWords(cleanedText).length < MIN_CLASSIFIED_WORD_COUNT
-  ) {
-    return null;
-  }
-  const probabilities = await classifyReply(cleanedText);
-  if (probabilities.pushback >= MIN_PUSHBACK_PROBABILITY) {
-    return 'pushback';
-  }
-  return probabilities.offTopic >=
-    MIN_OFF_TOPIC_PROBABILITY[content === '' ? 'question' : 'statement']
-    ? 'offTopic'
-    : null;
 }
 
 async function readContent(

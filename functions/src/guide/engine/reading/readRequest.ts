@@ -6,13 +6,14 @@ import {compilePatterns, splitWords} from '../../../text/words';
 import {type DialogueState, isStage, type SessionChoices} from '../state';
 import {findCertainTheme} from '../topic';
 import {createKeyMatcher} from './patterns';
-import {readClauses} from './phrases';
+import {readClauses} from './clauses';
 import {
   listModalities,
   readSessionChoices,
   removeRejectedWords,
 } from './readSessionChoices';
-import {findSubject, findWish} from './reflections';
+import {findWish} from './findGoal';
+import {findSubject} from './reflections';
 
 const MAX_BARE_REQUEST_WORD_COUNT = 6;
 const MAX_ADJUSTMENT_WORD_COUNT = 14;

@@ -1,5 +1,4 @@
 import {ANSWER_LEXICON, REFLECTION_LEXICON} from '@sotto/content/guide';
-import {GRAMMAR, TOPICS} from '@sotto/content/lexicon';
 
 import {isStopWord} from '../../../text/contentStems';
 import {
@@ -11,6 +10,7 @@ import {
 import {capitalizeText, compilePatterns} from '../../../text/words';
 import type {Origin} from '../state';
 import {hasSelfJudgment} from './findFeelings';
+import {WISH} from './findGoal';
 import {compileOpenings} from './patterns';
 import {
   formatInSecondPerson,
@@ -19,21 +19,12 @@ import {
   isConvertible,
   isQuotable,
   sliceAfter,
-} from './phrases';
+} from './clauses';
 
 /** Anything shorter sounds like an echo. */
 const MIN_MIRROR_WORD_COUNT = 4;
 const MAX_ECHO_WORD_COUNT = 4;
 const MIN_STATEMENT_WORD_COUNT = 3;
-
-/** The tagger takes many verbs for nouns, so a verb is recognized by what it cannot be. */
-const NON_VERB_TAGS = [
-  'Determiner',
-  'Possessive',
-  'Pronoun',
-  'Gerund',
-  'Value',
-];
 
 const TIME_OPENING = compileOpenings(REFLECTION_LEXICON.timeOpenings);
 const SUBJECT = compileOpenings(REFLECTION_LEXICON.subjects);
@@ -47,14 +38,6 @@ const BELIEF_OPENING = compileOpenings(REFLECTION_LEXICON.beliefOpenings);
 const BELIEF_SUBJECT = compileOpenings(REFLECTION_LEXICON.beliefSubjects);
 const BELIEF_CUE = compilePatterns(ANSWER_LEXICON.cues.belief);
 const ORIGIN_CUE = compilePatterns(ANSWER_LEXICON.cues.origin);
-const WISH = compilePatterns(ANSWER_LEXICON.wish);
-const GOAL_OPENING = compileOpenings(REFLECTION_LEXICON.goalOpenings);
-const EXCLUDED_GOAL = compilePatterns(REFLECTION_LEXICON.excludedGoals);
-const ROLE_OPENING = compileOpenings(REFLECTION_LEXICON.roleOpenings);
-const WISH_FOR_THING = compilePatterns(REFLECTION_LEXICON.wishForThing);
-const QUALITY_OPENING = compileOpenings([
-  `(?:(?:${REFLECTION_LEXICON.degreeWords.join('|')}) )?(?:${[...TOPICS.plain.state, ...GRAMMAR.adjectives].join('|')})`,
-]);
 const INABILITY = new RegExp(REFLECTION_LEXICON.inability.pattern);
 
 /** A subject and a finite verb, after an optional phrase of time. */
@@ -175,54 +158,6 @@ export function findOrigin(clauses: Clause[]): Origin {
     quote: quoted ? capitalizeText(formatQuote(quoted)) : null,
     period: findPeriod(originClauses.map(getClauseText).join('. ')),
   };
-}
-
-function isGoalWording(clause: Clause): boolean {
-  return isConvertible(clause) && !EXCLUDED_GOAL.test(getClauseText(clause));
-}
-
-function listVerbPhrases(clauses: Clause[], marker: RegExp): string[] {
-  return clauses
-    .map(clause => sliceAfter(clause, marker) ?? [])
-    .map(
-      phrase =>
-        sliceAfter(phrase, /^(?:just|finally|actually|really) /) ?? phrase,
-    )
-    .filter(
-      phrase =>
-        !NON_VERB_TAGS.some(tag => hasTag(phrase, 0, tag)) &&
-        isGoalWording(phrase),
-    )
-    .map(joinTokens);
-}
-
-/** The verb phrase of an explicit "I want to…". */
-export function findWish(clauses: Clause[]): string | null {
-  return listVerbPhrases(clauses, WISH).at(0) ?? null;
-}
-
-export function isWelcomeQuality(clause: Clause): boolean {
-  return QUALITY_OPENING.test(getClauseText(clause));
-}
-
-/** Reads an answer such as "calmer" or "someone who rests" as the completion of "I want to…". */
-export function findAspiration(clauses: Clause[]): string | null {
-  const qualities = clauses.filter(
-    clause =>
-      isWelcomeQuality(clause) || ROLE_OPENING.test(getClauseText(clause)),
-  );
-  const things = clauses.map(
-    clause => sliceAfter(clause, WISH_FOR_THING) ?? [],
-  );
-  const [goal = null] = [
-    ...listVerbPhrases(clauses, WISH),
-    ...listVerbPhrases(clauses, GOAL_OPENING),
-    ...qualities
-      .filter(isGoalWording)
-      .map(quality => `be ${joinTokens(quality)}`),
-    ...things.filter(isGoalWording).map(thing => `have ${joinTokens(thing)}`),
-  ];
-  return goal;
 }
 
 /** A phrase such as "my interview", as opposed to a sentence. */

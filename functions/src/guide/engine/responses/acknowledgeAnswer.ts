@@ -17,14 +17,10 @@ import {
   preferPool,
 } from '../phrasing';
 import {isNegated} from '../reading/findFeelings';
-import {formatInSecondPerson} from '../reading/phrases';
+import {formatInSecondPerson} from '../reading/clauses';
 import type {Answer} from '../reading/readAnswer';
-import {
-  findBeliefQuote,
-  findEcho,
-  findMirror,
-  findWish,
-} from '../reading/reflections';
+import {findWish} from '../reading/findGoal';
+import {findBeliefQuote, findEcho, findMirror} from '../reading/reflections';
 import type {Stage} from '../state';
 import {findCertainTheme} from '../topic';
 import type {Turn} from '../Turn';

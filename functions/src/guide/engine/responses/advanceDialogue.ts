@@ -13,7 +13,7 @@ import {
   preferPool,
   startParagraph,
 } from '../phrasing';
-import {type Stage, STAGES, type Topic} from '../state';
+import {isStage, type Stage, STAGES, type Topic} from '../state';
 import {
   closeStages,
   findNameableTheme,
@@ -127,5 +127,16 @@ export function advanceDialogue(turn: Turn): void {
     advanceDialogue(turn);
   } else {
     askQuestion(turn, stage);
+  }
+}
+
+/** Asks the pending question in other words. It does not count as a second attempt. */
+export function repeatQuestion(turn: Turn): void {
+  const {topic, prompt} = turn.state;
+  topic.askedStages = topic.askedStages.filter(stage => stage !== prompt);
+  if (isStage(prompt) && !topic.closedStages.includes(prompt)) {
+    askQuestion(turn, prompt);
+  } else {
+    advanceDialogue(turn);
   }
 }

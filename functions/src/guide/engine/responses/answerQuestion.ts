@@ -27,17 +27,21 @@ function describeMemory(turn: Turn): void {
   }
 }
 
+export function explainPrompt(turn: Turn): void {
+  const {prompt} = turn.state;
+  addPhrase(
+    turn,
+    isStage(prompt)
+      ? STAGE_WORDING[prompt].explanations
+      : PHRASES.choiceExplanation,
+  );
+}
+
 /** Returns false, and adds nothing, when the guide has no answer to `question`. */
 export function answerQuestion(turn: Turn, question: string): boolean {
-  const {prompt} = turn.state;
   const topic = TOPICS.find(({pattern}) => pattern.test(question));
   if (CLARIFICATION.test(question)) {
-    addPhrase(
-      turn,
-      isStage(prompt)
-        ? STAGE_WORDING[prompt].explanations
-        : PHRASES.choiceExplanation,
-    );
+    explainPrompt(turn);
   } else if (MEMORY_QUESTION.test(question)) {
     describeMemory(turn);
   } else if (topic !== undefined) {

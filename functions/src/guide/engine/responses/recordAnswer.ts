@@ -2,14 +2,12 @@ import {ANSWER_LEXICON} from '@sotto/content/guide';
 
 import {compilePatterns, splitWords} from '../../../text/words';
 import type {Answer} from '../reading/readAnswer';
+import {findAspiration, findWish, isWelcomeQuality} from '../reading/findGoal';
 import {
-  findAspiration,
   findBeliefQuote,
   findIssueStatement,
   findMirror,
   findOrigin,
-  findWish,
-  isWelcomeQuality,
 } from '../reading/reflections';
 import {
   type DialogueState,
@@ -21,13 +19,13 @@ import {
 import {addThemeEvidence, closeStages, hasIssue} from '../topic';
 
 /** Added to the classifier's probability of a stage. */
-const ASKED_BONUS = 0.5;
+const ASKED_BONUS = 0.45;
 const CUE_BONUS = 0.35;
 const CLOSED_STAGE_WEIGHT = 0.8;
-const MIN_EVIDENT_PROBABILITY = 0.12;
+const MIN_EVIDENT_PROBABILITY = 0.1;
 const MAX_FEELING_WORD_COUNT = 6;
 const MIN_SUMMARY_STAGE_COUNT = 3;
-const MIN_UNASKED_PROBABILITY = 0.6;
+const MIN_UNASKED_PROBABILITY = 0.5;
 
 /** To ask what abuse or a loved one's illness has been good for would be cruel. */
 const UNTRACEABLE = compilePatterns(ANSWER_LEXICON.untraceable);

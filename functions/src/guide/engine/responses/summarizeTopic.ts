@@ -1,7 +1,7 @@
 import {GUIDE_THEMES, PHRASES} from '@sotto/content/guide';
 
 import {addPhrase, type Pool} from '../phrasing';
-import {formatInSecondPerson} from '../reading/phrases';
+import {formatInSecondPerson} from '../reading/clauses';
 import type {Topic} from '../state';
 import {findNameableTheme} from '../topic';
 import type {Turn} from '../Turn';
