@@ -12,7 +12,7 @@ import {test} from '../support/test';
 import {captureScreen} from './captureScreen';
 
 const LONG_TITLE =
-  'For the morning when you have forgotten how far you came and need to be told 🌙';
+  'For the morning when you have forgotten how far you came and need to be told so';
 
 async function captureWithText(page: Page, text: string, name: string) {
   await findText(page, text).waitFor();
@@ -21,8 +21,7 @@ async function captureWithText(page: Page, text: string, name: string) {
 
 test('writing and sealing', async ({page}) => {
   await openNewAccount(page);
-  await findText(page, 'No surprises').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'reminders-trial-prompt');
+  await captureWithText(page, 'No surprises', 'reminders-trial-prompt');
   await openCapsuleList(page);
   await captureWithText(page, 'Seal a letter today', 'capsules-empty');
   await pressButton(page, 'Write a letter');
@@ -95,7 +94,7 @@ test('reminders', async ({page}) => {
   await pressButton(page, 'Settings');
   await pressButton(page, /^Reminders/);
   await page.getByRole('switch', {name: 'Evening session'}).click();
-  await captureWithText(page, 'Up next', 'reminders-on');
+  await captureWithText(page, 'Your next reminder', 'reminders-on');
 });
 
 test('limited mode', async ({page}) => {

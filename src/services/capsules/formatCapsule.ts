@@ -32,7 +32,8 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
     : `${formatDayCount(-dayCount)} ago`;
 }
 
-/** "March 11, 2027 at 9:00 AM". */
+/** "March 11, 2027 at 9:00 AM", with a no-break space in the time. */
 export function formatDelivery(deliverOn: LocalDate): string {
-  return `${formatDate(deliverOn)} at ${formatTime(DELIVERY_TIME)}`;
+  const time = formatTime(DELIVERY_TIME).replace(' ', '\u00A0');
+  return `${formatDate(deliverOn)} at ${time}`;
 }

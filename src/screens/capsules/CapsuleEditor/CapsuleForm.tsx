@@ -87,7 +87,7 @@ export function CapsuleForm({
         placeholder="What is today like? What are you hoping for? What should you never forget?"
         hint="Saved on this phone as you write."
         multiline
-        minLines={8}
+        minLines={7}
         maxLines={10}
         maxCharacters={CAPSULE_BODY_LIMITS.max}
         value={draft.body}

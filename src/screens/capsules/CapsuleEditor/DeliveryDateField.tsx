@@ -38,7 +38,7 @@ export function DeliveryDateField({
         error={error}
         onChange={onChange}
       />
-      <ChipRow isScrollable>
+      <ChipRow>
         {presets.map(({label, date}) => (
           <Chip
             key={label}

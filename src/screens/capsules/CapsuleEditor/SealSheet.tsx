@@ -17,7 +17,7 @@ const ARRIVAL_NOTES: Record<PermissionStatus, Benefit> = {
   granted: {icon: 'bell', text: 'You’ll get a notification that morning.'},
   undetermined: {
     icon: 'bell',
-    text: 'Allow notifications next to hear when it arrives.',
+    text: 'Allow notifications, and we’ll tell you when it arrives.',
   },
   denied: {
     icon: 'bell-off',

@@ -52,8 +52,8 @@ export function Home(): ReactElement {
       {hasAccess ? <TodayCard /> : <ResetCard />}
       <Shortcuts />
       <NextLiveCard />
-      {canReflect && <EveningReflection />}
       <TrialReminderPrompt />
+      {canReflect && <EveningReflection />}
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export function NextReminderCard(): ReactElement | null {
         title: moment
           .tz(next.timeMs, timezone)
           .calendar(nowMs, {sameElse: 'LL'}),
-        subtitle: `Up next · ${next.title}`,
+        subtitle: 'Your next reminder',
       }
     : {title: 'All quiet', subtitle: 'Turn on only what helps.'};
   return <CoverCard {...caption} artwork={ARTWORK} size="small" />;

@@ -72,10 +72,10 @@ export function ListPlaceholder({
     <EmptyState
       artwork={WRITING_ARTWORK}
       icon="mail"
-      title="Write to your future self"
+      title="Dear future you"
       message={
         isLoaded
-          ? 'Seal a letter today. It comes back on the morning you choose, up to ten years from now.'
+          ? 'Seal a letter today. It comes back on the morning you choose.'
           : 'Your letters will load when you’re back online. You can start a new one now.'
       }
       action={{
