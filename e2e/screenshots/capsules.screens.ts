@@ -5,19 +5,14 @@ import {seedCapsule} from '../../dev/seed/seedCapsule';
 import {seedCapsuleHistory} from '../../dev/seed/seedCapsuleHistory';
 import {fillLetter, openCapsuleList} from '../support/capsules';
 import {setDevSetting} from '../support/devPanel';
-import {findText, openTab, pressButton} from '../support/locators';
+import {openTab, pressButton} from '../support/locators';
 import {openEnrolledAccount} from '../support/practice';
 import {openAppAs, openNewAccount} from '../support/signIn';
 import {test} from '../support/test';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureWithText} from './captureScreen';
 
 const LONG_TITLE =
   'For the morning when you have forgotten how far you came and need to be told so';
-
-async function captureWithText(page: Page, text: string, name: string) {
-  await findText(page, text).waitFor();
-  await captureScreen(page, name);
-}
 
 test('writing and sealing', async ({page}) => {
   await openNewAccount(page);

@@ -3,6 +3,7 @@ import path from 'node:path';
 import type {Page} from '@playwright/test';
 
 import {PROJECT_ROOT} from '../../tools/projectRoot';
+import {findText} from '../support/locators';
 
 const LAYOUT_DELAY_MS = 450;
 
@@ -36,4 +37,10 @@ export async function captureScreen(page: Page, name: string) {
       style: '#dev-drawer {display: none}',
     });
   }
+}
+
+/** Captures once `text` is visible. */
+export async function captureWithText(page: Page, text: string, name: string) {
+  await findText(page, text).waitFor();
+  await captureScreen(page, name);
 }

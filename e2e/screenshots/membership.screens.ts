@@ -3,11 +3,11 @@ import {getUserPath} from '@sotto/domain/paths';
 
 import {getReference} from '../../functions/src/platform/documents';
 import {pressDevButton, setDevSetting} from '../support/devPanel';
-import {findText, pressButton} from '../support/locators';
+import {pressButton} from '../support/locators';
 import {openMembership, seedLedger} from '../support/membership';
 import {openNewAccount} from '../support/signIn';
 import {test} from '../support/test';
-import {captureScreen} from './captureScreen';
+import {captureWithText} from './captureScreen';
 
 const SESSION_TITLES = {
   voice: 'A steady voice in any room',
@@ -26,11 +26,6 @@ async function seedSpending(uid: string) {
     {delta: -6, reason: 'session', refId: 'sleep'},
     {delta: 0, reason: 'session', refId: 'deleted'},
   ]);
-}
-
-async function captureWithText(page: Page, text: string, name: string) {
-  await findText(page, text).waitFor();
-  await captureScreen(page, name);
 }
 
 test('paywall', async ({page}) => {

@@ -8,15 +8,10 @@ import {expectAudioPlaying, pressScrubBar} from '../support/player';
 import {openEnrolledAccount, saveAnswer} from '../support/practice';
 import {openNewAccount} from '../support/signIn';
 import {test} from '../support/test';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureWithText} from './captureScreen';
 
 const LONG_FOCUS =
   'I want to stop lying awake going over everything I said during the day, and to let the evening be over so that I can rest and wake up with something left for the people I love.';
-
-async function captureWithText(page: Page, text: string, name: string) {
-  await findText(page, text).waitFor();
-  await captureScreen(page, name);
-}
 
 test('day 13', async ({page}) => {
   await addCatalogFiles();
