@@ -1,6 +1,5 @@
 import type {Files} from '../../src/device/files';
 import type {Recorder, RecordingProgress} from '../../src/device/recorder';
-import {createFakeFiles} from './createFakeFiles';
 
 const SPEECH_LEVEL_DB = -20;
 
@@ -13,9 +12,7 @@ export interface FakeRecorder extends Recorder {
 }
 
 /** Writes each recording to `files`. */
-export function createFakeRecorder(
-  files: Files = createFakeFiles(),
-): FakeRecorder {
+export function createFakeRecorder(files: Files): FakeRecorder {
   let progressListener: ((progress: RecordingProgress) => void) | undefined;
 
   const recorder: FakeRecorder = {

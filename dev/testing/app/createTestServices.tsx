@@ -53,17 +53,18 @@ export function createTestServices() {
     getTimezone: settings.timezone.getValue,
   };
   const permissions = createFakePermissions(settings.permissions);
+  const files = createFakeFiles();
   const services = {
     billing: createFakeBilling(),
     clock,
-    files: createFakeFiles(),
+    files,
     firebase: createDisconnectedFirebase(),
     haptics: createFakeHaptics(),
     network: createFakeNetwork(settings.network),
     permissions,
     platformSignIn: createFakePlatformSignIn(),
     push: createFakePush(clock, permissions),
-    recorder: createFakeRecorder(),
+    recorder: createFakeRecorder(files),
     secureStorage: createMemoryStorage(),
     sharing: createFakeSharing(),
     soundPlayer: createFakeSoundPlayer(),

@@ -1,7 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
-import {createFakeRecorder} from '../../../dev/fakes/createFakeRecorder';
 import {createTestServices} from '../../../dev/testing/app/createTestServices';
 import {renderInAccount} from '../../../dev/testing/app/renderInAccount';
 import {useAudioServices} from '../playback/useAudioServices';
@@ -10,7 +9,6 @@ import {type Recording, useRecording} from './useRecording';
 const MAX_DURATION_SEC = 20;
 
 async function renderRecording(services = createTestServices()) {
-  services.recorder = createFakeRecorder(services.files);
   const delivered: {content: string | null; durationSec: number}[] = [];
   const hooks = {} as {
     recording: Recording;

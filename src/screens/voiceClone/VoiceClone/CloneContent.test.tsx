@@ -4,7 +4,6 @@ import type {CloneFailure, CloneState} from '@sotto/domain/voiceClone';
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {useSyncExternalStore} from 'react';
 
-import {createFakeRecorder} from '../../../../dev/fakes/createFakeRecorder';
 import {createDevSetting} from '../../../../dev/fakes/DevSetting';
 import {
   createTestServices,
@@ -24,7 +23,6 @@ let services: TestServices;
 
 beforeEach(() => {
   services = createTestServices();
-  services.recorder = createFakeRecorder(services.files);
   serverState.setValue(null);
   serveFunctions({
     submitVoiceClone: submitVoiceClone.mockReset().mockReturnValue({}),
