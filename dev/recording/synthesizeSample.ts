@@ -1,5 +1,6 @@
 import {ENROLLMENT_PROMPTS} from '@sotto/content/voiceClone';
 
+import {RECORDING_FORMAT} from '../../src/device/recorder';
 import {createCachedSynthesizer} from '../seed/catalog/createCachedSynthesizer';
 import {encodeAsPhoneRecording} from './encodeAsPhoneRecording';
 import type {SampleKind} from './sampleKinds';
@@ -10,8 +11,8 @@ const SPEAKER_FILTER = 'asetrate=20000';
 const FILTERS: Record<SampleKind, string> = {
   clear: SPEAKER_FILTER,
   silent: 'volume=0',
-  // The conversion to 16 bits saturates, as a phone's input does.
-  clipped: `${SPEAKER_FILTER},volume=24dB,aformat=s16`,
+  // Saturates at 16 bits and at the recording's sample rate, as a phone's input does.
+  clipped: `${SPEAKER_FILTER},aresample=${RECORDING_FORMAT.sampleRateHz},volume=24dB,aformat=s16`,
   'wrong-words': SPEAKER_FILTER,
 };
 
