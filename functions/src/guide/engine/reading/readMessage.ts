@@ -84,14 +84,14 @@ export async function readMessage(
   const cleanedText = await cleanText(text);
   const isReassurance =
     state.safetyStatus !== 'clear' && REASSURANCE.test(cleanedText);
-  const parts = splitMessage(
-    isReassurance ? removeReassurance(cleanedText) : cleanedText,
-    text.includes('?'),
-  );
+  const remainingText = isReassurance
+    ? removeReassurance(cleanedText)
+    : cleanedText;
+  const parts = splitMessage(remainingText, text.includes('?'));
   const {kinds, answer} = await readContent(
     hasIssue(state.topic) ? parts : includeQuestionAsIssue(parts),
     text,
-    cleanedText,
+    remainingText,
   );
   const request = await readRequest(cleanedText, parts.question, state);
   const safety = await screenMessage(

@@ -26,7 +26,7 @@ import {findCertainTheme} from '../topic';
 import type {Turn} from '../Turn';
 import {isEvident} from './recordAnswer';
 
-const DESIRE = compilePatterns(ANSWER_LEXICON.desireAboutOthers);
+const HOSTILITY = compilePatterns(ANSWER_LEXICON.hostility);
 const SITUATION_MATCHERS = SITUATIONS.map(situation => ({
   ...situation,
   pattern: compilePatterns(situation.patterns),
@@ -141,7 +141,7 @@ export function acknowledgeAnswer(
   answer: Answer,
   stage: Stage,
 ): void {
-  if (answer.hasHarmfulGoal && DESIRE.test(answer.content)) {
+  if (answer.hasHarmfulGoal && HOSTILITY.test(answer.content)) {
     return addPhrase(turn, PHRASES.harmfulGoal);
   }
   reflectWords(turn, answer, stage);

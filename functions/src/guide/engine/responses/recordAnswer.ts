@@ -35,7 +35,8 @@ function hasCue(answer: Answer, stage: Stage): boolean {
     feeling: answer.feelings !== null,
     belief: answer.isSelfJudgment,
     aspiration:
-      answer.clauses.length === 1 && isWelcomeQuality(answer.clauses[0]),
+      findWish(answer.clauses) !== null ||
+      (answer.clauses.length === 1 && isWelcomeQuality(answer.clauses[0])),
   };
   return answer.cuedStages.includes(stage) || (implicitCues[stage] ?? false);
 }
@@ -53,7 +54,10 @@ export function selectAnsweredStage(
   {prompt, topic}: DialogueState,
   answer: Answer,
 ): Stage {
-  if (!hasIssue(topic) || prompt === 'priority') {
+  if (
+    !hasIssue(topic) ||
+    (prompt === 'priority' && answer.cuedStages.length === 0)
+  ) {
     return 'issue';
   }
   if (topic.track === 'celebration' && isStage(prompt)) {
@@ -125,7 +129,11 @@ function takeNotes(
   ) {
     topic.feeling = feelings.phrase;
   }
-  if (toldStages.includes('belief') && isEvident(answer, 'belief')) {
+  if (
+    toldStages.includes('belief') &&
+    isEvident(answer, 'belief') &&
+    !answer.isSelfJudgment
+  ) {
     topic.belief = findBeliefQuote(clauses) ?? topic.belief;
   }
   if (
