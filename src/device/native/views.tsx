@@ -1,6 +1,6 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import type {ReactElement} from 'react';
+import {type ReactElement, useCallback, useEffect, useRef} from 'react';
 import {Platform} from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 
@@ -27,20 +27,28 @@ function parseDateLimit(date: string | undefined): Date | undefined {
 }
 
 function DateTimePicker(props: DateTimePickerProps): ReactElement {
-  const valueFormat = VALUE_FORMATS[props.mode];
+  // A new callback makes the Android dialog reset to `value`, which discards the user's selection.
+  const latestProps = useRef(props);
+  useEffect(() => {
+    latestProps.current = props;
+  });
+  const handleValueChange = useCallback((_event: unknown, date: Date) => {
+    const {mode, onChange} = latestProps.current;
+    onChange(moment(date).format(VALUE_FORMATS[mode]));
+  }, []);
+  const handleDismiss = useCallback(() => latestProps.current.onDismiss(), []);
+
   return (
     <NativeDateTimePicker
       mode={props.mode}
       display="spinner"
       themeVariant="dark"
       accessibilityLabel={props.accessibilityLabel}
-      value={moment(props.value, valueFormat).toDate()}
+      value={moment(props.value, VALUE_FORMATS[props.mode]).toDate()}
       minimumDate={parseDateLimit(props.minimumDate)}
       maximumDate={parseDateLimit(props.maximumDate)}
-      onValueChange={(_event, date) =>
-        props.onChange(moment(date).format(valueFormat))
-      }
-      onDismiss={props.onDismiss}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
     />
   );
 }

@@ -17,9 +17,6 @@ export const styles = StyleSheet.create({
     fontFamily,
     fontSize,
     color: colors.text,
-    // The frame shows focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   inputBeforeTrailing: {paddingRight: spacing.xs},
   trailing: {paddingRight: spacing.xs},
