@@ -1,5 +1,3 @@
-import type {Page} from '@playwright/test';
-
 import {seedAccount} from '../../dev/seed/seedAccount';
 import {seedCapsule} from '../../dev/seed/seedCapsule';
 import {seedCapsuleHistory} from '../../dev/seed/seedCapsuleHistory';

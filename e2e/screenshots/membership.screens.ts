@@ -1,4 +1,3 @@
-import type {Page} from '@playwright/test';
 import {getUserPath} from '@sotto/domain/paths';
 
 import {getReference} from '../../functions/src/platform/documents';

@@ -1,5 +1,3 @@
-import type {Page} from '@playwright/test';
-
 import {addCatalogFiles, setLiveOffset} from '../support/catalog';
 import {approveScript, waitUntilReady} from '../support/createSession';
 import {setDevSetting} from '../support/devPanel';
