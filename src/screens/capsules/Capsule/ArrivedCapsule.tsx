@@ -39,7 +39,7 @@ export function ArrivedCapsule({capsule}: {capsule: Capsule}): ReactElement {
           isOpen={body !== null}
           overline="A letter for you"
           title={capsule.title}
-          message={`You sealed this ${formatRelativeDate(capsule.sealedOn, today)}. Take a breath, and open it when you’re ready.`}
+          message={`You sealed this ${formatRelativeDate(capsule.sealedOn, today)}. Open it when you’re ready.`}
         />
       </CapsuleFrame>
     );

@@ -63,7 +63,7 @@ export function Envelope({
         translateY: interpolate(
           progress.value,
           STAGES.sheet,
-          [0, -HEIGHT / 2],
+          [0, -HEIGHT / 3],
           'clamp',
         ),
       },
