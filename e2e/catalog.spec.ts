@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {MINUTE_MS, SECOND_MS} from '@sotto/domain/time';
+import {getFirestore} from 'firebase-admin/firestore';
 
 import {seedAccount} from '../dev/seed/seedAccount';
 import {getReference} from '../functions/src/platform/documents';
@@ -12,6 +13,14 @@ import {openAppAs, openNewAccount} from './support/signIn';
 import {expect, test} from './support/test';
 
 test.beforeAll(() => addCatalogFiles());
+
+// Otherwise every later test would download the resets and measure server time.
+test.afterAll(async () => {
+  const firestore = getFirestore();
+  for (const collectionId of ['resetClips', 'liveSessions', 'liveEvents']) {
+    await firestore.recursiveDelete(firestore.collection(collectionId));
+  }
+});
 
 async function joinLiveSession(page: Page, minPositionSec: number) {
   await openLive(page);
