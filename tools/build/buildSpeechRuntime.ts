@@ -29,6 +29,8 @@ export async function buildSpeechRuntime(
     format: 'cjs',
     target: 'node20',
     plugins,
+    // Inlines numeric constants. Bundling makes them variables, which slows the per-sample loops.
+    minifySyntax: true,
     external: Object.keys(dependencies).filter(
       name => !name.startsWith('@sotto/'),
     ),

@@ -10,6 +10,8 @@ import {PAUSE_PHONE} from './segments';
 const SEMITONES_PER_TEMPO_UNIT = 6;
 const SENTENCE_END_SEMITONES = {statement: -1.5, question: 2};
 const SENTENCE_END_FRAME_COUNT = 0.3 * FRAME_RATE_HZ;
+/** Below this, the vocoder's pulses are heard separately, as a rattle. */
+const MIN_PITCH_HZ = 75;
 const PAUSE_FADE_FRAME_COUNT = 0.06 * FRAME_RATE_HZ;
 const PAUSE_FADE_DB = -60;
 
@@ -42,12 +44,16 @@ export function applyIntonation(
   const registerRatio = convertSemitonesToRatio(
     (tempo - 1) * SEMITONES_PER_TEMPO_UNIT,
   );
-  f0Hz.set(f0Hz.map(frequencyHz => frequencyHz * registerRatio));
   for (const {sentenceEnd, endFrame} of segments) {
     if (sentenceEnd !== undefined) {
       bendPitch(f0Hz, endFrame, SENTENCE_END_SEMITONES[sentenceEnd]);
     }
   }
+  f0Hz.set(
+    f0Hz.map(pitchHz =>
+      pitchHz === 0 ? 0 : Math.max(MIN_PITCH_HZ, pitchHz * registerRatio),
+    ),
+  );
 }
 
 /** In place: fades pauses to silence, because the pause models reproduce the recording room's noise. */

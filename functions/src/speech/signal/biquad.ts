@@ -1,6 +1,9 @@
 // Second-order filters, designed by the formulas of the Audio EQ Cookbook.
 import {SAMPLE_RATE_HZ} from './speechParameters';
 
+/** Inaudible. Keeps feedback loops from decaying into denormal numbers, which are slow. */
+const DENORMAL_OFFSET = 1e-20;
+
 type Coefficients = [number, number, number];
 
 export interface Biquad {
@@ -58,22 +61,20 @@ export function designHighShelf(frequencyHz: number, gainDb: number): Biquad {
   };
 }
 
-/** Transposed direct form II. */
+/** Transposed direct form II, in place. */
 export function applyBiquad(
   samples: Float32Array,
   {numerator, denominator}: Biquad,
-): Float32Array {
+): void {
   const [b0, b1, b2] = numerator.map(value => value / denominator[0]);
   const [, a1, a2] = denominator.map(value => value / denominator[0]);
-  const output = new Float32Array(samples.length);
   let firstState = 0;
   let secondState = 0;
   for (let index = 0; index < samples.length; index++) {
     const input = samples[index];
-    const filtered = b0 * input + firstState;
+    const filtered = b0 * input + DENORMAL_OFFSET + firstState;
     firstState = b1 * input - a1 * filtered + secondState;
     secondState = b2 * input - a2 * filtered;
-    output[index] = filtered;
+    samples[index] = filtered;
   }
-  return output;
 }

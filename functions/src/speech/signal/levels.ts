@@ -29,25 +29,19 @@ export function splitIntoBlocks(
   );
 }
 
-/** `blockGains[i]` applies at the start of block `i`. The gain is interpolated, so it never steps. */
+/** In place. `blockGains[i]` applies at the start of block `i`. Gains are interpolated. */
 export function applyBlockGains(
   samples: Float32Array,
   blockGains: number[],
   blockSize: number,
-): Float32Array {
-  const output = new Float32Array(samples.length);
+): void {
   blockGains.forEach((gain, blockIndex) => {
     const gainStep =
       ((blockGains.at(blockIndex + 1) ?? gain) - gain) / blockSize;
     const startIndex = blockIndex * blockSize;
     const endIndex = Math.min(samples.length, startIndex + blockSize);
     for (let index = startIndex; index < endIndex; index++) {
-      output[index] = samples[index] * (gain + gainStep * (index - startIndex));
+      samples[index] *= gain + gainStep * (index - startIndex);
     }
   });
-  return output;
-}
-
-export function applyGain(samples: Float32Array, gain: number): Float32Array {
-  return applyBlockGains(samples, [gain], samples.length);
 }

@@ -26,7 +26,8 @@ function measureGatedLufs(windowPowers: number[], gateLufs: number): number {
 
 /** Integrated loudness (ITU-R BS.1770) of `samples` with silence on both sides. -Infinity when silent. */
 export function measureLoudnessLufs(samples: Float32Array): number {
-  const weightedSamples = K_WEIGHTING.reduce(applyBiquad, samples);
+  const weightedSamples = samples.slice();
+  K_WEIGHTING.forEach(filter => applyBiquad(weightedSamples, filter));
   const hopPowers = splitIntoBlocks(weightedSamples, HOP_SIZE).map(
     measurePower,
   );

@@ -1,8 +1,9 @@
 import FFT from 'fft.js';
 
-import {createRandom} from '@sotto/domain/random';
+import {createRandom, pickItem} from '@sotto/domain/random';
 
 import {warpFrequency} from './melSpectrum';
+import {createNoiseSpectra} from './noiseSpectra';
 import {lookUpCosine, lookUpSine} from './sineTable';
 import {WARPING_ALPHA} from './speechParameters';
 
@@ -11,6 +12,7 @@ export const RESPONSE_LENGTH = 512;
 const PRE_DELAY_SAMPLES = 32;
 const BIN_COUNT = RESPONSE_LENGTH / 2;
 const RADIANS_PER_BIN = Math.PI / BIN_COUNT;
+const NOISE_SPECTRA = createNoiseSpectra(RESPONSE_LENGTH, PRE_DELAY_SAMPLES);
 
 /** For each linear-frequency bin, the fractional index on the mel-warped axis that it reads. */
 function calculateWarpedBins(formantRatio: number): Float64Array {
@@ -34,7 +36,7 @@ export function calculateBandResponse(taps: number[]): Float64Array {
 }
 
 /**
- * Synthesizes one pitch period in the frequency domain: a pulse and a period of noise, mixed band
+ * Synthesizes one pitch period in the frequency domain: a pulse and a noise burst, mixed band
  * by band and filtered by a minimum-phase envelope. Spectra are interleaved [real, imaginary].
  * Buffers are reused, because a session has about 100,000 periods.
  */
@@ -46,7 +48,6 @@ export class PeriodSynthesizer {
   private readonly fftOutput = new Float64Array(2 * RESPONSE_LENGTH);
   /** [log magnitude, phase] on the mel-warped axis. */
   private readonly envelope = new Float64Array(2 * RESPONSE_LENGTH);
-  private readonly noiseSpectrum = new Float64Array(2 * RESPONSE_LENGTH);
   private readonly noiseShares = new Float64Array(BIN_COUNT);
 
   constructor(
@@ -79,8 +80,7 @@ export class PeriodSynthesizer {
   /** Overlap-adds the period from sample `start` to sample `end`, both fractional, into `output`. */
   addPeriod(output: Float32Array, start: number, end: number): void {
     const startIndex = Math.floor(start);
-    this.generateNoise(Math.floor(end) - startIndex);
-    // A pulse of this amplitude has the same power as a period of unit-variance noise.
+    // This amplitude gives the excitation unit power over the period.
     this.filterExcitation(
       Math.sqrt(end - start),
       PRE_DELAY_SAMPLES + start - startIndex,
@@ -88,22 +88,16 @@ export class PeriodSynthesizer {
     this.addInverseTransform(output, startIndex);
   }
 
-  private generateNoise(sampleCount: number): void {
-    const noise = this.fftInput.fill(0);
-    const endIndex = Math.min(RESPONSE_LENGTH, PRE_DELAY_SAMPLES + sampleCount);
-    for (let index = PRE_DELAY_SAMPLES; index < endIndex; index++) {
-      noise[index] = (this.random() - 0.5) * Math.sqrt(12);
-    }
-    this.fft.realTransform(this.noiseSpectrum, noise);
-  }
-
   /** Leaves the period's Hartley spectrum (real minus imaginary part) in `fftInput`, without DC. */
-  private filterExcitation(
-    pulseAmplitude: number,
-    pulseDelaySamples: number,
-  ): void {
-    const {envelope, noiseSpectrum, noiseShares, warpedBins} = this;
+  private filterExcitation(amplitude: number, pulseDelaySamples: number): void {
+    const {envelope, noiseShares, warpedBins} = this;
+    const noiseSpectrum = pickItem(NOISE_SPECTRA, this.random);
     const hartleySpectrum = this.fftInput.fill(0);
+    const stepReal = Math.cos(RADIANS_PER_BIN * pulseDelaySamples);
+    const stepImaginary = -Math.sin(RADIANS_PER_BIN * pulseDelaySamples);
+    let pulseReal = 1;
+    let pulseImaginary = 0;
+
     for (let bin = 1; bin < BIN_COUNT; bin++) {
       const warpedBin = Math.floor(warpedBins[bin]);
       const fraction = warpedBins[bin] - warpedBin;
@@ -113,18 +107,19 @@ export class PeriodSynthesizer {
       const phase =
         envelope[offset + 1] +
         fraction * (envelope[offset + 3] - envelope[offset + 1]);
-      const magnitude = Math.exp(logMagnitude);
+      const magnitude = amplitude * Math.exp(logMagnitude);
       const filterReal = magnitude * lookUpCosine(phase);
       const filterImaginary = magnitude * lookUpSine(phase);
 
-      const pulse = pulseAmplitude * (1 - noiseShares[bin]);
-      const pulsePhase = -bin * RADIANS_PER_BIN * pulseDelaySamples;
+      // A delayed pulse's spectrum rotates by the same angle from each bin to the next.
+      const rotatedReal = pulseReal * stepReal - pulseImaginary * stepImaginary;
+      pulseImaginary = pulseReal * stepImaginary + pulseImaginary * stepReal;
+      pulseReal = rotatedReal;
       const sourceReal =
-        pulse * lookUpCosine(pulsePhase) +
-        noiseShares[bin] * noiseSpectrum[2 * bin];
+        pulseReal + noiseShares[bin] * (noiseSpectrum[2 * bin] - pulseReal);
       const sourceImaginary =
-        pulse * lookUpSine(pulsePhase) +
-        noiseShares[bin] * noiseSpectrum[2 * bin + 1];
+        pulseImaginary +
+        noiseShares[bin] * (noiseSpectrum[2 * bin + 1] - pulseImaginary);
 
       const real = sourceReal * filterReal - sourceImaginary * filterImaginary;
       const imaginary =

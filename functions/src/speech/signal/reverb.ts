@@ -17,36 +17,33 @@ function addCombEchoes(
   delay: number,
 ): void {
   const feedback = 0.001 ** (delay / SAMPLE_RATE_HZ / REVERB_TAIL_SEC);
-  const history = dry.slice();
+  const delayLine = new Float64Array(delay);
   let echo = 0;
-  for (let index = delay; index < dry.length; index++) {
-    echo = DAMPING * echo + (1 - DAMPING) * history[index - delay];
-    history[index] += feedback * echo;
+  for (let index = 0, offset = 0; index < dry.length; index++) {
+    echo = DAMPING * echo + (1 - DAMPING) * delayLine[offset];
+    delayLine[offset] = dry[index] + feedback * echo;
     wet[index] += echo;
+    offset = offset + 1 < delay ? offset + 1 : 0;
   }
 }
 
-function applyAllPass(samples: Float32Array, delay: number): Float32Array {
-  const output = new Float32Array(samples.length);
-  for (let index = delay; index < samples.length; index++) {
-    output[index] =
-      samples[index - delay] +
-      ALL_PASS_GAIN * (output[index - delay] - samples[index]);
+/** In place. Spreads each echo into many. */
+function applyAllPass(samples: Float32Array, delay: number): void {
+  const delayLine = new Float64Array(delay);
+  for (let index = 0, offset = 0; index < samples.length; index++) {
+    const input = samples[index];
+    samples[index] = delayLine[offset] - ALL_PASS_GAIN * input;
+    delayLine[offset] = input + ALL_PASS_GAIN * samples[index];
+    offset = offset + 1 < delay ? offset + 1 : 0;
   }
-  return output;
 }
 
-/** A small room (Schroeder reverberator). The result is REVERB_TAIL_SEC longer than `samples`. */
-export function addReverb(samples: Float32Array): Float32Array {
-  const output = new Float32Array(
-    samples.length + REVERB_TAIL_SEC * SAMPLE_RATE_HZ,
-  );
-  output.set(samples);
-  const echoes: Float32Array = new Float32Array(output.length);
-  COMB_DELAYS.forEach(delay => addCombEchoes(echoes, output, delay));
-  const wet = ALL_PASS_DELAYS.reduce(applyAllPass, echoes);
-  for (let index = 0; index < output.length; index++) {
-    output[index] += WET_GAIN * wet[index];
+/** A small room (Schroeder reverberator), in place. `samples` must end in REVERB_TAIL_SEC of silence. */
+export function addReverb(samples: Float32Array): void {
+  const wet = new Float32Array(samples.length);
+  COMB_DELAYS.forEach(delay => addCombEchoes(wet, samples, delay));
+  ALL_PASS_DELAYS.forEach(delay => applyAllPass(wet, delay));
+  for (let index = 0; index < samples.length; index++) {
+    samples[index] += WET_GAIN * wet[index];
   }
-  return output;
 }
