@@ -3,6 +3,7 @@ import type {
   ScriptTiming,
   SessionFormat,
 } from '@sotto/domain/scripts';
+import type {CloneFailure} from '@sotto/domain/voiceClone';
 import type {StockVoiceId} from '@sotto/domain/voices';
 
 export type VoiceSelection =
@@ -26,13 +27,7 @@ export interface RenderResult extends SpeechAudio {
   timing: ScriptTiming;
 }
 
-export type EnrollmentFailure =
-  | 'silent'
-  | 'clipped'
-  | 'wrong-words'
-  | 'consent-missing'
-  | 'corrupt'
-  | 'too-long';
+export type EnrollmentFailure = Exclude<CloneFailure['reason'], 'interrupted'>;
 
 export type EnrollmentResult =
   | {status: 'ready'; serializedProfile: string}

@@ -7,6 +7,7 @@ import {
 
 import {
   spellDigitPair,
+  spellDigits,
   spellNumber,
   spellOrdinal,
   spellQuantity,
@@ -18,6 +19,9 @@ const NUMERAL = String.raw`((?:\d{1,3}(?:,\d{3})+(?!\d)|\d+)(?:\.\d+)?)`;
 const CURRENCY = createAlternation(CURRENCY_NAMES);
 const AMOUNT = String.raw`${NUMERAL}(?: ?${createAlternation(MAGNITUDE_NAMES)}\b)?`;
 const UNIT = createAlternation(UNIT_NAMES);
+/** As in "call 911" and in the guide's crisis lines: "116 123 in the UK". */
+const TELEPHONE_NUMBER =
+  /(?<=\b(?:[Cc]all|[Dd]ial|[Tt]ext) )\d{3}(?: \d{3})?\b(?!,\d)|(?<=[ (])\d{3}(?: \d{3})?(?= in the U[SK]\b)/g;
 
 function spellMoney(
   symbol: string,
@@ -57,6 +61,7 @@ function spellDecade(digits: string): string {
 
 /** Specific forms come first; the last rule takes every remaining digit. */
 const NUMBER_RULES: RewriteRule[] = [
+  [TELEPHONE_NUMBER, digits => spellDigits(digits.replace(' ', ''))],
   [
     /(?<![\d-])(\d{1,3}|\d{4}(?=.\d{4}))[-–](?=\d+(?![\d-]))/g,
     (_, start) => `${start} to `,

@@ -4,7 +4,7 @@ import {toOrdinal, toWords} from 'to-words/en-US';
 const MAX_PLAIN_DIGIT_COUNT = 9;
 const MAX_SEPARATED_DIGIT_COUNT = 15;
 
-function spellDigits(digits: string): string {
+export function spellDigits(digits: string): string {
   return [...digits].map(digit => toWords(Number(digit))).join(' ');
 }
 

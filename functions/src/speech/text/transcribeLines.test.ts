@@ -47,6 +47,7 @@ test.each([
   ['EFT helps me.', 'eft', 'IY1 EH1 F T IY1'],
   ['I feel sooooo gooood', 'gooood', 'G UH1 D'],
   ['I feel sooooo gooood', 'sooooo', 'S OW1'],
+  ['I ace my GCSEs.', 'gcses', 'JH IY1 S IY1 EH1 S IY1 Z'],
   ['I AM ENOUGH', 'am', 'AE1 M'],
   ['I wake at 6am', 'a.m', 'EY1 EH1 M'],
   ['Feel the air.', 'the', 'DH IY0'],

@@ -4,6 +4,7 @@ import {
   ENROLLMENT_PROMPTS,
   SPOKEN_CONSENT,
 } from '@sotto/content/voiceClone';
+import {MAX_RECORDING_BYTE_COUNT} from '@sotto/domain/voiceClone';
 
 import {isInvalidInputError} from '../../speech/encoding/ffmpeg';
 import {decodeRecording} from '../../speech/recognition/decodeRecording';
@@ -22,7 +23,6 @@ import {alignSpeech, type AlignedSegment} from './alignSpeech';
 export type RecordingAnalysis =
   {failure: EnrollmentFailure} | {segments: AlignedSegment[]};
 
-const MAX_BYTE_COUNT = 2 * 1024 * 1024;
 /** The 30-second limit, plus the padding that AAC encoders add. */
 const MAX_DURATION_SEC = 30.25;
 const MIN_LOUDNESS_LUFS = -55;
@@ -110,7 +110,7 @@ export async function analyzeRecording(
   recording: Uint8Array,
   promptIndex: number,
 ): Promise<RecordingAnalysis> {
-  if (recording.length > MAX_BYTE_COUNT) {
+  if (recording.length > MAX_RECORDING_BYTE_COUNT) {
     return {failure: 'too-long'};
   }
   const samples = await decodeUpload(recording);
