@@ -10,7 +10,7 @@ import {THEMES} from '@sotto/content/themes';
 
 const SENTENCE_WITHOUT_SLOT = /^[^{]+[.?]$/;
 
-function collectStrings(value: unknown): string[] {
+export function collectStrings(value: unknown): string[] {
   if (typeof value === 'string') {
     return [value];
   }
@@ -19,9 +19,12 @@ function collectStrings(value: unknown): string[] {
     : [];
 }
 
-export const AUTHORED_LINES: ReadonlySet<string> = new Set(
-  collectStrings([
+export function listAuthoredLines(): string[] {
+  return collectStrings([
     THEMES,
+    Object.values(THEMES).map(({mantras}) =>
+      mantras.map(mantra => `${mantra}.`),
+    ),
     MEDITATION_STAGES,
     HYPNOSIS_STAGES,
     EFT_STAGES,
@@ -29,5 +32,7 @@ export const AUTHORED_LINES: ReadonlySet<string> = new Set(
     SUBLIMINAL_STAGES,
     FRAMES,
     LINKING_FRAMES,
-  ]).filter(text => SENTENCE_WITHOUT_SLOT.test(text)),
-);
+  ]).filter(text => SENTENCE_WITHOUT_SLOT.test(text));
+}
+
+export const AUTHORED_LINES: ReadonlySet<string> = new Set(listAuthoredLines());

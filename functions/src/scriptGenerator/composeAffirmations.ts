@@ -1,7 +1,9 @@
 import {THEMES} from '@sotto/content/themes';
+import {affirmationTextSchema} from '@sotto/domain/profile';
 import {createRandom, shuffleItems} from '@sotto/domain/random';
 import type {SafetyResult} from '@sotto/domain/safety';
 
+import {screenLines} from '../safety/screenLines';
 import {classifyThemes} from '../text/classifyThemes';
 import {extractSlots} from '../text/extractSlots';
 import {createSlotAffirmations} from './personalization/fillFrames';
@@ -9,6 +11,14 @@ import {selectSlots} from './personalization/selectSlots';
 
 const AFFIRMATION_COUNT = 5;
 const PERSONALIZED_COUNT = 3;
+
+/** The checks that an affirmation meets when the user saves it. */
+async function isSavable(affirmation: string): Promise<boolean> {
+  return (
+    affirmationTextSchema.safeParse(affirmation).success &&
+    (await screenLines([affirmation])).verdict === 'allow'
+  );
+}
 
 export async function composeAffirmations(
   focus: string,
@@ -18,12 +28,15 @@ export async function composeAffirmations(
   const random = createRandom(seed);
   const [themeId] = await classifyThemes(focus);
   const slots = verdict === 'allow' ? await extractSlots(focus, themeId) : [];
-  const personalized = createSlotAffirmations(
+  const personalized: string[] = [];
+  for (const {line} of createSlotAffirmations(
     selectSlots(slots, themeId),
     random,
-  )
-    .slice(0, PERSONALIZED_COUNT)
-    .map(({line}) => line);
+  )) {
+    if (personalized.length < PERSONALIZED_COUNT && (await isSavable(line))) {
+      personalized.push(line);
+    }
+  }
   const authored = shuffleItems(THEMES[themeId].affirmations, random);
   return [...personalized, ...authored].slice(0, AFFIRMATION_COUNT);
 }

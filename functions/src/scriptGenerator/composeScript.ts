@@ -1,4 +1,4 @@
-import {createRandom} from '@sotto/domain/random';
+import {createRandom, shuffleItems} from '@sotto/domain/random';
 import type {ScriptLine} from '@sotto/domain/scripts';
 
 import {screenLines} from '../safety/screenLines';
@@ -7,7 +7,7 @@ import {NO_PERSONALIZATION, personalize} from './personalization/personalize';
 import type {Personalization} from './personalization/personalize';
 import {composeSubliminal} from './plans/composeSubliminal';
 import {fillPlan} from './plans/fillPlan';
-import type {Composition} from './plans/fillPlan';
+import type {Composition} from './plans/plan';
 import {planHypnosis} from './plans/planHypnosis';
 import {planMeditation} from './plans/planMeditation';
 import {planTapping} from './plans/planTapping';
@@ -50,10 +50,8 @@ function composeModality(
 }
 
 function createTitle(sources: Sources, {slots}: Personalization): string {
-  const slotTitles = pairFrames(
-    slots.slice(0, 1),
-    frames => frames.titles,
-    sources.random,
+  const slotTitles = pairFrames(slots.slice(0, 1), frames =>
+    shuffleItems(frames.titles, sources.random),
   )
     .map(({frame, phrase}) => fillFrame(frame, phrase))
     .filter(({line}) => line.length <= MAX_TITLE_LENGTH);

@@ -9,6 +9,17 @@ import {normalizeText} from '../text/normalizeText';
 import type {ScriptRequest} from './scriptRequest';
 
 const MIN_BLEND_PROBABILITY = 0.2;
+/** These contradict one another: "my mom died" must not get text about family visits. */
+const RELATION_THEMES: ThemeId[] = [
+  'grief',
+  'heartbreak',
+  'past',
+  'loneliness',
+  'finding_love',
+  'relationship',
+  'family',
+  'parenting',
+];
 const GOAL_OPENING = 'i want to ';
 /** Users often retype part of the prompt that they are completing. */
 const RETYPED_OPENING = /^(?:(?:i )?(?:want|would like|need) )?to /;
@@ -31,8 +42,12 @@ function createGoalSentences(goal: string): string[] {
   return [completion.startsWith('i ') ? completion : GOAL_OPENING + completion];
 }
 
-function isBlendable({probability, keywordScore}: ThemeScore): boolean {
-  return probability >= MIN_BLEND_PROBABILITY && keywordScore >= 1;
+function isBlend([main, second]: ThemeScore[]): boolean {
+  return (
+    second.probability >= MIN_BLEND_PROBABILITY &&
+    second.keywordScore >= 1 &&
+    ![main, second].every(({themeId}) => RELATION_THEMES.includes(themeId))
+  );
 }
 
 export async function readIntention({
@@ -50,6 +65,6 @@ export async function readIntention({
     TOP_THEME_COUNT,
   );
   // A user who corrected the theme gets that theme alone.
-  const isBlend = mainTheme === rankedThemes[0] && isBlendable(scores[1]);
-  return {safety, texts, themes, usedThemes: themes.slice(0, isBlend ? 2 : 1)};
+  const usedCount = mainTheme === rankedThemes[0] && isBlend(scores) ? 2 : 1;
+  return {safety, texts, themes, usedThemes: themes.slice(0, usedCount)};
 }

@@ -1,3 +1,5 @@
+import {FRAMES} from '@sotto/content/frames';
+import {pickItem} from '@sotto/domain/random';
 import type {Random} from '@sotto/domain/random';
 import type {ScriptLine} from '@sotto/domain/scripts';
 import type {ThemeId} from '@sotto/domain/themes';
@@ -8,7 +10,7 @@ import type {Slot} from '../../text/extractSlots';
 import {hasHarmfulGoal} from '../../text/hasHarmfulGoal';
 import {isAim} from '../../text/slots/slotTypes';
 import {getStem, splitWords} from '../../text/words';
-import {fillFrame, pairFrames} from './fillFrames';
+import {fillFrame} from './fillFrames';
 import {reportKeyword, reportStatement} from './reportedSpeech';
 
 /** What is happening, in the user's words, and then what they want. */
@@ -29,11 +31,7 @@ export async function createAcknowledgement(
     return line === null ? [] : [line];
   }
 
-  const [{frame}] = pairFrames(
-    [leadSlot],
-    frames => frames.acknowledgements,
-    random,
-  );
+  const frame = pickItem(FRAMES[leadSlot.type].acknowledgements, random);
   const phrase = convertToSecondPerson(leadSlot.phrase);
   const slotLine = fillFrame(frame, phrase);
   if (!isAim(leadSlot)) {

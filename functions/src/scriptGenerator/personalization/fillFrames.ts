@@ -10,7 +10,8 @@ import type {Slot} from '../../text/extractSlots';
 import {isAffirmable} from '../../text/slots/slotTypes';
 import {capitalizeText} from '../../text/words';
 import {interleaveLists} from '../lists';
-import type {Block} from '../plans/fillPlan';
+import type {Block} from '../plans/plan';
+import type {Sources} from '../plans/Sources';
 
 const PLACEHOLDER = '{slot}';
 const SENTENCE_INITIAL_PLACEHOLDER = /(?:^|[.?] )\{slot\}/;
@@ -34,22 +35,18 @@ function repeatsWord(frame: string, phrase: string): boolean {
   return listContentStems(phrase).some(stem => frameStems.includes(stem));
 }
 
-/** Pairs slots with shuffled frames, the slots taking turns. No frame is used twice. */
+/** Pairs slots with frames in the order of `orderFrames`, taking turns. No frame is used twice. */
 export function pairFrames<Frame>(
   slots: readonly Slot[],
-  getFrames: (frames: SlotFrames) => Frame[],
-  random: Random,
+  orderFrames: (frames: SlotFrames) => Frame[],
 ): {frame: Frame; phrase: string}[] {
-  const shuffledFrames = new Map(
-    slots.map(({type}) => [
-      type,
-      shuffleItems(getFrames(FRAMES[type]), random),
-    ]),
+  const orderedFrames = new Map(
+    slots.map(({type}) => [type, orderFrames(FRAMES[type])]),
   );
   return interleaveLists(
     ...slots.map(slot => {
       const peers = slots.filter(({type}) => type === slot.type);
-      return (shuffledFrames.get(slot.type) ?? [])
+      return (orderedFrames.get(slot.type) ?? [])
         .filter((_, index) => index % peers.length === peers.indexOf(slot))
         .map(frame => ({frame, phrase: slot.phrase}));
     }),
@@ -60,10 +57,8 @@ export function createSlotAffirmations(
   slots: readonly Slot[],
   random: Random,
 ): ScriptLine[] {
-  return pairFrames(
-    slots.filter(isAffirmable),
-    frames => frames.affirmations,
-    random,
+  return pairFrames(slots.filter(isAffirmable), frames =>
+    shuffleItems(frames.affirmations, random),
   )
     .filter(({frame, phrase}) => !repeatsWord(frame, phrase))
     .map(({frame, phrase}) => fillFrame(frame, phrase));
@@ -71,11 +66,12 @@ export function createSlotAffirmations(
 
 export function createSlotPassages(
   slots: readonly Slot[],
-  random: Random,
+  sources: Sources,
 ): Block[] {
-  return pairFrames(slots, frames => frames.passages, random).map(
+  return pairFrames(slots, ({passages}) => sources.orderPassages(passages)).map(
     ({frame, phrase}) => ({
-      lines: frame.lines.map(line =>
+      ...frame,
+      lines: frame.lines.map(({line}) =>
         fillFrame(line, convertToSecondPerson(phrase)),
       ),
     }),

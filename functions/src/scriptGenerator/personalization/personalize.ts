@@ -2,7 +2,6 @@ import {LINKING_FRAMES} from '@sotto/content/frames';
 import {pickItem} from '@sotto/domain/random';
 import type {Random} from '@sotto/domain/random';
 import type {ScriptLine} from '@sotto/domain/scripts';
-import type {ThemeId} from '@sotto/domain/themes';
 
 import {screenText} from '../../safety/screenText';
 import {classifyThemes} from '../../text/classifyThemes';
@@ -14,6 +13,7 @@ import type {Intention} from '../readIntention';
 import type {ScriptRequest} from '../scriptRequest';
 import {createAcknowledgement} from './createAcknowledgement';
 import {createSlotAffirmations, fillFrame} from './fillFrames';
+import {isRelatedText} from './isRelatedText';
 import {selectOwnAffirmations} from './selectOwnAffirmations';
 import {selectSlots} from './selectSlots';
 
@@ -36,17 +36,18 @@ export const NO_PERSONALIZATION: Personalization = {
 /** The focus contributes one slot, if it is safe, related to the intention and not already in it. */
 async function findFocusSlots(
   focus: string | undefined,
-  themes: readonly ThemeId[],
+  intention: Intention,
   usedSlots: readonly Slot[],
 ): Promise<Slot[]> {
-  if (!focus || (await screenText(focus)).verdict !== 'allow') {
+  if (
+    !focus ||
+    (await screenText(focus)).verdict !== 'allow' ||
+    !(await isRelatedText(focus, intention))
+  ) {
     return [];
   }
-  const focusThemes = await classifyThemes(focus);
-  if (!focusThemes.some(themeId => themes.includes(themeId))) {
-    return [];
-  }
-  return selectSlots(await extractSlots(focus), focusThemes[0])
+  const [themeId] = await classifyThemes(focus);
+  return selectSlots(await extractSlots(focus), themeId)
     .filter(isAffirmable)
     .slice(0, 1)
     .filter(slot => usedSlots.every(({phrase}) => phrase !== slot.phrase));
@@ -55,14 +56,15 @@ async function findFocusSlots(
 /** `intention` must have the verdict `allow`. */
 export async function personalize(
   request: ScriptRequest,
-  {texts, themes, usedThemes}: Intention,
+  intention: Intention,
   random: Random,
 ): Promise<Personalization> {
+  const {texts, themes} = intention;
   const extractedSlots = await Promise.all(
     texts.map(text => extractSlots(text, themes[0])),
   );
-  const slots = selectSlots(extractedSlots.flat(), themes[0]);
-  const focusSlots = await findFocusSlots(request.focus, themes, slots);
+  const slots = selectSlots(extractedSlots.flat(), ...intention.usedThemes);
+  const focusSlots = await findFocusSlots(request.focus, intention, slots);
   const focusLines = focusSlots
     .filter(({type}) => type === 'goal')
     .map(({phrase}) =>
@@ -81,7 +83,7 @@ export async function personalize(
       ...createSlotAffirmations(focusSlots, random).slice(0, 1),
       ...(await selectOwnAffirmations(
         request.affirmations ?? [],
-        usedThemes,
+        intention,
         random,
       )),
     ],

@@ -3,24 +3,21 @@ import {shuffleItems} from '@sotto/domain/random';
 import type {Random} from '@sotto/domain/random';
 import {LINE_LIMITS} from '@sotto/domain/scripts';
 import type {ScriptLine} from '@sotto/domain/scripts';
-import type {ThemeId} from '@sotto/domain/themes';
 
 import {screenText} from '../../safety/screenText';
-import {classifyThemes} from '../../text/classifyThemes';
 import {cleanText} from '../../text/cleanText';
 import {hasHarmfulGoal} from '../../text/hasHarmfulGoal';
-import {isPositiveText} from '../../text/isPositiveText';
+import {isAffirmingSentence} from '../../text/isPositiveText';
 import {joinTokens, splitClauses} from '../../text/slots/tokens';
 import {capitalizeText} from '../../text/words';
+import type {Intention} from '../readIntention';
+import {isRelatedText} from './isRelatedText';
 
 /** Each candidate costs one run of the encoder. */
 const MAX_CANDIDATE_COUNT = 10;
 const MAX_SELECTED_COUNT = 3;
 /** Leaves room for a tapping point's name. */
 const MAX_LENGTH = LINE_LIMITS.max / 2;
-
-/** An affirmation of one's own worth suits a session on any theme. */
-const UNIVERSAL_THEME: ThemeId = 'self_worth';
 
 /** Returns `affirmation` as one well-formed sentence, or null if it has a misspelled word. */
 async function formatSentence(affirmation: string): Promise<string | null> {
@@ -32,23 +29,19 @@ async function formatSentence(affirmation: string): Promise<string | null> {
 
 async function isSuitable(
   affirmation: string,
-  themeIds: readonly ThemeId[],
+  intention: Intention,
 ): Promise<boolean> {
-  const ownThemeIds = await classifyThemes(affirmation);
-  const isRelevant =
-    ownThemeIds[0] === UNIVERSAL_THEME ||
-    ownThemeIds.some(themeId => themeIds.includes(themeId));
   return (
-    isRelevant &&
+    (await isRelatedText(affirmation, intention)) &&
     (await screenText(affirmation)).verdict === 'allow' &&
     !(await hasHarmfulGoal(await cleanText(affirmation), 'rawText'))
   );
 }
 
-/** Chooses the user's affirmations that are safe, positive and related to `themeIds`. */
+/** Chooses the user's affirmations that are safe, positive and related to `intention`. */
 export async function selectOwnAffirmations(
   affirmations: readonly string[],
-  themeIds: readonly ThemeId[],
+  intention: Intention,
   random: Random,
 ): Promise<ScriptLine[]> {
   const candidates = shuffleItems(affirmations, random)
@@ -60,8 +53,8 @@ export async function selectOwnAffirmations(
     if (
       sentence !== null &&
       sentences.size < MAX_SELECTED_COUNT &&
-      isPositiveText(sentence) &&
-      (await isSuitable(sentence, themeIds))
+      isAffirmingSentence(sentence) &&
+      (await isSuitable(sentence, intention))
     ) {
       sentences.add(sentence);
     }

@@ -58,11 +58,17 @@ function listStatedSlots(slots: readonly Slot[], themeId: ThemeId): Slot[] {
     );
 }
 
-/** Orders `slots` by relevance: aims, then the theme's own vocabulary, then one other mention. */
-export function selectSlots(slots: readonly Slot[], themeId: ThemeId): Slot[] {
-  const statedSlots = listStatedSlots(slots, themeId);
+/** Orders `slots` by relevance: aims, then the themes' own vocabulary, then one other mention. */
+export function selectSlots(
+  slots: readonly Slot[],
+  ...themeIds: ThemeId[]
+): Slot[] {
+  const statedSlots = listStatedSlots(slots, themeIds[0]);
   const isCentral = (slot: Slot): boolean =>
-    isAim(slot) || scoreKeywords(slot.phrase.toLowerCase(), themeId) > 0;
+    isAim(slot) ||
+    themeIds.some(
+      themeId => scoreKeywords(slot.phrase.toLowerCase(), themeId) > 0,
+    );
   const otherSlots = statedSlots.filter(slot => !isCentral(slot));
   const selectedSlots = [
     ...statedSlots.filter(isCentral),

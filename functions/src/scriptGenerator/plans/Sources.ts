@@ -9,7 +9,7 @@ import type {ThemeId} from '@sotto/domain/themes';
 import {listContentStems} from '../../text/contentStems';
 import {normalizeText} from '../../text/normalizeText';
 import type {Intention} from '../readIntention';
-import type {Block} from './fillPlan';
+import type {Block} from './plan';
 
 /** Lets passages heard at about the same time change places, so that no order recurs. */
 const RECENCY_JITTER = 0.3;

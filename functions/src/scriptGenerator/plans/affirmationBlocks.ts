@@ -4,8 +4,8 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 import {splitChunks} from '../lists';
 import {createSlotAffirmations} from '../personalization/fillFrames';
 import type {Personalization} from '../personalization/personalize';
-import {takeAtLeast} from './fillPlan';
-import type {Block, Pool} from './fillPlan';
+import {takeAtLeast} from './plan';
+import type {Block, Pool} from './plan';
 import type {Sources} from './Sources';
 
 const AFFIRMATIONS_PER_BLOCK = 4;

@@ -1,10 +1,11 @@
 import {STAGE_HEADINGS, SUBLIMINAL_STAGES} from '@sotto/content/stages';
 import type {ScriptLine} from '@sotto/domain/scripts';
 
+import {isAffirmable} from '../../text/slots/slotTypes';
 import {spreadLists} from '../lists';
 import type {Personalization} from '../personalization/personalize';
 import {listAffirmations} from './affirmationBlocks';
-import type {Composition} from './fillPlan';
+import type {Composition} from './plan';
 import type {Sources} from './Sources';
 
 const BASE_LINE_COUNT = 16;
@@ -30,7 +31,7 @@ export function composeSubliminal(
   const affirmations = listAffirmations(
     sources,
     personalization,
-    BASE_SLOT_LINE_COUNT + personalization.slots.length,
+    BASE_SLOT_LINE_COUNT + personalization.slots.filter(isAffirmable).length,
   ).slice(0, Math.round(BASE_LINE_COUNT + lengthMin * EXTRA_LINES_PER_MINUTE));
   const body = spreadLists(
     affirmations.filter(({userPhrases}) => userPhrases !== undefined),

@@ -7,37 +7,12 @@ import {isSleepFormat} from '@sotto/domain/scripts';
 import type {ScriptLine, SessionFormat} from '@sotto/domain/scripts';
 
 import {spreadLists} from '../lists';
+import type {Block, Composition, Pool, Stage} from './plan';
 
 /** Where a planned pause lies between the renderer's shortest (0) and longest (1). */
 const PAUSE_FRACTION = {waking: 0.65, sleep: 0.8};
 /** A required block's duration relative to its pool's time: brief in a short session, full in a long one. */
 const FIT_LIMITS = {min: 0.45, max: 1.4};
-
-/** Lines that are used together or not at all. */
-export interface Block {
-  lines: ScriptLine[];
-  passageId?: string;
-}
-
-export interface Pool {
-  /** Most preferred first. */
-  blocks: Block[];
-  /** The pool's part of the session, relative to the plan's other pools. */
-  weight: number;
-  minCount: number;
-  maxCount: number;
-}
-
-/** The chosen blocks of a stage's pools are spread evenly through it. */
-export interface Stage {
-  heading: string;
-  pools: Pool[];
-}
-
-export interface Composition {
-  script: ScriptLine[];
-  passageIds: string[];
-}
 
 type TimedBlock = Block & {durationSec: number};
 
@@ -45,18 +20,6 @@ interface Selection {
   pool: Pool;
   chosen: TimedBlock[];
   remaining: TimedBlock[];
-}
-
-export function takeOne(blocks: Block[], weight: number): Pool {
-  return {blocks, weight, minCount: 1, maxCount: 1};
-}
-
-export function takeAtLeast(
-  minCount: number,
-  blocks: Block[],
-  weight: number,
-): Pool {
-  return {blocks, weight, minCount, maxCount: Infinity};
 }
 
 function estimateDurationSec(
@@ -108,7 +71,7 @@ function selectRequiredBlocks(
 }
 
 /** The pool that would be least over its share halfway through its next block. */
-function findNeediestSelection(
+function findLeastFilledSelection(
   selections: Selection[],
   freeSec: number,
 ): Selection | undefined {
@@ -124,6 +87,21 @@ function findNeediestSelection(
     .sort((first, second) => getLoad(first) - getLoad(second))[0];
 }
 
+/** A passage's id ends in the word for its image. One script should not have two rains. */
+function removeUsedImages(selections: Selection[]): void {
+  const getImage = ({passageId}: Block): string | undefined =>
+    passageId?.match(/[a-z]+$/)?.[0];
+  const usedImages = new Set(
+    selections.flatMap(({chosen}) => chosen.map(getImage)),
+  );
+  usedImages.delete(undefined);
+  for (const selection of selections) {
+    selection.remaining = selection.remaining.filter(
+      block => !usedImages.has(getImage(block)),
+    );
+  }
+}
+
 function selectBlocks(
   pools: Pool[],
   format: SessionFormat,
@@ -134,8 +112,9 @@ function selectBlocks(
     selectRequiredBlocks(pool, (lengthSec * pool.weight) / totalWeight, format),
   );
   for (;;) {
+    removeUsedImages(selections);
     const usedSec = sumDurations(selections.flatMap(({chosen}) => chosen));
-    const selection = findNeediestSelection(selections, lengthSec - usedSec);
+    const selection = findLeastFilledSelection(selections, lengthSec - usedSec);
     if (selection === undefined) {
       return selections;
     }

@@ -4,8 +4,8 @@ import type {HypnosisEnding} from '@sotto/domain/scripts';
 import {createSlotPassages} from '../personalization/fillFrames';
 import type {Personalization} from '../personalization/personalize';
 import {createAffirmationPool} from './affirmationBlocks';
-import {takeAtLeast, takeOne} from './fillPlan';
-import type {Block, Pool, Stage} from './fillPlan';
+import {takeAtLeast, takeOne} from './plan';
+import type {Block, Pool, Stage} from './plan';
 import type {Sources} from './Sources';
 
 function listSuggestionPools(
@@ -19,11 +19,7 @@ function listSuggestionPools(
     ...theme.imagery.filter(({isRestful}) => !isRestful && ending === 'wake'),
   ]);
   return [
-    takeAtLeast(
-      2,
-      createSlotPassages(personalization.slots, sources.random),
-      11,
-    ),
+    takeAtLeast(2, createSlotPassages(personalization.slots, sources), 11),
     takeAtLeast(0, scenes, 10),
     takeAtLeast(
       1,

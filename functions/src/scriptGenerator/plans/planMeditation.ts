@@ -4,8 +4,8 @@ import type {MeditationStyle} from '@sotto/domain/scripts';
 import {createSlotPassages} from '../personalization/fillFrames';
 import type {Personalization} from '../personalization/personalize';
 import {createAffirmationPool, createMantraBlock} from './affirmationBlocks';
-import {takeAtLeast, takeOne} from './fillPlan';
-import type {Block, Stage} from './fillPlan';
+import {takeAtLeast, takeOne} from './plan';
+import type {Block, Stage} from './plan';
 import type {Sources} from './Sources';
 
 /** Percentages of the session for the style's own passages and the theme's two kinds. */
@@ -69,11 +69,7 @@ function planWork(
     pools: [
       takeAtLeast(style === 'identity' ? 0 : 1, imagery, weights.imagery),
       takeAtLeast(style === 'identity' ? 1 : 0, identity, weights.identity),
-      takeAtLeast(
-        2,
-        createSlotPassages(personalization.slots, sources.random),
-        13,
-      ),
+      takeAtLeast(2, createSlotPassages(personalization.slots, sources), 13),
       takeAtLeast(0, orderStage(sources, 'practice'), 9),
       createAffirmationPool(sources, personalization, 6),
     ],

@@ -1,6 +1,7 @@
 import {EFT_ROUNDS, EFT_STAGES, STAGE_HEADINGS} from '@sotto/content/stages';
 import type {Passage} from '@sotto/content/stages';
 import type {Theme} from '@sotto/content/themes';
+import {shuffleItems} from '@sotto/domain/random';
 import {TAP_POINT_LABELS, TAP_POINTS} from '@sotto/domain/scripts';
 import type {ScriptLine, TapPoint} from '@sotto/domain/scripts';
 
@@ -8,8 +9,8 @@ import {splitChunks} from '../lists';
 import {fillFrame, pairFrames} from '../personalization/fillFrames';
 import type {Personalization} from '../personalization/personalize';
 import {listAffirmations} from './affirmationBlocks';
-import {takeAtLeast, takeOne} from './fillPlan';
-import type {Block, Pool, Stage} from './fillPlan';
+import {takeAtLeast, takeOne} from './plan';
+import type {Block, Pool, Stage} from './plan';
 import type {Sources} from './Sources';
 
 const [SETUP_POINT, ...ROUND_POINTS] = TAP_POINTS;
@@ -34,10 +35,8 @@ function createRound(block: Block): Block {
 }
 
 function createSetup(sources: Sources, {slots}: Personalization): Block {
-  const slotSetups = pairFrames(
-    slots,
-    frames => frames.tapping.setups,
-    sources.random,
+  const slotSetups = pairFrames(slots, frames =>
+    shuffleItems(frames.tapping.setups, sources.random),
   ).map(({frame, phrase}) => fillFrame(frame, phrase));
   const lines = [
     ...slotSetups,
@@ -76,9 +75,10 @@ function createSlotRounds(
   {slots}: Personalization,
   type: RoundType,
 ): Block[] {
-  return pairFrames(slots, frames => frames.tapping[type], sources.random).map(
-    ({frame, phrase}) =>
-      createRound({lines: frame.map(line => fillFrame(line, phrase))}),
+  return pairFrames(slots, frames =>
+    shuffleItems(frames.tapping[type], sources.random),
+  ).map(({frame, phrase}) =>
+    createRound({lines: frame.map(line => fillFrame(line, phrase))}),
   );
 }
 

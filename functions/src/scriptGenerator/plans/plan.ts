@@ -1,0 +1,39 @@
+import type {ScriptLine} from '@sotto/domain/scripts';
+
+/** Lines that are used together or not at all. */
+export interface Block {
+  lines: ScriptLine[];
+  passageId?: string;
+}
+
+export interface Pool {
+  /** Most preferred first. */
+  blocks: Block[];
+  /** The pool's part of the session, relative to the plan's other pools. */
+  weight: number;
+  minCount: number;
+  maxCount: number;
+}
+
+/** The chosen blocks of a stage's pools are spread evenly through it. */
+export interface Stage {
+  heading: string;
+  pools: Pool[];
+}
+
+export interface Composition {
+  script: ScriptLine[];
+  passageIds: string[];
+}
+
+export function takeOne(blocks: Block[], weight: number): Pool {
+  return {blocks, weight, minCount: 1, maxCount: 1};
+}
+
+export function takeAtLeast(
+  minCount: number,
+  blocks: Block[],
+  weight: number,
+): Pool {
+  return {blocks, weight, minCount, maxCount: Infinity};
+}
