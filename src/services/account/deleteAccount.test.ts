@@ -1,6 +1,7 @@
 import type {ProviderOutcome} from '../../../dev/fakes/createFakePlatformSignIn';
 import {createTestServices} from '../../../dev/testing/app/createTestServices';
 import {answerFunctionCalls} from '../../../dev/testing/app/answerFunctionCalls';
+import {clearDeviceData} from './clearDeviceData';
 import {deleteAccount} from './deleteAccount';
 import {signInWithPlatform} from './signInWithPlatform';
 
@@ -55,4 +56,13 @@ test('a failed deletion schedules no cleanup of the device', async () => {
   await expect(deleteAccount(scope)).rejects.toMatchObject({code: 'timeout'});
 
   expect(await scope.storage.getAllKeys()).toEqual([]);
+});
+
+test('the cleanup after a deletion empties the widget', async () => {
+  const scope = await createAppleAccount('success');
+
+  await deleteAccount(scope);
+  await clearDeviceData(scope);
+
+  expect(scope.widget.updates).toEqual([[]]);
 });

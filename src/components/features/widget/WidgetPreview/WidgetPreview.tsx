@@ -14,6 +14,9 @@ import {
 import {AppText} from '../../../ui';
 import {styles} from './styles';
 
+/** Longer text is set smaller, as on the widget, so the preview keeps its height. */
+const MAX_LARGE_TEXT_LENGTH = 70;
+
 /** What the medium home-screen widget shows now. */
 export function WidgetPreview({texts}: {texts: string[]}): ReactElement {
   const nowMs = useNow(WIDGET_ROTATION_INTERVAL_MS);
@@ -33,7 +36,10 @@ export function WidgetPreview({texts}: {texts: string[]}): ReactElement {
           {WIDGET_TITLE}
         </AppText>
         <View style={styles.textArea}>
-          <AppText variant="spoken" align="center" style={styles.text}>
+          <AppText
+            variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'body' : 'spoken'}
+            align="center"
+            style={styles.text}>
             {text}
           </AppText>
         </View>

@@ -17,6 +17,5 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     marginHorizontal: spacing.lg,
     marginBottom: spacing.xl,
-    paddingTop: spacing.xs,
   },
 });
