@@ -102,7 +102,11 @@ function createReadyState(submissionId = 'enrolled'): CloneState {
   return {
     cloneStatus: 'ready',
     latestSubmission: {submissionId, isPending: false, failure: null},
-    enrollment: {submissionId, previewPath: 'preview', enrolledAt: TEST_NOW_MS},
+    enrollment: {
+      submissionId,
+      previewPath: services.files.serveAudio('preview'),
+      enrolledAt: TEST_NOW_MS,
+    },
   };
 }
 
@@ -222,6 +226,19 @@ describe('sending', () => {
     await pressButton('See why');
     expect(screen.getByText('Recording 1 was too loud')).toBeOnTheScreen();
   });
+});
+
+test('deletion removes the downloaded preview', async () => {
+  serverState.setValue(createReadyState());
+  await renderScreen();
+  await pressButton('Play your voice');
+  expect([...services.files.contents.values()]).toEqual(['preview']);
+
+  await pressButton('Delete voice clone');
+  await pressButton('Delete');
+
+  await screen.findByText('Voice clone deleted');
+  expect(services.files.contents.size).toBe(0);
 });
 
 describe('after the membership expires', () => {

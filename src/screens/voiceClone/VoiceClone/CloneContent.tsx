@@ -3,6 +3,7 @@ import {type ReactElement, useState} from 'react';
 
 import {MembershipLock} from '../../../components/features/membership/MembershipLock';
 import {useMembership} from '../../../hooks/account/useMembership';
+import {useAudioServices} from '../../../hooks/playback/useAudioServices';
 import {CloneScreen} from './CloneScreen';
 import {DeleteCloneSheet} from './DeleteCloneSheet';
 import {PendingView} from './PendingView';
@@ -16,10 +17,18 @@ export function CloneContent({
   state: CloneState | null;
 }): ReactElement {
   const {hasAccess} = useMembership();
+  const {downloads} = useAudioServices();
   const takes = useTakes(state);
   const [isDeleteVisible, setIsDeleteVisible] = useState(false);
   // Recording again lasts until the server has a newer submission than this one.
   const [replacedId, setReplacedId] = useState<string | null>(null);
+
+  async function removeDeviceAudio(): Promise<void> {
+    await takes.discardTakes();
+    if (state?.enrollment) {
+      await downloads.removeDownload(state.enrollment.previewPath);
+    }
+  }
 
   function renderView(): ReactElement {
     const showDeleteSheet = (): void => setIsDeleteVisible(true);
@@ -59,7 +68,7 @@ export function CloneContent({
       {renderView()}
       <DeleteCloneSheet
         isVisible={isDeleteVisible}
-        onDeleted={takes.discardTakes}
+        onDeleted={removeDeviceAudio}
         onClose={() => setIsDeleteVisible(false)}
       />
     </>

@@ -72,7 +72,7 @@ export function ReadyView({
       )}
       <StatusHero
         title="Your voice is ready"
-        message="A likeness of your pitch and tone, for your subliminals only. Tap play to hear it.">
+        message="A likeness of your pitch and tone, for your subliminals only.">
         <PlaybackButton
           preview={preview}
           source={{audioPath: enrollment.previewPath}}
