@@ -1,6 +1,7 @@
 import {deleteAccount} from '../../services/account/deleteAccount';
 import {useAccountScope} from '../useAccountScope';
 import {type Action, useAction} from '../useAction';
+import {useToast} from '../useToast';
 
 const MESSAGES = {
   deleted: 'Your account has been deleted.',
@@ -8,8 +9,9 @@ const MESSAGES = {
     'Account deleted. Remove Sotto in your Apple Account settings too.',
 };
 
-export function useDeleteAccount(showToast: (message: string) => void): Action {
+export function useDeleteAccount(): Action {
   const scope = useAccountScope();
+  const {showToast} = useToast();
   return useAction(async () => {
     const outcome = await deleteAccount(scope);
     if (outcome !== 'cancelled') {

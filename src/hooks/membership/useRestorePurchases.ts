@@ -4,20 +4,14 @@ import {getErrorMessage} from '../../services/errors/getErrorMessage';
 import {restoreMembership} from '../../services/membership/restoreMembership';
 import {useAccountScope} from '../useAccountScope';
 import {type Action, useAction} from '../useAction';
+import {useToast} from '../useToast';
 
 export const MEMBERSHIP_ENDED_MESSAGE =
   'The store says that membership has ended. You can subscribe again.';
 
-interface Toasts {
-  showToast(message: string): void;
-  showErrorToast(message: string): void;
-}
-
-/** Reports every outcome in a toast. Pass it `useToast()`. */
-export function useRestorePurchases({
-  showToast,
-  showErrorToast,
-}: Toasts): Action {
+/** Reports every outcome in a toast. */
+export function useRestorePurchases(): Action {
+  const {showToast, showErrorToast} = useToast();
   const scope = useAccountScope();
   return useAction(async () => {
     try {

@@ -8,13 +8,15 @@ import {practiceSlice} from '../../store/practice/practiceSlice';
 import {useAppDispatch, useAppSelector} from '../../store/typedHooks';
 import {useAccountScope} from '../useAccountScope';
 import {useIsOnline} from '../useIsOnline';
+import {useToast} from '../useToast';
 import {useToday} from '../useToday';
 import {usePracticeQueue} from './usePracticeQueue';
 
 const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 
-/** Sends queued practice whenever there is a connection. `showError` must be memoized. */
-export function useQueueSync(showError: (message: string) => void): void {
+/** Sends queued practice whenever there is a connection. */
+export function useQueueSync(): void {
+  const {showErrorToast} = useToast();
   const scope = useAccountScope();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
@@ -29,12 +31,12 @@ export function useQueueSync(showError: (message: string) => void): void {
         await sendQueuedItem(scope, item);
         dispatch(practiceSlice.actions.applySentItem({item, today}));
       },
-      onTaskRefused: error => showError(getErrorMessage(error)),
+      onTaskRefused: error => showErrorToast(getErrorMessage(error)),
     });
     if (removedCount > 0) {
       await reloadSummary();
     }
-  }, [scope, dispatch, today, reloadSummary, showError]);
+  }, [scope, dispatch, today, reloadSummary, showErrorToast]);
 
   useEffect(() => {
     reloadSummary();
@@ -48,10 +50,10 @@ export function useQueueSync(showError: (message: string) => void): void {
     function scheduleFlush(): void {
       lastFlushRef.current = lastFlushRef.current
         .then(sendItems)
-        .catch(error => showError(getErrorMessage(error)));
+        .catch(error => showErrorToast(getErrorMessage(error)));
     }
     scheduleFlush();
     const timer = setInterval(scheduleFlush, RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isOnline, queuedItems, sendItems, showError]);
+  }, [isOnline, queuedItems, sendItems, showErrorToast]);
 }

@@ -1,2 +1,1 @@
 export * from './ToastProvider';
-export * from './useToast';

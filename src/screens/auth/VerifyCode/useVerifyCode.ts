@@ -2,9 +2,9 @@ import {requestCodeContract, signInCodeSchema} from '@sotto/domain/auth';
 import type {EpochMs} from '@sotto/domain/schemas';
 import {useState} from 'react';
 
-import {useToast} from '../../../components/ui';
 import {type Action, useAction} from '../../../hooks/useAction';
 import {useDeviceServices} from '../../../hooks/useDeviceServices';
+import {useToast} from '../../../hooks/useToast';
 import {useValidation} from '../../../hooks/useValidation';
 import {signInWithCode} from '../../../services/account/signInWithCode';
 import {createId} from '../../../services/createId';

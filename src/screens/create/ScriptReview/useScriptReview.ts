@@ -4,11 +4,12 @@ import {generateScriptContract} from '@sotto/domain/writing';
 import {useEffect, useMemo} from 'react';
 
 import type {LoadedSession} from '../../../components/features/create/SessionLoader';
-import {useToast} from '../../../components/ui';
 import {type Approval, useApproval} from '../../../hooks/create/useApproval';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {type Action, useAction} from '../../../hooks/useAction';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useErrorToast} from '../../../hooks/useErrorToast';
+import {useToast} from '../../../hooks/useToast';
 import {ROUTES} from '../../../navigation/routes';
 import {closeLine} from '../../../services/create/scriptEditing';
 import {
@@ -57,15 +58,6 @@ function useSaveOnLeave(
       );
     }),
   );
-}
-
-function useErrorToast(message: string | null): void {
-  const {showErrorToast} = useToast();
-  useEffect(() => {
-    if (message) {
-      showErrorToast(message);
-    }
-  }, [message, showErrorToast]);
 }
 
 export function useScriptReview(

@@ -1,9 +1,10 @@
 import {createAffirmation, MAX_AFFIRMATION_COUNT} from '@sotto/domain/account';
 import type {ReactElement} from 'react';
 
-import {AppText, Button, Card, Notice, useToast} from '../../../components/ui';
+import {AppText, Button, Card, Notice} from '../../../components/ui';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useAction} from '../../../hooks/useAction';
+import {useToast} from '../../../hooks/useToast';
 import {saveAffirmations} from '../../../services/account/affirmationWrites';
 import {useAppSelector} from '../../../store/typedHooks';
 

@@ -3,13 +3,13 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {z} from 'zod';
 
-import {useToast} from '../../../components/ui';
 import {
   type PreviewStatus,
   useAudioPreview,
 } from '../../../hooks/playback/useAudioPreview';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useStoredDraft} from '../../../hooks/useStoredDraft';
+import {useToast} from '../../../hooks/useToast';
 import {getErrorMessage} from '../../../services/errors/getErrorMessage';
 import {callFunction} from '../../../services/server/callFunction';
 

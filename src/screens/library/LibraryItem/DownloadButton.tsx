@@ -2,11 +2,12 @@ import type {LibraryItem} from '@sotto/domain/catalog';
 import {type ReactElement, useState} from 'react';
 
 import {ConfirmSheet} from '../../../components/modals';
-import {Icon, IconButton, ProgressRing, useToast} from '../../../components/ui';
+import {Icon, IconButton, ProgressRing} from '../../../components/ui';
 import {useAudioServices} from '../../../hooks/playback/useAudioServices';
 import {useDownload} from '../../../hooks/playback/useDownload';
 import {usePrefetchItem} from '../../../hooks/playback/usePrefetchItem';
 import {useAction} from '../../../hooks/useAction';
+import {useToast} from '../../../hooks/useToast';
 import {createLibraryPlayable} from '../../../services/catalog/playableItems';
 import {sizes} from '../../../theme';
 

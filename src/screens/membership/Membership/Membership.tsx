@@ -3,10 +3,7 @@ import type {EntitlementStatus} from '@sotto/domain/entitlement';
 import type {ReactElement} from 'react';
 
 import {BalanceCard} from '../../../components/features/membership/BalanceCard';
-import {
-  MembershipActions,
-  useOpenSubscriptionPage,
-} from '../../../components/features/membership/MembershipActions';
+import {MembershipActions} from '../../../components/features/membership/MembershipActions';
 import {MembershipBenefits} from '../../../components/features/membership/MembershipBenefits';
 import {Screen, ScreenHeader} from '../../../components/layout';
 import {
@@ -21,6 +18,7 @@ import {
 } from '../../../components/ui';
 import {useMembership} from '../../../hooks/account/useMembership';
 import {useMembershipSummary} from '../../../hooks/membership/useMembershipSummary';
+import {useOpenSubscriptionPage} from '../../../hooks/membership/useOpenSubscriptionPage';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ROUTES} from '../../../navigation/routes';
 

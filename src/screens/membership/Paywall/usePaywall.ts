@@ -2,7 +2,6 @@ import {useFocusEffect} from '@react-navigation/native';
 import {hasMemberAccess} from '@sotto/domain/entitlement';
 import {useCallback, useState} from 'react';
 
-import {useToast} from '../../../components/ui';
 import type {Product} from '../../../device/billing';
 import {useMembership} from '../../../hooks/account/useMembership';
 import {useMembershipProduct} from '../../../hooks/membership/useMembershipProduct';
@@ -14,6 +13,7 @@ import {useAccountScope} from '../../../hooks/useAccountScope';
 import {type Action, useAction} from '../../../hooks/useAction';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import type {Resource} from '../../../hooks/useSubscription';
+import {useToast} from '../../../hooks/useToast';
 import {ROUTES} from '../../../navigation/routes';
 import {readPendingReceipt} from '../../../services/membership/pendingReceipt';
 import {purchaseMembership} from '../../../services/membership/purchaseMembership';
@@ -73,7 +73,7 @@ export function usePaywall(): PaywallState {
   return {
     product,
     purchase,
-    restore: useRestorePurchases(toasts),
+    restore: useRestorePurchases(),
     isUnconfirmed,
   };
 }

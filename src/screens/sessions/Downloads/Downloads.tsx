@@ -7,11 +7,11 @@ import {
   Button,
   EmptyState,
   Skeleton,
-  useToast,
 } from '../../../components/ui';
 import {useAudioServices} from '../../../hooks/playback/useAudioServices';
 import {useAction} from '../../../hooks/useAction';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useToast} from '../../../hooks/useToast';
 import {sessionsSlice} from '../../../store/player/sessionsSlice';
 import {useAppDispatch} from '../../../store/typedHooks';
 import {UsageCard} from './UsageCard';

@@ -10,8 +10,8 @@ import {
 import {useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
-import {useToast} from '../../../components/ui';
 import {useAccountScope} from '../../../hooks/useAccountScope';
+import {useToast} from '../../../hooks/useToast';
 import {saveAffirmations} from '../../../services/account/affirmationWrites';
 import {createId} from '../../../services/createId';
 import {getErrorMessage} from '../../../services/errors/getErrorMessage';

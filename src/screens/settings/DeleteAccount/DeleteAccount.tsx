@@ -4,18 +4,18 @@ import {ExportDataRow} from '../../../components/features/account/ExportDataRow'
 import {FormIntro} from '../../../components/features/account/FormIntro';
 import {Screen, ScreenHeader} from '../../../components/layout';
 import {ConfirmSheet} from '../../../components/modals';
-import {Button, ListGroup, Notice, useToast} from '../../../components/ui';
+import {Button, ListGroup, Notice} from '../../../components/ui';
 import {useDeleteAccount} from '../../../hooks/account/useDeleteAccount';
+import {useOpenSubscriptionPage} from '../../../hooks/membership/useOpenSubscriptionPage';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import {useOpenSubscriptionPage} from '../../../components/features/membership/MembershipActions';
 import {DeletedDataList} from './DeletedDataList';
 
 export function DeleteAccount(): ReactElement {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const openSubscriptionPage = useOpenSubscriptionPage();
-  const deleteAccount = useDeleteAccount(useToast().showToast);
+  const deleteAccount = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Screen

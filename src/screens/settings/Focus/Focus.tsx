@@ -7,13 +7,14 @@ import {FormIntro} from '../../../components/features/account/FormIntro';
 import {SubmitButton} from '../../../components/features/account/SubmitButton';
 import {SafetyModal} from '../../../components/features/safety/SafetyModal';
 import {Screen, ScreenHeader} from '../../../components/layout';
-import {type ArtworkSource, Button, useToast} from '../../../components/ui';
+import {type ArtworkSource, Button} from '../../../components/ui';
 import {useProfile} from '../../../hooks/account/useProfile';
 import {useSafetyReview} from '../../../hooks/account/useSafetyReview';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useAction} from '../../../hooks/useAction';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useStoredDraft} from '../../../hooks/useStoredDraft';
+import {useToast} from '../../../hooks/useToast';
 import {useValidation} from '../../../hooks/useValidation';
 import {updateProfile} from '../../../services/account/updateProfile';
 

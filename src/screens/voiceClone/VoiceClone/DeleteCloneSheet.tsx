@@ -2,9 +2,10 @@ import {deleteVoiceCloneContract} from '@sotto/domain/voiceClone';
 import {type ReactElement, useState} from 'react';
 
 import {ConfirmSheet} from '../../../components/modals';
-import {ListGroup, SwitchRow, useToast} from '../../../components/ui';
+import {ListGroup, SwitchRow} from '../../../components/ui';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useAction} from '../../../hooks/useAction';
+import {useToast} from '../../../hooks/useToast';
 import {callFunction} from '../../../services/server/callFunction';
 
 interface DeleteCloneSheetProps {

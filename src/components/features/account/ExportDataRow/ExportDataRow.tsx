@@ -4,9 +4,10 @@ import {useProfile} from '../../../../hooks/account/useProfile';
 import {useAccountScope} from '../../../../hooks/useAccountScope';
 import {useAction} from '../../../../hooks/useAction';
 import {useIsOnline} from '../../../../hooks/useIsOnline';
+import {useToast} from '../../../../hooks/useToast';
 import {exportAccountData} from '../../../../services/account/exportAccountData';
 import {getErrorMessage} from '../../../../services/errors/getErrorMessage';
-import {ListRow, useToast} from '../../../ui';
+import {ListRow} from '../../../ui';
 
 export function ExportDataRow(): ReactElement {
   const scope = useAccountScope();

@@ -2,10 +2,11 @@ import type {LibraryItem} from '@sotto/domain/catalog';
 import type {ReactElement} from 'react';
 
 import {useAccountScope} from '../../../../hooks/useAccountScope';
+import {useToast} from '../../../../hooks/useToast';
 import {saveFavourite} from '../../../../services/catalog/saveFavourite';
 import {getErrorMessage} from '../../../../services/errors/getErrorMessage';
 import {useAppSelector} from '../../../../store/typedHooks';
-import {Icon, joinLabels, Touchable, useToast} from '../../../ui';
+import {Icon, joinLabels, Touchable} from '../../../ui';
 import {styles} from './styles';
 
 interface FavouriteButtonProps {

@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 
 import {useAccountScope} from '../../../../hooks/useAccountScope';
 import {useAction} from '../../../../hooks/useAction';
+import {useToast} from '../../../../hooks/useToast';
 import {callFunction} from '../../../../services/server/callFunction';
 import {ConfirmSheet} from '../../../modals';
-import {useToast} from '../../../ui';
 
 interface DeleteConversationSheetProps {
   /** Null hides the sheet. */

@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
 
-import {ListGroup, ListRow, useToast} from '../../../ui';
+import {useOpenSubscriptionPage} from '../../../../hooks/membership/useOpenSubscriptionPage';
+import {ListGroup, ListRow} from '../../../ui';
 import {useMembership} from '../../../../hooks/account/useMembership';
 import {useRestorePurchases} from '../../../../hooks/membership/useRestorePurchases';
 import {useAppNavigation} from '../../../../hooks/useAppNavigation';
 import {useIsOnline} from '../../../../hooks/useIsOnline';
 import {ROUTES} from '../../../../navigation/routes';
-import {useOpenSubscriptionPage} from './useOpenSubscriptionPage';
 
 export function MembershipActions(): ReactElement {
   const navigation = useAppNavigation();
   const {status} = useMembership();
   const isOnline = useIsOnline();
-  const restore = useRestorePurchases(useToast());
+  const restore = useRestorePurchases();
   const openSubscriptionPage = useOpenSubscriptionPage();
   return (
     <ListGroup>

@@ -1,2 +1,1 @@
 export {MembershipActions} from './MembershipActions';
-export {useOpenSubscriptionPage} from './useOpenSubscriptionPage';

@@ -9,20 +9,19 @@ import {useAccountScope} from '../../../../hooks/useAccountScope';
 import {useDocument} from '../../../../hooks/useDocument';
 import {useStoreSync} from '../../../../hooks/useStoreSync';
 import {practiceSlice} from '../../../../store/practice/practiceSlice';
-import {useToast} from '../../../ui';
 
 const {setRecentReflections, setStreak} = practiceSlice.actions;
 
 export function PracticeSync(): null {
   const {uid} = useAccountScope();
-  const {showErrorToast} = useToast();
+
   useEnrollmentSync();
   useStoreSync(
     useDocument(getStatePath(uid, 'streak'), streakSchema),
     setStreak,
   );
   useStoreSync(useReflectionPages(), setRecentReflections);
-  useQueueSync(showErrorToast);
+  useQueueSync();
   useListenCompletion();
   return null;
 }

@@ -6,9 +6,10 @@ import {
 } from '@sotto/domain/reports';
 import type {ReactElement} from 'react';
 
+import {useToast} from '../../../../hooks/useToast';
 import {Stack} from '../../../layout';
 import {BottomSheet} from '../../../modals';
-import {Button, Notice, OptionRow, TextField, useToast} from '../../../ui';
+import {Button, Notice, OptionRow, TextField} from '../../../ui';
 import {useReportForm} from './useReportForm';
 
 const REASON_LABELS: Record<ReportReason, string> = {

@@ -4,9 +4,9 @@ import type {ReactElement} from 'react';
 import {useSessionStorage} from '../../../../hooks/sessions/useSessionStorage';
 import {useAccountScope} from '../../../../hooks/useAccountScope';
 import {useAction} from '../../../../hooks/useAction';
+import {useToast} from '../../../../hooks/useToast';
 import {callFunction} from '../../../../services/server/callFunction';
 import {ConfirmSheet} from '../../../modals';
-import {useToast} from '../../../ui';
 import type {SessionSheetProps} from './sheetTypes';
 
 export function DeleteSheet({

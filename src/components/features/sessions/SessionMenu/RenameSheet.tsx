@@ -7,9 +7,10 @@ import {useAudioServices} from '../../../../hooks/playback/useAudioServices';
 import {useAccountScope} from '../../../../hooks/useAccountScope';
 import {useAction} from '../../../../hooks/useAction';
 import {useStoredDraft} from '../../../../hooks/useStoredDraft';
+import {useToast} from '../../../../hooks/useToast';
 import {renameSession} from '../../../../services/sessions/renameSession';
 import {BottomSheet} from '../../../modals';
-import {Button, TextField, useToast} from '../../../ui';
+import {Button, TextField} from '../../../ui';
 import type {SessionSheetProps} from './sheetTypes';
 
 const draftSchema = z.string();

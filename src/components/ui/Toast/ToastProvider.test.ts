@@ -1,7 +1,7 @@
 import {act, renderHook, screen} from '@testing-library/react-native';
 
+import {useToast} from '../../../hooks/useToast';
 import {ToastProvider} from './ToastProvider';
-import {useToast} from './useToast';
 
 jest.useFakeTimers();
 

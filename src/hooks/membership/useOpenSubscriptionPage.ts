@@ -1,6 +1,6 @@
-import {useToast} from '../../../ui';
-import {getErrorMessage} from '../../../../services/errors/getErrorMessage';
-import {openSubscriptionPage} from '../../../../services/membership/openSubscriptionPage';
+import {getErrorMessage} from '../../services/errors/getErrorMessage';
+import {openSubscriptionPage} from '../../services/membership/openSubscriptionPage';
+import {useToast} from '../useToast';
 
 export function useOpenSubscriptionPage(): () => void {
   const {showErrorToast} = useToast();
