@@ -48,7 +48,7 @@ test('a chat leads to a playing session', async ({page}) => {
   await pressButton(page, 'Approve');
   await approveScript(page);
   await waitUntilReady(page);
-  await pressButton(page, 'Play');
+  await pressButton(page, 'Play session');
 
   await expectAudioPlaying(page, 'voice');
   expect(await readBalance(uid)).toBe(29);

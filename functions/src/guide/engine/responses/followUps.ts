@@ -136,10 +136,10 @@ export const FOLLOW_UPS: Record<ReplyKind, ((turn: Turn) => void) | null> = {
   skepticism: advanceDialogue,
   discouragement: advanceDialogue,
   confusion: rephraseQuestion,
-  inquiry: advanceDialogue,
+  inquiry: repeatQuestion,
   apology: advanceDialogue,
   insight: advanceDialogue,
-  offTopic: advanceDialogue,
-  unintelligible: advanceDialogue,
+  offTopic: repeatQuestion,
+  unintelligible: repeatQuestion,
   resumption: advanceDialogue,
 };

@@ -19,20 +19,24 @@ import {recordAnswer, selectAnsweredStage} from './recordAnswer';
 import {acknowledgeRemark} from './respondToRemark';
 import {describeSubject, offerSession} from './respondToRequest';
 
-const MIN_GOOD_NEWS_PROBABILITY = 0.5;
+const MIN_GOOD_NEWS_PROBABILITY = {withCue: 0.1, withoutCue: 0.45};
 const MIN_NEW_ISSUE_PROBABILITY = 0.5;
-const MAX_VAGUE_WORD_COUNT = 4;
+const MAX_VAGUE_WORD_COUNT = 3;
 const MAX_SHARED_THEME_PROBABILITY = 0.75;
 const MIN_LISTED_ISSUE_COUNT = 3;
 
 const DEATH = compilePatterns(ANSWER_LEXICON.death);
 const LOST_PERSON = new RegExp(ANSWER_LEXICON.lostPerson);
+const SUCCESS = compilePatterns(ANSWER_LEXICON.success);
 const SETBACK = compilePatterns(ANSWER_LEXICON.setback);
 const SUBJECT_CORRECTION = compilePatterns(ANSWER_LEXICON.subjectCorrection);
 
 function isGoodNews({message}: Turn, answer: Answer): boolean {
   return (
-    answer.labelProbabilities.goodNews >= MIN_GOOD_NEWS_PROBABILITY &&
+    answer.labelProbabilities.goodNews >=
+      MIN_GOOD_NEWS_PROBABILITY[
+        SUCCESS.test(answer.content) ? 'withCue' : 'withoutCue'
+      ] &&
     answer.feelings === null &&
     !answer.isSelfJudgment &&
     !SETBACK.test(message.cleanedText)

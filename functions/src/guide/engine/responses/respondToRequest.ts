@@ -48,7 +48,7 @@ function adoptTopic(
 function offerMantra(turn: Turn): void {
   const [themeId = 'self_worth'] = listTopicThemes(turn.state.topic);
   const mantra = selectVariant(turn, THEMES[themeId].mantras);
-  addPhrase(turn, PHRASES.mantra, {mantra});
+  addPhrase(turn, PHRASES.mantra, {mantra: mantra.replace(/\.$/, '')});
   turn.attachments.mantra = mantra;
   setPrompt(turn, 'mantra');
 }
