@@ -36,10 +36,10 @@ const CONVERSATIONS = [
 ];
 
 /** Runs `messages` through the real engine, without counting or charging them. */
-export async function seedConversation(
+async function seedConversation(
   uid: string,
   messages: string[],
-  ageMs = 0,
+  ageMs: number,
 ): Promise<void> {
   const nowMs = (await getDevNow()) - ageMs;
   const context = {

@@ -1,10 +1,10 @@
 import type {Page} from '@playwright/test';
 import {getStatePath} from '@sotto/domain/paths';
 
-import {seedGuideHistory} from '../../dev/seed/seedGuideHistory';
 import {getReference} from '../../functions/src/platform/documents';
 import {setDevSetting} from '../support/devPanel';
 import {
+  addGuideHistory,
   findComposer,
   holdTalkButton,
   openGuide,
@@ -31,7 +31,7 @@ test('guide conversations', async ({page}) => {
   await selectMenuItem(page, 'Past conversations');
   await expect(findText(page, 'Start a conversation')).toBeVisible();
   await captureScreen(page, 'guide-history-empty');
-  await seedGuideHistory(uid);
+  await addGuideHistory(uid);
   await captureScreen(page, 'guide-history');
   await pressButton(page, 'Back');
 

@@ -1,8 +1,15 @@
 import {expect, type Page} from '@playwright/test';
 
+import {callDevAction} from '../../dev/fakes/callDevAction';
 import type {AccountOptions} from '../../dev/seed/seedAccount';
+import {LAUNCHER_URL} from './launcher';
 import {findText, pressButton} from './locators';
 import {openNewAccount} from './signIn';
+
+/** Seeds in the launcher, because Playwright's loader cannot run the engine's dynamic imports. */
+export function addGuideHistory(uid: string) {
+  return callDevAction(LAUNCHER_URL, 'addGuideHistory', {uid});
+}
 
 export async function openGuide(page: Page, options?: AccountOptions) {
   const account = await openNewAccount(page, options);
