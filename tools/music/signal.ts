@@ -1,9 +1,6 @@
 import {pickNumber, type Random} from '@sotto/domain/random';
 
-import {
-  applyGain,
-  measurePower,
-} from '../../functions/src/speech/signal/levels';
+import {measurePower} from '../../functions/src/speech/signal/levels';
 
 export const SAMPLE_RATE_HZ = 44_100;
 
@@ -25,7 +22,8 @@ export function calculateRms(samples: Float32Array): number {
 }
 
 export function normalizeRms(samples: Float32Array): Float32Array {
-  return applyGain(samples, 1 / calculateRms(samples));
+  const gain = 1 / calculateRms(samples);
+  return samples.map(sample => sample * gain);
 }
 
 export function renderCurve(durationSec: number, curve: Curve): Float32Array {
