@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type {DeviceServices} from '../../src/device/DeviceServices';
+import {syncFirestoreNetwork} from '../../src/device/syncFirestoreNetwork';
 import {createDevClock} from '../fakes/createDevClock';
 import {createFakeHaptics} from '../fakes/createFakeHaptics';
 import {createFakeNetwork} from '../fakes/createFakeNetwork';
@@ -23,13 +24,16 @@ import {LAUNCHER_URL, networkSetting, permissionSettings} from './settings';
 export async function createPreviewServices(): Promise<DeviceServices> {
   const clock = await createDevClock(LAUNCHER_URL);
   const permissions = createFakePermissions(permissionSettings);
+  const firebase = createPreviewFirebase();
+  const network = createFakeNetwork(networkSetting);
+  syncFirestoreNetwork(firebase.firestore, network);
   return {
     billing: createPreviewBilling(),
     clock,
     files: createPreviewFiles(),
-    firebase: createPreviewFirebase(),
+    firebase,
     haptics: createFakeHaptics(),
-    network: createFakeNetwork(networkSetting),
+    network,
     permissions,
     platformSignIn: createPreviewPlatformSignIn(),
     push: createPreviewPush(clock, permissions),

@@ -2,7 +2,7 @@ import {addCatalogFiles, setLiveOffset} from '../support/catalog';
 import {approveScript, waitUntilReady} from '../support/createSession';
 import {setDevSetting} from '../support/devPanel';
 import {findText, openTab, pressButton} from '../support/locators';
-import {expectAudioPlaying, pressScrubBar} from '../support/player';
+import {expectAudioPlaying, playToEnd} from '../support/player';
 import {openEnrolledAccount, saveAnswer} from '../support/practice';
 import {openNewAccount} from '../support/signIn';
 import {test} from '../support/test';
@@ -77,7 +77,7 @@ test('a listen day', async ({page}) => {
   await captureWithText(page, 'Hear it to the end', 'programday-ready');
   await pressButton(page, 'Play the session');
   await expectAudioPlaying(page, 'voice');
-  await pressScrubBar(page, 1);
+  await playToEnd(page);
   await pressButton(page, 'Collapse');
   await captureWithText(page, 'Completed', 'programday-heard');
 });

@@ -28,3 +28,12 @@ export async function pressScrubBar(page: Page, fraction: number) {
   const {width = 0, height = 0} = (await scrubBar.boundingBox()) ?? {};
   await scrubBar.click({position: {x: (width - 2) * fraction, y: height / 2}});
 }
+
+/** Moves the audio element itself, which the app takes for time passing and not for a seek. */
+export function playToEnd(page: Page) {
+  return page.locator('audio[data-layer="voice"]').evaluate(audio => {
+    if ('duration' in audio) {
+      Object.assign(audio, {currentTime: audio.duration});
+    }
+  });
+}

@@ -8,3 +8,13 @@ export interface Permissions {
   requestPermission(name: PermissionName): Promise<PermissionStatus>;
   openSettings(): Promise<void>;
 }
+
+/** Android reports a permanent denial only to a request. A later check says `undetermined`. */
+export function mergePermissionStatus(
+  knownStatus: PermissionStatus | null,
+  reportedStatus: PermissionStatus,
+): PermissionStatus {
+  return knownStatus === 'denied' && reportedStatus === 'undetermined'
+    ? knownStatus
+    : reportedStatus;
+}

@@ -1,15 +1,25 @@
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
 
-/** Runs `effect` on mount, when it changes, and whenever the app returns to the foreground. */
-export function useForegroundEffect(effect: () => void): void {
+import {ignoreFailure} from '../services/errors/ignoreFailure';
+import {onAppState} from '../services/onAppState';
+
+/**
+ * Runs `effect` on mount, when it changes, and whenever the app returns to the foreground,
+ * so the next run repeats one that rejects. `signal` aborts when `effect` changes or unmounts.
+ */
+export function useForegroundEffect(
+  effect: (signal: AbortSignal) => Promise<void> | void,
+): void {
   useEffect(() => {
-    effect();
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        effect();
-      }
-    });
-    return () => subscription.remove();
+    const abortController = new AbortController();
+    function runEffect(): void {
+      effect(abortController.signal)?.catch(ignoreFailure);
+    }
+    runEffect();
+    const unsubscribe = onAppState('active', runEffect);
+    return () => {
+      unsubscribe();
+      abortController.abort();
+    };
   }, [effect]);
 }

@@ -1,6 +1,10 @@
 import {useCallback, useState} from 'react';
 
-import type {PermissionName, PermissionStatus} from '../device/permissions';
+import {
+  mergePermissionStatus,
+  type PermissionName,
+  type PermissionStatus,
+} from '../device/permissions';
 import {useDeviceServices} from './useDeviceServices';
 import {useForegroundEffect} from './useForegroundEffect';
 
@@ -17,17 +21,17 @@ export function usePermission(name: PermissionName): Permission {
   useForegroundEffect(
     useCallback(async () => {
       const checkedStatus = await permissions.getStatus(name);
-      // Android reports a permanent denial only to a request. A check then says `undetermined`.
       setStatus(knownStatus =>
-        knownStatus === 'denied' && checkedStatus === 'undetermined'
-          ? knownStatus
-          : checkedStatus,
+        mergePermissionStatus(knownStatus, checkedStatus),
       );
     }, [permissions, name]),
   );
 
   async function requestPermission(): Promise<PermissionStatus> {
-    const requestedStatus = await permissions.requestPermission(name);
+    // Android rejects a request that is made with no activity in the foreground.
+    const requestedStatus = await permissions
+      .requestPermission(name)
+      .catch(() => 'undetermined' as const);
     setStatus(requestedStatus);
     return requestedStatus;
   }

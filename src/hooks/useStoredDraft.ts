@@ -1,6 +1,6 @@
 import type {z} from 'zod';
 
-import {getAccountKey} from '../services/storage/storedValue';
+import {getAccountKey} from '../services/storage/accountPaths';
 import {useAccountScope} from './useAccountScope';
 import {type StoredDraft, useStoredState} from './useStoredState';
 

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import type {z} from 'zod';
 
+import {ignoreFailure} from '../services/errors/ignoreFailure';
 import {
   readStoredValue,
   writeStoredValue,
@@ -26,12 +27,18 @@ export function useStoredState<Draft>(
   );
 
   useEffect(() => {
-    readStoredValue(storage, key, schema).then(draft =>
-      // Text typed while the read was pending wins.
-      setEntry(currentEntry =>
-        currentEntry?.key === key ? currentEntry : {key, draft},
-      ),
-    );
+    let isCurrent = true;
+    readStoredValue(storage, key, schema).then(draft => {
+      if (isCurrent) {
+        // Text typed while the read was pending wins.
+        setEntry(currentEntry =>
+          currentEntry?.key === key ? currentEntry : {key, draft},
+        );
+      }
+    });
+    return () => {
+      isCurrent = false;
+    };
   }, [storage, key, schema]);
 
   const isLoaded = entry?.key === key;
@@ -40,11 +47,12 @@ export function useStoredState<Draft>(
     isLoaded,
     setDraft(draft) {
       setEntry({key, draft});
-      writeStoredValue(storage, key, draft);
+      // After a failed write the form still holds `draft`, and the next change writes all of it.
+      writeStoredValue(storage, key, draft).catch(ignoreFailure);
     },
     clearDraft() {
       setEntry({key, draft: null});
-      storage.removeItem(key);
+      storage.removeItem(key).catch(ignoreFailure);
     },
   };
 }

@@ -2,6 +2,7 @@ import {useCallback, useEffect, useState} from 'react';
 
 import type {Unsubscribe} from '../device/subscription';
 import {getErrorMessage} from '../services/errors/getErrorMessage';
+import {onAppState} from '../services/onAppState';
 import type {Observer} from '../services/server/listeners';
 
 export interface Resource<Data> {
@@ -28,5 +29,12 @@ export function useSubscription<Data>(
   }, [subscribe, retryCount]);
 
   const retry = useCallback(() => setRetryCount(count => count + 1), []);
+  // An error ends a Firestore listener, and one that runs in the background has no retry button.
+  useEffect(() => {
+    if (errorMessage !== null) {
+      return onAppState('active', retry);
+    }
+  }, [errorMessage, retry]);
+
   return {data, errorMessage, retry};
 }

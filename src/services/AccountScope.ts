@@ -4,3 +4,8 @@ import type {DeviceServices} from '../device/DeviceServices';
 export interface AccountScope extends DeviceServices {
   uid: string;
 }
+
+/** Has no `uid` before sign-in. */
+export interface RequestScope extends DeviceServices {
+  uid?: string;
+}

@@ -1,28 +1,32 @@
 import {
-  combineReducers,
+  combineSlices,
   configureStore,
   type EnhancedStore,
 } from '@reduxjs/toolkit';
 import {type Persistor, persistReducer, persistStore} from 'redux-persist';
 
 import type {AccountScope} from '../services/AccountScope';
-import {getAccountKey} from '../services/storage/storedValue';
-import {capsuleReducers} from './capsule/reducers';
-import {catalogReducers} from './catalog/reducers';
-import {playerReducers} from './player/reducers';
-import {practiceReducers} from './practice/reducers';
+import {getCacheKey} from '../services/storage/accountPaths';
 import {accountSlice} from './account/accountSlice';
+import {capsulesSlice} from './capsule/capsulesSlice';
+import {remindersSlice} from './capsule/remindersSlice';
+import {catalogSlice} from './catalog/catalogSlice';
+import {playerSlice} from './player/playerSlice';
+import {sessionsSlice} from './player/sessionsSlice';
+import {practiceSlice} from './practice/practiceSlice';
 
 // A change to the shape of any slice needs a new version and a `migrate` step.
 const FORMAT_VERSION = 1;
 
-export const rootReducer = combineReducers({
-  account: accountSlice.reducer,
-  ...capsuleReducers,
-  ...catalogReducers,
-  ...playerReducers,
-  ...practiceReducers,
-});
+export const rootReducer = combineSlices(
+  accountSlice,
+  capsulesSlice,
+  catalogSlice,
+  playerSlice,
+  practiceSlice,
+  remindersSlice,
+  sessionsSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 
@@ -34,7 +38,7 @@ interface AccountStore {
 /** The whole state is one stored value, which Android limits to about 2 MB: keep to preferences and summaries. */
 export function createAccountStore({uid, storage}: AccountScope): AccountStore {
   const persistConfig = {
-    key: getAccountKey(uid, 'store'),
+    key: getCacheKey(uid, 'store'),
     keyPrefix: '',
     version: FORMAT_VERSION,
     storage,

@@ -1,28 +1,18 @@
 import {initializeApp} from 'firebase/app';
 import {browserLocalPersistence, initializeAuth} from 'firebase/auth';
-import {disableNetwork, enableNetwork, getFirestore} from 'firebase/firestore';
+import {getFirestore} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 
 import type {FirebaseHandles} from '../../../src/device/firebase';
 import {FIREBASE_OPTIONS, getPorts, LOOPBACK_HOST} from '../../environment';
 import {connectEmulators} from '../../fakes/connectEmulators';
-import {networkSetting} from '../settings';
 
 export function createPreviewFirebase(): FirebaseHandles {
   const app = initializeApp(FIREBASE_OPTIONS);
   const auth = initializeAuth(app, {persistence: browserLocalPersistence});
-  const handles = connectEmulators(
+  return connectEmulators(
     {auth, firestore: getFirestore(app), functions: getFunctions(app)},
     LOOPBACK_HOST,
     getPorts(Number(window.location.port)),
   );
-
-  function applyNetworkSetting(): void {
-    const setNetwork =
-      networkSetting.getValue() === 'online' ? enableNetwork : disableNetwork;
-    setNetwork(handles.firestore);
-  }
-  applyNetworkSetting();
-  networkSetting.onChange(applyNetworkSetting);
-  return handles;
 }

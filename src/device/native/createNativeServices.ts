@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {systemClock} from '../clock';
 import type {DeviceServices} from '../DeviceServices';
 import type {FirebaseHandles} from '../firebase';
+import {syncFirestoreNetwork} from '../syncFirestoreNetwork';
 import {createNativeBilling} from './billing';
 import {createNativeFiles} from './files';
 import {nativeHaptics} from './haptics';
@@ -22,13 +23,15 @@ import {createNativeWidget} from './widget';
 export function createNativeServices(
   firebase: FirebaseHandles,
 ): DeviceServices {
+  const network = createNativeNetwork();
+  syncFirestoreNetwork(firebase.firestore, network);
   return {
     billing: createNativeBilling(),
     clock: systemClock,
     files: createNativeFiles(),
     firebase,
     haptics: nativeHaptics,
-    network: createNativeNetwork(),
+    network,
     permissions: nativePermissions,
     platformSignIn: createNativePlatformSignIn(),
     push: createNativePush(),

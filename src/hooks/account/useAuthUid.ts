@@ -2,13 +2,13 @@ import {onAuthStateChanged} from 'firebase/auth';
 import {useEffect, useState} from 'react';
 import {z} from 'zod';
 
+import {DEVICE_KEYS} from '../../services/account/deviceKeys';
+import {ignoreFailure} from '../../services/errors/ignoreFailure';
 import {
   readStoredValue,
   writeStoredValue,
 } from '../../services/storage/storedValue';
 import {useDeviceServices} from '../useDeviceServices';
-
-const LAST_UID_KEY = 'device:lastUid';
 
 /**
  * Null when signed out, and undefined until known. Firebase Auth waits for the network
@@ -20,13 +20,13 @@ export function useAuthUid(): string | null | undefined {
   const [confirmedUid, setConfirmedUid] = useState<string | null>();
 
   useEffect(() => {
-    readStoredValue(storage, LAST_UID_KEY, z.string().nullable()).then(uid =>
-      setLastUid(uid ?? undefined),
+    readStoredValue(storage, DEVICE_KEYS.lastUid, z.string().nullable()).then(
+      uid => setLastUid(uid ?? undefined),
     );
     return onAuthStateChanged(firebase.auth, user => {
       const uid = user?.uid ?? null;
       setConfirmedUid(uid);
-      writeStoredValue(storage, LAST_UID_KEY, uid);
+      writeStoredValue(storage, DEVICE_KEYS.lastUid, uid).catch(ignoreFailure);
     });
   }, [firebase, storage]);
 

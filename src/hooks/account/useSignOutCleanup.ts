@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 
 import {clearDeviceData} from '../../services/account/clearDeviceData';
+import {ignoreFailure} from '../../services/errors/ignoreFailure';
 import {useDeviceServices} from '../useDeviceServices';
 
 /** Gives true once the cleanup has settled. A failed one runs again at the next signed-out launch. */
@@ -8,9 +9,9 @@ export function useSignOutCleanup(): boolean {
   const services = useDeviceServices();
   const [isSettled, setIsSettled] = useState(false);
   useEffect(() => {
-    Promise.allSettled([clearDeviceData(services)]).then(() =>
-      setIsSettled(true),
-    );
+    clearDeviceData(services)
+      .catch(ignoreFailure)
+      .then(() => setIsSettled(true));
   }, [services]);
   return isSettled;
 }

@@ -1,8 +1,9 @@
 import type {ResetClip} from '@sotto/domain/catalog';
-import {useEffect} from 'react';
+import {useCallback} from 'react';
 
 import {createResetPlayable} from '../../services/catalog/playableItems';
 import {usePrefetchItem} from '../playback/usePrefetchItem';
+import {useForegroundEffect} from '../useForegroundEffect';
 import {useIsOnline} from '../useIsOnline';
 
 /** Stores every clip on the device. One is queued at a time, so other downloads can go between them. */
@@ -10,18 +11,16 @@ export function useResetPrefetch(clips: ResetClip[] | undefined): void {
   const prefetchItem = usePrefetchItem();
   const isOnline = useIsOnline();
 
-  useEffect(() => {
-    let isActive = isOnline;
-    async function prefetchClips(): Promise<void> {
-      for (const clip of clips ?? []) {
-        if (isActive) {
-          await prefetchItem(createResetPlayable(clip));
+  useForegroundEffect(
+    useCallback(
+      async signal => {
+        for (const clip of clips ?? []) {
+          if (isOnline && !signal.aborted) {
+            await prefetchItem(createResetPlayable(clip));
+          }
         }
-      }
-    }
-    prefetchClips();
-    return () => {
-      isActive = false;
-    };
-  }, [clips, isOnline, prefetchItem]);
+      },
+      [clips, isOnline, prefetchItem],
+    ),
+  );
 }

@@ -9,10 +9,10 @@ export function useClockSync(isEnabled: boolean): void {
   const {synchronizeClock} = useServerClock();
   const isOnline = useIsOnline();
   useForegroundEffect(
-    useCallback(() => {
+    useCallback(async () => {
       if (isEnabled && isOnline) {
-        // Countdowns keep the previous offset. Joining measures again and reports a failure.
-        synchronizeClock().catch(() => undefined);
+        // After a failure, countdowns keep the previous offset. Joining measures again.
+        await synchronizeClock();
       }
     }, [isEnabled, isOnline, synchronizeClock]),
   );

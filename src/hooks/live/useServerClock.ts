@@ -1,13 +1,11 @@
 import type {EpochMs} from '@sotto/domain/schemas';
-import {SECOND_MS} from '@sotto/domain/time';
-import {useCallback, useMemo, useSyncExternalStore} from 'react';
+import {useMemo} from 'react';
 
 import {measureClockOffset} from '../../services/live/measureClockOffset';
 import {catalogSlice} from '../../store/catalog/catalogSlice';
 import {useAppStore} from '../../store/typedHooks';
 import {useDeviceServices} from '../useDeviceServices';
-
-const CHECKS_PER_RESOLUTION = 5;
+import {useRoundedTime} from '../useRoundedTime';
 
 interface ServerClock {
   /** The device time, corrected by the last measured offset. */
@@ -31,19 +29,7 @@ export function useServerClock(): ServerClock {
   );
 }
 
-/** The server time rounded down to `resolutionMs`. The component renders only when that changes. */
+/** The server time rounded down to `resolutionMs`. */
 export function useServerNow(resolutionMs: number): EpochMs {
-  const {getServerNow} = useServerClock();
-  const intervalMs = Math.min(resolutionMs / CHECKS_PER_RESOLUTION, SECOND_MS);
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const timer = setInterval(listener, intervalMs);
-      return () => clearInterval(timer);
-    },
-    [intervalMs],
-  );
-  return useSyncExternalStore(
-    subscribe,
-    () => Math.floor(getServerNow() / resolutionMs) * resolutionMs,
-  );
+  return useRoundedTime(useServerClock().getServerNow, resolutionMs);
 }

@@ -16,7 +16,7 @@ export function useRestorePurchases(): Action {
   return useAction(async () => {
     try {
       if (hasMemberAccess(await restoreMembership(scope))) {
-        showToast('Your membership is restored.');
+        showToast('Membership restored');
       } else {
         showErrorToast(MEMBERSHIP_ENDED_MESSAGE);
       }

@@ -2,9 +2,9 @@ import type {SessionScript} from '@sotto/domain/sessions';
 import {useCallback} from 'react';
 
 import {loadScript} from '../../services/downloads/loadScript';
-import type {Observer} from '../../services/server/listeners';
 import {useAccountScope} from '../useAccountScope';
-import {type Resource, useSubscription} from '../useSubscription';
+import {useRequest} from '../useRequest';
+import type {Resource} from '../useSubscription';
 
 interface ScriptSource {
   audioPath: string | null;
@@ -17,18 +17,10 @@ export function useScript({
   scriptPath,
 }: ScriptSource): Resource<SessionScript | null> {
   const scope = useAccountScope();
-  return useSubscription(
+  return useRequest(
     useCallback(
-      (observer: Observer<SessionScript | null>) => {
-        function readScript(): void {
-          const script = scriptPath
-            ? loadScript(scope, audioPath, scriptPath)
-            : Promise.resolve(null);
-          script.then(observer.onData, observer.onError);
-        }
-        readScript();
-        return scope.network.onChange(readScript);
-      },
+      async () =>
+        scriptPath === null ? null : loadScript(scope, audioPath, scriptPath),
       [scope, audioPath, scriptPath],
     ),
   );

@@ -1,7 +1,10 @@
 import {mergeReflections, type Reflection} from '@sotto/domain/practice';
 import {useEffect, useState} from 'react';
 
-import {readQueuedItems} from '../../services/practice/practiceQueue';
+import {
+  type QueuedItem,
+  readQueuedItems,
+} from '../../services/practice/practiceQueue';
 import {useAppSelector} from '../../store/typedHooks';
 import {useAccountScope} from '../useAccountScope';
 
@@ -23,11 +26,15 @@ export function useLocalReflections(): LocalReflections {
 
   useEffect(() => {
     let isCurrent = true;
-    readQueuedItems(scope).then(items => {
-      if (isCurrent) {
-        setQueuedReflections(items.filter(item => item.kind === 'reflection'));
-      }
-    });
+    readQueuedItems(scope)
+      .catch((): QueuedItem[] => [])
+      .then(items => {
+        if (isCurrent) {
+          setQueuedReflections(
+            items.filter(item => item.kind === 'reflection'),
+          );
+        }
+      });
     return () => {
       isCurrent = false;
     };

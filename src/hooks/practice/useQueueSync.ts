@@ -7,6 +7,7 @@ import {sendQueuedItem} from '../../services/practice/sendQueuedItem';
 import {practiceSlice} from '../../store/practice/practiceSlice';
 import {useAppDispatch, useAppSelector} from '../../store/typedHooks';
 import {useAccountScope} from '../useAccountScope';
+import {useForegroundEffect} from '../useForegroundEffect';
 import {useIsOnline} from '../useIsOnline';
 import {useToast} from '../useToast';
 import {useToday} from '../useToday';
@@ -38,9 +39,7 @@ export function useQueueSync(): void {
     }
   }, [scope, dispatch, today, reloadSummary, showErrorToast]);
 
-  useEffect(() => {
-    reloadSummary();
-  }, [reloadSummary]);
+  useForegroundEffect(reloadSummary);
 
   useEffect(() => {
     if (!isOnline || queuedItems.length === 0) {

@@ -1,10 +1,10 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {AppError} from '@sotto/domain/errors';
 import {useCallback, useRef, useState} from 'react';
-import {AppState} from 'react-native';
 
 import type {PermissionStatus} from '../../device/permissions';
 import type {RecordingProgress} from '../../device/recorder';
+import {onAppState} from '../../services/onAppState';
 import {
   captureAudio,
   type RecordingEnd,
@@ -114,13 +114,9 @@ export function useRecording({
 
   useFocusEffect(
     useCallback(() => {
-      const subscription = AppState.addEventListener('change', appState => {
-        if (appState === 'background') {
-          cancelRecording();
-        }
-      });
+      const unsubscribe = onAppState('background', cancelRecording);
       return () => {
-        subscription.remove();
+        unsubscribe();
         cancelRecording();
       };
     }, [cancelRecording]),

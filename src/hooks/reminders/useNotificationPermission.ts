@@ -1,6 +1,7 @@
 import {useCallback} from 'react';
 
 import type {PermissionStatus} from '../../device/permissions';
+import {ignoreFailure} from '../../services/errors/ignoreFailure';
 import {remindersSlice} from '../../store/capsule/remindersSlice';
 import {useAppDispatch, useAppSelector} from '../../store/typedHooks';
 import {useDeviceServices} from '../useDeviceServices';
@@ -10,6 +11,7 @@ const {setPermissionStatus} = remindersSlice.actions;
 
 interface NotificationPermission {
   status: PermissionStatus | null;
+  /** Never rejects. After a failure the status is unchanged, so PermissionNotice offers it again. */
   requestPermission(): Promise<void>;
 }
 
@@ -29,7 +31,9 @@ export function useNotificationPermission(): NotificationPermission {
   return {
     status: useAppSelector(state => state.reminders.permissionStatus),
     async requestPermission() {
-      dispatch(setPermissionStatus(await push.requestPermission()));
+      await push
+        .requestPermission()
+        .then(status => dispatch(setPermissionStatus(status)), ignoreFailure);
     },
   };
 }

@@ -1,5 +1,5 @@
 import {DEFAULT_MUSIC_ID} from '@sotto/domain/music';
-import {useCallback, useEffect} from 'react';
+import {useCallback} from 'react';
 import {shallowEqual} from 'react-redux';
 
 import {useAppSelector, useAppStore} from '../../store/typedHooks';
@@ -37,9 +37,11 @@ export function useAutomaticDownloads(): void {
     }, [store, isOnline, downloadSession, sessionIds]),
   );
 
-  useEffect(() => {
-    if (isOnline && musicPath) {
-      downloads.prefetchAudio(musicPath);
-    }
-  }, [isOnline, downloads, musicPath]);
+  useForegroundEffect(
+    useCallback(() => {
+      if (isOnline && musicPath) {
+        downloads.prefetchAudio(musicPath);
+      }
+    }, [isOnline, downloads, musicPath]),
+  );
 }

@@ -1,7 +1,7 @@
 import {createCapsuleNotification} from '@sotto/content/notifications';
 
 import {createTestServices} from '../../../dev/testing/app/createTestServices';
-import {getAccountKey} from '../storage/storedValue';
+import {getAccountKey} from '../storage/accountPaths';
 import {clearDeviceData} from './clearDeviceData';
 import {DEVICE_KEYS} from './deviceKeys';
 import {signOutAccount} from './signOutAccount';

@@ -37,12 +37,12 @@ export async function deleteAccount(
   }
   try {
     await callFunction(scope, deleteAccountContract, {});
+    await signOutAccount(scope);
   } catch (error) {
-    // An earlier call succeeded, and its response was lost.
+    // An earlier call succeeded, and its response was lost. callFunction has signed out.
     if (!hasErrorCode(error, 'account-deleted')) {
       throw error;
     }
   }
-  await signOutAccount(scope);
   return revocation === 'failed' ? 'deleted-without-revocation' : 'deleted';
 }

@@ -5,8 +5,9 @@ import {
 } from '@sotto/domain/capsules';
 
 import type {AccountScope} from '../AccountScope';
+import {ignoreFailure} from '../errors/ignoreFailure';
 import {callFunction} from '../server/callFunction';
-import {getAccountKey} from '../storage/storedValue';
+import {getAccountKey} from '../storage/accountPaths';
 
 /** Secure storage is only a cache. It can fail after a restore to another phone, which must not block a letter. */
 export async function loadCapsuleKey(scope: AccountScope): Promise<CapsuleKey> {
@@ -17,6 +18,8 @@ export async function loadCapsuleKey(scope: AccountScope): Promise<CapsuleKey> {
     return capsuleKeySchema.parse(JSON.parse(cachedJson));
   }
   const key = await callFunction(scope, getCapsuleKeyContract, {});
-  await secureStorage.setItem(storageKey, JSON.stringify(key)).catch(() => {});
+  await secureStorage
+    .setItem(storageKey, JSON.stringify(key))
+    .catch(ignoreFailure);
   return key;
 }

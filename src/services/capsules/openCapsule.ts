@@ -2,16 +2,13 @@ import {encryptedBodySchema, openCapsuleContract} from '@sotto/domain/capsules';
 
 import type {AccountScope} from '../AccountScope';
 import {callFunction} from '../server/callFunction';
-import {
-  getAccountKey,
-  readStoredValue,
-  writeStoredValue,
-} from '../storage/storedValue';
+import {getCacheKey} from '../storage/accountPaths';
+import {readStoredValue, writeStoredValue} from '../storage/storedValue';
 import {decryptBody} from './bodyCipher';
 import {loadCapsuleKey} from './loadCapsuleKey';
 
 export function getBodyCacheKey(uid: string, capsuleId: string): string {
-  return getAccountKey(uid, `capsuleBody:${capsuleId}`);
+  return getCacheKey(uid, `capsuleBody:${capsuleId}`);
 }
 
 /** Gives the decrypted body. The ciphertext is cached, so an opened capsule can be reread offline. */

@@ -1,5 +1,6 @@
 import type {AccountScope} from '../AccountScope';
 import {getErrorMessage} from '../errors/getErrorMessage';
+import {ignoreFailure} from '../errors/ignoreFailure';
 import {ObservableState} from '../ObservableState';
 import {
   getAudioFileName,
@@ -30,7 +31,8 @@ export class DownloadManager {
   private abortController = new AbortController();
 
   constructor(private readonly scope: AccountScope) {
-    this.directoryScan = this.scanDirectory();
+    // After a failed scan, files download again.
+    this.directoryScan = this.scanDirectory().catch(ignoreFailure);
   }
 
   getDownload(audioPath: string | null): Download {

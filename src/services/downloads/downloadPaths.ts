@@ -1,9 +1,11 @@
 import {getFileHash} from '@sotto/domain/paths';
 
+import {getAccountDirectory} from '../storage/accountPaths';
+
 export const PARTIAL_FILE_SUFFIX = '.partial';
 
 export function getDownloadDirectory(uid: string): string {
-  return `accounts/${uid}/downloads`;
+  return `${getAccountDirectory(uid)}/downloads`;
 }
 
 export function getAudioFileName(audioPath: string): string {

@@ -72,6 +72,8 @@ export async function fetchAudioFile(
     if (signal.aborted) {
       throw new AppError('download-interrupted', 'The download was cancelled');
     }
+    // On iOS, a move fails when its target exists.
+    await files.removePath(filePath);
     await files.moveFile(partialPath, filePath);
   } catch (error) {
     throw error instanceof AppError

@@ -4,6 +4,7 @@ import {doc, getDocFromServer} from 'firebase/firestore';
 import {z} from 'zod';
 
 import type {AccountScope} from '../AccountScope';
+import {ignoreFailure} from '../errors/ignoreFailure';
 import {sendRequest} from '../server/sendRequest';
 import {getScriptFilePath} from './downloadPaths';
 
@@ -51,7 +52,8 @@ export async function loadScript(
   );
   const script = parseSnapshot(snapshot, sessionScriptSchema);
   if (script && audioPath) {
-    await cacheScript(scope, audioPath, script);
+    // A full disk must not hide a script that has arrived.
+    await cacheScript(scope, audioPath, script).catch(ignoreFailure);
   }
   return script;
 }

@@ -7,6 +7,7 @@ import {
 import {deleteDoc, doc, serverTimestamp, setDoc} from 'firebase/firestore';
 
 import type {AccountScope} from '../AccountScope';
+import {ignoreFailure} from '../errors/ignoreFailure';
 import {callFunction} from '../server/callFunction';
 import {sendRequest} from '../server/sendRequest';
 
@@ -17,8 +18,6 @@ interface RoomPresence {
 }
 
 /** A failed request needs no handling: the next heartbeat and the server's own recount correct it. */
-function ignoreFailure(): void {}
-
 export function enterRoom(scope: AccountScope, roomId: string): RoomPresence {
   const {clock, firebase, uid} = scope;
   const presence = doc(firebase.firestore, getPresencePath(uid));

@@ -1,11 +1,8 @@
 import {type Receipt, receiptSchema} from '@sotto/domain/entitlement';
 
 import type {AccountScope} from '../AccountScope';
-import {
-  getAccountKey,
-  readStoredValue,
-  writeStoredValue,
-} from '../storage/storedValue';
+import {getAccountKey} from '../storage/accountPaths';
+import {readStoredValue, writeStoredValue} from '../storage/storedValue';
 
 const KEY_NAME = 'pendingReceipt';
 

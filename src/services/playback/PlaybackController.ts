@@ -1,3 +1,4 @@
+import {getPracticeStart} from '@sotto/domain/practice';
 import type {EpochMs} from '@sotto/domain/schemas';
 import {createNanoEvents} from 'nanoevents';
 
@@ -6,6 +7,7 @@ import type {AccountScope} from '../AccountScope';
 import type {DownloadManager} from '../downloads/DownloadManager';
 import {getErrorMessage} from '../errors/getErrorMessage';
 import {ObservableState} from '../ObservableState';
+import {LiveDrift} from './LiveDrift';
 import {Mixer} from './Mixer';
 import type {PlayableItem} from './PlayableItem';
 import {IDLE_STATE, isTrackLoaded, type PlaybackState} from './playbackState';
@@ -13,14 +15,12 @@ import {PlaybackTimers} from './PlaybackTimers';
 import {readStartState, saveResumePoint} from './resumePoints';
 
 const SAVE_INTERVAL_SEC = 10;
-/** Keeps any two listeners of a live event within a second of each other. */
-const MAX_LIVE_DRIFT_SEC = 0.4;
-/** A slow seek causes drift itself, so corrections are spaced out. */
-const DRIFT_CORRECTION_INTERVAL_MS = 10_000;
 
 export interface ItemCompletion {
   item: PlayableItem;
   startedAtMs: EpochMs;
+  /** How long the pass played, which leaves out what a seek skipped. */
+  playedSec: number;
 }
 
 /** Plays one item at a time. It needs no mounted screen, so it also works with the phone locked. */
@@ -33,12 +33,13 @@ export class PlaybackController {
   }>();
   /** Changes on every unload, so that a load which was overtaken can tell. */
   private loadNumber = 0;
-  private driftCorrectedAtMs = 0;
+  private readonly liveDrift: LiveDrift;
 
   constructor(
     private readonly scope: AccountScope,
     private readonly downloads: DownloadManager,
   ) {
+    this.liveDrift = new LiveDrift(scope.clock);
     this.timers = new PlaybackTimers(scope.clock, this.state);
     this.mixer = new Mixer(scope, downloads, this.state, this.timers);
   }
@@ -79,7 +80,7 @@ export class PlaybackController {
   }
 
   play(): void {
-    const {item, status} = this.state.current;
+    const {item, startedAtMs, status} = this.state.current;
     if (!item || status !== 'paused') {
       return;
     }
@@ -94,6 +95,8 @@ export class PlaybackController {
     this.scope.voicePlayer.play();
     this.state.update({
       status: 'playing',
+      // An item that is resumed the next day begins a new listen.
+      startedAtMs: getPracticeStart(startedAtMs, this.scope.clock.getNow()),
       isAwaitingRating: false,
       musicErrorMessage: null,
     });
@@ -116,10 +119,13 @@ export class PlaybackController {
     this.unloadTrack(IDLE_STATE);
   }
 
-  seekTo(positionSec: number): void {
-    const {item} = this.state.current;
+  seekTo(targetSec: number): void {
+    const {item, positionSec, skippedSec} = this.state.current;
     if (item && item.kind !== 'live' && isTrackLoaded(this.state.current)) {
-      this.setPosition(Math.min(positionSec, item.durationSec));
+      this.setPosition(Math.min(targetSec, item.durationSec));
+      this.state.update({
+        skippedSec: skippedSec + this.state.current.positionSec - positionSec,
+      });
     }
   }
 
@@ -137,7 +143,10 @@ export class PlaybackController {
       return;
     }
     this.state.update({positionSec});
-    this.correctLiveDrift();
+    const correctionSec = this.liveDrift.takeCorrection(this.state.current);
+    if (correctionSec !== null) {
+      this.setPosition(correctionSec);
+    }
     if (this.timers.hasExpired()) {
       this.pause();
       this.timers.clearIfExpired();
@@ -157,12 +166,13 @@ export class PlaybackController {
   }
 
   handleEnded(): void {
-    const {item, repeat, startedAtMs, status} = this.state.current;
+    const {item, repeat, skippedSec, startedAtMs, status} = this.state.current;
     if (!item || !isTrackLoaded(this.state.current)) {
       return;
     }
     if (repeat) {
       this.setPosition(0);
+      this.state.update({skippedSec: 0});
       if (status === 'playing') {
         this.scope.voicePlayer.play();
       }
@@ -171,27 +181,12 @@ export class PlaybackController {
       this.savePosition();
       this.unloadTrack({status: 'completed'});
     }
-    this.events.emit('completed', {item, startedAtMs});
+    const playedSec = item.durationSec - skippedSec;
+    this.events.emit('completed', {item, startedAtMs, playedSec});
   }
 
   handleFailure(error: unknown): void {
     this.unloadTrack({status: 'failed', errorMessage: getErrorMessage(error)});
-  }
-
-  private correctLiveDrift(): void {
-    const {item, positionSec} = this.state.current;
-    if (!item?.getLiveOffsetSec) {
-      return;
-    }
-    const offsetSec = Math.min(item.getLiveOffsetSec(), item.durationSec);
-    const nowMs = this.scope.clock.getNow();
-    if (
-      Math.abs(offsetSec - positionSec) > MAX_LIVE_DRIFT_SEC &&
-      Math.abs(nowMs - this.driftCorrectedAtMs) >= DRIFT_CORRECTION_INTERVAL_MS
-    ) {
-      this.driftCorrectedAtMs = nowMs;
-      this.setPosition(offsetSec);
-    }
   }
 
   private setPosition(requestedSec: number): void {

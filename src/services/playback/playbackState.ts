@@ -16,6 +16,8 @@ export interface PlaybackState {
   errorMessage: string | null;
   startedAtMs: EpochMs;
   positionSec: number;
+  /** Seeks forward minus seeks back, in this pass. */
+  skippedSec: number;
   musicId: string | null;
   /** Why the voice plays without the chosen music. */
   musicErrorMessage: string | null;
@@ -35,6 +37,7 @@ export const IDLE_STATE: PlaybackState = {
   errorMessage: null,
   startedAtMs: 0,
   positionSec: 0,
+  skippedSec: 0,
   musicId: null,
   musicErrorMessage: null,
   sleepTimer: null,

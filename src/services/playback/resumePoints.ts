@@ -1,11 +1,9 @@
 import {z} from 'zod';
 
 import type {AccountScope} from '../AccountScope';
-import {
-  getAccountKey,
-  readStoredValue,
-  writeStoredValue,
-} from '../storage/storedValue';
+import {ignoreFailure} from '../errors/ignoreFailure';
+import {getAccountKey} from '../storage/accountPaths';
+import {readStoredValue, writeStoredValue} from '../storage/storedValue';
 import {hasRatings, isFullSession, type PlayableItem} from './PlayableItem';
 import type {PlaybackState} from './playbackState';
 
@@ -14,6 +12,7 @@ const RESTART_MARGIN_SEC = 10;
 
 const resumePointSchema = z.object({
   positionSec: z.number(),
+  skippedSec: z.number(),
   musicId: z.string().nullable(),
   ratingBefore: z.number().nullable(),
 });
@@ -44,6 +43,7 @@ export async function readStartState(
   }
   return {
     positionSec: 0,
+    skippedSec: 0,
     musicId: (point ?? item).musicId,
     ratingBefore: null,
     isAwaitingRating: hasRatings(item),
@@ -60,7 +60,7 @@ export function saveResumePoint(
       storage,
       getResumeKey(uid, state.item.id),
       resumePointSchema.parse(state),
-    ).catch(() => {});
+    ).catch(ignoreFailure);
   }
 }
 

@@ -5,11 +5,8 @@ import {z} from 'zod';
 
 import type {AccountScope} from '../AccountScope';
 import {createId} from '../createId';
-import {
-  getAccountKey,
-  readStoredValue,
-  writeStoredValue,
-} from '../storage/storedValue';
+import {getAccountKey} from '../storage/accountPaths';
+import {readStoredValue, writeStoredValue} from '../storage/storedValue';
 
 const queuedItemSchema = z.discriminatedUnion('kind', [
   reflectionSchema.extend({kind: z.literal('reflection')}),

@@ -1,4 +1,3 @@
-import {AppError} from '@sotto/domain/errors';
 import {
   completeProgramDayContract,
   saveReflectionContract,
@@ -12,12 +11,6 @@ export async function sendQueuedItem(
   scope: AccountScope,
   item: QueuedItem,
 ): Promise<void> {
-  const {auth} = scope.firebase;
-  await auth.authStateReady();
-  // A flush can outlast a sign-out, and must not write into the next account.
-  if (auth.currentUser?.uid !== scope.uid) {
-    throw new AppError('unauthenticated', `uid=${scope.uid} is not signed in`);
-  }
   if (item.kind === 'reflection') {
     await callFunction(scope, saveReflectionContract, item);
   } else {

@@ -1,5 +1,7 @@
+import {getAccountDirectory} from '../storage/accountPaths';
+
 export function getRecordingDirectory(uid: string): string {
-  return `accounts/${uid}/recordings`;
+  return `${getAccountDirectory(uid)}/recordings`;
 }
 
 /** Every recording starts under this one name, so a crash leaves at most one file behind. */

@@ -2,6 +2,7 @@ import {registerPushDeviceContract} from '@sotto/domain/notifications';
 
 import {getDeviceTimezone} from '../account/getDeviceTimezone';
 import type {AccountScope} from '../AccountScope';
+import {ignoreFailure} from '../errors/ignoreFailure';
 import {callFunction} from '../server/callFunction';
 import type {PlanInput} from './PlanInput';
 import {listScheduledCapsules, planTriggerChanges} from './planNotifications';
@@ -59,7 +60,7 @@ export function createNotificationScheduler(
     // A separate queue, so that a slow network delays no local trigger.
     registrationQueue = registrationQueue
       .then(() => registerDevice(scope, input))
-      .catch(() => {});
+      .catch(ignoreFailure);
   }
 
   return {
@@ -67,7 +68,7 @@ export function createNotificationScheduler(
       latestInput = input;
       scheduleQueue = scheduleQueue
         .then(() => updateTriggers(input, profileTimezone))
-        .catch(() => {});
+        .catch(ignoreFailure);
       return scheduleQueue;
     },
     cancelPendingRuns() {

@@ -1,10 +1,10 @@
 import {getUserPath} from '@sotto/domain/paths';
-import {parseSnapshot} from '@sotto/domain/schemas';
 import type {Modality} from '@sotto/domain/scripts';
 import type {SessionStatus} from '@sotto/domain/sessions';
 import {
   collection,
   documentId,
+  getCountFromServer,
   getDocsFromServer,
   orderBy,
   type Query,
@@ -14,10 +14,9 @@ import {
 
 import type {AccountScope} from '../AccountScope';
 import {sendRequest} from '../server/sendRequest';
-import {type SessionSummary, sessionSummarySchema} from './sessionSummary';
 
 /** Firestore's limit for an `in` filter. */
-export const MAX_ID_COUNT = 30;
+const MAX_ID_COUNT = 30;
 
 export interface SessionFilter {
   modality: Modality | null;
@@ -44,17 +43,34 @@ export function createSessionsQuery(
   );
 }
 
-/** A deleted session is left out. */
-export async function fetchSessions(
+async function findDeletedIdsInBatch(
   scope: AccountScope,
   sessionIds: string[],
-): Promise<SessionSummary[]> {
+): Promise<string[]> {
   const idQuery = query(
     getSessionCollection(scope),
     where(documentId(), 'in', sessionIds),
   );
-  const {docs} = await sendRequest(scope, () => getDocsFromServer(idQuery));
-  return docs.flatMap(
-    snapshot => parseSnapshot(snapshot, sessionSummarySchema) ?? [],
+  // A count costs one read, and nearly always shows that nothing was deleted.
+  const countSnapshot = await sendRequest(scope, () =>
+    getCountFromServer(idQuery),
   );
+  if (countSnapshot.data().count === sessionIds.length) {
+    return [];
+  }
+  const {docs} = await sendRequest(scope, () => getDocsFromServer(idQuery));
+  return sessionIds.filter(id => !docs.some(snapshot => snapshot.id === id));
+}
+
+/** Those of `sessionIds` that the server no longer has. */
+export async function findDeletedIds(
+  scope: AccountScope,
+  sessionIds: string[],
+): Promise<string[]> {
+  const deletedIds: string[] = [];
+  for (let index = 0; index < sessionIds.length; index += MAX_ID_COUNT) {
+    const batch = sessionIds.slice(index, index + MAX_ID_COUNT);
+    deletedIds.push(...(await findDeletedIdsInBatch(scope, batch)));
+  }
+  return deletedIds;
 }

@@ -9,21 +9,20 @@ const envelopeSchema = z.object({
   value: z.unknown(),
 });
 
-/** Sign-out removes every key that starts with `getAccountKey(uid, '')`. */
-export function getAccountKey(uid: string, name: string): string {
-  return `account:${uid}:${name}`;
-}
-
-/** A missing key gives null. */
+/** Never rejects. A missing or unreadable value gives null, so it cannot block a screen. */
 export async function readStoredValue<Schema extends z.ZodType>(
   storage: KeyValueStorage,
   key: string,
   schema: Schema,
 ): Promise<z.output<Schema> | null> {
-  const json = await storage.getItem(key);
-  return json === null
-    ? null
-    : schema.parse(envelopeSchema.parse(JSON.parse(json)).value);
+  try {
+    const json = await storage.getItem(key);
+    return json === null
+      ? null
+      : schema.parse(envelopeSchema.parse(JSON.parse(json)).value);
+  } catch {
+    return null;
+  }
 }
 
 export function writeStoredValue(

@@ -17,7 +17,9 @@ export async function readTakeUris({
   uid,
   files,
 }: AccountScope): Promise<(string | null)[]> {
-  const entries = await files.listFiles(getRecordingDirectory(uid));
+  const entries = await files
+    .listFiles(getRecordingDirectory(uid))
+    .catch(() => []);
   return Promise.all(
     getTakePaths(uid).map((path, promptIndex) =>
       entries.some(({name}) => name === TAKE_FILE_NAMES[promptIndex])

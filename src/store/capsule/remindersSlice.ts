@@ -1,7 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {LiveSlot} from '@sotto/domain/live';
 
-import type {PermissionStatus} from '../../device/permissions';
+import {
+  mergePermissionStatus,
+  type PermissionStatus,
+} from '../../device/permissions';
 
 /** The choices that belong to this phone. The two daily times are in the profile. */
 interface RemindersState {
@@ -27,10 +30,10 @@ export const remindersSlice = createSlice({
       state,
       {payload: status}: PayloadAction<PermissionStatus>,
     ) {
-      // On Android a check reports a permanent denial as `undetermined`.
-      if (state.permissionStatus !== 'denied' || status === 'granted') {
-        state.permissionStatus = status;
-      }
+      state.permissionStatus = mergePermissionStatus(
+        state.permissionStatus,
+        status,
+      );
     },
     toggleLiveSlot(state, {payload: slot}: PayloadAction<LiveSlot>) {
       state.liveSlots = state.liveSlots.includes(slot)

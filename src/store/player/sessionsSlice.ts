@@ -59,6 +59,17 @@ export const sessionsSlice = createSlice({
       state.savedSessions[session.id] = summarizeSession(session);
       state.unsavedIds = state.unsavedIds.filter(id => id !== session.id);
     },
+    /** No listener covers a saved session beyond the newest page. */
+    renameSavedSession(
+      state,
+      {
+        payload: {id, title},
+      }: PayloadAction<Pick<SessionSummary, 'id' | 'title'>>,
+    ) {
+      if (id in state.savedSessions) {
+        state.savedSessions[id].title = title;
+      }
+    },
     unsaveSession(state, {payload: sessionId}: PayloadAction<string>) {
       delete state.savedSessions[sessionId];
       state.unsavedIds.push(sessionId);

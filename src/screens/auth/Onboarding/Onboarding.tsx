@@ -5,7 +5,7 @@ import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useStoredState} from '../../../hooks/useStoredState';
 import {ROUTES} from '../../../navigation/routes';
-import {getAccountKey} from '../../../services/storage/storedValue';
+import {getAccountKey} from '../../../services/storage/accountPaths';
 import {useAppSelector} from '../../../store/typedHooks';
 import {BirthDateStep} from './BirthDateStep';
 import {EMPTY_DRAFT, onboardingDraftSchema} from './onboardingDraft';

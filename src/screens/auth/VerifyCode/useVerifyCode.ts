@@ -37,7 +37,7 @@ export function useVerifyCode(email: string): CodeForm {
     await callFunction(services, requestCodeContract, {email});
     setSentAtMs(services.clock.getNow());
     setCode('');
-    showToast('A new code is on its way.');
+    showToast('New code sent');
   });
 
   return {

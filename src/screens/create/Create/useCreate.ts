@@ -1,13 +1,15 @@
 import type {Modality} from '@sotto/domain/scripts';
 import type {DraftSettings} from '@sotto/domain/sessions';
 import {generateScriptContract} from '@sotto/domain/writing';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 
+import {useMembership} from '../../../hooks/account/useMembership';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {type Action, useAction} from '../../../hooks/useAction';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useIdempotencyKey} from '../../../hooks/useIdempotencyKey';
+import {replaceOwnRoute} from '../../../navigation/replaceOwnRoute';
 import {ROUTES} from '../../../navigation/routes';
-import {createId} from '../../../services/createId';
 import {callFunction} from '../../../services/server/callFunction';
 import {getDraftSettings} from './getDraftSettings';
 import {
@@ -33,19 +35,16 @@ export interface CreateState {
 function useGeneration(form: CreateForm): CreateState['generation'] {
   const scope = useAccountScope();
   const navigation = useAppNavigation();
-  // A retry with the same settings reuses its id, so a lost response leaves no second draft.
-  const sessionIds = useRef(new Map<string, string>());
+  const getSessionId = useIdempotencyKey();
 
   return useAction(async (settings: DraftSettings) => {
-    const settingsKey = JSON.stringify(settings);
-    const sessionId = sessionIds.current.get(settingsKey) ?? createId();
-    sessionIds.current.set(settingsKey, sessionId);
+    const sessionId = getSessionId(settings);
     await callFunction(scope, generateScriptContract, {
       kind: 'create',
       sessionId,
       settings,
     });
-    navigation.replace(ROUTES.SCRIPT_REVIEW, {sessionId});
+    replaceOwnRoute(navigation, ROUTES.SCRIPT_REVIEW, {sessionId});
     form.updateValues(EMPTY_INTENTION_VALUES);
   });
 }
@@ -56,11 +55,13 @@ export function useCreate(initialModality?: Modality): CreateState {
   const form = useCreateForm(initialModality);
   const check = useIntentionCheck(form.values, () => setStep('sound'));
   const generation = useGeneration(form);
+  // Without access the screen shows the lock in place of any step.
+  const hasPreviousStep = useMembership().hasAccess && step !== 'modality';
 
   // The header's button and Android's both go back one step at a time.
   useEffect(() =>
     navigation.addListener('beforeRemove', event => {
-      if (event.data.action.type !== 'GO_BACK' || step === 'modality') {
+      if (event.data.action.type !== 'GO_BACK' || !hasPreviousStep) {
         return;
       }
       event.preventDefault();

@@ -10,6 +10,7 @@ import {Keyboard} from 'react-native';
 
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {type Action, useAction} from '../../../hooks/useAction';
+import {useValidation} from '../../../hooks/useValidation';
 import {callFunction} from '../../../services/server/callFunction';
 import type {FormValues} from './useCreateForm';
 
@@ -42,12 +43,11 @@ export function useIntentionCheck(
     analysis: IntentionAnalysis;
   }>();
   const [safetyPrompt, setSafetyPrompt] = useState<SafetyPrompt | null>(null);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const intention = values.intention.trim();
   const analysis = analyzed?.intention === intention ? analyzed.analysis : null;
   const goal = (analysis?.needsGoal && values.goal.trim()) || undefined;
-  const intentionError = getValidationMessage(intentionSchema, intention);
+  const validation = useValidation(intentionSchema, intention);
   const goalError = getValidationMessage(goalSchema.optional(), goal);
 
   async function analyzeField(
@@ -62,8 +62,7 @@ export function useIntentionCheck(
   }
 
   const submission = useAction(async () => {
-    setWasSubmitted(true);
-    if (intentionError || goalError) {
+    if (!validation.validateValue() || goalError) {
       return;
     }
     Keyboard.dismiss();
@@ -84,7 +83,7 @@ export function useIntentionCheck(
   return {
     analysis,
     goal,
-    intentionError: wasSubmitted ? intentionError : null,
+    intentionError: validation.message,
     goalError,
     submission,
     safetyResult: safetyPrompt?.result ?? null,

@@ -173,7 +173,7 @@ test('another length regenerates the script at that length', async () => {
   await pressButton('Change the length');
   await pressButton('10 minutes · 2 credits', 'radio');
 
-  await screen.findByText('Here’s a new script.');
+  await screen.findByText('Here’s a new script');
   expect(generateScript).toHaveBeenCalledWith(
     expect.objectContaining({kind: 'regenerate', lengthMin: 10}),
   );

@@ -10,6 +10,7 @@ import {type Action, useAction} from '../../../hooks/useAction';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useErrorToast} from '../../../hooks/useErrorToast';
 import {useToast} from '../../../hooks/useToast';
+import {replaceOwnRoute} from '../../../navigation/replaceOwnRoute';
 import {ROUTES} from '../../../navigation/routes';
 import {closeLine} from '../../../services/create/scriptEditing';
 import {
@@ -41,6 +42,9 @@ function useSaveOnLeave(
 
   useEffect(() =>
     navigation.addListener('beforeRemove', () => {
+      if (!edits.isLoaded) {
+        return;
+      }
       const {script} = closeLine(edits);
       if (
         session.status !== 'draft' ||
@@ -53,9 +57,7 @@ function useSaveOnLeave(
         sessionId: session.id,
         generationId: draftScript.generationId,
         script,
-      }).then(edits.clearEdits, () =>
-        showToast('Your edits are saved on this phone.'),
-      );
+      }).then(edits.clearEdits, () => showToast('Edits saved on this phone'));
     }),
   );
 }
@@ -79,7 +81,7 @@ export function useScriptReview(
   // Following the status also covers an approval whose response was lost.
   useEffect(() => {
     if (session.status !== 'draft') {
-      navigation.replace(ROUTES.SESSION_DETAIL, {sessionId});
+      replaceOwnRoute(navigation, ROUTES.SESSION_DETAIL, {sessionId});
     }
   }, [navigation, session.status, sessionId]);
 
@@ -92,7 +94,7 @@ export function useScriptReview(
       lengthMin,
     });
     edits.clearEdits();
-    showToast('Here’s a new script.');
+    showToast('Here’s a new script');
   });
 
   const voiceChange = useAction((voiceId: VoiceId) => {

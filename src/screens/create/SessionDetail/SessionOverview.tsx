@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import type {LoadedSession} from '../../../components/features/create/SessionLoader';
 import {CreditBadge} from '../../../components/features/membership/CreditBadge';
+import {MiniPlayer} from '../../../components/features/player/MiniPlayer';
 import {Screen, ScreenHeader, Stack} from '../../../components/layout';
 import {AppText, useAnnouncement} from '../../../components/ui';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -27,7 +28,12 @@ export function SessionOverview(loadedSession: LoadedSession): ReactElement {
           trailing={<CreditBadge isCompact />}
         />
       }
-      footer={<SessionActions {...loadedSession} />}>
+      footer={
+        <>
+          <MiniPlayer />
+          <SessionActions {...loadedSession} />
+        </>
+      }>
       <View style={styles.ringArea}>
         <StatusRing session={session} />
       </View>

@@ -1,10 +1,13 @@
 import {answerSchema} from '@sotto/domain/practice';
-import {getValidationMessage} from '@sotto/domain/schemas';
+import type {EpochMs} from '@sotto/domain/schemas';
+import {HOUR_MS, MINUTE_MS} from '@sotto/domain/time';
 import {useState} from 'react';
 
 import {usePracticeQueue} from '../../../hooks/practice/usePracticeQueue';
 import {type Action, useAction} from '../../../hooks/useAction';
 import {useDeviceServices} from '../../../hooks/useDeviceServices';
+import {useNow} from '../../../hooks/useNow';
+import {useValidation} from '../../../hooks/useValidation';
 import {createId} from '../../../services/createId';
 import {useAppSelector} from '../../../store/typedHooks';
 import {
@@ -12,6 +15,8 @@ import {
   type ReflectTask,
   useReflectionDraft,
 } from './useReflectionDraft';
+
+const CONFIRMATION_DURATION_MS = HOUR_MS;
 
 interface ReflectionForm {
   draft: ReflectionDraft;
@@ -38,13 +43,15 @@ export function useReflection(dayNumber: number | null): ReflectionForm {
   const {addItem} = usePracticeQueue();
   const task = useReflectTask(dayNumber);
   const draft = useReflectionDraft(task);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [isSaved, setIsSaved] = useState(false);
-  const validationMessage = getValidationMessage(answerSchema, draft.answer);
+  const validation = useValidation(answerSchema, draft.answer);
+  const nowMs = useNow(MINUTE_MS);
+  const [lastSave, setLastSave] = useState<{
+    dayNumber: number | null;
+    timeMs: EpochMs;
+  } | null>(null);
 
   const save = useAction(async () => {
-    setHasSubmitted(true);
-    if (validationMessage !== null) {
+    if (!validation.validateValue()) {
       return;
     }
     const {date, prompt, answer, savedReflection} = draft;
@@ -63,13 +70,17 @@ export function useReflection(dayNumber: number | null): ReflectionForm {
     });
     draft.clearDraft();
     haptics.playFeedback('success');
-    setIsSaved(true);
+    setLastSave({dayNumber, timeMs: clock.getNow()});
   });
 
   return {
     draft,
-    answerError: hasSubmitted ? validationMessage : null,
+    answerError: validation.message,
     save,
-    isSaved,
+    // A reminder returns to this screen if it is still open, also from the evening before.
+    isSaved:
+      lastSave !== null &&
+      lastSave.dayNumber === dayNumber &&
+      nowMs - lastSave.timeMs < CONFIRMATION_DURATION_MS,
   };
 }

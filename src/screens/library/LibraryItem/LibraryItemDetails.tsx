@@ -4,6 +4,7 @@ import {VOICE_NAMES} from '@sotto/domain/voices';
 import type {ReactElement} from 'react';
 
 import {FavouriteButton} from '../../../components/features/catalog/FavouriteButton';
+import {MiniPlayer} from '../../../components/features/player/MiniPlayer';
 import {Row, Screen, ScreenHeader, Stack} from '../../../components/layout';
 import {AppText, Badge, Button, Notice} from '../../../components/ui';
 import {useMusicTracks} from '../../../hooks/catalog/useMusicTracks';
@@ -37,6 +38,7 @@ export function LibraryItemDetails({item}: {item: LibraryItem}): ReactElement {
 
   const footer = (
     <>
+      <MiniPlayer />
       {errorMessage ? <Notice variant="error" message={errorMessage} /> : null}
       <Row gap="md">
         <Button

@@ -34,7 +34,7 @@ test.each([
 );
 
 test.each([
-  ['active', /Your membership is restored/],
+  ['active', /Membership restored/],
   ['expired', /that membership has ended/],
 ])('restoring an %s subscription says so', async (status, expectedMessage) => {
   const {services} = await renderMembershipRoute('Membership', {

@@ -1,9 +1,10 @@
-import {type ReactElement, useEffect} from 'react';
+import type {ReactElement} from 'react';
 
 import {Screen} from '../../../components/layout';
 import {Button, EmptyState} from '../../../components/ui';
 import {useAudioServices} from '../../../hooks/playback/useAudioServices';
 import {usePlaybackState} from '../../../hooks/playback/usePlaybackState';
+import {useStopFinishedItem} from '../../../hooks/playback/useStopFinishedItem';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {CompletionView} from './CompletionView';
 import {FirstRatingView} from './FirstRatingView';
@@ -19,16 +20,7 @@ export function Player(): ReactElement {
   const errorMessage = usePlaybackState(state => state.errorMessage);
   const isCompleted = usePlaybackState(state => state.status === 'completed');
   const isAwaitingRating = usePlaybackState(state => state.isAwaitingRating);
-
-  // Once its result has been seen, a finished or failed item leaves the mini-player too.
-  useEffect(
-    () => () => {
-      if (['completed', 'failed'].includes(controller.state.current.status)) {
-        controller.stop();
-      }
-    },
-    [controller],
-  );
+  useStopFinishedItem();
 
   if (!item) {
     return (

@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 
+import {onAppState} from '../../../services/onAppState';
 import {motion} from '../../../theme';
 
 /** Each line lasts two breaths. A cue lasts one in-breath or one out-breath. */
@@ -36,6 +37,9 @@ export function usePacing(lineCount: number, onFinish: () => void): Pacing {
     const timer = setTimeout(() => advanceStep(), motion.breathMs);
     return () => clearTimeout(timer);
   }, [isPaused, stepIndex]);
+
+  // Timers keep running behind the lock screen while audio plays, and no line must pass unseen.
+  useEffect(() => onAppState('background', () => setIsPaused(true)), []);
 
   function goToLine(index: number): void {
     goToStep(index * CUES.length);

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 
+import {MiniPlayer} from '../../../components/features/player/MiniPlayer';
 import {AppText, Button, Notice} from '../../../components/ui';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {DayProps} from './DayProps';
@@ -35,6 +36,7 @@ export function ListenButton(day: DayProps): ReactElement {
   const {label, hint} = STEPS[status];
   return (
     <>
+      <MiniPlayer />
       {open.errorMessage ? (
         <Notice variant="error" message={open.errorMessage} />
       ) : null}

@@ -1,6 +1,5 @@
 import {isProgramFinished, startProgramContract} from '@sotto/domain/practice';
 import {focusSchema} from '@sotto/domain/profile';
-import {getValidationMessage} from '@sotto/domain/schemas';
 import {useState} from 'react';
 import {z} from 'zod';
 
@@ -8,10 +7,11 @@ import {useProfile} from '../../../hooks/account/useProfile';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {type Action, useAction} from '../../../hooks/useAction';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useIdempotencyKey} from '../../../hooks/useIdempotencyKey';
 import {useStoredDraft} from '../../../hooks/useStoredDraft';
 import {useToday} from '../../../hooks/useToday';
+import {useValidation} from '../../../hooks/useValidation';
 import {ROUTES} from '../../../navigation/routes';
-import {createId} from '../../../services/createId';
 import {callFunction} from '../../../services/server/callFunction';
 import {selectEnrollment} from '../../../store/practice/selectEnrollment';
 import {useAppSelector} from '../../../store/typedHooks';
@@ -39,35 +39,30 @@ export function useProgramStart(): ProgramStartForm {
     setDraft,
     clearDraft,
   } = useStoredDraft('programFocus', draftSchema, useProfile().focus);
-  const [enrollmentId, setEnrollmentId] = useState(() => createId());
-  const [focusError, setFocusError] = useState<string | null>(null);
+  const getEnrollmentId = useIdempotencyKey();
+  const validation = useValidation(focusSchema, focus);
   const [isReplacePromptVisible, setIsReplacePromptVisible] = useState(false);
 
   const start = useAction(async ({isConfirmed}: {isConfirmed: boolean}) => {
     setIsReplacePromptVisible(false);
     await callFunction(scope, startProgramContract, {
-      enrollmentId,
+      enrollmentId: getEnrollmentId(focus),
       focus,
       isConfirmed,
     });
-    navigation.popTo(ROUTES.TABS, {screen: ROUTES.PROGRAM});
+    if (navigation.isFocused()) {
+      navigation.popTo(ROUTES.TABS, {screen: ROUTES.PROGRAM});
+    }
     clearDraft();
   });
 
-  function changeFocus(text: string): void {
-    setDraft(text);
-    setFocusError(null);
-    // A call that timed out may have used the previous id with the previous text.
-    setEnrollmentId(createId());
-  }
-
   function submitForm(): void {
-    const validationMessage = getValidationMessage(focusSchema, focus);
-    if (validationMessage !== null) {
-      setFocusError(validationMessage);
-    } else if (
+    if (!validation.validateValue()) {
+      return;
+    }
+    if (
       enrollment &&
-      enrollment.enrollmentId !== enrollmentId &&
+      enrollment.enrollmentId !== getEnrollmentId(focus) &&
       !isProgramFinished(enrollment, today)
     ) {
       setIsReplacePromptVisible(true);
@@ -78,8 +73,8 @@ export function useProgramStart(): ProgramStartForm {
 
   return {
     focus,
-    focusError,
-    changeFocus,
+    focusError: validation.message,
+    changeFocus: setDraft,
     submitForm,
     isReplacePromptVisible,
     closeReplacePrompt: () => setIsReplacePromptVisible(false),

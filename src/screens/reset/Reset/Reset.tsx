@@ -4,12 +4,14 @@ import {CatalogPending} from '../../../components/features/catalog/CatalogPendin
 import {Screen, ScreenHeader} from '../../../components/layout';
 import {EmptyState, Skeleton} from '../../../components/ui';
 import {useResetClips} from '../../../hooks/catalog/useCatalogResources';
+import {useStopFinishedItem} from '../../../hooks/playback/useStopFinishedItem';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ResetPlayer} from './ResetPlayer';
 
 export function Reset(): ReactElement {
   const navigation = useAppNavigation();
   const clips = useResetClips();
+  useStopFinishedItem();
 
   const header = (
     <ScreenHeader

@@ -21,7 +21,10 @@ export function useStorageUsage(): StorageUsage | null {
 
   useEffect(() => {
     function readEntries(): void {
-      files.listFiles(getDownloadDirectory(uid)).then(setEntries);
+      // The listing fails when the directory is removed during it.
+      files
+        .listFiles(getDownloadDirectory(uid))
+        .then(setEntries, () => setEntries([]));
     }
     readEntries();
     return state.subscribe(readEntries);

@@ -3,6 +3,7 @@ import {getScriptPath, getSessionPath} from '@sotto/domain/sessions';
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 
+import {MiniPlayer} from '../../../components/features/player/MiniPlayer';
 import {
   ScriptList,
   ScriptPlaceholder,
@@ -75,11 +76,14 @@ export function SessionScript({
       header={header}
       footer={
         session?.status === 'ready' && (
-          <Button
-            label="Play session"
-            icon="play"
-            onPress={() => playSession(session)}
-          />
+          <>
+            <MiniPlayer />
+            <Button
+              label="Play session"
+              icon="play"
+              onPress={() => playSession(session)}
+            />
+          </>
         )
       }>
       {session && scriptResource.data ? (

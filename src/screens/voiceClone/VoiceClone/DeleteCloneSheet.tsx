@@ -1,12 +1,15 @@
 import {deleteVoiceCloneContract} from '@sotto/domain/voiceClone';
+import {CLONE_VOICE_ID} from '@sotto/domain/voices';
 import {type ReactElement, useState} from 'react';
 
 import {ConfirmSheet} from '../../../components/modals';
 import {ListGroup, SwitchRow} from '../../../components/ui';
+import {useSessionStorage} from '../../../hooks/sessions/useSessionStorage';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useAction} from '../../../hooks/useAction';
 import {useToast} from '../../../hooks/useToast';
 import {callFunction} from '../../../services/server/callFunction';
+import {useAppSelector} from '../../../store/typedHooks';
 
 interface DeleteCloneSheetProps {
   isVisible: boolean;
@@ -21,9 +24,18 @@ export function DeleteCloneSheet({
 }: DeleteCloneSheetProps): ReactElement {
   const scope = useAccountScope();
   const {showToast} = useToast();
+  const {removeFromDevice} = useSessionStorage();
+  const savedSessions = useAppSelector(state => state.sessions.savedSessions);
   const [shouldDeleteSessions, setShouldDeleteSessions] = useState(true);
   const deletion = useAction(async () => {
     await callFunction(scope, deleteVoiceCloneContract, {shouldDeleteSessions});
+    if (shouldDeleteSessions) {
+      await Promise.all(
+        Object.values(savedSessions)
+          .filter(({voiceId}) => voiceId === CLONE_VOICE_ID)
+          .map(removeFromDevice),
+      );
+    }
     await onDeleted();
     closeSheet();
     showToast('Voice clone deleted');

@@ -5,6 +5,7 @@ import {z} from 'zod';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useStoredDraft} from '../../../hooks/useStoredDraft';
 import {createId} from '../../../services/createId';
+import {ignoreFailure} from '../../../services/errors/ignoreFailure';
 import {
   readTakeUris,
   removeTakeFiles,
@@ -53,7 +54,7 @@ export function useTakes(state: CloneState | null): Takes {
 
   useEffect(() => {
     if (isEnrolled) {
-      handleEnrolled();
+      handleEnrolled().catch(ignoreFailure);
     }
   }, [isEnrolled]);
 

@@ -10,10 +10,9 @@ export function TimezoneSync(): null {
   const scope = useAccountScope();
   const isOnline = useIsOnline();
   useForegroundEffect(
-    useCallback(() => {
+    useCallback(async () => {
       if (isOnline) {
-        // The next foreground or reconnection repeats a failed update.
-        syncTimezone(scope).catch(() => {});
+        await syncTimezone(scope);
       }
     }, [scope, isOnline]),
   );

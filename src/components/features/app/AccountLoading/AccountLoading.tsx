@@ -1,7 +1,8 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
 import {Screen, TabHeader} from '../../../layout';
-import {ErrorState, LoadingState} from '../../../ui';
+import {Button, ErrorState, LoadingState} from '../../../ui';
+import {SignOutSheet} from '../../account/SignOutSheet';
 
 interface AccountLoadingProps {
   errorMessage: string | null;
@@ -12,13 +13,28 @@ export function AccountLoading({
   errorMessage,
   onRetry,
 }: AccountLoadingProps): ReactElement {
+  const [isSigningOut, setIsSigningOut] = useState(false);
   return (
-    <Screen header={<TabHeader title="Sotto" />}>
+    <Screen
+      header={<TabHeader title="Sotto" />}
+      footer={
+        errorMessage && (
+          <Button
+            label="Sign out"
+            variant="quiet"
+            onPress={() => setIsSigningOut(true)}
+          />
+        )
+      }>
       {errorMessage ? (
         <ErrorState message={errorMessage} onRetry={onRetry} />
       ) : (
         <LoadingState onRetry={onRetry} />
       )}
+      <SignOutSheet
+        isVisible={isSigningOut}
+        onClose={() => setIsSigningOut(false)}
+      />
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   return (
     <View style={styles.container}>
-      <MiniPlayer />
+      <MiniPlayer style={styles.miniPlayer} />
       <View
         role="tablist"
         style={[styles.tabs, {paddingBottom: insets.bottom}]}>

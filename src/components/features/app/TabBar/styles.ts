@@ -7,6 +7,7 @@ export const TAB_ICON_SIZE = 24;
 export const styles = StyleSheet.create({
   // Continues the last colour of the screen's gradient behind the mini-player.
   container: {backgroundColor: gradients.background.at(-1)},
+  miniPlayer: {margin: spacing.sm},
   tabs: {flexDirection: 'row', backgroundColor: colors.tabBar},
   tab: {
     flex: 1,

@@ -3,6 +3,7 @@ import {
   useResetClips,
   useVoiceAndMusicSync,
 } from '../../../../hooks/catalog/useCatalogResources';
+import {useLibraryAccessCheck} from '../../../../hooks/catalog/useLibraryAccessCheck';
 import {useResetPrefetch} from '../../../../hooks/catalog/useResetPrefetch';
 import {useClockSync} from '../../../../hooks/live/useClockSync';
 import {useLivePresence} from '../../../../hooks/live/useLivePresence';
@@ -14,5 +15,6 @@ export function CatalogSync(): null {
   useResetPrefetch(resetClips.data);
   useClockSync(Boolean(liveEvents.data?.length));
   useLivePresence();
+  useLibraryAccessCheck();
   return null;
 }

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 
 import {useAudioServices} from '../../../../hooks/playback/useAudioServices';
 import {usePlaybackState} from '../../../../hooks/playback/usePlaybackState';
@@ -20,7 +20,9 @@ const STATUS_LABELS: Partial<Record<PlaybackStatus, string>> = {
   failed: 'Couldn’t play',
 };
 
-export function MiniPlayer(): ReactElement | null {
+export function MiniPlayer({
+  style,
+}: Pick<ViewProps, 'style'>): ReactElement | null {
   const navigation = useAppNavigation();
   const {controller} = useAudioServices();
   const item = usePlaybackState(state => state.item);
@@ -29,7 +31,7 @@ export function MiniPlayer(): ReactElement | null {
     return null;
   }
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, style]}>
       <Touchable
         accessibilityLabel={`Open the player: ${item.title}`}
         style={styles.summary}

@@ -6,7 +6,6 @@ export const styles = StyleSheet.create({
   container: {
     flexDirection: 'row',
     alignItems: 'center',
-    margin: spacing.sm,
     paddingRight: spacing.xs,
     borderRadius: radii.thumbnail,
     backgroundColor: colors.elevated,

@@ -6,11 +6,15 @@ import {
 } from '@sotto/domain/reports';
 import {getValidationMessage} from '@sotto/domain/schemas';
 import {useState} from 'react';
+import {z} from 'zod';
 
 import {useAccountScope} from '../../../../hooks/useAccountScope';
 import {type Action, useAction} from '../../../../hooks/useAction';
-import {createId} from '../../../../services/createId';
+import {useIdempotencyKey} from '../../../../hooks/useIdempotencyKey';
+import {useStoredDraft} from '../../../../hooks/useStoredDraft';
 import {callFunction} from '../../../../services/server/callFunction';
+
+const draftSchema = z.string();
 
 interface ReportForm {
   reason: ReportReason | null;
@@ -26,23 +30,25 @@ export function useReportForm(
   onSent: () => void,
 ): ReportForm {
   const scope = useAccountScope();
-  const [reportId, setReportId] = useState(() => createId());
+  const getReportId = useIdempotencyKey();
   const [reason, setReason] = useState<ReportReason | null>(null);
-  const [comment, setComment] = useState('');
+  const {
+    draft: comment,
+    setDraft: setComment,
+    clearDraft,
+  } = useStoredDraft(`report:${JSON.stringify(target)}`, draftSchema, '');
 
   const submission = useAction(async () => {
     if (target === null || reason === null) {
       return;
     }
+    const report = {target, reason, comment};
     await callFunction(scope, reportContentContract, {
-      reportId,
-      target,
-      reason,
-      comment,
+      ...report,
+      reportId: getReportId(report),
     });
-    setReportId(createId());
     setReason(null);
-    setComment('');
+    clearDraft();
     onSent();
   });
 

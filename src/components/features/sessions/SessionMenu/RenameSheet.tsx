@@ -1,6 +1,5 @@
-import {getValidationMessage} from '@sotto/domain/schemas';
 import {SESSION_TITLE_LIMITS, sessionTitleSchema} from '@sotto/domain/sessions';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {z} from 'zod';
 
 import {useAudioServices} from '../../../../hooks/playback/useAudioServices';
@@ -8,7 +7,10 @@ import {useAccountScope} from '../../../../hooks/useAccountScope';
 import {useAction} from '../../../../hooks/useAction';
 import {useStoredDraft} from '../../../../hooks/useStoredDraft';
 import {useToast} from '../../../../hooks/useToast';
+import {useValidation} from '../../../../hooks/useValidation';
 import {renameSession} from '../../../../services/sessions/renameSession';
+import {sessionsSlice} from '../../../../store/player/sessionsSlice';
+import {useAppDispatch} from '../../../../store/typedHooks';
 import {BottomSheet} from '../../../modals';
 import {Button, TextField} from '../../../ui';
 import type {SessionSheetProps} from './sheetTypes';
@@ -20,6 +22,7 @@ export function RenameSheet({
   ...sheetProps
 }: SessionSheetProps): ReactElement {
   const scope = useAccountScope();
+  const dispatch = useAppDispatch();
   const {state: playbackState} = useAudioServices().controller;
   const {showToast} = useToast();
   const {draft, setDraft, clearDraft} = useStoredDraft(
@@ -27,16 +30,15 @@ export function RenameSheet({
     draftSchema,
     session.title,
   );
-  const [isSubmitted, setIsSubmitted] = useState(false);
   const title = draft.replace(/\s+/g, ' ').trim();
-  const validationMessage = getValidationMessage(sessionTitleSchema, title);
+  const validation = useValidation(sessionTitleSchema, title);
 
   const saving = useAction(async () => {
-    setIsSubmitted(true);
-    if (validationMessage) {
+    if (!validation.validateValue()) {
       return;
     }
     await renameSession(scope, session.id, title);
+    dispatch(sessionsSlice.actions.renameSavedSession({id: session.id, title}));
     const {item} = playbackState.current;
     if (item?.id === session.id) {
       playbackState.update({item: {...item, title}});
@@ -61,7 +63,7 @@ export function RenameSheet({
         label="Title"
         value={draft}
         maxCharacters={SESSION_TITLE_LIMITS.max}
-        error={(isSubmitted ? validationMessage : null) ?? saving.errorMessage}
+        error={validation.message ?? saving.errorMessage}
         autoFocus
         returnKeyType="done"
         onChangeText={setDraft}

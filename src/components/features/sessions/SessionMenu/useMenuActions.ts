@@ -1,7 +1,9 @@
 import {useDownload} from '../../../../hooks/playback/useDownload';
 import {useOpenSession} from '../../../../hooks/sessions/useOpenSession';
 import {useSessionStorage} from '../../../../hooks/sessions/useSessionStorage';
+import {useAction} from '../../../../hooks/useAction';
 import {useAppNavigation} from '../../../../hooks/useAppNavigation';
+import {useErrorToast} from '../../../../hooks/useErrorToast';
 import {useIsOnline} from '../../../../hooks/useIsOnline';
 import {ROUTES} from '../../../../navigation/routes';
 import type {SessionSummary} from '../../../../services/sessions/sessionSummary';
@@ -27,6 +29,8 @@ export function useMenuActions(
   const openSession = useOpenSession();
   const {downloadSession, removeFromDevice} = useSessionStorage();
   const isDownloaded = useDownload(session.audioPath).status === 'downloaded';
+  const removal = useAction(removeFromDevice);
+  useErrorToast(removal.errorMessage);
   const {status} = session;
   const onlineOnly = isOnline
     ? {}
@@ -67,7 +71,7 @@ export function useMenuActions(
     isDownloaded && {
       label: 'Remove download',
       icon: 'cloud-off',
-      onPress: () => removeFromDevice(session),
+      onPress: () => removal.run(session),
     },
     {
       ...onlineOnly,

@@ -1,5 +1,5 @@
 import {useAutomaticDownloads} from '../../../../hooks/sessions/useAutomaticDownloads';
-import {useOlderSessionSync} from '../../../../hooks/sessions/useOlderSessionSync';
+import {useDeletedSessionCleanup} from '../../../../hooks/sessions/useDeletedSessionCleanup';
 import {useRatingSync} from '../../../../hooks/sessions/useRatingSync';
 import {useSessionPages} from '../../../../hooks/sessions/useSessionPages';
 import {useStoreSync} from '../../../../hooks/useStoreSync';
@@ -12,7 +12,7 @@ export function SessionSync(): null {
     sessionsSlice.actions.setRecentSessions,
   );
   useAutomaticDownloads();
-  useOlderSessionSync();
+  useDeletedSessionCleanup();
   useRatingSync();
   return null;
 }

@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 
 import {useDeviceServices} from '../../../../hooks/useDeviceServices';
 import {useWidgetTexts} from '../../../../hooks/widget/useWidgetTexts';
+import {ignoreFailure} from '../../../../services/errors/ignoreFailure';
 import {useWidgetTap} from './useWidgetTap';
 
 export function WidgetSync(): null {
@@ -10,7 +11,7 @@ export function WidgetSync(): null {
 
   useEffect(() => {
     // A failed update is repeated at the next change or launch.
-    Promise.allSettled([widget.setAffirmations(texts)]);
+    widget.setAffirmations(texts).catch(ignoreFailure);
   }, [widget, texts]);
   useWidgetTap();
 

@@ -6,6 +6,7 @@ import {Linking} from 'react-native';
 import {useAppNavigation} from '../../../../hooks/useAppNavigation';
 import {useDeviceServices} from '../../../../hooks/useDeviceServices';
 import {ROUTES} from '../../../../navigation/routes';
+import {ignoreFailure} from '../../../../services/errors/ignoreFailure';
 
 // getInitialURL still gives the launch URL after a sign-out, and the next sign-in must not open it.
 const wasUnmountedBySignOut = new WeakMap<Auth, boolean>();
@@ -22,7 +23,7 @@ export function useWidgetTap(): void {
     }
 
     if (!wasUnmountedBySignOut.get(auth)) {
-      Linking.getInitialURL().then(openUrl);
+      Linking.getInitialURL().then(openUrl, ignoreFailure);
     }
     const subscription = Linking.addEventListener('url', ({url}) =>
       openUrl(url),

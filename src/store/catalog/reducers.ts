@@ -1,3 +1,0 @@
-import {catalogSlice} from './catalogSlice';
-
-export const catalogReducers = {catalog: catalogSlice.reducer};

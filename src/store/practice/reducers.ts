@@ -1,3 +1,0 @@
-import {practiceSlice} from './practiceSlice';
-
-export const practiceReducers = {practice: practiceSlice.reducer};
