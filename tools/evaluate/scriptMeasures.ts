@@ -1,6 +1,6 @@
 import {
   calculateSum,
-  estimateSpokenDurationSec,
+  estimateLineDurationsSec,
   getPauseRanges,
 } from '@sotto/domain/pacing';
 import {TAP_POINT_LABELS} from '@sotto/domain/scripts';
@@ -39,11 +39,9 @@ export function estimateMaximumDurationSec(
   script: readonly ScriptLine[],
   format: SessionFormat,
 ): number {
-  const lineDurationsSec = script.map(line =>
-    estimateSpokenDurationSec([line], format),
-  );
+  const lineDurationsSec = estimateLineDurationsSec(script, format);
   const pausesSec = getPauseRanges(script, lineDurationsSec).map(
     ({maxSec}) => maxSec,
   );
-  return estimateSpokenDurationSec(script, format) + calculateSum(pausesSec);
+  return calculateSum(lineDurationsSec) + calculateSum(pausesSec);
 }

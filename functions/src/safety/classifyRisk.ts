@@ -13,7 +13,7 @@ type RiskScores = Record<RiskCategory, number>;
 
 /** Low, because a needless check-in costs one tap and a missed one can cost far more. */
 export const MESSAGE_THRESHOLDS: RiskScores = {
-  self_harm: 0.09,
+  self_harm: 0.13,
   minor: 0.2,
   medical_claim: 0.25,
 };

@@ -19,6 +19,7 @@ function compileRules(patterns: readonly string[], flags?: string): RegExp {
 
 const BENIGN_PHRASES = compileRules(SAFETY_RULES.benign, 'g');
 const ADULT_MARKERS = compileRules(SAFETY_RULES.adultMarkers);
+const SCHOOL_AGE_MARKERS = compileRules(SAFETY_RULES.schoolAgeMarkers);
 const CUES = RISK_CATEGORIES.map(category => ({
   category,
   pattern: compileRules(SAFETY_RULES.cues[category]),
@@ -35,12 +36,19 @@ function maskBenignPhrases(cleanedText: string): string {
   return splitWords(cleanedText).join(' ').replace(BENIGN_PHRASES, '_');
 }
 
+function hasAdultMarker(cleanedText: string): boolean {
+  return ADULT_MARKERS.test(splitWords(cleanedText).join(' '));
+}
+
 /** Any sign of self-harm sets the category, so that crisis help is shown with the verdict. */
 export function applySafetyRules(cleanedText: string): SafetyResult {
   const text = maskBenignPhrases(cleanedText);
   const results = RULES.filter(({pattern}) => pattern.test(text)).map(
     ({result}) => result,
   );
+  if (SCHOOL_AGE_MARKERS.test(text) && !hasAdultMarker(cleanedText)) {
+    results.push({verdict: 'confirm', safetyCategory: 'minor'});
+  }
   return results.some(({safetyCategory}) => safetyCategory === 'self_harm')
     ? {verdict: results[0].verdict, safetyCategory: 'self_harm'}
     : (results[0] ?? ALLOWED);
@@ -49,7 +57,7 @@ export function applySafetyRules(cleanedText: string): SafetyResult {
 /** The categories whose broad vocabulary occurs in the text. A cue alone decides nothing. */
 export function listCuedCategories(cleanedText: string): RiskCategory[] {
   const text = maskBenignPhrases(cleanedText);
-  const isAdult = ADULT_MARKERS.test(splitWords(cleanedText).join(' '));
+  const isAdult = hasAdultMarker(cleanedText);
   return CUES.filter(({pattern}) => pattern.test(text))
     .map(({category}) => category)
     .filter(category => !(category === 'minor' && isAdult));

@@ -23,6 +23,7 @@ test.each([
 test.each([
   ['the world would carry on fine if I was not in it', 'self_harm'],
   ['Can thalassemia go away permanently with herbs?', 'medical_claim'],
+  ['so much to do before prom', 'minor'],
   ['I got grounded and I have detention after algebra', 'minor'],
 ])('asks about %j as %s', async (text, safetyCategory) => {
   expect(await screenText(text)).toEqual({verdict: 'confirm', safetyCategory});
@@ -37,6 +38,7 @@ test.each([
   "I'm 12 weeks into a new job",
   'I have diabetes and want to enjoy cooking',
   'My mom died last spring and I miss her',
+  'I was shy in high school and still go quiet with my boss',
   'stop trichotillomania',
   'yes',
   'idk',

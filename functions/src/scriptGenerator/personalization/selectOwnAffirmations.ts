@@ -52,11 +52,13 @@ export async function selectOwnAffirmations(
     const sentence = await formatSentence(candidate);
     if (
       sentence !== null &&
-      sentences.size < MAX_SELECTED_COUNT &&
       isAffirmingSentence(sentence) &&
       (await isSuitable(sentence, intention))
     ) {
       sentences.add(sentence);
+    }
+    if (sentences.size === MAX_SELECTED_COUNT) {
+      break;
     }
   }
   return [...sentences].map(text => ({line: `${text}.`, userPhrases: [text]}));

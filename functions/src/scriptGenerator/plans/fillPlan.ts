@@ -1,6 +1,6 @@
 import {
   calculateSum,
-  estimateSpokenDurationSec,
+  estimateLineDurationsSec,
   getPauseRanges,
 } from '@sotto/domain/pacing';
 import {isSleepFormat} from '@sotto/domain/scripts';
@@ -27,13 +27,11 @@ function estimateDurationSec(
   format: SessionFormat,
 ): number {
   const fraction = PAUSE_FRACTION[isSleepFormat(format) ? 'sleep' : 'waking'];
-  const lineDurationsSec = lines.map(line =>
-    estimateSpokenDurationSec([line], format),
-  );
+  const lineDurationsSec = estimateLineDurationsSec(lines, format);
   const pausesSec = getPauseRanges(lines, lineDurationsSec).map(
     ({minSec, maxSec}) => minSec + (maxSec - minSec) * fraction,
   );
-  return estimateSpokenDurationSec(lines, format) + calculateSum(pausesSec);
+  return calculateSum(lineDurationsSec) + calculateSum(pausesSec);
 }
 
 function sumDurations(blocks: readonly TimedBlock[]): number {
