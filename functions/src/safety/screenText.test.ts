@@ -43,6 +43,7 @@ test.each([
   'yes',
   'idk',
   '7',
+  '12',
   '👍',
   '',
 ])('allows %j', async text => {
