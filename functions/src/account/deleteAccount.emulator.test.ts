@@ -17,6 +17,7 @@ import {seedEveryFeature} from '../../../dev/testing/server/seedEveryFeature';
 import {firestoreFileStore} from '../files/firestoreFileStore';
 import {getReference} from '../platform/documents';
 import {renderSession} from '../sessions/render/renderSession';
+import {eraseAccount} from './eraseAccount';
 
 let server: TestServer;
 
@@ -37,6 +38,7 @@ test('after deletion and the purge, the database holds neither the uid nor the e
   expect((await findDocumentsContaining(uid)).length).toBeGreaterThan(20);
 
   await deleteAccount(uid);
+  await eraseAccount(uid);
   expect(await findDocumentsContaining(uid)).toEqual([
     getAccountDeletionPath(uid),
   ]);
@@ -128,6 +130,7 @@ test('a render in flight during the deletion brings nothing back', async () => {
       ...firestoreFileStore,
       async saveFile(ownerPath, bytes) {
         await deleteAccount(uid);
+        await eraseAccount(uid);
         return firestoreFileStore.saveFile(ownerPath, bytes);
       },
     },

@@ -4,8 +4,9 @@ import type {CallableResponse} from '@sotto/domain/schemas';
 
 import type {SignedInContext} from '../platform/context';
 import {getReference} from '../platform/documents';
-import {eraseAccount} from './eraseAccount';
+import {releaseIdentity} from './eraseAccount';
 
+/** The record's trigger erases the data, because that takes longer the older the account is. */
 export async function deleteAccount({
   uid,
   nowMs,
@@ -14,6 +15,6 @@ export async function deleteAccount({
   await getReference(getAccountDeletionPath(uid)).set({
     requestedAt: new Date(nowMs),
   });
-  await eraseAccount(uid);
+  await releaseIdentity(uid);
   return {};
 }

@@ -14,10 +14,15 @@ function ignoreMissingUser(error: unknown): void {
   }
 }
 
-/** Idempotent. Any record of a uid outside users/{uid} must be removed here. */
-export async function eraseAccount(uid: string): Promise<void> {
+/** Idempotent. Afterwards a new account can use the email address and the subscription. */
+export async function releaseIdentity(uid: string): Promise<void> {
   await getAuth().deleteUser(uid).catch(ignoreMissingUser);
   await releaseReceipts(uid);
+}
+
+/** Idempotent. Any record of a uid outside users/{uid} must be removed here. */
+export async function eraseAccount(uid: string): Promise<void> {
+  await releaseIdentity(uid);
   await getReference(getPresencePath(uid)).delete();
   await getFirestore().recursiveDelete(getReference(getUserPath(uid)));
 }

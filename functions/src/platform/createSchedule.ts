@@ -4,14 +4,10 @@ import {
 } from 'firebase-functions/v2/scheduler';
 
 import {createServerContext, type ServerContext} from './context';
-import {DEFAULT_RUNTIME} from './runtimeOptions';
+import {BACKGROUND_RUNTIME} from './runtimeOptions';
 import type {ServerServices} from './ServerServices';
 
-const SCHEDULE_RUNTIME = {
-  ...DEFAULT_RUNTIME,
-  maxInstances: 1,
-  timeoutSeconds: 540,
-};
+const SCHEDULE_RUNTIME = {...BACKGROUND_RUNTIME, maxInstances: 1};
 
 /** `runJob` must be idempotent and must catch up on runs that it missed. */
 export function createSchedule(

@@ -10,6 +10,12 @@ export const DEFAULT_RUNTIME: RuntimeOptions = {
   maxInstances: 50,
 };
 
+/** For long work that no caller waits for. */
+export const BACKGROUND_RUNTIME: RuntimeOptions = {
+  ...DEFAULT_RUNTIME,
+  timeoutSeconds: 540,
+};
+
 /** For functions that load the sentence encoder. */
 export const TEXT_RUNTIME: RuntimeOptions = {
   memory: '1GiB',

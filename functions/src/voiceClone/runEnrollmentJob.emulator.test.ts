@@ -14,6 +14,7 @@ import {
   type TestServer,
 } from '../../../dev/testing/server/createTestServer';
 import {FAKE_RENDER_RESULT} from '../../../dev/testing/server/sessionTestSupport';
+import {eraseAccount} from '../account/eraseAccount';
 import type {EnrollmentResult} from '../speech/SpeechSynthesizer';
 import {closeDeadSubmissions} from './closeSubmission';
 import {SUBMISSION_TIMEOUT_MS} from './submission';
@@ -148,6 +149,7 @@ test('an account deletion during enrollment leaves nothing', async () => {
 
   await clone.enroll('first', async () => {
     await server.callFunction(clone.uid, deleteAccountContract, {});
+    await eraseAccount(clone.uid);
     return READY_RESULT;
   });
 
