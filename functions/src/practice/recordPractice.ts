@@ -25,8 +25,10 @@ export async function recordPractice(
   programDay: ProgramDayKey | null,
 ): Promise<void> {
   const streakPath = getStatePath(uid, 'streak');
-  const streak = await readDocument(streakPath, streakSchema, transaction);
-  const enrollment = programDay && (await readEnrollment(uid, transaction));
+  const [streak, enrollment] = await Promise.all([
+    readDocument(streakPath, streakSchema, transaction),
+    programDay && readEnrollment(uid, transaction),
+  ]);
   const today = getLocalDate(nowMs, profile.timezone);
 
   transaction.set(

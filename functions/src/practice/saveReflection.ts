@@ -26,18 +26,16 @@ export async function saveReflection(
   const {answer, editedAtMs, programDay} = reflection;
   const path = `${getReflectionsPath(uid)}/${id}`;
   await runUserTransaction(uid, async transaction => {
-    const entitlement = await readEntitlement(uid, transaction);
+    const [entitlement, storedReflection] = await Promise.all([
+      readEntitlement(uid, transaction),
+      readDocument(path, reflectionSchema, transaction),
+    ]);
     if (!canWriteJournal(entitlement?.status ?? 'none')) {
       throw new AppError(
         'membership-required',
         `uid=${uid} is in limited mode`,
       );
     }
-    const storedReflection = await readDocument(
-      path,
-      reflectionSchema,
-      transaction,
-    );
     if (storedReflection === null) {
       const date = clampPracticeDate(reflection.date, nowMs, profile.timezone);
       const hasAccess = hadProgramAccess(entitlement, date, profile.timezone);
