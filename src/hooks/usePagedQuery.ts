@@ -28,7 +28,8 @@ export function usePagedQuery<Schema extends z.ZodType>(
 
   function loadNextPage(): void {
     if (hasNextPage) {
-      setPaging({baseQuery, rowLimit: rowLimit + PAGE_SIZE});
+      // Each new limit reads every row again. Doubling keeps the total linear in the row count.
+      setPaging({baseQuery, rowLimit: rowLimit * 2});
     }
   }
 
