@@ -24,7 +24,7 @@ export function Introduction({
         artwork={{modality: 'hypnosis', seed: 'guide', scene: 'lake'}}
         icon="message-circle"
         title="What’s on your mind?"
-        message="We’ll look at where it began, then find a technique, a mantra or a session for it."
+        message="I’m an automated guide. We’ll look at where it began, then find a technique, a mantra or a session."
       />
       <Card
         padding="lg"
@@ -41,8 +41,7 @@ export function Introduction({
         </Row>
       </Card>
       <AppText variant="caption" color="textSecondary" align="center">
-        An automated guide, not a person or a therapist.{'\n'}Every{' '}
-        {MESSAGES_PER_CREDIT} messages use 1 credit.
+        Not therapy. Every {MESSAGES_PER_CREDIT} messages use 1 credit.
       </AppText>
     </ScrollView>
   );

@@ -8,8 +8,10 @@ import {
   type Modality,
   modalitySchema,
 } from '@sotto/domain/scripts';
+import type {ThemeId} from '@sotto/domain/themes';
 import {DEFAULT_VOICE_ID, VOICE_NAMES} from '@sotto/domain/voices';
 
+import {capitalizeText} from '../../../text/words';
 import {addPhrase, fillTemplate, type Pool, selectVariant} from '../phrasing';
 import {listTopicThemes} from '../topic';
 import type {Turn} from '../Turn';
@@ -21,8 +23,19 @@ const DEFAULT_LENGTHS_MIN: Record<Modality, number> = {
   hypnosis: 15,
   eft: 10,
 };
+const MAX_GOAL_TITLE_LENGTH = 40;
 /** These are spoken with a leading vowel, so they take "an". */
 const VOWEL_LENGTHS_MIN = [8, 11, 18];
+
+function selectTitle(turn: Turn, themeId: ThemeId): string {
+  const {topic, proposal} = turn.state;
+  if (topic.goal !== null && topic.goal.length <= MAX_GOAL_TITLE_LENGTH) {
+    return capitalizeText(topic.goal);
+  }
+  return proposal?.themeId === themeId
+    ? proposal.title
+    : selectVariant(turn, THEMES[themeId].titles);
+}
 
 function createProposal(turn: Turn): Proposal {
   const {topic, sessionChoices, proposal} = turn.state;
@@ -48,10 +61,7 @@ function createProposal(turn: Turn): Proposal {
     voiceId: DEFAULT_VOICE_ID,
     musicId: DEFAULT_MUSIC_ID,
     ...sessionChoices,
-    title:
-      proposal?.themeId === themeId
-        ? proposal.title
-        : selectVariant(turn, THEMES[themeId].titles),
+    title: selectTitle(turn, themeId),
     intention: [topic.issue, goalSentence].filter(Boolean).join(' '),
     themeId,
     modality,
