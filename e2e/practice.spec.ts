@@ -52,7 +52,7 @@ test('acceptance 10: a streak of 3 shows 0 after a skipped day', async ({
 
   await goToEvening(page, 5);
 
-  await pressButton(page, '0-day streak');
+  await pressButton(page, 'Start a streak');
   await expect(page.getByLabel('Best streak: 3')).toBeVisible();
 });
 

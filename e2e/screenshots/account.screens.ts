@@ -76,7 +76,7 @@ test('settings', async ({page}) => {
   await captureAtText(page, 'Sign out of Sotto?', 'settings-sign-out');
   await pressButton(page, 'Cancel');
 
-  for (const title of ['Focus', 'Terms', 'Privacy', 'Licences']) {
+  for (const title of ['Focus', 'Terms', 'Privacy', 'Licenses']) {
     await pressButton(page, title);
     await captureScreen(page, `settings-${title.toLowerCase()}`);
     await pressButton(page, 'Back');

@@ -1,11 +1,12 @@
 import path from 'node:path';
 
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 
 import {PROJECT_ROOT} from '../../tools/projectRoot';
 import {findText} from '../support/locators';
+import {findControlViolations} from './findControlViolations';
 
-const LAYOUT_DELAY_MS = 450;
+const LAYOUT_DELAY_MS = 300;
 
 // The default size is last, so the test continues at that size.
 const PHONES = [
@@ -19,7 +20,10 @@ const requestedPhones = PHONES.filter(
   phone => requestedWidths?.includes(phone.width) ?? true,
 );
 
-/** Saves .local/screenshots/WIDTH/`name`.png for each phone size, with that phone's safe areas. */
+/**
+ * Saves .local/screenshots/WIDTH/`name`.png for each phone size, with that phone's safe areas.
+ * An inaccessible control fails the test, which still captures its remaining screens.
+ */
 export async function captureScreen(page: Page, name: string) {
   const devTools = await page.context().newCDPSession(page);
   for (const {width, height, insets} of requestedPhones) {
@@ -36,11 +40,18 @@ export async function captureScreen(page: Page, name: string) {
       ),
       style: '#dev-drawer {display: none}',
     });
+    expect
+      .soft(await findControlViolations(page), `${name} at width=${width}`)
+      .toEqual([]);
   }
 }
 
 /** Captures once `text` is visible. */
-export async function captureWithText(page: Page, text: string, name: string) {
+export async function captureWithText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+) {
   await findText(page, text).waitFor();
   await captureScreen(page, name);
 }

@@ -6,7 +6,7 @@ import {findText, openTab, pressButton} from '../support/locators';
 import {expectAudioPlaying} from '../support/player';
 import {openNewAccount} from '../support/signIn';
 import {expect, test} from '../support/test';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureWithText} from './captureScreen';
 
 const LIBRARY_IDS = [
   'after-i-lost-my-patience',
@@ -26,15 +26,6 @@ const RESET_IDS = [
   'the-office-is-closed',
 ];
 
-async function captureWhenVisible(
-  page: Page,
-  text: string | RegExp,
-  name: string,
-) {
-  await expect(findText(page, text)).toBeVisible();
-  await captureScreen(page, name);
-}
-
 function selectOption(page: Page, name: string) {
   return page.getByRole('radio', {name}).click();
 }
@@ -44,53 +35,68 @@ test('catalog: never connected', async ({page}) => {
   await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
   await setDevSetting(page, 'Network', 'offline');
   await openTab(page, 'Library');
-  await captureWhenVisible(page, 'No connection', 'library-offline');
+  await captureWithText(page, 'No connection', 'library-offline');
 });
 
 test('catalog: locked', async ({page}) => {
   await openNewAccount(page, {status: 'none'});
   await openTab(page, 'Library');
   await pressButton(page, 'Skip');
-  await captureWhenVisible(page, 'Open the full library', 'library-locked');
+  await captureWithText(page, 'Open the full library', 'library-locked');
 });
 
 test('catalog: Reset', async ({page}) => {
   await openNewAccount(page);
   await pressButton(page, 'Reset');
-  await captureWhenVisible(page, 'No resets yet', 'reset-empty');
+  await captureWithText(page, 'No resets yet', 'reset-empty');
   await addCatalogFiles(RESET_IDS.map(id => `resets/${id}.txt`));
-  await captureWhenVisible(page, 'Can’t sleep', 'reset-idle');
+  await captureWithText(page, 'Can’t sleep', 'reset-idle');
 
   await selectOption(page, 'Doubt');
   await expectAudioPlaying(page, 'voice', 3);
   await captureScreen(page, 'reset-playing');
+  await pressButton(page, 'Pause');
+  await captureWithText(page, 'Paused', 'reset-paused');
+  await pressButton(page, 'Play');
   await page
     .locator('audio[data-layer="voice"]')
     .evaluate(audio => Reflect.set(audio, 'currentTime', 44));
-  await captureWhenVisible(page, 'Stay a moment', 'reset-done');
+  await captureWithText(page, 'Stay a moment', 'reset-done');
+
+  await pressButton(page, 'Another one');
+  await expectAudioPlaying(page, 'voice');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'home-playing');
+  await pressButton(page, /^Open the player/);
+  await captureScreen(page, 'player-reset');
 });
 
 test('catalog: Live', async ({page}) => {
   await setLiveOffset('evening', -45 * 60);
   await openNewAccount(page);
   await openLive(page);
-  await captureWhenVisible(page, 'Nothing scheduled yet', 'live-empty');
+  await captureWithText(page, 'Nothing scheduled yet', 'live-empty');
   await addCatalogFiles([
     'live/the-first-move.txt',
     'live/coming-in-to-roost.txt',
     'live/bread-rising.txt',
   ]);
-  await captureWhenVisible(page, 'Begins in', 'live-upcoming');
+  await captureWithText(page, 'Begins in', 'live-upcoming');
 
   await setLiveOffset('evening', -5 * 60);
   await expect(findText(page, '1 here now')).toBeVisible();
-  await captureWhenVisible(page, 'starts by itself', 'live-waiting');
+  await captureWithText(page, 'starts by itself', 'live-waiting');
   await setLiveOffset('evening', 30);
-  await captureWhenVisible(page, /^Leave$/, 'live-joined');
+  await captureWithText(page, /^Leave$/, 'live-joined');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Open the player/);
+  await captureScreen(page, 'player-live');
+  await pressButton(page, 'Collapse');
+  await openLive(page);
   await pressButton(page, 'Leave');
-  await captureWhenVisible(page, 'Join now', 'live-in-progress');
+  await captureWithText(page, 'Join now', 'live-in-progress');
   await setDevSetting(page, 'Network', 'offline');
-  await captureWhenVisible(page, 'Reconnect to join', 'live-offline');
+  await captureWithText(page, 'Reconnect to join', 'live-offline');
   await setLiveOffset('morning', 15 * 60);
   await expect(page.getByRole('timer', {name: 'Ended'})).toBeVisible();
   await setDevSetting(page, 'Network', 'online');
@@ -98,36 +104,40 @@ test('catalog: Live', async ({page}) => {
 });
 
 test('catalog: Library', async ({page}) => {
+  test.slow(true, 'The first run renders every item.');
   await openNewAccount(page);
   await openTab(page, 'Library');
-  await captureWhenVisible(page, 'Nothing here yet', 'library-empty');
-  await addCatalogFiles(LIBRARY_IDS.map(id => `library/${id}.txt`));
-  await captureWhenVisible(page, 'New this month', 'library-browse');
+  await captureWithText(page, 'Nothing here yet', 'library-empty');
+  // One request for all of them could outlast the timeout of fetch.
+  for (const id of LIBRARY_IDS) {
+    await addCatalogFiles([`library/${id}.txt`]);
+  }
+  await captureWithText(page, 'New this month', 'library-browse');
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 520);
   await captureScreen(page, 'library-scrolled');
 
   await selectOption(page, 'Favorites');
-  await captureWhenVisible(page, 'No favorites yet', 'library-no-favourites');
+  await captureWithText(page, 'No favorites yet', 'library-no-favourites');
   await selectOption(page, 'Subliminal');
   await page.getByRole('checkbox', {name: 'Kindling'}).click();
   await captureScreen(page, 'library-filtered');
   await pressButton(page, 'Search');
   await page.getByRole('textbox').fill('volcano');
-  await captureWhenVisible(page, 'Nothing matches', 'library-no-results');
+  await captureWithText(page, 'Nothing matches', 'library-no-results');
   await page.getByRole('textbox').fill('river');
   await captureScreen(page, 'library-search');
 
   await pressButton(page, /^The jar of river water/);
-  await captureWhenVisible(page, 'undisturbed', 'library-item');
+  await captureWithText(page, 'undisturbed', 'library-item');
   await setDevSetting(page, 'Network', 'offline');
-  await captureWhenVisible(page, 'Not downloaded', 'library-item-offline');
+  await captureWithText(page, 'Not downloaded', 'library-item-offline');
   await setDevSetting(page, 'Network', 'online');
   await pressButton(page, 'Download');
   await pressButton(page, 'Remove download');
-  await captureWhenVisible(
-    page,
-    'Remove this download?',
-    'library-item-remove',
-  );
+  await captureWithText(page, 'Remove this download?', 'library-item-remove');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Play');
+  await expectAudioPlaying(page, 'voice', 3);
+  await captureScreen(page, 'player-library');
 });

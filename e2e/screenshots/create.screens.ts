@@ -16,12 +16,7 @@ import {findText, pressButton} from '../support/locators';
 import {expectAudioPlaying} from '../support/player';
 import {openNewAccount} from '../support/signIn';
 import {expect, test} from '../support/test';
-import {captureScreen} from './captureScreen';
-
-async function captureWithText(page: Page, text: string, name: string) {
-  await expect(findText(page, text)).toBeVisible();
-  await captureScreen(page, name);
-}
+import {captureScreen, captureWithText} from './captureScreen';
 
 async function captureSheet(page: Page, buttonName: RegExp, name: string) {
   await pressButton(page, buttonName);
@@ -73,7 +68,7 @@ test('Create with a ready clone', async ({page}) => {
     .set({cloneStatus: 'ready'});
   await openSoundStep(page, {modality: 'subliminal'});
   await pressButton(page, /^Voice/);
-  await pressButton(page, 'Preview Maren');
+  await pressButton(page, 'Play Maren');
   await expectAudioPlaying(page, 'sound');
   await captureWithText(page, 'A likeness of your', 'create-3-clone');
 });

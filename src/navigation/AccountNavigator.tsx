@@ -30,7 +30,7 @@ import {Legal} from '../screens/settings/Legal';
 import {Settings} from '../screens/settings/Settings';
 import {VoiceClone} from '../screens/voiceClone/VoiceClone';
 import {ROUTES} from './routes';
-import {slideUpOptions, Stack, stackOptions} from './stack';
+import {Stack, useStackOptions} from './stack';
 import {TabNavigator} from './TabNavigator';
 
 export function AccountNavigator({
@@ -38,6 +38,8 @@ export function AccountNavigator({
 }: {
   hasProfile: boolean;
 }): ReactElement {
+  const {stackOptions, slideUpOptions} = useStackOptions();
+
   return (
     <Stack.Navigator
       initialRouteName={hasProfile ? ROUTES.TABS : ROUTES.ONBOARDING}

@@ -7,9 +7,11 @@ import {Welcome} from '../screens/auth/Welcome';
 import {CrisisHelp} from '../screens/safety/CrisisHelp';
 import {Legal} from '../screens/settings/Legal';
 import {ROUTES} from './routes';
-import {navigationTheme, Stack, stackOptions} from './stack';
+import {navigationTheme, Stack, useStackOptions} from './stack';
 
 export function SignedOutNavigator(): ReactElement {
+  const {stackOptions} = useStackOptions();
+
   return (
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator screenOptions={stackOptions}>

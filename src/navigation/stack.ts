@@ -3,6 +3,8 @@ import {
   createStackNavigator,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
+import {Platform} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {colors} from '../theme';
 import type {StackParamList} from './routes';
@@ -14,12 +16,25 @@ export const navigationTheme: Theme = {
   colors: {...DarkTheme.colors, background: colors.background},
 };
 
-export const stackOptions: StackNavigationOptions = {
-  headerShown: false,
-  cardStyle: {flex: 1},
-};
+interface StackOptions {
+  stackOptions: StackNavigationOptions;
+  slideUpOptions: StackNavigationOptions;
+}
 
-export const slideUpOptions: StackNavigationOptions = {
-  animation: 'slide_from_bottom',
-  gestureEnabled: false,
-};
+/** The stack navigator ignores Reduce Motion, so these options turn its slides off. */
+export function useStackOptions(): StackOptions {
+  const isMotionReduced = useReducedMotion();
+  return {
+    stackOptions: {
+      headerShown: false,
+      cardStyle: {flex: 1},
+      animation: isMotionReduced ? 'none' : undefined,
+      // Without an animation, the back swipe is off by default.
+      gestureEnabled: Platform.OS === 'ios',
+    },
+    slideUpOptions: {
+      gestureEnabled: false,
+      animation: isMotionReduced ? 'none' : 'slide_from_bottom',
+    },
+  };
+}

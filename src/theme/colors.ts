@@ -12,7 +12,10 @@ export const colors = {
   primary: '#FFFFFF',
   surface: 'rgba(255, 255, 255, 0.08)',
   surfaceBorder: 'rgba(255, 255, 255, 0.08)',
+  /** Only `text` has a contrast of 4.5:1 on this fill. */
   control: 'rgba(255, 255, 255, 0.14)',
+  /** Darkens what is behind it: inputs and unavailable controls. */
+  inset: 'rgba(9, 14, 38, 0.28)',
   divider: 'rgba(255, 255, 255, 0.12)',
   track: 'rgba(255, 255, 255, 0.2)',
   outline: 'rgba(255, 255, 255, 0.5)',
@@ -25,7 +28,7 @@ export const colors = {
   accent: '#9FE3D0',
   /** Credits and the streak. */
   highlight: '#F4D58D',
-  error: '#FFC7BD',
+  error: '#FFCAC1',
   errorSurface: 'rgba(74, 28, 48, 0.56)',
   errorBorder: 'rgba(255, 199, 189, 0.32)',
 } as const;

@@ -15,6 +15,7 @@ export type SpacingName = keyof typeof spacing;
 
 export const radii = {
   small: 8,
+  cell: 14,
   thumbnail: 18,
   card: 26,
   cover: 32,
@@ -38,6 +39,8 @@ export const sizes = {
   coverSmall: 120,
   cover: 208,
   coverLarge: 260,
+  /** The widest centered paragraph. */
+  message: 330,
   ring: 108,
   ringLarge: 232,
   ringStroke: 6,

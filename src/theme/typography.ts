@@ -50,4 +50,15 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-export const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 2;
+/** Above this size, a word of ten letters is wider than the smallest phone. */
+const MAX_SCALED_FONT_SIZE = 42;
+
+/** For text in a shape that cannot grow: a ring, a day's circle, a tab. */
+export const MAX_CONSTRAINED_FONT_SCALE = 1.3;
+
+/** Text doubles, except that large variants grow less, as the system's own titles do. */
+export function getMaxFontScale(variant: TextVariant): number {
+  const scale = MAX_SCALED_FONT_SIZE / typography[variant].fontSize;
+  return Math.max(1, Math.min(scale, MAX_FONT_SCALE));
+}

@@ -1,7 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 
+import {Footer} from '../Footer';
 import {styles} from './styles';
 
 export interface BodyProps {
@@ -24,7 +25,7 @@ export function FixedBody({
       behavior="padding"
       style={[styles.fill, {marginBottom: bottomInset}]}>
       <View style={[styles.fill, contentStyle]}>{children}</View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <Footer>{footer}</Footer> : null}
     </KeyboardAvoidingView>
   );
 }

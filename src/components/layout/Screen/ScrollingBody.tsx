@@ -1,14 +1,16 @@
-import {useState, type ReactElement, type Ref} from 'react';
+import {type ReactElement, type Ref, useState} from 'react';
 import {View} from 'react-native';
 import {
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
   useReanimatedKeyboardAnimation,
-  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {spacing} from '../../../theme';
+import {Footer} from '../Footer';
+import {useScrollEdges} from '../ScrollArea';
 import type {BodyProps} from './FixedBody';
 import {styles} from './styles';
 
@@ -28,6 +30,7 @@ export function ScrollingBody({
   children,
 }: ScrollingBodyProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollEdgeProps = useScrollEdges(Boolean(footer));
   const {progress} = useReanimatedKeyboardAnimation();
   // The raised footer overlaps the content, so it needs an opaque background.
   const backgroundStyle = useAnimatedStyle(() => ({opacity: progress.value}));
@@ -35,11 +38,12 @@ export function ScrollingBody({
   return (
     <>
       <KeyboardAwareScrollView
+        {...scrollEdgeProps}
         ref={scrollRef}
         bottomOffset={CARET_CLEARANCE + (footer ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
-        style={styles.fill}
+        style={[styles.fill, scrollEdgeProps.style]}
         contentContainerStyle={[{paddingBottom}, contentStyle]}>
         {children}
       </KeyboardAwareScrollView>
@@ -49,11 +53,10 @@ export function ScrollingBody({
           style={{marginBottom: bottomInset}}>
           <Animated.View style={[styles.footerBackground, backgroundStyle]} />
           <View
-            style={styles.footer}
             onLayout={event =>
               setFooterHeight(event.nativeEvent.layout.height)
             }>
-            {footer}
+            <Footer>{footer}</Footer>
           </View>
         </KeyboardStickyView>
       ) : null}

@@ -13,11 +13,6 @@ export const styles = StyleSheet.create({
   },
   content: {flexGrow: 1, paddingTop: spacing.sm},
   gutter: {paddingHorizontal: spacing.gutter},
-  footer: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.md,
-  },
   footerBackground: {
     ...StyleSheet.absoluteFill,
     backgroundColor: colors.tabBar,

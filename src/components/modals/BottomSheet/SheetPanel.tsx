@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -10,6 +10,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useDeviceServices} from '../../../hooks/useDeviceServices';
 import {gradients, spacing} from '../../../theme';
+import {Footer} from '../../layout/Footer';
+import {ScrollArea} from '../../layout/ScrollArea';
 import {AppText} from '../../ui/AppText';
 import {IconButton} from '../../ui/IconButton';
 import {FreezableContent} from './FreezableContent';
@@ -43,8 +45,10 @@ export function SheetPanel({
   );
   const insetStyle = {
     marginTop: insets.top + spacing.xl,
-    paddingBottom: insets.bottom,
+    paddingBottom: footer ? insets.bottom : 0,
   };
+  // Without a footer, the content scrolls under the home bar.
+  const paddingBottom = footer ? spacing.md : spacing.lg + insets.bottom;
   return (
     <GestureHandlerRootView style={[styles.root, !isVisible && styles.exiting]}>
       <KeyboardAvoidingView
@@ -81,14 +85,12 @@ export function SheetPanel({
               style={styles.closeButton}
               onPress={onClose}
             />
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              indicatorStyle="white"
-              contentContainerStyle={styles.content}>
+            <ScrollArea
+              hasFooter={Boolean(footer)}
+              contentStyle={[styles.content, {paddingBottom}]}>
               {children}
-            </ScrollView>
-            {footer ? <View style={styles.content}>{footer}</View> : null}
+            </ScrollArea>
+            {footer ? <Footer>{footer}</Footer> : null}
           </FreezableContent>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -33,10 +33,5 @@ export const styles = StyleSheet.create({
     top: spacing.gutter,
     right: spacing.gutter,
   },
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
+  content: {gap: spacing.md, paddingTop: spacing.sm},
 });

@@ -2,8 +2,8 @@ import type {ReactElement, ReactNode} from 'react';
 
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
-import {Notice} from '../../ui/Notice';
-import {BottomSheet, type BaseSheetProps} from '../BottomSheet';
+import {ErrorNotice} from '../../ui/ErrorNotice';
+import {type BaseSheetProps, BottomSheet} from '../BottomSheet';
 
 interface ConfirmSheetProps extends BaseSheetProps {
   message: string;
@@ -46,7 +46,7 @@ export function ConfirmSheet({
   );
   return (
     <BottomSheet {...sheetProps} footer={footer}>
-      {error ? <Notice variant="error" message={error} /> : null}
+      <ErrorNotice message={error} />
       <AppText color="textSecondary">{message}</AppText>
       {children}
     </BottomSheet>

@@ -2,18 +2,14 @@ import type {ReactElement} from 'react';
 import {Text, type TextProps} from 'react-native';
 
 import {
-  colors,
-  MAX_FONT_SCALE,
-  typography,
   type ColorName,
+  colors,
+  getMaxFontScale,
   type TextVariant,
+  typography,
 } from '../../../theme';
 
 const HEADING_VARIANTS: TextVariant[] = ['title', 'heading', 'subheading'];
-
-/** Already over twice the body size, and shown inside rings of a fixed size. */
-const NUMERAL_VARIANTS: TextVariant[] = ['display', 'number'];
-const MAX_NUMERAL_FONT_SCALE = 1.2;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -31,11 +27,7 @@ export function AppText({
   return (
     <Text
       role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={
-        NUMERAL_VARIANTS.includes(variant)
-          ? MAX_NUMERAL_FONT_SCALE
-          : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         typography[variant],
         {color: colors[color], textAlign: align},

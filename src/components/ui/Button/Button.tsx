@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 
-import {colors, type ColorName} from '../../../theme';
+import {type ColorName, colors} from '../../../theme';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {Touchable, type TouchableProps} from '../Touchable';
@@ -41,9 +41,9 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  // A dimmed white pill would still be the brightest thing on the screen.
-  const shownVariant = isDisabled && variant === 'primary' ? 'tonal' : variant;
-  const color = CONTENT_COLORS[shownVariant];
+  // The label can say why the button is disabled, so it must stay legible.
+  const isInset = isDisabled && variant !== 'quiet';
+  const color = isInset ? 'textSecondary' : CONTENT_COLORS[variant];
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
@@ -51,7 +51,7 @@ export function Button({
       isDisabled={isDisabled || isLoading}
       style={[
         styles.button,
-        styles[shownVariant],
+        isInset ? styles.inset : styles[variant],
         isSmall && styles.small,
         isLoading && styles.loading,
         style,

@@ -15,6 +15,12 @@ export const styles = StyleSheet.create({
   },
   small: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg},
   loading: {opacity: 1},
+  inset: {
+    opacity: 1,
+    borderWidth: sizes.hairline,
+    borderColor: colors.divider,
+    backgroundColor: colors.inset,
+  },
   label: {flexShrink: 1},
   primary: {backgroundColor: colors.primary},
   outline: {borderWidth: sizes.border, borderColor: colors.primary},

@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     paddingVertical: spacing.md,
-    borderRadius: radii.thumbnail,
+    borderRadius: radii.cell,
   },
   // Covers the cells to take focus and paste. iOS sends no touches below 0.01 opacity.
   input: {

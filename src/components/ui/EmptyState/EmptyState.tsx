@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../AppText';
@@ -10,13 +10,11 @@ import {styles} from './styles';
 const ARTWORK_TO_WINDOW_HEIGHT_RATIO = 0.2;
 
 interface EmptyStateProps {
-  message: string;
   title?: string;
+  message: string;
   artwork?: ArtworkSource;
   icon?: IconName;
   action?: ButtonAction;
-  /** Drawn between the message and the action. */
-  children?: ReactNode;
 }
 
 export function EmptyState({
@@ -25,7 +23,6 @@ export function EmptyState({
   artwork = {modality: 'meditation', seed: message},
   icon,
   action,
-  children,
 }: EmptyStateProps): ReactElement {
   const size = Math.round(
     useWindowDimensions().height * ARTWORK_TO_WINDOW_HEIGHT_RATIO,
@@ -43,19 +40,13 @@ export function EmptyState({
         )}
       </View>
       <View style={styles.text}>
-        {title ? (
-          <AppText variant="heading" align="center">
-            {title}
-          </AppText>
-        ) : null}
-        <AppText
-          variant="bodyLarge"
-          color={title ? 'textSecondary' : 'text'}
-          align="center">
+        <AppText variant="heading" align="center">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
           {message}
         </AppText>
       </View>
-      {children}
       {action && <Button {...action} style={styles.action} />}
     </View>
   );

@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.gutter,
-    paddingVertical: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   halo: {
     padding: spacing.sm,
@@ -26,6 +26,6 @@ export const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
-  text: {alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.lg},
+  text: {width: '100%', maxWidth: sizes.message, gap: spacing.sm},
   action: {maxWidth: '100%', paddingHorizontal: spacing.xxl},
 });

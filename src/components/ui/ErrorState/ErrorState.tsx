@@ -24,7 +24,7 @@ interface ErrorStateProps {
 export function ErrorState({
   message,
   title = 'That didn’t load',
-  icon = 'cloud-off',
+  icon = 'circle-alert',
   onRetry,
 }: ErrorStateProps): ReactElement {
   useAnnouncement(message);

@@ -22,7 +22,8 @@ export const inputFrameStyles = StyleSheet.create({
     borderRadius: sizes.control / 2,
     borderWidth: sizes.border,
     borderColor: colors.outline,
+    backgroundColor: colors.inset,
   },
-  focused: {borderColor: colors.primary, backgroundColor: colors.surface},
+  focused: {borderColor: colors.primary},
   invalid: {borderColor: colors.error},
 });

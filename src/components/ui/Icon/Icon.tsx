@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {colors, sizes, type ColorName} from '../../../theme';
-import {ICONS, type IconName} from './icons';
+import {type ColorName, colors, sizes} from '../../../theme';
+import {type IconName, ICONS} from './icons';
 
 const STROKE_WIDTH = 1.8;
+const FILLED_ICONS: IconName[] = ['play', 'pause', 'square'];
 
 interface IconProps {
   name: IconName;
@@ -17,7 +18,7 @@ export function Icon({
   name,
   size = sizes.icon,
   color = 'text',
-  isFilled = name === 'play' || name === 'pause',
+  isFilled = FILLED_ICONS.includes(name),
 }: IconProps): ReactElement {
   const Glyph = ICONS[name];
   return (

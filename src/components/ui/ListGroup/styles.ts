@@ -3,8 +3,6 @@ import {StyleSheet} from 'react-native';
 import {colors, sizes, spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
-  group: {gap: spacing.sm},
-  caption: {paddingHorizontal: spacing.xs},
   rows: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xxs},
   divider: {borderTopWidth: sizes.hairline, borderTopColor: colors.divider},
 });

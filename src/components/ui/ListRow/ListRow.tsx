@@ -1,15 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import type {ColorName} from '../../../theme';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {RowText} from '../RowText';
 import {joinLabels, OptionalTouchable} from '../Touchable';
 import {styles} from './styles';
-
-/** Above this, `value` moves under the title, which would otherwise break mid-word. */
-const MAX_INLINE_VALUE_FONT_SCALE = 1.3;
 
 interface ListRowProps {
   title: string;
@@ -40,8 +38,7 @@ export function ListRow({
   isDisabled,
 }: ListRowProps): ReactElement {
   const color = isDestructive ? 'error' : 'text';
-  const isValueInline =
-    useWindowDimensions().fontScale <= MAX_INLINE_VALUE_FONT_SCALE;
+  const isValueInline = !useIsLargeText();
   const valueText = value ? (
     <AppText
       variant="bodySmall"

@@ -1,7 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {sizes, type ColorName} from '../../../theme';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
+import {type ColorName, sizes} from '../../../theme';
 import type {ArtworkSource} from '../Artwork';
 import {surfaceStyles} from '../Card';
 import {Icon, type IconName} from '../Icon';
@@ -40,6 +41,8 @@ export function MediaRow({
   ...textProps
 }: MediaRowProps): ReactElement {
   const {title, overline, subtitle} = textProps;
+  // Large text needs the width of the picture.
+  const hasPicture = !useIsLargeText();
   return (
     <View style={[styles.row, isCard && [surfaceStyles.card, styles.card]]}>
       <OptionalTouchable
@@ -48,13 +51,13 @@ export function MediaRow({
         }
         style={[styles.content, isCard && styles.cardContent]}
         onPress={onPress}>
-        {artwork && (
+        {hasPicture && artwork && (
           <Thumbnail
             artwork={artwork}
             size={isCard ? sizes.thumbnail : sizes.thumbnailLarge}
           />
         )}
-        {icon && (
+        {hasPicture && icon && (
           <View style={styles.icon}>
             <IconCircle icon={icon} />
           </View>

@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.md,
     padding: spacing.lg,
-    borderRadius: radii.thumbnail,
+    borderRadius: radii.card,
     borderWidth: sizes.hairline,
   },
   info: {backgroundColor: colors.surface, borderColor: colors.surfaceBorder},

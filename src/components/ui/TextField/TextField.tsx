@@ -1,8 +1,8 @@
-import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
-import {TextInput, View, type TextInputProps} from 'react-native';
+import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
+import {TextInput, type TextInputProps, View} from 'react-native';
 
-import {colors, MAX_FONT_SCALE} from '../../../theme';
-import {Field, inputFrameStyles, type BaseFieldProps} from '../Field';
+import {colors, getMaxFontScale} from '../../../theme';
+import {type BaseFieldProps, Field, inputFrameStyles} from '../Field';
 import {CharacterCounter} from './CharacterCounter';
 import {getMultilineStyle, styles} from './styles';
 
@@ -53,7 +53,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={getMaxFontScale('bodyLarge')}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.selection}
           cursorColor={colors.accent}

@@ -15,7 +15,8 @@ export const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: sizes.hairline,
     borderColor: colors.track,
-    backgroundColor: colors.tabBar,
+    backgroundColor: colors.elevated,
+    boxShadow: `0 4px 24px 4px ${colors.backdrop}`,
   },
   message: {flexShrink: 1},
 });

@@ -5,7 +5,7 @@ import type {ReactElement} from 'react';
 import {FormIntro} from '../../../components/features/account/FormIntro';
 import {SubmitButton} from '../../../components/features/account/SubmitButton';
 import {SafetyModal} from '../../../components/features/safety/SafetyModal';
-import {Notice} from '../../../components/ui';
+import {ErrorNotice} from '../../../components/ui';
 import {useSafetyReview} from '../../../hooks/account/useSafetyReview';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useAction} from '../../../hooks/useAction';
@@ -52,9 +52,7 @@ export function AffirmationsStep({
 
   const footer = (
     <>
-      {validation.message !== null && (
-        <Notice variant="error" message={validation.message} />
-      )}
+      <ErrorNotice message={validation.message} />
       <SubmitButton label="Save and continue" action={saveProfile} />
     </>
   );

@@ -6,8 +6,7 @@ import {FocusField} from '../../../components/features/account/FocusField';
 import {FormIntro} from '../../../components/features/account/FormIntro';
 import {SubmitButton} from '../../../components/features/account/SubmitButton';
 import {SafetyModal} from '../../../components/features/safety/SafetyModal';
-import {Stack} from '../../../components/layout';
-import {AppText, Chip, ChipRow} from '../../../components/ui';
+import {Chip, ChipRow, Group} from '../../../components/ui';
 import {useSafetyReview} from '../../../hooks/account/useSafetyReview';
 import {useAction} from '../../../hooks/useAction';
 import type {StoredDraft} from '../../../hooks/useStoredState';
@@ -65,10 +64,7 @@ export function FocusStep({
         onChangeText={text => setDraft({...draft, focus: text})}
       />
       {!hasOwnText && (
-        <Stack gap="sm">
-          <AppText variant="overline" color="textSecondary">
-            Or start from an idea
-          </AppText>
+        <Group title="Or start from an example">
           <ChipRow>
             {FOCUS_EXAMPLES.map(example => (
               <Chip
@@ -80,7 +76,7 @@ export function FocusStep({
               />
             ))}
           </ChipRow>
-        </Stack>
+        </Group>
       )}
       <SafetyModal {...safetyReview.modalProps} />
     </StepScreen>

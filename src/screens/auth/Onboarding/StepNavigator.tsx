@@ -3,7 +3,7 @@ import type {LocalDate} from '@sotto/domain/schemas';
 import type {ReactElement} from 'react';
 
 import type {StoredDraft} from '../../../hooks/useStoredState';
-import {stackOptions} from '../../../navigation/stack';
+import {useStackOptions} from '../../../navigation/stack';
 import {AffirmationsStep} from './AffirmationsStep';
 import {FocusStep} from './FocusStep';
 import type {OnboardingDraft} from './onboardingDraft';
@@ -23,6 +23,8 @@ export function StepNavigator({
   birthDate,
   storedDraft,
 }: StepNavigatorProps): ReactElement {
+  const {stackOptions} = useStackOptions();
+
   return (
     <Steps.Navigator screenOptions={stackOptions}>
       <Steps.Screen name="FocusStep">

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Row} from '../../../components/layout';
-import {AppText, Button, Notice} from '../../../components/ui';
+import {AppText, Button, ErrorNotice} from '../../../components/ui';
 import {useAction} from '../../../hooks/useAction';
 import {useDeviceServices} from '../../../hooks/useDeviceServices';
 import {signInWithPlatform} from '../../../services/account/signInWithPlatform';
@@ -22,9 +22,7 @@ export function ProviderSignIn(): ReactElement {
       ) : (
         <ProviderButton onPress={signIn.run} />
       )}
-      {signIn.errorMessage !== null && (
-        <Notice variant="error" message={signIn.errorMessage} />
-      )}
+      <ErrorNotice message={signIn.errorMessage} />
       <Row>
         <View style={styles.divider} />
         <AppText variant="bodySmall" color="textSecondary">

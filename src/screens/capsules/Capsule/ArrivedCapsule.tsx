@@ -2,7 +2,12 @@ import type {Capsule} from '@sotto/domain/capsules';
 import type {ReactElement} from 'react';
 
 import {EnvelopeScene} from '../../../components/features/capsules/EnvelopeScene';
-import {Button, ErrorState, Notice, Skeleton} from '../../../components/ui';
+import {
+  Button,
+  ErrorNotice,
+  ErrorState,
+  Skeleton,
+} from '../../../components/ui';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useToday} from '../../../hooks/useToday';
@@ -24,9 +29,7 @@ export function ArrivedCapsule({capsule}: {capsule: Capsule}): ReactElement {
         capsule={capsule}
         footer={
           <>
-            {open.errorMessage ? (
-              <Notice variant="error" message={open.errorMessage} />
-            ) : null}
+            <ErrorNotice message={open.errorMessage} />
             <Button
               label={isOnline ? 'Break the seal' : 'Reconnect to open'}
               isLoading={open.isPending}

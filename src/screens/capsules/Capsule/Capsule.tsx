@@ -1,43 +1,36 @@
 import {capsuleSchema, getCapsulePath} from '@sotto/domain/capsules';
 import type {ReactElement} from 'react';
 
+import {PendingState} from '../../../components/features/app/PendingState';
 import {WRITING_ARTWORK} from '../../../components/features/capsules/capsuleArtwork';
 import {Screen, ScreenHeader} from '../../../components/layout';
-import {EmptyState, ErrorState, LoadingState} from '../../../components/ui';
+import {EmptyState, Skeleton} from '../../../components/ui';
 import {useCapsules} from '../../../hooks/capsules/useCapsules';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDocument} from '../../../hooks/useDocument';
-import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {Resource} from '../../../hooks/useSubscription';
 import type {ScreenProps} from '../../../navigation/routes';
 import {ArrivedCapsule} from './ArrivedCapsule';
 import {SealedCapsule} from './SealedCapsule';
 
-function CapsulePlaceholder({
-  data,
-  errorMessage,
-  retry,
-}: Resource<unknown>): ReactElement {
+function CapsulePlaceholder(resource: Resource<unknown>): ReactElement {
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
-  if (errorMessage) {
-    return <ErrorState message={errorMessage} onRetry={retry} />;
-  }
-  if (data === undefined && isOnline) {
-    return <LoadingState shape="card" rowCount={1} onRetry={retry} />;
-  }
-  return (
+
+  return resource.data === null ? (
     <EmptyState
       artwork={WRITING_ARTWORK}
       icon="mail"
-      message={
-        data === null
-          ? 'This letter isn’t here. It may have been deleted.'
-          : 'This letter will load when you’re back online.'
-      }
+      title="No longer here"
+      message="This letter isn’t here. It may have been deleted."
       action={{label: 'Go back', onPress: navigation.goBack}}
     />
+  ) : (
+    <PendingState
+      resource={resource}
+      offlineMessage="This letter will load when you’re back online.">
+      <Skeleton shape="card" rowCount={1} />
+    </PendingState>
   );
 }
 

@@ -2,7 +2,7 @@ import {canWriteJournal} from '@sotto/domain/practice';
 import type {ReactElement} from 'react';
 
 import {WRITING_ARTWORK} from '../../../components/features/capsules/capsuleArtwork';
-import {CapsuleLock} from '../../../components/features/capsules/CapsuleLock';
+import {MembershipLock} from '../../../components/features/membership/MembershipLock';
 import {Screen, ScreenHeader} from '../../../components/layout';
 import {Skeleton} from '../../../components/ui';
 import {useMembership} from '../../../hooks/account/useMembership';
@@ -25,7 +25,7 @@ export function CapsuleEditor({
   if (!canWriteJournal(status)) {
     return (
       <Screen header={header}>
-        <CapsuleLock />
+        <MembershipLock feature="capsules" />
       </Screen>
     );
   }

@@ -1,5 +1,6 @@
 import {type ReactElement, useRef} from 'react';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {CreditBadge} from '../../../components/features/membership/CreditBadge';
 import {MembershipLock} from '../../../components/features/membership/MembershipLock';
@@ -33,6 +34,7 @@ export function Create({
   const {hasAccess} = useMembership();
   const state = useCreate(route.params?.modality);
   const {step, form, check, settings, generation} = state;
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   useAnnouncement(hasAccess ? STEP_TITLES[step] : null);
 
@@ -85,7 +87,9 @@ export function Create({
       {step === 'intention' && (
         <IntentionStep
           {...state}
-          onAnalysisShown={() => scrollRef.current?.scrollToEnd()}
+          onAnalysisShown={() =>
+            scrollRef.current?.scrollToEnd({animated: !isMotionReduced})
+          }
         />
       )}
       {step === 'sound' && settings && (

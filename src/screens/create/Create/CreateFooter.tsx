@@ -1,7 +1,7 @@
 import {calculateSessionCost} from '@sotto/domain/credits';
 import type {ReactElement} from 'react';
 
-import {AppText, Button, Notice} from '../../../components/ui';
+import {AppText, Button, ErrorNotice, Notice} from '../../../components/ui';
 import {useMembership} from '../../../hooks/account/useMembership';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {formatCount} from '../../../services/format/formatCount';
@@ -61,9 +61,7 @@ export function CreateFooter({
           message="Creating needs a connection. What you’ve entered is saved."
         />
       )}
-      {isOnline && errorMessage && (
-        <Notice variant="error" message={errorMessage} />
-      )}
+      {isOnline && <ErrorNotice message={errorMessage} />}
       {step === 'sound' && <CostCaption lengthMin={form.values.lengthMin} />}
       <Button {...buttonProps} isDisabled={!isOnline || !form.isLoaded} />
     </>

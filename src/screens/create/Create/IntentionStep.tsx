@@ -3,10 +3,9 @@ import {INTENTION_LIMITS} from '@sotto/domain/sessions';
 import type {ReactElement} from 'react';
 
 import {Row} from '../../../components/layout';
-import {AppText, Card, Icon, TextField} from '../../../components/ui';
+import {AppText, Card, Group, Icon, TextField} from '../../../components/ui';
 import {sizes} from '../../../theme';
 import {AnalysisCard} from './AnalysisCard';
-import {FormSection} from './FormSection';
 import {styles} from './styles';
 import type {CreateState} from './useCreate';
 
@@ -50,7 +49,7 @@ export function IntentionStep({
         />
       )}
       {intention.trim() === '' && (
-        <FormSection title="Or start from an example">
+        <Group title="Or start from an example">
           {EXAMPLE_INTENTIONS[modality].map(example => (
             <Card
               key={example}
@@ -64,7 +63,7 @@ export function IntentionStep({
               </Row>
             </Card>
           ))}
-        </FormSection>
+        </Group>
       )}
     </>
   );

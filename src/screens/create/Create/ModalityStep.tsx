@@ -7,6 +7,7 @@ import type {ReactElement} from 'react';
 
 import {Row} from '../../../components/layout';
 import {type ArtworkSource, CoverCard} from '../../../components/ui';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {styles} from './styles';
 import type {CreateForm} from './useCreateForm';
 
@@ -25,6 +26,8 @@ export const MODALITY_ARTWORK: Record<Modality, ArtworkSource> = {
 };
 
 export function ModalityStep({form}: {form: CreateForm}): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Row
       role="radiogroup"
@@ -38,7 +41,7 @@ export function ModalityStep({form}: {form: CreateForm}): ReactElement {
           title={MODALITY_LABELS[modality]}
           subtitle={DESCRIPTIONS[modality]}
           isSelected={modality === form.values.modality}
-          style={styles.modalityCard}
+          style={isLargeText ? styles.fullWidthCard : styles.modalityCard}
           onPress={() => form.updateValues({modality})}
         />
       ))}

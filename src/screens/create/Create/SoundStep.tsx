@@ -11,11 +11,16 @@ import {
   PreviewSheet,
 } from '../../../components/features/create/PreviewSheet';
 import {VoiceSheet} from '../../../components/features/create/VoiceSheet';
-import {CoverCard, ListGroup, ListRow, MediaRow} from '../../../components/ui';
+import {
+  CoverCard,
+  Group,
+  ListGroup,
+  ListRow,
+  MediaRow,
+} from '../../../components/ui';
 import {useMusicTracks} from '../../../hooks/catalog/useMusicTracks';
 import {formatCount} from '../../../services/format/formatCount';
 import {ENDING_OPTIONS, FormatRow, STYLE_OPTIONS} from './FormatRow';
-import {FormSection} from './FormSection';
 import {LengthPicker} from './LengthPicker';
 import {MODALITY_ARTWORK} from './ModalityStep';
 import type {CreateForm} from './useCreateForm';
@@ -55,13 +60,13 @@ export function SoundStep({
         title={MODALITY_LABELS[modality]}
         subtitle={`${settings.lengthMin} min · ${cost}`}
       />
-      <FormSection title="Length in minutes">
+      <Group title="Length in minutes">
         <LengthPicker
           modality={modality}
           lengthMin={settings.lengthMin}
           onChange={lengthMin => updateValues({lengthMin})}
         />
-      </FormSection>
+      </Group>
       <ListGroup>
         {style && (
           <FormatRow

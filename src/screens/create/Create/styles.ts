@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   fill: {flex: 1},
   // Two cards fit in a row, and three do not.
   modalityCard: {flexBasis: '40%', flexGrow: 1},
-  sectionTitle: {paddingHorizontal: spacing.xs},
+  fullWidthCard: {width: '100%'},
   lengthTrack: {
     padding: spacing.xs,
     borderRadius: radii.pill,

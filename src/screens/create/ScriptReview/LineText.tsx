@@ -2,11 +2,9 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 import type {ReactElement} from 'react';
 
 import {HighlightedLine} from '../../../components/features/sessions/HighlightedLine';
-import {Row} from '../../../components/layout';
-import {AppText, Icon, joinLabels, Touchable} from '../../../components/ui';
+import {IconCaption, joinLabels, Touchable} from '../../../components/ui';
 import {getLineError} from '../../../services/create/scriptProblems';
 import {formatCount} from '../../../services/format/formatCount';
-import {sizes} from '../../../theme';
 import {styles} from './styles';
 
 interface LineTextProps {
@@ -26,7 +24,6 @@ export function LineText({
     ? `Then ${formatCount(Math.round(silenceSec), 'second')} of quiet`
     : undefined;
   const note = error ?? silence;
-  const noteColor = error ? 'error' : 'textSecondary';
   return (
     <Touchable
       accessibilityLabel={joinLabels(`Line ${lineIndex + 1}: ${line}`, note)}
@@ -35,16 +32,11 @@ export function LineText({
       {...touchableProps}>
       <HighlightedLine line={line} userPhrases={userPhrases} />
       {note && (
-        <Row gap="xs">
-          <Icon
-            name={error ? 'circle-alert' : 'hourglass'}
-            size={sizes.iconSmall}
-            color={noteColor}
-          />
-          <AppText variant="caption" color={noteColor} style={styles.fill}>
-            {note}
-          </AppText>
-        </Row>
+        <IconCaption
+          icon={error ? 'circle-alert' : 'hourglass'}
+          color={error ? 'error' : 'textSecondary'}
+          text={note}
+        />
       )}
     </Touchable>
   );

@@ -1,13 +1,12 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
+import type {FlashListRef, ListRenderItemInfo} from '@shopify/flash-list';
 import {MAX_LINE_COUNT, type ScriptLine} from '@sotto/domain/scripts';
 import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 
-import {AppText, Button} from '../../../components/ui';
+import {StageHeading} from '../../../components/features/sessions/StageHeading';
+import {ScreenList} from '../../../components/layout';
+import {Button} from '../../../components/ui';
 import {LineEditor} from './LineEditor';
 import {LineText} from './LineText';
 import {styles} from './styles';
@@ -30,6 +29,7 @@ export function ScriptList({
   const listRef = useRef<FlashListRef<ScriptLine>>(null);
   const [listHeight, setListHeight] = useState(0);
   const [editorHeight, setEditorHeight] = useState(0);
+  const isMotionReduced = useReducedMotion();
   const openLineIndex = lineEdit?.lineIndex;
 
   // The list shrinks as the keyboard rises, and the editor grows with its text.
@@ -38,27 +38,18 @@ export function ScriptList({
       listRef.current?.scrollToIndex({
         index: openLineIndex,
         viewPosition: CENTER_VIEW_POSITION,
-        animated: true,
+        animated: !isMotionReduced,
       });
     }
-  }, [openLineIndex, listHeight, editorHeight]);
+  }, [openLineIndex, listHeight, editorHeight, isMotionReduced]);
 
   function renderLine({
     item,
     index,
   }: ListRenderItemInfo<ScriptLine>): ReactElement {
-    const startsStage = item.stage && item.stage !== script[index - 1]?.stage;
     return (
       <>
-        {startsStage && (
-          <AppText
-            role="heading"
-            variant="overline"
-            color="textSecondary"
-            style={styles.stage}>
-            {item.stage}
-          </AppText>
-        )}
+        <StageHeading lines={script} lineIndex={index} />
         {lineEdit?.lineIndex === index ? (
           <LineEditor
             lineEdit={lineEdit}
@@ -81,15 +72,14 @@ export function ScriptList({
 
   return (
     <View
-      style={styles.list}
+      style={styles.fill}
       onLayout={event => setListHeight(event.nativeEvent.layout.height)}>
-      <FlashList
+      <ScreenList
         ref={listRef}
         data={script}
         renderItem={renderLine}
-        keyboardShouldPersistTaps="handled"
-        indicatorStyle="white"
-        maintainVisibleContentPosition={{disabled: true}}
+        hasGutter={false}
+        hasFooter
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.gutter}
         ListFooterComponent={

@@ -3,18 +3,15 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 import type {Session} from '@sotto/domain/sessions';
 import {type ReactElement, useMemo} from 'react';
 
-import {Row, Stack} from '../../../components/layout';
+import {Stack} from '../../../components/layout';
 import {
-  AppText,
-  Icon,
   IconButton,
-  type IconName,
+  IconCaption,
   MediaRow,
   Notice,
 } from '../../../components/ui';
 import {formatSessionSettings} from '../../../services/create/formatSession';
 import {formatCount} from '../../../services/format/formatCount';
-import {type ColorName, sizes} from '../../../theme';
 import {styles} from './styles';
 
 interface ScriptSummaryProps {
@@ -30,23 +27,6 @@ function formatEstimate(script: ScriptLine[], session: Session): string {
   const filling =
     session.modality === 'subliminal' ? 'on repeat' : 'with pauses between';
   return `About ${spokenMin} min of speech, ${filling}`;
-}
-
-interface FactProps {
-  icon: IconName;
-  color: ColorName;
-  text: string;
-}
-
-function Fact({icon, color, text}: FactProps): ReactElement {
-  return (
-    <Row gap="sm">
-      <Icon name={icon} size={sizes.iconSmall} color={color} />
-      <AppText variant="caption" color={color} style={styles.fill}>
-        {text}
-      </AppText>
-    </Row>
-  );
 }
 
 export function ScriptSummary({
@@ -81,9 +61,9 @@ export function ScriptSummary({
         }
       />
       <Stack gap="xs" style={styles.facts}>
-        <Fact icon="clock" color="textSecondary" text={estimate} />
+        <IconCaption icon="clock" text={estimate} />
         {userLineCount > 0 && (
-          <Fact
+          <IconCaption
             icon="feather"
             color="accent"
             text={`Your own words are in ${formatCount(userLineCount, 'line')}`}

@@ -1,21 +1,11 @@
 import {StyleSheet} from 'react-native';
 
-import {colors, radii, sizes, spacing} from '../../../theme';
+import {colors, radii, spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
   fill: {flex: 1},
   gutter: {paddingHorizontal: spacing.gutter},
   facts: {paddingVertical: spacing.xs},
-  list: {
-    flex: 1,
-    borderBottomWidth: sizes.hairline,
-    borderBottomColor: colors.divider,
-  },
-  stage: {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.gutter,
-    paddingBottom: spacing.xs,
-  },
   line: {
     justifyContent: 'center',
     gap: spacing.xs,
@@ -26,7 +16,7 @@ export const styles = StyleSheet.create({
   },
   invalidLine: {backgroundColor: colors.errorSurface},
   editor: {paddingHorizontal: spacing.sm, paddingVertical: spacing.xs},
-  addButton: {alignSelf: 'center', marginVertical: spacing.lg},
+  addButton: {alignSelf: 'center', marginTop: spacing.lg},
   footerButton: {flexGrow: 1, flexShrink: 1},
   undoBar: {
     paddingLeft: spacing.gutter,

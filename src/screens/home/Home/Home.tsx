@@ -20,6 +20,7 @@ import {getGreeting} from './getGreeting';
 import {ResetCard} from './ResetCard';
 import {Shortcuts} from './Shortcuts';
 import {StreakBadge} from './StreakBadge';
+import {styles} from './styles';
 import {TodayCard} from './TodayCard';
 
 export function Home(): ReactElement {
@@ -31,6 +32,7 @@ export function Home(): ReactElement {
     <Screen
       isTab
       gap="md"
+      contentStyle={styles.content}
       header={
         <TabHeader
           title={getGreeting(localHour)}
@@ -43,7 +45,7 @@ export function Home(): ReactElement {
           }
         />
       }>
-      <Row gap="sm" isWrapping>
+      <Row gap="sm" isWrapping style={styles.badges}>
         {canReflect && <StreakBadge />}
         <CreditBadge />
       </Row>

@@ -33,7 +33,7 @@ export function StreakBadge(): ReactElement | null {
     <>
       <Badge
         icon="flame"
-        label={`${current}-day streak`}
+        label={current > 0 ? `${current}-day streak` : 'Start a streak'}
         onPress={() => setIsSheetVisible(true)}
       />
       <BottomSheet

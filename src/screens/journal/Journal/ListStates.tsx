@@ -1,10 +1,11 @@
 import {canWriteJournal, type Reflection} from '@sotto/domain/practice';
 import type {ReactElement} from 'react';
 
-import {JournalLock} from '../../../components/features/practice/JournalLock';
+import {MembershipLock} from '../../../components/features/membership/MembershipLock';
 import {EVENING_ARTWORK} from '../../../components/features/practice/practiceArtwork';
 import {
   EmptyState,
+  ErrorNotice,
   ErrorState,
   LoadingState,
   Notice,
@@ -26,7 +27,7 @@ export function ListPlaceholder({pages}: ListStateProps): ReactElement {
   const isOnline = useIsOnline();
   const {status} = useMembership();
   if (!canWriteJournal(status)) {
-    return <JournalLock />;
+    return <MembershipLock feature="journal" />;
   }
   if (pages.errorMessage) {
     return <ErrorState message={pages.errorMessage} onRetry={pages.retry} />;
@@ -55,18 +56,12 @@ export function ListFooter({
 }: ListStateProps & {rowCount: number}): ReactElement | null {
   const isOnline = useIsOnline();
   if (pages.errorMessage) {
-    return (
-      <Notice
-        variant="error"
-        message={pages.errorMessage}
-        action={{label: 'Try again', onPress: pages.retry}}
-      />
-    );
+    return <ErrorNotice message={pages.errorMessage} onRetry={pages.retry} />;
   }
   if (!isOnline && rowCount >= PAGE_SIZE) {
     return (
       <Notice
-        icon="wifi-off"
+        icon="cloud-off"
         message="Any older reflections will load when you’re back online."
       />
     );

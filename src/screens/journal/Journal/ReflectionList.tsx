@@ -1,10 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import {getEveningPrompt} from '@sotto/content/eveningPrompts';
 import {mergeReflections} from '@sotto/domain/practice';
 import type {ReactElement} from 'react';
-import {ScrollView} from 'react-native';
 
 import {EVENING_ARTWORK} from '../../../components/features/practice/practiceArtwork';
+import {ScreenList} from '../../../components/layout';
 import {CoverCard, IconButton} from '../../../components/ui';
 import {useLocalReflections} from '../../../hooks/practice/useLocalReflections';
 import {useReflectionPages} from '../../../hooks/practice/useReflectionPages';
@@ -43,18 +42,11 @@ export function ReflectionList(): ReactElement {
   const pages = useReflectionPages();
   const local = useLocalReflections();
   const reflections = mergeReflections(pages.data ?? [], local.reflections);
-  if (reflections.length === 0) {
-    return (
-      <ScrollView contentContainerStyle={[styles.list, styles.placeholder]}>
-        <ListPlaceholder pages={pages} />
-      </ScrollView>
-    );
-  }
   const isWrittenToday = reflections.some(
     ({date, programDay}) => date === today && programDay === null,
   );
   return (
-    <FlashList
+    <ScreenList
       data={reflections}
       keyExtractor={reflection => reflection.id}
       renderItem={({item}) => (
@@ -65,10 +57,7 @@ export function ReflectionList(): ReactElement {
         />
       )}
       onEndReached={pages.loadNextPage}
-      // A new reflection is inserted at the top, where it must be seen.
-      maintainVisibleContentPosition={{disabled: true}}
-      indicatorStyle="white"
-      contentContainerStyle={styles.list}
+      placeholder={<ListPlaceholder pages={pages} />}
       ListHeaderComponent={isWrittenToday ? null : <PromptCard />}
       ListFooterComponent={
         <ListFooter pages={pages} rowCount={reflections.length} />

@@ -2,7 +2,7 @@ import {getLesson} from '@sotto/content/program';
 import {ANSWER_LIMITS, canWriteJournal} from '@sotto/domain/practice';
 import type {ReactElement} from 'react';
 
-import {JournalLock} from '../../../components/features/practice/JournalLock';
+import {MembershipLock} from '../../../components/features/membership/MembershipLock';
 import {
   EVENING_ARTWORK,
   getDayArtwork,
@@ -45,7 +45,7 @@ export function Reflection({
   if (!canWriteJournal(status)) {
     return (
       <Screen header={header}>
-        <JournalLock />
+        <MembershipLock feature="journal" />
       </Screen>
     );
   }
@@ -90,6 +90,8 @@ export function Reflection({
       </Stack>
       <TextField
         label="Your answer"
+        isLabelHidden
+        placeholder="Write whatever comes"
         hint={hint}
         multiline
         minLines={6}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {CatalogPending} from '../../../components/features/catalog/CatalogPending';
+import {PendingState} from '../../../components/features/app/PendingState';
 import {EmptyState, Skeleton} from '../../../components/ui';
 import type {LibraryModel} from './useLibrary';
 
@@ -44,12 +44,12 @@ export function LibraryEmpty(library: LibraryModel): ReactElement {
   const {resource, setFilter, setSearchText} = library;
   if (resource.data === undefined) {
     return (
-      <CatalogPending
+      <PendingState
         resource={resource}
         offlineMessage="Reconnect to browse the library.">
         <Skeleton shape="card" rowCount={1} />
         <Skeleton shape="grid" />
-      </CatalogPending>
+      </PendingState>
     );
   }
 

@@ -1,8 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Screen} from '../../../components/layout';
+import {Screen, ScreenList} from '../../../components/layout';
 import {SectionHeader, useAnnouncement} from '../../../components/ui';
 import {formatCount} from '../../../services/format/formatCount';
 import {ModalityCarousel, NewItemsCarousel} from './LibraryCarousels';
@@ -52,7 +51,7 @@ export function MemberLibrary(): ReactElement {
       isScrollable={false}
       hasGutter={false}
       header={<LibraryHeader {...library} />}>
-      <FlashList
+      <ScreenList
         // A new filter starts at the top.
         key={library.filter}
         data={library.rows}
@@ -60,21 +59,14 @@ export function MemberLibrary(): ReactElement {
         keyExtractor={row => row.key}
         // Carousels are not recycled, so each keeps its own scroll position.
         getItemType={row => (row.type === 'item' ? row.type : row.key)}
-        maintainVisibleContentPosition={{disabled: true}}
+        hasGutter={false}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        indicatorStyle="white"
-        contentContainerStyle={styles.list}
         ListHeaderComponent={
           library.rows[0]?.type === 'item' ? (
             <ResultsHeader {...library} />
           ) : null
         }
-        ListEmptyComponent={
-          <View style={styles.empty}>
-            <LibraryEmpty {...library} />
-          </View>
-        }
+        placeholder={<LibraryEmpty {...library} />}
       />
     </Screen>
   );

@@ -6,9 +6,7 @@ import {sizes, spacing} from '../../../theme';
 export const TILE_SIZE = sizes.coverSmall + spacing.xxl;
 
 export const styles = StyleSheet.create({
-  list: {paddingBottom: spacing.gutter},
   gutter: {paddingHorizontal: spacing.gutter},
-  empty: {paddingHorizontal: spacing.gutter, paddingTop: spacing.lg},
   carousel: {paddingBottom: spacing.lg},
   sectionHeader: {
     minHeight: sizes.touchTarget,

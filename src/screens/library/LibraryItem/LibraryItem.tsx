@@ -1,6 +1,6 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 
-import {CatalogPending} from '../../../components/features/catalog/CatalogPending';
+import {PendingState} from '../../../components/features/app/PendingState';
 import {MembershipLock} from '../../../components/features/membership/MembershipLock';
 import {Screen, ScreenHeader} from '../../../components/layout';
 import {EmptyState, Skeleton} from '../../../components/ui';
@@ -37,12 +37,12 @@ function MemberLibraryItem({itemId}: {itemId: string}): ReactElement {
           action={{label: 'Go back', onPress: navigation.goBack}}
         />
       ) : (
-        <CatalogPending
+        <PendingState
           resource={resource}
           offlineMessage="Reconnect to open this session.">
           <Skeleton shape="card" rowCount={1} />
           <Skeleton shape="text" rowCount={2} />
-        </CatalogPending>
+        </PendingState>
       )}
     </PlainScreen>
   );

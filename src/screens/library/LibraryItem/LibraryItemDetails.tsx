@@ -6,7 +6,7 @@ import type {ReactElement} from 'react';
 import {FavouriteButton} from '../../../components/features/catalog/FavouriteButton';
 import {MiniPlayer} from '../../../components/features/player/MiniPlayer';
 import {Row, Screen, ScreenHeader, Stack} from '../../../components/layout';
-import {AppText, Badge, Button, Notice} from '../../../components/ui';
+import {AppText, Badge, Button, ErrorNotice} from '../../../components/ui';
 import {useMusicTracks} from '../../../hooks/catalog/useMusicTracks';
 import {useDownload} from '../../../hooks/playback/useDownload';
 import {usePlayback} from '../../../hooks/playback/usePlayback';
@@ -33,13 +33,13 @@ export function LibraryItemDetails({item}: {item: LibraryItem}): ReactElement {
   const download = useDownload(item.audioPath);
   const isPlayable = useIsOnline() || download.status === 'downloaded';
   const music = useMusicTracks().find(track => track.id === item.musicId);
-  const errorMessage = isPlayable && download.errorMessage;
+  const errorMessage = isPlayable ? download.errorMessage : null;
   const {isCompact} = usePlayerLayout();
 
   const footer = (
     <>
       <MiniPlayer />
-      {errorMessage ? <Notice variant="error" message={errorMessage} /> : null}
+      <ErrorNotice message={errorMessage} />
       <Row gap="md">
         <Button
           label={isPlayable ? 'Play' : 'Not downloaded'}

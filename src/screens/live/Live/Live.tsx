@@ -2,7 +2,7 @@ import {findFeaturedOccurrence} from '@sotto/domain/live';
 import {SECOND_MS} from '@sotto/domain/time';
 import type {ReactElement} from 'react';
 
-import {CatalogPending} from '../../../components/features/catalog/CatalogPending';
+import {PendingState} from '../../../components/features/app/PendingState';
 import {Screen, ScreenHeader} from '../../../components/layout';
 import {EmptyState, Skeleton} from '../../../components/ui';
 import {useLiveEvents} from '../../../hooks/catalog/useCatalogResources';
@@ -42,12 +42,12 @@ export function Live(): ReactElement {
           action={{label: 'Go back', onPress: navigation.goBack}}
         />
       ) : (
-        <CatalogPending
+        <PendingState
           resource={events}
           offlineMessage="Reconnect to see the schedule and join.">
           <Skeleton shape="card" rowCount={1} />
           <Skeleton rowCount={3} />
-        </CatalogPending>
+        </PendingState>
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type {LiveSlot} from '@sotto/domain/live';
 import type {ReactElement} from 'react';
 
-import {Button, MediaRow, Notice} from '../../../components/ui';
+import {Button, ErrorNotice, MediaRow} from '../../../components/ui';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {formatDownloadProgress} from '../../../services/downloads/formatDownloadProgress';
 import {ReminderButton} from './ReminderButton';
@@ -15,11 +15,7 @@ interface LiveActionsProps {
 function WaitingStatus({download, retryDownload}: LiveRoomModel): ReactElement {
   if (download.errorMessage) {
     return (
-      <Notice
-        variant="error"
-        message={download.errorMessage}
-        action={{label: 'Try again', onPress: retryDownload}}
-      />
+      <ErrorNotice message={download.errorMessage} onRetry={retryDownload} />
     );
   }
   const isReady = download.status === 'downloaded';
@@ -55,9 +51,7 @@ export function LiveActions({room, slot}: LiveActionsProps): ReactElement {
   }
   return (
     <>
-      {room.errorMessage ? (
-        <Notice variant="error" message={room.errorMessage} />
-      ) : null}
+      <ErrorNotice message={room.errorMessage} />
       <Button
         label="Join now"
         icon="headphones"

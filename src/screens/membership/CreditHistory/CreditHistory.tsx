@@ -1,10 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import type {LedgerEntry} from '@sotto/domain/credits';
 import type {ReactElement} from 'react';
 
 import {BalanceCard} from '../../../components/features/membership/BalanceCard';
-import {Screen, ScreenHeader} from '../../../components/layout';
-import {Notice} from '../../../components/ui';
+import {Screen, ScreenHeader, ScreenList} from '../../../components/layout';
+import {ErrorNotice} from '../../../components/ui';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {LedgerPlaceholder} from './LedgerPlaceholder';
 import {LedgerRow} from './LedgerRow';
@@ -32,25 +31,17 @@ export function CreditHistory(): ReactElement {
       header={
         <ScreenHeader title="Credit history" onBack={navigation.goBack} />
       }>
-      <FlashList
-        data={ledger.data ?? []}
+      <ScreenList
+        data={ledger.data}
         keyExtractor={entry => entry.id}
         renderItem={renderEntry}
         onEndReached={ledger.loadNextPage}
-        indicatorStyle="white"
-        contentContainerStyle={styles.list}
         ListHeaderComponent={BalanceCard}
         ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={<LedgerPlaceholder ledger={ledger} />}
         ListFooterComponent={
-          ledger.errorMessage && ledger.data?.length ? (
-            <Notice
-              variant="error"
-              message={ledger.errorMessage}
-              action={{label: 'Try again', onPress: ledger.retry}}
-            />
-          ) : null
+          <ErrorNotice message={ledger.errorMessage} onRetry={ledger.retry} />
         }
+        placeholder={<LedgerPlaceholder ledger={ledger} />}
       />
     </Screen>
   );

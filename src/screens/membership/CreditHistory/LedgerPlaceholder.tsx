@@ -1,9 +1,9 @@
 import type {LedgerEntry} from '@sotto/domain/credits';
 import type {ReactElement} from 'react';
 
-import {EmptyState, ErrorState, LoadingState} from '../../../components/ui';
+import {PendingState} from '../../../components/features/app/PendingState';
+import {EmptyState} from '../../../components/ui';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {Resource} from '../../../hooks/useSubscription';
 import {ROUTES} from '../../../navigation/routes';
 
@@ -14,15 +14,13 @@ export function LedgerPlaceholder({
   ledger: Resource<LedgerEntry[]>;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
-  if (ledger.errorMessage) {
-    return <ErrorState message={ledger.errorMessage} onRetry={ledger.retry} />;
-  }
+
   if (ledger.data) {
     return (
       <EmptyState
         artwork={{modality: 'eft', seed: 'ledger', scene: 'dunes'}}
         icon="history"
+        title="No credits yet"
         message="Every credit you receive or spend will be listed here."
         action={{
           label: 'See membership',
@@ -31,13 +29,10 @@ export function LedgerPlaceholder({
       />
     );
   }
-  if (!isOnline) {
-    return (
-      <EmptyState
-        icon="wifi-off"
-        message="Your history will load when you’re back online."
-      />
-    );
-  }
-  return <LoadingState shape="list" onRetry={ledger.retry} />;
+  return (
+    <PendingState
+      resource={ledger}
+      offlineMessage="Your history will load when you’re back online."
+    />
+  );
 }

@@ -39,7 +39,7 @@ export function PurchaseControls({
   if (!isOnline) {
     return (
       <>
-        <Notice icon="wifi-off" message="Reconnect to subscribe or restore." />
+        <Notice icon="cloud-off" message="Reconnect to subscribe or restore." />
         <Button label={label} isDisabled />
       </>
     );

@@ -1,17 +1,16 @@
 import type {ReactElement} from 'react';
 
-import {Button} from '../../../components/ui';
+import {StatusHero} from '../../../components/features/app/StatusHero';
+import {Button, Icon} from '../../../components/ui';
 import {useAudioServices} from '../../../hooks/playback/useAudioServices';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {
   hasRatings,
   type PlayableItem,
 } from '../../../services/playback/PlayableItem';
-import {OutcomeSummary} from './OutcomeSummary';
+import {sizes} from '../../../theme';
 import {PlayerFrame} from './PlayerFrame';
 import {RatingScale} from './RatingScale';
-import {styles} from './styles';
-import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
 import {useRatings} from './useRatings';
 
 const TITLES: Record<PlayableItem['kind'], string> = {
@@ -24,7 +23,6 @@ const TITLES: Record<PlayableItem['kind'], string> = {
 export function CompletionView({item}: {item: PlayableItem}): ReactElement {
   const navigation = useAppNavigation();
   const {controller} = useAudioServices();
-  const {isCompact} = usePlayerLayout();
   const [{ratingBefore, ratingAfter}, updateRatings] = useRatings(item);
   const summary =
     ratingBefore === null || ratingAfter === null
@@ -34,8 +32,7 @@ export function CompletionView({item}: {item: PlayableItem}): ReactElement {
   return (
     <PlayerFrame
       item={item}
-      gap={isCompact ? 'xl' : 'xxxl'}
-      contentStyle={styles.centeredContent}
+      gap="xl"
       footer={
         <>
           <Button label="Done" onPress={navigation.goBack} />
@@ -48,11 +45,12 @@ export function CompletionView({item}: {item: PlayableItem}): ReactElement {
           )}
         </>
       }>
-      <OutcomeSummary
-        icon={hasRatings(item) && isCompact ? null : 'check'}
+      <StatusHero
         title={TITLES[item.kind]}
         message={summary}
-      />
+        size={hasRatings(item) ? 'small' : 'large'}>
+        <Icon name="check" size={sizes.touchTarget} />
+      </StatusHero>
       {hasRatings(item) && (
         <RatingScale
           question="How strong is it now?"

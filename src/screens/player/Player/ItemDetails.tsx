@@ -3,15 +3,13 @@ import type {ReactElement} from 'react';
 
 import {ListenerCount} from '../../../components/features/live/ListenerCount';
 import {Row, Stack} from '../../../components/layout';
-import {AppText, Icon, Notice} from '../../../components/ui';
+import {AppText, IconCaption, Notice} from '../../../components/ui';
 import {useMusicTracks} from '../../../hooks/catalog/useMusicTracks';
 import {useMixSettings} from '../../../hooks/playback/useMixSettings';
 import {usePlaybackState} from '../../../hooks/playback/usePlaybackState';
-import type {PlayableItem} from '../../../services/playback/PlayableItem';
-import {sizes} from '../../../theme';
-import {RepeatButton} from './controls/RepeatButton';
-import {styles} from './styles';
 import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
+import type {PlayableItem} from '../../../services/playback/PlayableItem';
+import {RepeatButton} from './controls/RepeatButton';
 
 export function ItemDetails({item}: {item: PlayableItem}): ReactElement {
   const {isCompact} = usePlayerLayout();
@@ -49,12 +47,11 @@ export function ItemDetails({item}: {item: PlayableItem}): ReactElement {
         )}
       </Row>
       {item.modality === 'hypnosis' && (
-        <Row gap="sm">
-          <Icon name="car" size={sizes.iconSmall} color="highlight" />
-          <AppText variant="caption" color="highlight" style={styles.note}>
-            Never listen while driving or using machinery.
-          </AppText>
-        </Row>
+        <IconCaption
+          icon="car"
+          color="highlight"
+          text="Never listen while driving or using machinery."
+        />
       )}
     </Stack>
   );

@@ -1,18 +1,19 @@
 import {type ReactElement, useState} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
+import {ScrollArea} from '../../../components/layout';
 import {IconButton} from '../../../components/ui';
 import {useScript} from '../../../hooks/playback/useScript';
 import type {PlayableItem} from '../../../services/playback/PlayableItem';
-import {ItemDetails} from './ItemDetails';
-import {PlayerFrame} from './PlayerFrame';
-import {ScriptPanel} from './ScriptPanel';
+import {RingCaption} from './captions/RingCaption';
+import {TappingCaption} from './captions/TappingCaption';
 import {SoundSheet} from './controls/SoundSheet';
 import {SubliminalControls} from './controls/SubliminalControls';
 import {Timeline} from './controls/Timeline';
 import {TransportControls} from './controls/TransportControls';
-import {RingCaption} from './captions/RingCaption';
-import {TappingCaption} from './captions/TappingCaption';
+import {ItemDetails} from './ItemDetails';
+import {PlayerFrame} from './PlayerFrame';
+import {ScriptPanel} from './ScriptPanel';
 import {styles} from './styles';
 
 export function NowPlayingView({item}: {item: PlayableItem}): ReactElement {
@@ -47,10 +48,7 @@ export function NowPlayingView({item}: {item: PlayableItem}): ReactElement {
       {isScriptVisible ? (
         <ScriptPanel item={item} scriptResource={scriptResource} />
       ) : (
-        <ScrollView
-          alwaysBounceVertical={false}
-          indicatorStyle="white"
-          contentContainerStyle={styles.body}>
+        <ScrollArea hasFooter contentStyle={styles.body}>
           {item.modality === 'eft' ? (
             <TappingCaption script={script} />
           ) : (
@@ -58,7 +56,7 @@ export function NowPlayingView({item}: {item: PlayableItem}): ReactElement {
           )}
           <ItemDetails item={item} />
           {isSubliminal && <SubliminalControls />}
-        </ScrollView>
+        </ScrollArea>
       )}
       <SoundSheet
         modality={item.modality}

@@ -1,17 +1,17 @@
 import type {ReactElement} from 'react';
 
+import {StatusHero} from '../../../components/features/app/StatusHero';
 import {Screen} from '../../../components/layout';
-import {Button, EmptyState} from '../../../components/ui';
+import {Button, EmptyState, Icon} from '../../../components/ui';
 import {useAudioServices} from '../../../hooks/playback/useAudioServices';
 import {usePlaybackState} from '../../../hooks/playback/usePlaybackState';
 import {useStopFinishedItem} from '../../../hooks/playback/useStopFinishedItem';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {sizes} from '../../../theme';
 import {CompletionView} from './CompletionView';
 import {FirstRatingView} from './FirstRatingView';
 import {NowPlayingView} from './NowPlayingView';
-import {OutcomeSummary} from './OutcomeSummary';
 import {PlayerFrame} from './PlayerFrame';
-import {styles} from './styles';
 
 export function Player(): ReactElement {
   const navigation = useAppNavigation();
@@ -27,6 +27,7 @@ export function Player(): ReactElement {
       <Screen>
         <EmptyState
           icon="headphones"
+          title="All quiet"
           message="Nothing is playing right now."
           action={{label: 'Close', onPress: navigation.goBack}}
         />
@@ -37,15 +38,12 @@ export function Player(): ReactElement {
     return (
       <PlayerFrame
         item={item}
-        contentStyle={styles.centeredContent}
         footer={
           <Button label="Try again" onPress={() => controller.playItem(item)} />
         }>
-        <OutcomeSummary
-          icon="volume-x"
-          title="This couldn’t play"
-          message={errorMessage}
-        />
+        <StatusHero title="This couldn’t play" message={errorMessage}>
+          <Icon name="volume-x" size={sizes.touchTarget} color="error" />
+        </StatusHero>
       </PlayerFrame>
     );
   }

@@ -3,9 +3,8 @@ import {StyleSheet} from 'react-native';
 import {colors, radii, sizes, spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
-  body: {flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter},
+  body: {gap: spacing.md},
   centeredContent: {justifyContent: 'center'},
-  note: {flexShrink: 1},
   rating: {
     width: '15%',
     maxWidth: sizes.control,

@@ -6,7 +6,7 @@ import {getDayArtwork} from '../../../components/features/practice/practiceArtwo
 import {PracticeComplete} from '../../../components/features/practice/PracticeComplete';
 import {ProgramGate} from '../../../components/features/practice/ProgramGate';
 import {Screen, ScreenHeader} from '../../../components/layout';
-import {Notice} from '../../../components/ui';
+import {ErrorNotice} from '../../../components/ui';
 import type {ScreenProps} from '../../../navigation/routes';
 import {PacedLines} from './PacedLines';
 import {useAffirmPractice} from './useAffirmPractice';
@@ -33,9 +33,7 @@ function Practice({
         instruction={getLesson(dayNumber).instruction}
         onFinish={finish.run}
       />
-      {finish.errorMessage ? (
-        <Notice variant="error" message={finish.errorMessage} />
-      ) : null}
+      <ErrorNotice message={finish.errorMessage} />
     </Screen>
   );
 }

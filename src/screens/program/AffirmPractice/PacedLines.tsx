@@ -10,12 +10,11 @@ import {
   StepProgress,
   useAnnouncement,
 } from '../../../components/ui';
-import {motion} from '../../../theme';
+import {MAX_CONSTRAINED_FONT_SCALE, motion} from '../../../theme';
 import {styles} from './styles';
 import {usePacing} from './usePacing';
 
 const RING_TO_WINDOW_HEIGHT_RATIO = 0.22;
-const MAX_CUE_FONT_SCALE = 1.3;
 
 interface PacedLinesProps {
   lines: string[];
@@ -49,7 +48,7 @@ export function PacedLines({
           <AppText
             variant="label"
             align="center"
-            maxFontSizeMultiplier={MAX_CUE_FONT_SCALE}>
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
             {isPaused ? 'Paused' : cue}
           </AppText>
         </BreathingRing>

@@ -14,7 +14,8 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useToday} from '../../../hooks/useToday';
 import {ROUTES} from '../../../navigation/routes';
 import {TASK_LABELS} from '../../../services/practice/describeProgram';
-import {MAX_CIRCLE_FONT_SCALE, styles} from './styles';
+import {MAX_CONSTRAINED_FONT_SCALE} from '../../../theme';
+import {styles} from './styles';
 
 export function CurrentDay({
   enrollment,
@@ -33,15 +34,11 @@ export function CurrentDay({
         <ProgressRing
           progress={dayNumber / PROGRAM_DAY_COUNT}
           accessibilityLabel={`Day ${dayNumber} of ${PROGRAM_DAY_COUNT}`}>
-          <AppText
-            variant="number"
-            maxFontSizeMultiplier={MAX_CIRCLE_FONT_SCALE}>
-            {dayNumber}
-          </AppText>
+          <AppText variant="number">{dayNumber}</AppText>
           <AppText
             variant="caption"
             color="textSecondary"
-            maxFontSizeMultiplier={MAX_CIRCLE_FONT_SCALE}>
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
             of {PROGRAM_DAY_COUNT}
           </AppText>
         </ProgressRing>

@@ -5,7 +5,8 @@ import {useWindowDimensions, View} from 'react-native';
 import {AppText, Icon, Touchable} from '../../../components/ui';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ROUTES} from '../../../navigation/routes';
-import {MAX_CIRCLE_FONT_SCALE, styles} from './styles';
+import {MAX_CONSTRAINED_FONT_SCALE} from '../../../theme';
+import {styles} from './styles';
 
 /** A narrower window cannot fit six touch targets in a row. */
 const MIN_SIX_COLUMN_WIDTH = 350;
@@ -37,7 +38,7 @@ export function DayCell({dayNumber, status}: DayCellProps): ReactElement {
           <AppText
             variant="labelSmall"
             color={status === 'future' ? 'textSecondary' : 'text'}
-            maxFontSizeMultiplier={MAX_CIRCLE_FONT_SCALE}>
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
             {dayNumber}
           </AppText>
         )}

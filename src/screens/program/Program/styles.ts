@@ -2,9 +2,6 @@ import {StyleSheet} from 'react-native';
 
 import {colors, radii, sizes, spacing} from '../../../theme';
 
-/** Larger text would overflow a circle of fixed size. */
-export const MAX_CIRCLE_FONT_SCALE = 1.3;
-
 export const styles = StyleSheet.create({
   progress: {paddingBottom: spacing.xs},
   phaseHeader: {
@@ -38,5 +35,5 @@ export const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: colors.highlight,
   },
-  future: {backgroundColor: colors.surface},
+  future: {backgroundColor: colors.inset},
 });

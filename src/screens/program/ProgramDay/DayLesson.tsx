@@ -33,9 +33,7 @@ export function DayLesson({enrollment, dayNumber}: DayProps): ReactElement {
         <AppText variant="overline" color="accent">
           {describeTask(dayNumber)}
         </AppText>
-        <AppText variant="subheading" role="heading">
-          {taskTitles[taskType]}
-        </AppText>
+        <AppText variant="subheading">{taskTitles[taskType]}</AppText>
         <AppText variant="bodySmall" color="textSecondary">
           {instruction}
         </AppText>

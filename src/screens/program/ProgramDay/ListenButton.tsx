@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {MiniPlayer} from '../../../components/features/player/MiniPlayer';
-import {AppText, Button, Notice} from '../../../components/ui';
+import {AppText, Button, ErrorNotice} from '../../../components/ui';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {DayProps} from './DayProps';
 import {useWeekSession, type WeekSession} from './useWeekSession';
@@ -9,7 +9,7 @@ import {useWeekSession, type WeekSession} from './useWeekSession';
 const STEPS: Record<WeekSession['status'], {label: string; hint: string}> = {
   missing: {
     label: 'Prepare this week’s session',
-    hint: 'You read it first. It costs no credits.',
+    hint: 'You’ll read it first. It costs no credits.',
   },
   draft: {
     label: 'Review the script',
@@ -37,9 +37,7 @@ export function ListenButton(day: DayProps): ReactElement {
   return (
     <>
       <MiniPlayer />
-      {open.errorMessage ? (
-        <Notice variant="error" message={open.errorMessage} />
-      ) : null}
+      <ErrorNotice message={open.errorMessage} />
       {(isBlocked || !isCompleted) && (
         <AppText variant="caption" color="textSecondary" align="center">
           {isBlocked ? 'Preparing a session needs a connection.' : hint}

@@ -1,4 +1,4 @@
-import {PROGRAM_DAY_COUNT, getDayDate} from '@sotto/domain/practice';
+import {getDayDate, PROGRAM_DAY_COUNT} from '@sotto/domain/practice';
 import {FOCUS_LIMITS} from '@sotto/domain/profile';
 import type {LocalDate} from '@sotto/domain/schemas';
 import type {ReactElement} from 'react';
@@ -57,6 +57,7 @@ export function ProgramStart(): ReactElement {
   return (
     <Screen
       artwork={PROGRAM_ARTWORK}
+      gap="gutter"
       header={header}
       footer={
         <Button
@@ -66,12 +67,10 @@ export function ProgramStart(): ReactElement {
           onPress={form.submitForm}
         />
       }>
-      <AppText variant="title" role="heading">
-        What would you like to give 90 days to?
-      </AppText>
+      <AppText variant="title">What would you like to give 90 days to?</AppText>
       {!isOnline && (
         <Notice
-          icon="wifi-off"
+          icon="cloud-off"
           message="Starting needs a connection. Your words are saved."
         />
       )}

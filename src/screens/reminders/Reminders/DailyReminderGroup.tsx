@@ -2,10 +2,10 @@ import {type ReactElement, useState} from 'react';
 
 import {PickerSheet} from '../../../components/modals';
 import {
+  ErrorNotice,
   type IconName,
   ListGroup,
   ListRow,
-  Notice,
   SwitchRow,
 } from '../../../components/ui';
 import {
@@ -72,9 +72,7 @@ export function DailyReminderGroup({
           />
         )}
       </ListGroup>
-      {save.errorMessage ? (
-        <Notice variant="error" message={save.errorMessage} />
-      ) : null}
+      <ErrorNotice message={save.errorMessage} />
       <PickerSheet
         isVisible={isPicking}
         title="Remind me at"

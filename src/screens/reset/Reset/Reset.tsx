@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {CatalogPending} from '../../../components/features/catalog/CatalogPending';
+import {PendingState} from '../../../components/features/app/PendingState';
 import {Screen, ScreenHeader} from '../../../components/layout';
 import {EmptyState, Skeleton} from '../../../components/ui';
 import {useResetClips} from '../../../hooks/catalog/useCatalogResources';
@@ -33,12 +33,12 @@ export function Reset(): ReactElement {
           action={{label: 'Done', onPress: navigation.goBack}}
         />
       ) : (
-        <CatalogPending
+        <PendingState
           resource={clips}
           offlineMessage="Connect once, and resets stay on your phone from then on.">
           <Skeleton shape="card" rowCount={1} />
           <Skeleton shape="text" rowCount={2} />
-        </CatalogPending>
+        </PendingState>
       )}
     </Screen>
   );

@@ -84,7 +84,7 @@ export function ResetCategories({
         variant="label"
         color="textSecondary"
         align="center">
-        What’s coming up?
+        What are you feeling?
       </AppText>
       <Row gap="sm" align="stretch" isWrapping>
         {categories.map(renderTile)}

@@ -1,13 +1,12 @@
 import type {ReactElement} from 'react';
 
+import {StatusHero} from '../../../components/features/app/StatusHero';
 import {CrisisLines} from '../../../components/features/safety/CrisisLines';
-import {
-  SAFETY_ARTWORK,
-  SafetyIntro,
-} from '../../../components/features/safety/SafetyIntro';
+import {SAFETY_ARTWORK} from '../../../components/features/safety/safetyArtwork';
 import {Screen, ScreenHeader} from '../../../components/layout';
-import {AppText} from '../../../components/ui';
+import {AppText, Icon} from '../../../components/ui';
 import type {ScreenProps} from '../../../navigation/routes';
+import {sizes} from '../../../theme';
 
 export function CrisisHelp({
   navigation,
@@ -16,11 +15,12 @@ export function CrisisHelp({
     <Screen
       artwork={SAFETY_ARTWORK}
       header={<ScreenHeader title="Crisis help" onBack={navigation.goBack} />}>
-      <SafetyIntro
-        icon="heart-handshake"
+      <StatusHero
+        size="small"
         title="You don’t have to hold this alone"
-        body="If you’re thinking about hurting yourself, or it all feels like too much, someone will listen. You don’t need the right words to call."
-      />
+        message="If you’re thinking about hurting yourself, or it all feels like too much, someone will listen. You don’t need the right words to call.">
+        <Icon name="heart-handshake" size={sizes.iconExtraLarge} />
+      </StatusHero>
       <CrisisLines />
       <AppText variant="caption" color="textSecondary" align="center">
         Sotto is a personal-development tool. It isn’t a crisis service, and it

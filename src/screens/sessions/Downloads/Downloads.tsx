@@ -26,7 +26,7 @@ const DOWNLOAD_RULES = [
     icon: 'headphones',
     text: 'Anything else you play stays here, so it works offline.',
   },
-  {icon: 'wind', text: 'Resets and one music track are always fetched ahead.'},
+  {icon: 'wind', text: 'Resets and one music track download by themselves.'},
 ] as const;
 
 export function Downloads(): ReactElement {
@@ -64,6 +64,7 @@ export function Downloads(): ReactElement {
       {isEmpty ? (
         <EmptyState
           artwork={{modality: 'hypnosis', seed: 'downloads', scene: 'dunes'}}
+          icon="download"
           title="Nothing downloaded"
           message="Play any session and it stays on this phone for offline listening."
         />

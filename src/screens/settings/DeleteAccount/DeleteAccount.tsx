@@ -32,7 +32,7 @@ export function DeleteAccount(): ReactElement {
         />
       }>
       <FormIntro title="Before you go">
-        Your account and everything in it are erased straight away, and can’t be
+        Your account and everything in it are erased right away, and can’t be
         brought back.
       </FormIntro>
       <Notice

@@ -25,7 +25,7 @@ export function HelpSection(): ReactElement {
       />
       <ListRow
         icon="scroll-text"
-        title="Licences"
+        title="Licenses"
         onPress={() => navigation.navigate(ROUTES.LEGAL, {page: 'licences'})}
       />
     </ListGroup>

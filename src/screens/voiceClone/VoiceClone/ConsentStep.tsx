@@ -1,6 +1,7 @@
 import {CONSENT_PARAGRAPHS} from '@sotto/content/voiceClone';
 import type {ReactElement} from 'react';
 
+import {StatusHero} from '../../../components/features/app/StatusHero';
 import {Row} from '../../../components/layout';
 import {
   AppText,
@@ -13,7 +14,6 @@ import {usePermission} from '../../../hooks/usePermission';
 import {sizes} from '../../../theme';
 import {CloneScreen} from './CloneScreen';
 import {MicrophoneDenied} from './MicrophoneDenied';
-import {StatusHero} from './StatusHero';
 import {styles} from './styles';
 
 /** In the order of CONSENT_PARAGRAPHS. */

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 
+import {StatusHero} from '../../../components/features/app/StatusHero';
 import {Button, Icon, IconButton} from '../../../components/ui';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {sizes} from '../../../theme';
 import {CloneScreen} from './CloneScreen';
-import {StatusHero} from './StatusHero';
 
 interface PendingViewProps {
   hasWorkingClone: boolean;

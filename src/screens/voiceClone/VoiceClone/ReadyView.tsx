@@ -2,7 +2,15 @@ import {getLocalDate} from '@sotto/domain/time';
 import type {CloneEnrollment} from '@sotto/domain/voiceClone';
 import type {ReactElement} from 'react';
 
-import {Button, ListGroup, ListRow, Notice} from '../../../components/ui';
+import {StatusHero} from '../../../components/features/app/StatusHero';
+import {PreviewButton} from '../../../components/features/player/PreviewButton';
+import {
+  Button,
+  ErrorNotice,
+  ListGroup,
+  ListRow,
+  Notice,
+} from '../../../components/ui';
 import {useMembership} from '../../../hooks/account/useMembership';
 import {useProfile} from '../../../hooks/account/useProfile';
 import {useAudioPreview} from '../../../hooks/playback/useAudioPreview';
@@ -10,8 +18,6 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ROUTES} from '../../../navigation/routes';
 import {formatDate} from '../../../services/format/formatDate';
 import {CloneScreen} from './CloneScreen';
-import {PlaybackButton} from './PlaybackButton';
-import {StatusHero} from './StatusHero';
 
 /** The screens that have a choice of voice. */
 const VOICE_CHOICE_ROUTES: string[] = [ROUTES.CREATE, ROUTES.SCRIPT_REVIEW];
@@ -67,17 +73,16 @@ export function ReadyView({
           action={{label: 'See why', onPress: onReplace}}
         />
       )}
-      {preview.errorMessage && (
-        <Notice variant="error" message={preview.errorMessage} />
-      )}
+      <ErrorNotice message={preview.errorMessage} />
       <StatusHero
         title="Your voice is ready"
         message="A likeness of your pitch and tone, for your subliminals only.">
-        <PlaybackButton
+        <PreviewButton
           preview={preview}
           source={{audioPath: enrollment.previewPath}}
           name="your voice"
           size="extraLarge"
+          variant="primary"
         />
       </StatusHero>
       <ListGroup>

@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
 
+import {PreviewButton} from '../../../components/features/player/PreviewButton';
 import {Row} from '../../../components/layout';
 import {
   AppText,
   Button,
   Card,
-  Notice,
+  ErrorNotice,
   useAnnouncement,
 } from '../../../components/ui';
 import {useAudioPreview} from '../../../hooks/playback/useAudioPreview';
-import {PlaybackButton} from './PlaybackButton';
 import {styles} from './styles';
 
 interface RecordedTakeProps {
@@ -22,12 +22,10 @@ export function RecordedTake({uri, onRetake}: RecordedTakeProps): ReactElement {
   useAnnouncement('Recorded');
   return (
     <>
-      {preview.errorMessage && (
-        <Notice variant="error" message={preview.errorMessage} />
-      )}
+      <ErrorNotice message={preview.errorMessage} />
       <Card padding="md">
         <Row gap="md" align="center" isWrapping>
-          <PlaybackButton
+          <PreviewButton
             preview={preview}
             source={{uri}}
             name="your recording"

@@ -2,14 +2,14 @@ import type {AppError} from '@sotto/domain/errors';
 import type {CloneFailure} from '@sotto/domain/voiceClone';
 import type {ReactElement} from 'react';
 
-import {Button, Icon, Notice} from '../../../components/ui';
+import {StatusHero} from '../../../components/features/app/StatusHero';
+import {Button, ErrorNotice, Icon, Notice} from '../../../components/ui';
 import {useAction} from '../../../hooks/useAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {sizes} from '../../../theme';
 import {CloneScreen} from './CloneScreen';
 import {describeFailure} from './describeFailure';
 import {DiscardTakesButton} from './DiscardTakesButton';
-import {StatusHero} from './StatusHero';
 import {TakeList} from './TakeList';
 import type {Takes} from './useTakes';
 
@@ -55,13 +55,11 @@ export function ReviewStep({
       <>
         {!isOnline && (
           <Notice
-            icon="wifi-off"
+            icon="cloud-off"
             message="Your recordings are saved on this phone. Reconnect to send them."
           />
         )}
-        {isOnline && upload.errorMessage && (
-          <Notice variant="error" message={upload.errorMessage} />
-        )}
+        {isOnline && <ErrorNotice message={upload.errorMessage} />}
         <Button
           label="Send recordings"
           isDisabled={!isOnline}

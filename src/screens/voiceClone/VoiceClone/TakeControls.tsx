@@ -5,7 +5,7 @@ import {
   AppText,
   Button,
   type ButtonAction,
-  Notice,
+  ErrorNotice,
 } from '../../../components/ui';
 import {useRecording} from '../../../hooks/recording/useRecording';
 import {MicrophoneDenied} from './MicrophoneDenied';
@@ -66,7 +66,7 @@ export function TakeControls({
   }
   const errorMessage = isTooShort ? TOO_SHORT_MESSAGE : recording.errorMessage;
   const errorNotice = errorMessage ? (
-    <Notice variant="error" message={errorMessage} />
+    <ErrorNotice message={errorMessage} />
   ) : null;
   if (takeUri) {
     return (

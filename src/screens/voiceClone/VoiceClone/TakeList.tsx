@@ -1,10 +1,10 @@
 import {ENROLLMENT_PROMPTS} from '@sotto/content/voiceClone';
 import type {ReactElement} from 'react';
 
+import {PreviewButton} from '../../../components/features/player/PreviewButton';
 import {Stack} from '../../../components/layout';
-import {MediaRow, Notice} from '../../../components/ui';
+import {ErrorNotice, MediaRow} from '../../../components/ui';
 import {useAudioPreview} from '../../../hooks/playback/useAudioPreview';
-import {PlaybackButton} from './PlaybackButton';
 
 const EXCERPT_WORD_COUNT = 4;
 
@@ -26,9 +26,7 @@ export function TakeList({
   const preview = useAudioPreview();
   return (
     <Stack gap="sm">
-      {preview.errorMessage && (
-        <Notice variant="error" message={preview.errorMessage} />
-      )}
+      <ErrorNotice message={preview.errorMessage} />
       {uris.map((uri, promptIndex) => {
         const title = `Recording ${promptIndex + 1}`;
         const isRefused = promptIndex === refusedIndex;
@@ -46,7 +44,7 @@ export function TakeList({
             subtitleColor={isRefused ? 'error' : 'textSecondary'}
             trailing={
               uri && (
-                <PlaybackButton preview={preview} source={{uri}} name={title} />
+                <PreviewButton preview={preview} source={{uri}} name={title} />
               )
             }
             onPress={() => onSelectPrompt(promptIndex)}

@@ -2,43 +2,30 @@ import {getStatePath} from '@sotto/domain/paths';
 import {cloneStateSchema} from '@sotto/domain/voiceClone';
 import type {ReactElement} from 'react';
 
-import {ErrorState, LoadingState} from '../../../components/ui';
+import {PendingState} from '../../../components/features/app/PendingState';
+import {Skeleton} from '../../../components/ui';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useDocument} from '../../../hooks/useDocument';
-import {useIsOnline} from '../../../hooks/useIsOnline';
 import {CloneContent} from './CloneContent';
 import {CloneScreen} from './CloneScreen';
 
 export function VoiceClone(): ReactElement {
   const {uid} = useAccountScope();
-  const isOnline = useIsOnline();
-  const {data, errorMessage, retry} = useDocument(
+  const resource = useDocument(
     getStatePath(uid, 'voiceClone'),
     cloneStateSchema,
   );
 
-  if (errorMessage) {
-    return (
-      <CloneScreen hasArtwork={false}>
-        <ErrorState message={errorMessage} onRetry={retry} />
-      </CloneScreen>
-    );
-  }
-  if (data !== undefined) {
-    return <CloneContent state={data} />;
+  if (resource.data !== undefined && !resource.errorMessage) {
+    return <CloneContent state={resource.data} />;
   }
   return (
-    <CloneScreen hasArtwork={isOnline}>
-      {isOnline ? (
-        <LoadingState shape="card" onRetry={retry} />
-      ) : (
-        <ErrorState
-          icon="wifi-off"
-          title="You’re offline"
-          message="Reconnect to set up or manage your voice. Anything you’ve recorded is still on this phone."
-          onRetry={retry}
-        />
-      )}
+    <CloneScreen hasArtwork={false}>
+      <PendingState
+        resource={resource}
+        offlineMessage="Reconnect to set up or manage your voice. Anything you’ve recorded is still on this phone.">
+        <Skeleton shape="card" />
+      </PendingState>
     </CloneScreen>
   );
 }

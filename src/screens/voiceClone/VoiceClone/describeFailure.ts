@@ -19,7 +19,7 @@ export function describeFailure({
     clipped: {
       title: `${name} was too loud`,
       message:
-        'The sound was distorted. Hold the phone a little further away and speak more softly.',
+        'The sound was distorted. Hold the phone a little farther away and speak more softly.',
     },
     'wrong-words': {
       title: `${name} didn’t match the text`,

@@ -5,8 +5,6 @@ import {colors, radii, sizes, spacing} from '../../../theme';
 export const styles = StyleSheet.create({
   fill: {flex: 1},
   grow: {flexGrow: 1},
-  ring: {paddingVertical: spacing.xl},
-  compactRing: {paddingVertical: spacing.md},
   prompt: {paddingTop: spacing.xxxl},
   meter: {
     flex: 1,

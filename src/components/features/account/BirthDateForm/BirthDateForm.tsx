@@ -58,7 +58,7 @@ export function BirthDateForm({
         <ConfirmSheet
           isVisible={isConfirming}
           title="Is this your date of birth?"
-          message="Check the year. You won’t be able to change it afterwards."
+          message="Check the year. You won’t be able to change it afterward."
           confirmLabel="Yes, that’s right"
           cancelLabel="Change the date"
           onConfirm={() => ageGate.refuseBirthDate(birthDate)}

@@ -1,7 +1,7 @@
 import type {ComponentProps, ReactElement} from 'react';
 
 import type {Action} from '../../../../hooks/useAction';
-import {Button, Notice} from '../../../ui';
+import {Button, ErrorNotice} from '../../../ui';
 
 interface SubmitButtonProps extends Pick<
   ComponentProps<typeof Button>,
@@ -17,9 +17,7 @@ export function SubmitButton({
 }: SubmitButtonProps): ReactElement {
   return (
     <>
-      {action.errorMessage !== null && (
-        <Notice variant="error" message={action.errorMessage} />
-      )}
+      <ErrorNotice message={action.errorMessage} />
       <Button
         {...buttonProps}
         isLoading={action.isPending}

@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 
 import {Screen, TabHeader} from '../../../layout';
-import {Button, ErrorState, LoadingState} from '../../../ui';
+import {Button, ErrorState, LoadingState, Skeleton} from '../../../ui';
 import {SignOutSheet} from '../../account/SignOutSheet';
 
 interface AccountLoadingProps {
@@ -29,7 +29,10 @@ export function AccountLoading({
       {errorMessage ? (
         <ErrorState message={errorMessage} onRetry={onRetry} />
       ) : (
-        <LoadingState onRetry={onRetry} />
+        <LoadingState onRetry={onRetry}>
+          <Skeleton shape="card" rowCount={1} />
+          <Skeleton rowCount={3} />
+        </LoadingState>
       )}
       <SignOutSheet
         isVisible={isSigningOut}

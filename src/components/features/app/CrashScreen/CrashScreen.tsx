@@ -8,7 +8,6 @@ export function CrashScreen({resetErrorBoundary}: FallbackProps): ReactElement {
   return (
     <Screen>
       <ErrorState
-        icon="circle-alert"
         title="Something went wrong"
         message="Sotto ran into a problem on this screen. Trying again takes you back to the start."
         onRetry={resetErrorBoundary}

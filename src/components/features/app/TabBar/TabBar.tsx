@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {ROUTES} from '../../../../navigation/routes';
+import {MAX_CONSTRAINED_FONT_SCALE} from '../../../../theme';
 import {AppText, Icon, Touchable} from '../../../ui';
 import {MiniPlayer} from '../../player/MiniPlayer';
 import {styles, TAB_ICON_SIZE} from './styles';
@@ -14,9 +15,6 @@ const TABS = [
   {routeName: ROUTES.PROGRAM, label: 'Program', icon: 'route'},
   {routeName: ROUTES.JOURNAL, label: 'Journal', icon: 'notebook-pen'},
 ] as const;
-
-// Five labels share the width of the screen, so they scale less than other text.
-const MAX_LABEL_SCALE = 1.3;
 
 export function TabBar({
   state,
@@ -44,7 +42,7 @@ export function TabBar({
               <AppText
                 variant="tabLabel"
                 color={color}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+                maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
                 {label}
               </AppText>
             </Touchable>

@@ -1,9 +1,9 @@
-import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import type {ListRenderItemInfo} from '@shopify/flash-list';
 import type {Capsule} from '@sotto/domain/capsules';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Stack} from '../../../layout';
+import {ScreenList, Stack} from '../../../layout';
 import {Button, SectionHeader} from '../../../ui';
 import {CapsuleRow} from './CapsuleRow';
 import {ListHeader, ListPlaceholder} from './ListStates';
@@ -48,19 +48,13 @@ export function CapsuleList(): ReactElement {
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={capsules}
       keyExtractor={capsule => capsule.id}
       renderItem={renderCapsule}
       onEndReached={list.loadMoreArrived}
-      // A delivered capsule moves to the top, where it must be seen.
-      maintainVisibleContentPosition={{disabled: true}}
-      indicatorStyle="white"
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={
-        capsules.length > 0 ? <ListHeader {...list} /> : null
-      }
-      ListEmptyComponent={<ListPlaceholder {...list} />}
+      ListHeaderComponent={<ListHeader {...list} />}
+      placeholder={<ListPlaceholder {...list} />}
     />
   );
 }

@@ -9,13 +9,13 @@ import {Stack} from '../../../layout';
 import {
   CoverCard,
   EmptyState,
+  ErrorNotice,
   ErrorState,
   IconButton,
   LoadingState,
-  Notice,
 } from '../../../ui';
+import {MembershipLock} from '../../membership/MembershipLock';
 import {WRITING_ARTWORK} from '../capsuleArtwork';
-import {CapsuleLock} from '../CapsuleLock';
 import {styles} from './styles';
 import type {CapsuleListModel} from './useCapsuleList';
 
@@ -27,13 +27,7 @@ export function ListHeader({
   const openEditor = (): void => navigation.navigate(ROUTES.CAPSULE_EDITOR);
   return (
     <Stack gap="md" style={styles.item}>
-      {errorMessage ? (
-        <Notice
-          variant="error"
-          message={errorMessage}
-          action={{label: 'Try again', onPress: retry}}
-        />
-      ) : null}
+      <ErrorNotice message={errorMessage} onRetry={retry} />
       <CoverCard
         artwork={WRITING_ARTWORK}
         title="Write to your future self"
@@ -60,7 +54,7 @@ export function ListPlaceholder({
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   if (!canWriteJournal(useMembership().status)) {
-    return <CapsuleLock />;
+    return <MembershipLock feature="capsules" />;
   }
   if (errorMessage) {
     return <ErrorState message={errorMessage} onRetry={retry} />;

@@ -25,7 +25,7 @@ export function EnvelopeScene({
         <AppText variant="overline" color="accent" align="center">
           {overline}
         </AppText>
-        <AppText variant="title" role="heading" align="center">
+        <AppText variant="title" align="center">
           {title}
         </AppText>
         <AppText variant="bodyLarge" color="textSecondary" align="center">

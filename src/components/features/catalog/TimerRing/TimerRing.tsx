@@ -1,15 +1,13 @@
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
-import {sizes} from '../../../../theme';
+import {MAX_CONSTRAINED_FONT_SCALE, sizes} from '../../../../theme';
 import {AppText, BreathingRing, joinLabels} from '../../../ui';
 import {styles} from './styles';
 
 const RING_TO_WINDOW_HEIGHT_RATIO = 0.27;
 /** A smaller ring, or a longer value, has no room for the display size. */
 const DISPLAY_LIMITS = {minRingSize: 200, maxValueLength: 5};
-/** The ring has a fixed size, so its label scales less than other text. */
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface TimerRingProps {
   label: string;
@@ -41,7 +39,7 @@ export function TimerRing({
         <AppText
           variant="overline"
           align="center"
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+          maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
           {label}
         </AppText>
         <AppText

@@ -3,7 +3,8 @@ import type {ReactElement, ReactNode} from 'react';
 import {useAudioPreview} from '../../../../hooks/playback/useAudioPreview';
 import {Stack} from '../../../layout';
 import {BottomSheet} from '../../../modals';
-import {IconButton, Notice, OptionRow} from '../../../ui';
+import {Notice, OptionRow} from '../../../ui';
+import {PreviewButton} from '../../player/PreviewButton';
 
 export interface PreviewOption<Id> {
   id: Id;
@@ -47,18 +48,6 @@ export function PreviewSheet<Id>({
     onSelect(id);
   }
 
-  function renderPreviewButton(name: string, audioPath: string): ReactElement {
-    const status = preview.getStatus({audioPath});
-    return (
-      <IconButton
-        icon={status === 'idle' ? 'play' : 'square'}
-        accessibilityLabel={`${status === 'idle' ? 'Preview' : 'Stop'} ${name}`}
-        isLoading={status === 'loading'}
-        onPress={() => preview.togglePreview({audioPath})}
-      />
-    );
-  }
-
   return (
     <BottomSheet
       isVisible={isVisible}
@@ -76,7 +65,15 @@ export function PreviewSheet<Id>({
             title={name}
             subtitle={description}
             isSelected={id === selectedId}
-            trailing={audioPath && renderPreviewButton(name, audioPath)}
+            trailing={
+              audioPath && (
+                <PreviewButton
+                  preview={preview}
+                  source={{audioPath}}
+                  name={name}
+                />
+              )
+            }
             onPress={() => selectOption(id)}
           />
         ))}

@@ -11,9 +11,9 @@ import type {ReactElement} from 'react';
 import {useAccountScope} from '../../../../hooks/useAccountScope';
 import {useAppNavigation} from '../../../../hooks/useAppNavigation';
 import {useDocument} from '../../../../hooks/useDocument';
-import {useIsOnline} from '../../../../hooks/useIsOnline';
 import {Screen, ScreenHeader} from '../../../layout';
-import {EmptyState, ErrorState, LoadingState, Skeleton} from '../../../ui';
+import {EmptyState, Skeleton} from '../../../ui';
+import {PendingState} from '../../app/PendingState';
 
 export interface LoadedSession {
   session: Session;
@@ -35,7 +35,6 @@ export function SessionLoader({
 }: SessionLoaderProps): ReactElement {
   const {uid} = useAccountScope();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const session = useDocument(getSessionPath(uid, sessionId), sessionSchema);
   const script = useDocument(getScriptPath(uid, sessionId), draftScriptSchema);
 
@@ -56,23 +55,13 @@ export function SessionLoader({
         />
       );
     }
-    if (!isOnline) {
-      return (
-        <EmptyState
-          icon="cloud-off"
-          title="This needs a connection"
-          message="It will open here as soon as you’re back online."
-        />
-      );
-    }
-    if (errorMessage) {
-      return <ErrorState message={errorMessage} onRetry={retryListeners} />;
-    }
     return (
-      <LoadingState onRetry={retryListeners}>
+      <PendingState
+        resource={{errorMessage, retry: retryListeners}}
+        offlineMessage="Reconnect to open this session.">
         <Skeleton shape="list" rowCount={1} />
         <Skeleton shape="text" />
-      </LoadingState>
+      </PendingState>
     );
   }
 

@@ -10,12 +10,10 @@ import {
   formatCountdown,
   formatSlotTime,
 } from '../../../../services/live/formatLive';
+import {MAX_CONSTRAINED_FONT_SCALE} from '../../../../theme';
 import {AppText, MediaRow, Touchable} from '../../../ui';
 import {getLiveArtwork} from '../getLiveArtwork';
 import {styles} from './styles';
-
-/** The countdown shares a row with the title, so it scales less than other text. */
-const MAX_COUNTDOWN_FONT_SCALE = 1.2;
 
 export function NextLiveCard(): ReactElement {
   const navigation = useAppNavigation();
@@ -56,7 +54,7 @@ export function NextLiveCard(): ReactElement {
             onPress={openLive}>
             <AppText
               variant="spoken"
-              maxFontSizeMultiplier={MAX_COUNTDOWN_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
               style={styles.digits}>
               {countdown}
             </AppText>

@@ -1,11 +1,12 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import type {ScriptLine} from '@sotto/domain/scripts';
 import type {SessionScript} from '@sotto/domain/sessions';
 import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
+import {ScreenList} from '../../../layout';
+import {StageHeading} from '../../sessions/StageHeading';
 import {ScriptRow} from './ScriptRow';
-import {styles} from './styles';
 
 const ACTIVE_LINE_VIEW_POSITION = 0.3;
 
@@ -44,27 +45,27 @@ export function ScriptList({
   }
 
   return (
-    <FlashList
+    <ScreenList
       ref={listRef}
       data={lines}
       extraData={activeIndex}
       ListHeaderComponent={header}
-      contentContainerStyle={styles.content}
-      indicatorStyle="white"
+      hasGutter={false}
+      hasFooter
       onLoad={() => setIsLoaded(true)}
       onScrollBeginDrag={() => {
         isFollowingRef.current = false;
       }}
       renderItem={({item: line, index}) => (
-        <ScriptRow
-          line={line}
-          heading={
-            line.stage === lines[index - 1]?.stage ? undefined : line.stage
-          }
-          startSec={timing?.lines[index].startSec}
-          isActive={index === activeIndex}
-          onPress={onPressLine && (() => selectLine(index))}
-        />
+        <>
+          <StageHeading lines={lines} lineIndex={index} />
+          <ScriptRow
+            line={line}
+            startSec={timing?.lines[index].startSec}
+            isActive={index === activeIndex}
+            onPress={onPressLine && (() => selectLine(index))}
+          />
+        </>
       )}
     />
   );

@@ -1,48 +1,31 @@
 import type {ReactElement} from 'react';
-import {ScrollView} from 'react-native';
 
-import {useIsOnline} from '../../../../hooks/useIsOnline';
 import type {Resource} from '../../../../hooks/useSubscription';
-import {EmptyState, ErrorState, LoadingState} from '../../../ui';
-import {styles} from './styles';
+import {ScrollArea} from '../../../layout';
+import {EmptyState, Skeleton} from '../../../ui';
+import {PendingState} from '../../app/PendingState';
 
-function renderState(
-  {data, errorMessage, retry}: Resource<unknown>,
-  isOnline: boolean,
-): ReactElement {
-  if (data === null) {
-    return (
-      <EmptyState
-        icon="scroll-text"
-        message="There’s no script for this session."
-      />
-    );
-  }
-  if (!isOnline) {
-    return (
-      <EmptyState
-        icon="cloud-off"
-        message="This script isn’t on your phone yet. Reconnect to read it."
-      />
-    );
-  }
-  return errorMessage ? (
-    <ErrorState message={errorMessage} onRetry={retry} />
-  ) : (
-    <LoadingState shape="text" onRetry={retry} />
-  );
-}
-
-/** Stands in for a script that is loading, missing or out of reach. */
+/** Shown while a script is loading, missing or unavailable offline. */
 export function ScriptPlaceholder({
   resource,
 }: {
   resource: Resource<unknown>;
 }): ReactElement {
-  const isOnline = useIsOnline();
   return (
-    <ScrollView contentContainerStyle={styles.placeholder}>
-      {renderState(resource, isOnline)}
-    </ScrollView>
+    <ScrollArea>
+      {resource.data === null ? (
+        <EmptyState
+          icon="scroll-text"
+          title="Just listen"
+          message="There’s no script for this session."
+        />
+      ) : (
+        <PendingState
+          resource={resource}
+          offlineMessage="This script isn’t on your phone yet. Reconnect to read it.">
+          <Skeleton shape="text" />
+        </PendingState>
+      )}
+    </ScrollArea>
   );
 }

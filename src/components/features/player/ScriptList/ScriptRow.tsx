@@ -9,7 +9,6 @@ import {styles} from './styles';
 
 interface ScriptRowProps {
   line: ScriptLine;
-  heading: string | undefined;
   startSec: number | undefined;
   isActive: boolean;
   onPress: (() => void) | undefined;
@@ -17,37 +16,25 @@ interface ScriptRowProps {
 
 export function ScriptRow({
   line,
-  heading,
   startSec,
   isActive,
   onPress,
 }: ScriptRowProps): ReactElement {
   return (
-    <View>
-      {heading && (
-        <AppText
-          role="heading"
-          variant="overline"
-          color="textSecondary"
-          style={styles.heading}>
-          {heading}
+    <OptionalTouchable
+      accessibilityLabel={line.line}
+      accessibilityHint="Moves the session to this line"
+      aria-selected={isActive}
+      style={[styles.row, isActive && styles.activeRow]}
+      onPress={onPress}>
+      <View style={styles.text}>
+        <HighlightedLine line={line.line} userPhrases={line.userPhrases} />
+      </View>
+      {startSec !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {formatDuration(startSec)}
         </AppText>
       )}
-      <OptionalTouchable
-        accessibilityLabel={line.line}
-        accessibilityHint="Moves the session to this line"
-        aria-selected={isActive}
-        style={[styles.row, isActive && styles.activeRow]}
-        onPress={onPress}>
-        <View style={styles.text}>
-          <HighlightedLine line={line.line} userPhrases={line.userPhrases} />
-        </View>
-        {startSec !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {formatDuration(startSec)}
-          </AppText>
-        )}
-      </OptionalTouchable>
-    </View>
+    </OptionalTouchable>
   );
 }

@@ -21,7 +21,7 @@ export function EnrollmentLoading(): ReactElement {
   if (!isOnline) {
     return (
       <Notice
-        icon="wifi-off"
+        icon="cloud-off"
         message="Your program will load when you’re back online."
       />
     );

@@ -7,15 +7,9 @@ import {useAppNavigation} from '../../../../hooks/useAppNavigation';
 import {useIsOnline} from '../../../../hooks/useIsOnline';
 import {ROUTES} from '../../../../navigation/routes';
 import {sizes} from '../../../../theme';
-import {Screen, Stack} from '../../../layout';
-import {
-  AppText,
-  BreathingRing,
-  Button,
-  Card,
-  Icon,
-  useAnnouncement,
-} from '../../../ui';
+import {Screen} from '../../../layout';
+import {AppText, Button, Card, Icon} from '../../../ui';
+import {StatusHero} from '../../app/StatusHero';
 import {EVENING_ARTWORK, getDayArtwork} from '../practiceArtwork';
 import {RecentDays} from '../RecentDays';
 
@@ -57,7 +51,6 @@ export function PracticeComplete({
   const isOnline = useIsOnline();
   const {current} = useStreak();
   const {title, message} = describeCompletion(dayNumber);
-  useAnnouncement(title);
   return (
     <Screen
       artwork={dayNumber === null ? EVENING_ARTWORK : getDayArtwork(dayNumber)}
@@ -73,21 +66,15 @@ export function PracticeComplete({
           <Button label="Done" onPress={() => navigation.popToTop()} />
         )
       }>
-      <Stack flex={1} gap="xxl" align="center" justify="center">
-        <BreathingRing size={sizes.ring}>
-          <Icon name="check" size={sizes.iconExtraLarge} />
-        </BreathingRing>
-        <Stack gap="sm">
-          <AppText variant="title" role="heading" align="center">
-            {title}
-          </AppText>
-          <AppText variant="bodyLarge" color="textSecondary" align="center">
-            {isOnline
-              ? message
-              : 'It’s kept on this phone, and will sync when you’re back online.'}
-          </AppText>
-        </Stack>
-      </Stack>
+      <StatusHero
+        title={title}
+        message={
+          isOnline
+            ? message
+            : 'It’s kept on this phone, and will sync when you’re back online.'
+        }>
+        <Icon name="check" size={sizes.touchTarget} />
+      </StatusHero>
       <Card>
         <AppText variant="overline" color="highlight" align="center">
           {current}-day streak

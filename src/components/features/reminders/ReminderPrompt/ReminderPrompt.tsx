@@ -7,7 +7,7 @@ import {formatTime} from '../../../../services/format/formatTime';
 import {remindersSlice} from '../../../../store/capsule/remindersSlice';
 import {useAppDispatch, useAppSelector} from '../../../../store/typedHooks';
 import {PickerSheet} from '../../../modals';
-import {Notice} from '../../../ui';
+import {ErrorNotice, Notice} from '../../../ui';
 import {PermissionNotice} from '../PermissionNotice';
 import {PromptCard} from '../PromptCard';
 
@@ -52,9 +52,7 @@ export function ReminderPrompt(): ReactElement | null {
           dispatch(remindersSlice.actions.dismissPracticePrompt())
         }
       />
-      {save.errorMessage ? (
-        <Notice variant="error" message={save.errorMessage} />
-      ) : null}
+      <ErrorNotice message={save.errorMessage} />
       <PickerSheet
         isVisible={isPicking}
         title="Remind me at"

@@ -9,7 +9,7 @@ import type {ReactElement} from 'react';
 import {useToast} from '../../../../hooks/useToast';
 import {Stack} from '../../../layout';
 import {BottomSheet} from '../../../modals';
-import {Button, Notice, OptionRow, TextField} from '../../../ui';
+import {Button, ErrorNotice, OptionRow, TextField} from '../../../ui';
 import {useReportForm} from './useReportForm';
 
 const REASON_LABELS: Record<ReportReason, string> = {
@@ -35,9 +35,7 @@ export function ReportSheet({target, onClose}: ReportSheetProps): ReactElement {
 
   const footer = (
     <>
-      {submission.errorMessage && (
-        <Notice variant="error" message={submission.errorMessage} />
-      )}
+      <ErrorNotice message={submission.errorMessage} />
       <Button
         label="Send report"
         isDisabled={form.reason === null || form.commentError !== null}

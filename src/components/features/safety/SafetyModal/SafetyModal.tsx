@@ -2,15 +2,17 @@ import type {SafetyResult} from '@sotto/domain/safety';
 import {type ReactElement, useState} from 'react';
 import {Keyboard, Modal} from 'react-native';
 
+import {sizes} from '../../../../theme';
 import {Screen, ScreenHeader} from '../../../layout';
 import {
   createSheetQueue,
   SheetQueueContext,
 } from '../../../modals/BottomSheet/sheetQueue';
 import {useSheetPresentation} from '../../../modals/BottomSheet/useSheetPresentation';
-import {AppText, Button, Card} from '../../../ui';
+import {AppText, Button, Card, Icon} from '../../../ui';
+import {StatusHero} from '../../app/StatusHero';
 import {CrisisLines} from '../CrisisLines';
-import {SAFETY_ARTWORK, SafetyIntro} from '../SafetyIntro';
+import {SAFETY_ARTWORK} from '../safetyArtwork';
 import {SAFETY_MESSAGES} from './safetyMessages';
 
 interface SafetyModalProps {
@@ -65,7 +67,9 @@ export function SafetyModal({
           artwork={SAFETY_ARTWORK}
           header={<ScreenHeader backVariant="close" onBack={onEdit} />}
           footer={footer}>
-          <SafetyIntro icon={messages.icon} title={title} body={body} />
+          <StatusHero title={title} message={body} size="small">
+            <Icon name={messages.icon} size={sizes.iconExtraLarge} />
+          </StatusHero>
           {result.safetyCategory === 'self_harm' && <CrisisLines />}
           {lineText ? (
             <Card gap="xs">

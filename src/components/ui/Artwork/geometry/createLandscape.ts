@@ -23,6 +23,8 @@ import {
 const CANVAS_WIDTH = 400;
 const HORIZON_FRACTION = 0.52;
 const HERO_HORIZON_FRACTION = 0.4;
+/** A brighter star beside a word reads as punctuation. */
+const MAX_STAR_OPACITY_UNDER_TEXT = 0.35;
 
 const DENSITIES: Record<ArtworkDetail, number> = {
   thumbnail: 0.25,
@@ -87,7 +89,11 @@ export function createLandscape(options: LandscapeOptions): Landscape {
     scene === 'aurora'
       ? createAuroraSky(canvas, createRandom(`${seed}/aurora`))
       : [];
-  const stars = createStars(canvas, createRandom(`${seed}/stars`));
+  const stars = createStars(
+    canvas,
+    createRandom(`${seed}/stars`),
+    scrim ? MAX_STAR_OPACITY_UNDER_TEXT : 1,
+  );
   const ground = SCENE_FACTORIES[scene](
     canvas,
     createRandom(`${seed}/ground`),

@@ -37,7 +37,11 @@ export function createSky(canvas: Canvas): Shape {
 }
 
 /** One path for each brightness class, to keep the number of native views low. */
-export function createStars(canvas: Canvas, random: Random): Shape[] {
+export function createStars(
+  canvas: Canvas,
+  random: Random,
+  maxOpacity: number,
+): Shape[] {
   return STAR_CLASSES.map(({maxCount, radius, opacity}) => {
     // A smaller picture needs relatively larger stars for them to show.
     const scaledRadius =
@@ -52,7 +56,11 @@ export function createStars(canvas: Canvas, random: Random): Shape[] {
         return createEllipsePath(center, scaledRadius, scaledRadius);
       },
     );
-    return {path: paths.join(''), fill: canvas.palette.disc, opacity};
+    return {
+      path: paths.join(''),
+      fill: canvas.palette.disc,
+      opacity: Math.min(opacity, maxOpacity),
+    };
   }).filter(shape => shape.path !== '');
 }
 

@@ -2,12 +2,15 @@ import type {SessionScript} from '@sotto/domain/sessions';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {SpokenLine} from '../../../../components/features/player/SpokenLine';
 import {AppText, BreathingRing} from '../../../../components/ui';
 import {useLineIndex} from '../../../../hooks/playback/useLineIndex';
 import {usePlaybackState} from '../../../../hooks/playback/usePlaybackState';
 import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
-import {SpokenLine} from '../../../../components/features/player/SpokenLine';
 import {styles} from './styles';
+
+/** The subliminal controls take the height that a full-size ring needs for its halo. */
+const SUBLIMINAL_RING_SCALE = 0.9;
 
 interface RingCaptionProps {
   script: SessionScript | null;
@@ -26,14 +29,16 @@ export function RingCaption({
 
   if (isSubliminal) {
     const affirmation = (
-      <SpokenLine line={line} rowCount={2} maxLargeCharacterCount={60} />
+      <SpokenLine line={line} rowCount={2} maxLargeCharacterCount={48} />
     );
     return (
-      <View style={styles.container}>
+      <View style={[styles.container, !isCompact && styles.haloClearance]}>
         {isCompact ? (
           affirmation
         ) : (
-          <BreathingRing size={illustrationHeight} isActive={isPlaying}>
+          <BreathingRing
+            size={illustrationHeight * SUBLIMINAL_RING_SCALE}
+            isActive={isPlaying}>
             {affirmation}
           </BreathingRing>
         )}

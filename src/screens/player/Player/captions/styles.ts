@@ -10,5 +10,6 @@ export const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingTop: spacing.sm,
   },
+  haloClearance: {paddingTop: spacing.xxl},
   ring: {flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg},
 });

@@ -1,10 +1,10 @@
 import type {ComponentProps, ReactElement} from 'react';
 
-import {IconButton} from '../../../components/ui';
-import type {AudioPreview} from '../../../hooks/playback/useAudioPreview';
-import type {SoundSource} from '../../../services/playback/loadSound';
+import type {AudioPreview} from '../../../../hooks/playback/useAudioPreview';
+import type {SoundSource} from '../../../../services/playback/loadSound';
+import {IconButton} from '../../../ui';
 
-interface PlaybackButtonProps extends Pick<
+interface PreviewButtonProps extends Pick<
   ComponentProps<typeof IconButton>,
   'size' | 'variant'
 > {
@@ -14,12 +14,12 @@ interface PlaybackButtonProps extends Pick<
   name: string;
 }
 
-export function PlaybackButton({
+export function PreviewButton({
   preview,
   source,
   name,
   ...buttonProps
-}: PlaybackButtonProps): ReactElement {
+}: PreviewButtonProps): ReactElement {
   const status = preview.getStatus(source);
   return (
     <IconButton

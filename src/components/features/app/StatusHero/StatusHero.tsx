@@ -1,9 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useWindowDimensions} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
-import {Stack} from '../../../components/layout';
-import {AppText, BreathingRing, useAnnouncement} from '../../../components/ui';
-import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
+import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
+import {AppText, BreathingRing, useAnnouncement} from '../../../ui';
 import {styles} from './styles';
 
 const RING_TO_WINDOW_HEIGHT_RATIOS = {small: 0.13, large: 0.2};
@@ -17,6 +16,7 @@ interface StatusHeroProps {
   children: ReactNode;
 }
 
+/** Shows and announces a status, centered in the height that the other content leaves. */
 export function StatusHero({
   title,
   message,
@@ -26,17 +26,16 @@ export function StatusHero({
   const {height} = useWindowDimensions();
   const {isCompact} = usePlayerLayout();
   useAnnouncement(title);
+
   return (
-    <Stack justify="center" gap="sm" style={styles.grow}>
+    <View style={styles.hero}>
       {(size === 'large' || !isCompact) && (
-        <Stack
-          align="center"
-          style={isCompact ? styles.compactRing : styles.ring}>
+        <View style={isCompact ? styles.compactRing : styles.ring}>
           <BreathingRing
             size={Math.round(height * RING_TO_WINDOW_HEIGHT_RATIOS[size])}>
             {children}
           </BreathingRing>
-        </Stack>
+        </View>
       )}
       <AppText variant={isCompact ? 'heading' : 'title'} align="center">
         {title}
@@ -46,6 +45,6 @@ export function StatusHero({
           {message}
         </AppText>
       ) : null}
-    </Stack>
+    </View>
   );
 }

@@ -2,30 +2,26 @@ import type {ReactElement, ReactNode} from 'react';
 
 import {useIsOnline} from '../../../../hooks/useIsOnline';
 import type {Resource} from '../../../../hooks/useSubscription';
-import {EmptyState, ErrorState, LoadingState} from '../../../ui';
+import {ErrorState, LoadingState} from '../../../ui';
+import {OfflineState} from '../OfflineState';
 
-interface CatalogPendingProps {
-  resource: Resource<unknown>;
+interface PendingStateProps {
+  resource: Pick<Resource<unknown>, 'errorMessage' | 'retry'>;
   offlineMessage: string;
-  /** The skeleton. */
-  children: ReactNode;
+  /** The skeleton. The default is a list. */
+  children?: ReactNode;
 }
 
-/** The offline, error or loading state of a list that has never been read. */
-export function CatalogPending({
+/** The offline, error or loading state of a `resource` that has no data to show. */
+export function PendingState({
   resource: {errorMessage, retry},
   offlineMessage,
   children,
-}: CatalogPendingProps): ReactElement {
+}: PendingStateProps): ReactElement {
   const isOnline = useIsOnline();
+
   if (!isOnline) {
-    return (
-      <EmptyState
-        icon="cloud-off"
-        title="No connection"
-        message={offlineMessage}
-      />
-    );
+    return <OfflineState message={offlineMessage} />;
   }
   if (errorMessage) {
     return <ErrorState message={errorMessage} onRetry={retry} />;

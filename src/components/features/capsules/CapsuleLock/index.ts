@@ -1,1 +1,0 @@
-export {CapsuleLock} from './CapsuleLock';

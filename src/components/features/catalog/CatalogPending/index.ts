@@ -1,1 +1,0 @@
-export {CatalogPending} from './CatalogPending';

@@ -1,1 +1,0 @@
-export {JournalLock} from './JournalLock';

@@ -1,0 +1,2 @@
+export * from './ScrollArea';
+export * from './useScrollEdges';
