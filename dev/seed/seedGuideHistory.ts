@@ -36,10 +36,10 @@ const CONVERSATIONS = [
 ];
 
 /** Runs `messages` through the real engine, without counting or charging them. */
-async function seedConversation(
+export async function seedConversation(
   uid: string,
   messages: string[],
-  ageMs: number,
+  ageMs = 0,
 ): Promise<void> {
   const nowMs = (await getDevNow()) - ageMs;
   const context = {

@@ -1,6 +1,7 @@
 import {
   type deleteConversationContract,
   getConversationPath,
+  getMessagesPath,
 } from '@sotto/domain/guide';
 import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
 import {getFirestore} from 'firebase-admin/firestore';
@@ -35,6 +36,13 @@ export async function deleteConversation(
     transaction.delete(getReference(getDialoguePath(uid, conversationId)));
   });
   await services.fileStore.deleteFiles(conversationPath);
-  await getFirestore().recursiveDelete(getReference(conversationPath));
+  const messages = await getFirestore()
+    .collection(getMessagesPath(uid, conversationId))
+    .select()
+    .get();
+  // One commit, because recursiveDelete sends 20 deletes a request and throttles them.
+  const batch = getFirestore().batch();
+  messages.forEach(({ref}) => batch.delete(ref));
+  await batch.delete(getReference(conversationPath)).commit();
   return {};
 }
