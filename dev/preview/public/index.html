@@ -27,6 +27,7 @@
         frame.src = `/index.html${window.location.search}`;
         document.getElementById('app').append(frame);
       } else {
+        document.getElementById('dev-drawer').hidden = window !== window.parent;
         const script = document.createElement('script');
         script.src = '/app.js';
         document.body.append(script);
