@@ -1,11 +1,11 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
 import type {DateTimePickerProps} from '../../../device/views';
 import {useDeviceServices} from '../../../hooks/useDeviceServices';
 import {Button} from '../../ui/Button';
-import {BottomSheet, type BaseSheetProps} from '../BottomSheet';
+import {type BaseSheetProps, BottomSheet} from '../BottomSheet';
 
-export type PickerOptions = Pick<
+type PickerOptions = Pick<
   DateTimePickerProps,
   'mode' | 'value' | 'minimumDate' | 'maximumDate'
 >;

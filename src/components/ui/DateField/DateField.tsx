@@ -1,15 +1,23 @@
 import type {LocalDate} from '@sotto/domain/schemas';
 import moment from 'moment';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
+import {Keyboard} from 'react-native';
 
-import {PickerField, type BasePickerFieldProps} from '../PickerField';
+import {PickerSheet} from '../../modals/PickerSheet';
+import {AppText} from '../AppText';
+import {type BaseFieldProps, Field, inputFrameStyles} from '../Field';
+import {Icon} from '../Icon';
+import {joinLabels, Touchable} from '../Touchable';
+import {styles} from './styles';
 
-interface DateFieldProps extends BasePickerFieldProps {
+interface DateFieldProps extends BaseFieldProps {
   value: LocalDate | null;
   /** Where the picker opens while `value` is null. */
   initialDate: LocalDate;
   minimumDate?: LocalDate;
   maximumDate?: LocalDate;
+  placeholder?: string;
+  onChange: (value: LocalDate) => void;
 }
 
 export function DateField({
@@ -17,18 +25,46 @@ export function DateField({
   initialDate,
   minimumDate,
   maximumDate,
+  placeholder = 'Choose a date',
+  onChange,
   ...fieldProps
 }: DateFieldProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const formattedValue = value ? moment.utc(value).format('LL') : undefined;
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
-    <PickerField
-      {...fieldProps}
-      formattedValue={value ? moment.utc(value).format('LL') : undefined}
-      pickerOptions={{
-        mode: 'date',
-        value: value ?? initialDate,
-        minimumDate,
-        maximumDate,
-      }}
-    />
+    <Field {...fieldProps}>
+      <Touchable
+        accessibilityLabel={joinLabels(fieldProps.label, formattedValue)}
+        style={[
+          inputFrameStyles.frame,
+          styles.pill,
+          Boolean(fieldProps.error) && inputFrameStyles.invalid,
+        ]}
+        onPress={openPicker}>
+        <AppText
+          variant="bodyLarge"
+          color={formattedValue ? 'text' : 'textSecondary'}
+          style={styles.value}>
+          {formattedValue ?? placeholder}
+        </AppText>
+        <Icon name="calendar" />
+      </Touchable>
+      <PickerSheet
+        mode="date"
+        value={value ?? initialDate}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+        isVisible={isOpen}
+        title={fieldProps.label}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </Field>
   );
 }

@@ -24,15 +24,12 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Eye from 'lucide-react-native/icons/eye';
 import Feather from 'lucide-react-native/icons/feather';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Flame from 'lucide-react-native/icons/flame';
 import Gift from 'lucide-react-native/icons/gift';
 import Globe from 'lucide-react-native/icons/globe';
-import Hand from 'lucide-react-native/icons/hand';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
@@ -41,20 +38,15 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
 import Info from 'lucide-react-native/icons/info';
 import Layers from 'lucide-react-native/icons/layers';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Library from 'lucide-react-native/icons/library-big';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
-import MailOpen from 'lucide-react-native/icons/mail-open';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Music from 'lucide-react-native/icons/music';
@@ -69,26 +61,19 @@ import Radio from 'lucide-react-native/icons/radio';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Route from 'lucide-react-native/icons/route';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
-import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Square from 'lucide-react-native/icons/square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Target from 'lucide-react-native/icons/target';
-import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Trophy from 'lucide-react-native/icons/trophy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
@@ -127,15 +112,12 @@ export const ICONS = {
   download: Download,
   ellipsis: Ellipsis,
   'external-link': ExternalLink,
-  eye: Eye,
   feather: Feather,
   'file-text': FileText,
   flag: Flag,
   flame: Flame,
   gift: Gift,
   globe: Globe,
-  hand: Hand,
-  'hard-drive': HardDrive,
   headphones: Headphones,
   heart: Heart,
   'heart-handshake': HeartHandshake,
@@ -144,20 +126,15 @@ export const ICONS = {
   house: House,
   info: Info,
   layers: Layers,
-  'layout-grid': LayoutGrid,
   leaf: Leaf,
   library: Library,
   'life-buoy': LifeBuoy,
-  list: List,
   lock: Lock,
-  'lock-open': LockOpen,
   'log-out': LogOut,
   mail: Mail,
-  'mail-open': MailOpen,
   'message-circle': MessageCircle,
   mic: Mic,
   'mic-off': MicOff,
-  minus: Minus,
   moon: Moon,
   'moon-star': MoonStar,
   music: Music,
@@ -172,26 +149,19 @@ export const ICONS = {
   'refresh-cw': RefreshCw,
   repeat: Repeat,
   'rotate-ccw': RotateCcw,
-  'rotate-cw': RotateCw,
   route: Route,
   'scroll-text': ScrollText,
   search: Search,
-  send: Send,
   settings: Settings,
   'shield-check': ShieldCheck,
   shuffle: Shuffle,
   'sliders-horizontal': SlidersHorizontal,
-  smartphone: Smartphone,
   sparkles: Sparkles,
   square: Square,
   'square-pen': SquarePen,
-  sun: Sun,
   sunrise: Sunrise,
   target: Target,
-  timer: Timer,
   trash: Trash,
-  'triangle-alert': TriangleAlert,
-  trophy: Trophy,
   'undo-2': Undo2,
   user: User,
   users: Users,
