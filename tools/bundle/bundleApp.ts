@@ -41,7 +41,15 @@ export async function bundleApp(platform: 'ios' | 'android'): Promise<string> {
     require.resolve(
       `hermes-compiler/hermesc/${HERMES_COMPILERS[process.platform]}`,
     ),
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
+    [
+      '-emit-binary',
+      '-O',
+      '-w',
+      '-output-source-map',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ],
   );
   return bytecodePath;
 }
