@@ -54,7 +54,7 @@ const MAX_FONT_SCALE = 2;
 /** Above this size, a word of ten letters is wider than the smallest phone. */
 const MAX_SCALED_FONT_SIZE = 42;
 
-/** For text in a shape that cannot grow: a ring, a day's circle, a tab. */
+/** For text in a shape that cannot grow: a ring, a circle, a bar. */
 export const MAX_CONSTRAINED_FONT_SCALE = 1.3;
 
 /** Text doubles, except that large variants grow less, as the system's own titles do. */

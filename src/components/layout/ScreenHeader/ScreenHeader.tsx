@@ -1,6 +1,7 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {View} from 'react-native';
 
+import {MAX_CONSTRAINED_FONT_SCALE} from '../../../theme';
 import {AppText} from '../../ui/AppText';
 import {IconButton} from '../../ui/IconButton';
 import {styles} from './styles';
@@ -37,6 +38,7 @@ export function ScreenHeader({
         <AppText
           variant="subheading"
           align="center"
+          maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
           numberOfLines={2}
           style={styles.title}>
           {title}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {type ColorName, colors} from '../../../theme';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
@@ -41,6 +42,8 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
+  // A large label needs the width of the icon.
+  const isIconShown = !useIsLargeText() && !isLoading;
   // The label can say why the button is disabled, so it must stay legible.
   const isInset = isDisabled && variant !== 'quiet';
   const color = isInset ? 'textSecondary' : CONTENT_COLORS[variant];
@@ -58,7 +61,7 @@ export function Button({
       ]}
       {...touchableProps}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} color={color} />}
+      {icon && isIconShown && <Icon name={icon} color={color} />}
       <AppText
         variant={isSmall ? 'labelSmall' : 'button'}
         color={color}

@@ -1,16 +1,17 @@
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {AppText} from '../AppText';
 import {Artwork, type ArtworkSource} from '../Artwork';
 import {Button, type ButtonAction} from '../Button';
 import {Icon, type IconName} from '../Icon';
 import {styles} from './styles';
 
-const ARTWORK_TO_WINDOW_HEIGHT_RATIO = 0.2;
+const ARTWORK_TO_WINDOW_HEIGHT_RATIOS = {regularText: 0.2, largeText: 0.14};
 
 interface EmptyStateProps {
-  title?: string;
+  title: string;
   message: string;
   artwork?: ArtworkSource;
   icon?: IconName;
@@ -24,9 +25,11 @@ export function EmptyState({
   icon,
   action,
 }: EmptyStateProps): ReactElement {
-  const size = Math.round(
-    useWindowDimensions().height * ARTWORK_TO_WINDOW_HEIGHT_RATIO,
-  );
+  const ratio =
+    ARTWORK_TO_WINDOW_HEIGHT_RATIOS[
+      useIsLargeText() ? 'largeText' : 'regularText'
+    ];
+  const size = Math.round(useWindowDimensions().height * ratio);
   return (
     <View style={styles.container}>
       <View style={styles.halo}>

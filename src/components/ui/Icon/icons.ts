@@ -80,7 +80,6 @@ import Users from 'lucide-react-native/icons/users';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import Waves from 'lucide-react-native/icons/waves';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wind from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
 
@@ -168,7 +167,6 @@ export const ICONS = {
   'volume-2': Volume2,
   'volume-x': VolumeX,
   waves: Waves,
-  'wifi-off': WifiOff,
   wind: Wind,
   x: X,
 };

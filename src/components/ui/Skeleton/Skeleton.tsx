@@ -8,7 +8,7 @@ import {styles} from './styles';
 
 const SHAPES = {
   list: {
-    defaultCount: 5,
+    defaultCount: 7,
     element: (
       <>
         <View style={[styles.block, styles.thumbnail]} />
@@ -23,6 +23,11 @@ const SHAPES = {
     defaultCount: 2,
     element: <View style={[styles.block, styles.cover]} />,
   },
+  largeCard: {
+    defaultCount: 1,
+    element: <View style={[styles.block, styles.cover, styles.largeCover]} />,
+  },
+  ring: {defaultCount: 1, element: <View style={styles.ring} />},
   grid: {
     defaultCount: 2,
     element: (

@@ -4,7 +4,12 @@ import {colors, radii, sizes, spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
   rows: {gap: spacing.lg},
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
   block: {backgroundColor: colors.divider},
   thumbnail: {
     width: sizes.thumbnailLarge,
@@ -12,6 +17,15 @@ export const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
   },
   cover: {flex: 1, height: sizes.cover, borderRadius: radii.cover},
+  largeCover: {height: sizes.coverLarge},
+  ring: {
+    width: sizes.ringLarge,
+    height: sizes.ringLarge,
+    marginVertical: spacing.xxl,
+    borderRadius: radii.pill,
+    borderWidth: sizes.ringStroke,
+    borderColor: colors.divider,
+  },
   lines: {flex: 1, gap: spacing.md, paddingVertical: spacing.sm},
   line: {height: spacing.md, borderRadius: radii.pill},
   longLine: {width: '72%'},

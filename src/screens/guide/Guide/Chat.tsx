@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 
+import {PendingState} from '../../../components/features/app/PendingState';
 import {MembershipLock} from '../../../components/features/membership/MembershipLock';
-import {Screen} from '../../../components/layout';
-import {EmptyState, ErrorState, LoadingState} from '../../../components/ui';
+import {Screen, ScrollArea} from '../../../components/layout';
+import {Skeleton} from '../../../components/ui';
 import {useMembership} from '../../../hooks/account/useMembership';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {ChatFooter} from './ChatFooter';
@@ -25,25 +26,22 @@ function ChatBody({
   chat: ChatState;
 }): ReactElement {
   const isOnline = useIsOnline();
-  const {data, errorMessage, retry} = chat.messages;
-  if (errorMessage) {
-    return <ErrorState message={errorMessage} onRetry={retry} />;
-  }
-  if (data?.length || chat.outbox.unsentText !== null) {
+  const {data, errorMessage} = chat.messages;
+
+  if (!errorMessage && (data?.length || chat.outbox.unsentText !== null)) {
     return <MessageList conversationId={conversationId} chat={chat} />;
   }
-  if (!isOnline) {
-    return (
-      <EmptyState
-        icon="wifi-off"
-        message="The guide needs a connection. Anything you write is kept until you’re back online."
-      />
-    );
+  if (!errorMessage && data && isOnline) {
+    return <Introduction onSend={chat.sendSuggestion} />;
   }
-  return data ? (
-    <Introduction onSend={chat.sendSuggestion} />
-  ) : (
-    <LoadingState shape="text" onRetry={retry} />
+  return (
+    <ScrollArea hasFooter>
+      <PendingState
+        resource={chat.messages}
+        offlineMessage="The guide needs a connection. Anything you write is kept until you’re back online.">
+        <Skeleton shape="text" />
+      </PendingState>
+    </ScrollArea>
   );
 }
 
@@ -56,6 +54,7 @@ export function Chat({conversationId, lastMessage}: ChatProps): ReactElement {
   return (
     <Screen
       isScrollable={isLocked}
+      hasGutter={isLocked}
       header={
         <ChatHeader
           conversationId={conversationId}

@@ -1,8 +1,7 @@
 import {MESSAGES_PER_CREDIT} from '@sotto/domain/credits';
 import type {ReactElement} from 'react';
-import {ScrollView} from 'react-native';
 
-import {Row, Stack} from '../../../components/layout';
+import {Row, ScrollArea, Stack} from '../../../components/layout';
 import {AppText, Card, EmptyState, Icon} from '../../../components/ui';
 import {useProfile} from '../../../hooks/account/useProfile';
 import {styles} from './styles';
@@ -16,10 +15,7 @@ export function Introduction({
 }): ReactElement {
   const {focus} = useProfile();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.introduction}>
+    <ScrollArea hasFooter contentStyle={styles.introduction}>
       <EmptyState
         artwork={{modality: 'hypnosis', seed: 'guide', scene: 'lake'}}
         icon="message-circle"
@@ -43,6 +39,6 @@ export function Introduction({
       <AppText variant="caption" color="textSecondary" align="center">
         Not therapy. Every {MESSAGES_PER_CREDIT} messages use 1 credit.
       </AppText>
-    </ScrollView>
+    </ScrollArea>
   );
 }

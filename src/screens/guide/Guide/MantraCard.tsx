@@ -1,7 +1,7 @@
 import {createAffirmation, MAX_AFFIRMATION_COUNT} from '@sotto/domain/account';
 import type {ReactElement} from 'react';
 
-import {AppText, Button, Card, Notice} from '../../../components/ui';
+import {AppText, Button, Card, ErrorNotice} from '../../../components/ui';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useAction} from '../../../hooks/useAction';
 import {useToast} from '../../../hooks/useToast';
@@ -39,9 +39,7 @@ export function MantraCard({messageId, mantra}: MantraCardProps): ReactElement {
       <AppText variant="spoken" align="center">
         {mantra}
       </AppText>
-      {saving.errorMessage && (
-        <Notice variant="error" message={saving.errorMessage} />
-      )}
+      <ErrorNotice message={saving.errorMessage} />
       <Button
         isSmall
         variant="tonal"

@@ -1,6 +1,7 @@
 import type {Message} from '@sotto/domain/guide';
 import {type ReactElement, useEffect, useRef, useState} from 'react';
-import {FlatList} from 'react-native';
+import {FlatList, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {ReportSheet} from '../../../components/features/safety/ReportSheet';
 import {ActionSheet} from '../../../components/modals';
@@ -20,6 +21,7 @@ export function MessageList({
   chat,
 }: MessageListProps): ReactElement {
   const {messages, outbox, speech} = chat;
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<Message>>(null);
   const [sheetName, setSheetName] = useState<'menu' | 'report' | null>(null);
   const [messageId, setMessageId] = useState('');
@@ -28,9 +30,9 @@ export function MessageList({
   useAnnouncement(messages.data?.[0]?.text);
   useEffect(() => {
     if (outbox.isSending) {
-      listRef.current?.scrollToOffset({offset: 0});
+      listRef.current?.scrollToOffset({offset: 0, animated: !isMotionReduced});
     }
-  }, [outbox.isSending]);
+  }, [outbox.isSending, isMotionReduced]);
 
   function renderMessage({item: message}: {item: Message}): ReactElement {
     if (message.role === 'user') {
@@ -50,7 +52,7 @@ export function MessageList({
   }
 
   return (
-    <>
+    <View style={styles.list}>
       {/* Inverted, so that the newest message stays above the keyboard as the list shrinks. */}
       <FlatList
         ref={listRef}
@@ -69,7 +71,6 @@ export function MessageList({
         }
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
-        style={styles.list}
         contentContainerStyle={styles.listContent}
       />
       <ActionSheet
@@ -97,6 +98,6 @@ export function MessageList({
         }
         onClose={closeSheet}
       />
-    </>
+    </View>
   );
 }

@@ -6,7 +6,7 @@ import {
 import {type ReactElement, useState} from 'react';
 
 import {Row} from '../../../components/layout';
-import {Button, Notice} from '../../../components/ui';
+import {Button, ErrorNotice} from '../../../components/ui';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useAction} from '../../../hooks/useAction';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -54,9 +54,7 @@ export function ProposalActions(messageKey: MessageKey): ReactElement {
 
   return (
     <>
-      {submission.errorMessage && (
-        <Notice variant="error" message={submission.errorMessage} />
-      )}
+      <ErrorNotice message={submission.errorMessage} />
       <Row gap="sm" isWrapping>
         {renderButton('Decline')}
         {renderButton('Approve')}

@@ -41,7 +41,11 @@ export function RecordingBar({
             color="textSecondary"
           />
         )}
-        <AppText variant="bodySmall" color="textSecondary" numberOfLines={1}>
+        <AppText
+          variant="bodySmall"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.recordingHintText}>
           {isHeld ? 'Slide to cancel' : 'Listening'}
         </AppText>
       </View>

@@ -3,14 +3,9 @@ import {View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {Row, Stack} from '../../../components/layout';
-import {
-  AppText,
-  Chip,
-  useAnnouncement,
-  useOscillation,
-} from '../../../components/ui';
-import {motion, opacities} from '../../../theme';
+import {AppText, Chip, useAnnouncement} from '../../../components/ui';
 import {styles} from './styles';
+import {TypingIndicator} from './TypingIndicator';
 import type {Outbox} from './useOutbox';
 
 interface UnsentMessageProps {
@@ -25,26 +20,6 @@ export function UserBubble({text}: {text: string}): ReactElement {
       <AppText color="textOnPrimary" aria-label={`You: ${text}`}>
         {text}
       </AppText>
-    </View>
-  );
-}
-
-function TypingIndicator(): ReactElement {
-  const phase = useOscillation(motion.fadeMs);
-  const pulseStyle = useAnimatedStyle(() => ({
-    opacity: 1 - phase.get() * opacities.pressed,
-  }));
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="The guide is replying"
-      style={[styles.bubble, styles.guideBubble]}>
-      <Animated.View style={[styles.typingDots, pulseStyle]}>
-        <View style={styles.dot} />
-        <View style={styles.dot} />
-        <View style={styles.dot} />
-      </Animated.View>
     </View>
   );
 }

@@ -4,8 +4,12 @@ import {colors, radii, sizes, spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
   fill: {flex: 1},
-  introduction: {flexGrow: 1, gap: spacing.md},
-  list: {marginHorizontal: -spacing.gutter},
+  introduction: {gap: spacing.md},
+  list: {
+    flex: 1,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.divider,
+  },
   listContent: {gap: spacing.md, paddingHorizontal: spacing.gutter},
 
   bubble: {
@@ -18,7 +22,9 @@ export const styles = StyleSheet.create({
   guideBubble: {
     alignSelf: 'flex-start',
     borderBottomLeftRadius: radii.small,
-    backgroundColor: colors.control,
+    borderWidth: sizes.hairline,
+    borderColor: colors.surfaceBorder,
+    backgroundColor: colors.surface,
   },
   userBubble: {
     alignSelf: 'flex-end',
@@ -74,6 +80,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   levelDot: {backgroundColor: colors.accent},
+  recordingHintText: {flexShrink: 1},
   recordingHint: {
     flex: 1,
     flexDirection: 'row',

@@ -1,19 +1,13 @@
-import {FlashList} from '@shopify/flash-list';
 import {conversationSchema} from '@sotto/domain/guide';
 import {getUserPath} from '@sotto/domain/paths';
 import {collection, orderBy, query} from 'firebase/firestore';
 import {type ReactElement, useMemo, useState} from 'react';
 
+import {PendingState} from '../../../components/features/app/PendingState';
 import {DeleteConversationSheet} from '../../../components/features/guide/DeleteConversationSheet';
-import {Screen, ScreenHeader} from '../../../components/layout';
-import {
-  EmptyState,
-  ErrorState,
-  IconButton,
-  LoadingState,
-} from '../../../components/ui';
+import {Screen, ScreenHeader, ScreenList} from '../../../components/layout';
+import {EmptyState, ErrorNotice, IconButton} from '../../../components/ui';
 import {useAccountScope} from '../../../hooks/useAccountScope';
-import {useIsOnline} from '../../../hooks/useIsOnline';
 import {usePagedQuery} from '../../../hooks/usePagedQuery';
 import {ROUTES, type ScreenProps} from '../../../navigation/routes';
 import {createId} from '../../../services/createId';
@@ -23,7 +17,6 @@ export function GuideHistory({
   navigation,
 }: ScreenProps<'GuideHistory'>): ReactElement {
   const {firebase, uid} = useAccountScope();
-  const isOnline = useIsOnline();
   const [deletingId, setDeletingId] = useState<string | null>(null);
   const conversationsQuery = useMemo(
     () =>
@@ -33,66 +26,34 @@ export function GuideHistory({
       ),
     [firebase, uid],
   );
-  const {data, errorMessage, retry, loadNextPage} = usePagedQuery(
-    conversationsQuery,
-    conversationSchema,
-  );
+  const conversations = usePagedQuery(conversationsQuery, conversationSchema);
 
   function openConversation(conversationId: string): void {
     navigation.popTo(ROUTES.GUIDE, {conversationId});
   }
 
-  function renderContent(): ReactElement {
-    if (errorMessage) {
-      return <ErrorState message={errorMessage} onRetry={retry} />;
-    }
-    if (data === undefined) {
-      return isOnline ? (
-        <LoadingState shape="list" onRetry={retry} />
-      ) : (
-        <EmptyState
-          icon="wifi-off"
-          message="Your conversations will load when you’re back online."
-        />
-      );
-    }
-    if (data.length === 0) {
-      return (
-        <EmptyState
-          artwork={{
-            modality: 'hypnosis',
-            seed: 'conversations',
-            scene: 'pines',
-          }}
-          icon="message-circle"
-          message="Your conversations with the guide will be kept here."
-          action={{
-            label: 'Start a conversation',
-            onPress: () => openConversation(createId()),
-          }}
-        />
-      );
-    }
-    return (
-      <FlashList
-        data={data}
-        keyExtractor={({id}) => id}
-        renderItem={({item}) => (
-          <ConversationRow
-            conversation={item}
-            onOpen={() => openConversation(item.id)}
-            onDelete={() => setDeletingId(item.id)}
-          />
-        )}
-        onEndReached={loadNextPage}
-        showsVerticalScrollIndicator={false}
-      />
-    );
-  }
+  const placeholder = conversations.data ? (
+    <EmptyState
+      artwork={{modality: 'hypnosis', seed: 'conversations', scene: 'pines'}}
+      icon="message-circle"
+      title="Nothing said yet"
+      message="Your conversations with the guide will be kept here."
+      action={{
+        label: 'Start a conversation',
+        onPress: () => openConversation(createId()),
+      }}
+    />
+  ) : (
+    <PendingState
+      resource={conversations}
+      offlineMessage="Your conversations will load when you’re back online."
+    />
+  );
 
   return (
     <Screen
       isScrollable={false}
+      hasGutter={false}
       header={
         <ScreenHeader
           title="Conversations"
@@ -106,7 +67,25 @@ export function GuideHistory({
           }
         />
       }>
-      {renderContent()}
+      <ScreenList
+        data={conversations.data}
+        keyExtractor={({id}) => id}
+        renderItem={({item}) => (
+          <ConversationRow
+            conversation={item}
+            onOpen={() => openConversation(item.id)}
+            onDelete={() => setDeletingId(item.id)}
+          />
+        )}
+        onEndReached={conversations.loadNextPage}
+        ListFooterComponent={
+          <ErrorNotice
+            message={conversations.errorMessage}
+            onRetry={conversations.retry}
+          />
+        }
+        placeholder={placeholder}
+      />
       <DeleteConversationSheet
         conversationId={deletingId}
         onClose={() => setDeletingId(null)}

@@ -46,8 +46,9 @@ export function Home(): ReactElement {
         />
       }>
       <Row gap="sm" isWrapping style={styles.badges}>
-        {canReflect && <StreakBadge />}
         <CreditBadge />
+        {/* The streak loads later. In first position it would move the credits under a finger. */}
+        {canReflect && <StreakBadge />}
       </Row>
       <MembershipNotice />
       <DeliveredCapsuleCard />

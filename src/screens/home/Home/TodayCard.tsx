@@ -6,7 +6,6 @@ import {
 } from '@sotto/domain/practice';
 import type {ReactElement} from 'react';
 
-import {EnrollmentLoading} from '../../../components/features/practice/EnrollmentLoading';
 import {OpenDayButton} from '../../../components/features/practice/OpenDayButton';
 import {
   getDayArtwork,
@@ -20,6 +19,7 @@ import {ROUTES} from '../../../navigation/routes';
 import {describeTask} from '../../../services/practice/describeProgram';
 import {selectEnrollment} from '../../../store/practice/selectEnrollment';
 import {useAppSelector} from '../../../store/typedHooks';
+import {PendingTodayCard} from './PendingTodayCard';
 
 const INVITATIONS = {
   notStarted: {
@@ -94,7 +94,7 @@ export function TodayCard(): ReactElement {
   const enrollment = useAppSelector(selectEnrollment);
   const today = useToday();
   if (enrollment === undefined) {
-    return <EnrollmentLoading />;
+    return <PendingTodayCard />;
   }
   if (enrollment === null) {
     return <InvitationCard kind="notStarted" />;

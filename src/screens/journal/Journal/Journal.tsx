@@ -25,7 +25,7 @@ export function Journal({
       header={
         <>
           <TabHeader title="Journal" />
-          <ChipRow>
+          <ChipRow isScrollable>
             {SECTIONS.map(({section, label}) => (
               <Chip
                 key={section}

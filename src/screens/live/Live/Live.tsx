@@ -45,7 +45,7 @@ export function Live(): ReactElement {
         <PendingState
           resource={events}
           offlineMessage="Reconnect to see the schedule and join.">
-          <Skeleton shape="card" rowCount={1} />
+          <Skeleton shape="ring" />
           <Skeleton rowCount={3} />
         </PendingState>
       )}

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 
 import {Row, Stack} from '../../../components/layout';
 import {AppText, Touchable} from '../../../components/ui';
+import {MAX_CONSTRAINED_FONT_SCALE} from '../../../theme';
 import {styles} from './styles';
 
 const RATING_ROWS = [
@@ -46,6 +47,7 @@ export function RatingScale({
                 onPress={() => onChange(rating)}>
                 <AppText
                   variant="button"
+                  maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
                   color={rating === value ? 'textOnPrimary' : 'text'}>
                   {rating}
                 </AppText>

@@ -36,7 +36,7 @@ export function Reset(): ReactElement {
         <PendingState
           resource={clips}
           offlineMessage="Connect once, and resets stay on your phone from then on.">
-          <Skeleton shape="card" rowCount={1} />
+          <Skeleton shape="ring" />
           <Skeleton shape="text" rowCount={2} />
         </PendingState>
       )}

@@ -48,7 +48,7 @@ export function MySessions(): ReactElement {
           />
         }
       />
-      <ChipRow>
+      <ChipRow isScrollable>
         <FilterChip
           title="Type"
           options={MODALITY_OPTIONS}

@@ -48,7 +48,7 @@ export function Focus(): ReactElement {
     ) {
       await updateProfile(scope, {focus: focusSchema.parse(draft)});
       clearDraft();
-      showToast('Your focus is saved.');
+      showToast('Focus saved');
       if (navigation.isFocused()) {
         navigation.goBack();
       }

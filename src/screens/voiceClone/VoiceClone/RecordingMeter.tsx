@@ -7,7 +7,7 @@ import {AppText, Card, ProgressRing} from '../../../components/ui';
 import {getProgressAccessibilityProps} from '../../../components/ui/ProgressBar/progress';
 import type {Recording} from '../../../hooks/recording/useRecording';
 import {formatCount} from '../../../services/format/formatCount';
-import {sizes} from '../../../theme';
+import {MAX_CONSTRAINED_FONT_SCALE, sizes} from '../../../theme';
 import {styles} from './styles';
 
 const BAR_COUNT = 30;
@@ -34,7 +34,11 @@ export function RecordingMeter({
           accessibilityLabel={`${formatCount(displayedSec, 'second')} left`}
           size={sizes.control}
           strokeWidth={sizes.track}>
-          <AppText variant="subheading">{displayedSec}</AppText>
+          <AppText
+            variant="button"
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
+            {displayedSec}
+          </AppText>
         </ProgressRing>
         <View
           {...getProgressAccessibilityProps('Microphone level', level)}

@@ -24,7 +24,8 @@ export function VoiceClone(): ReactElement {
       <PendingState
         resource={resource}
         offlineMessage="Reconnect to set up or manage your voice. Anything you’ve recorded is still on this phone.">
-        <Skeleton shape="card" />
+        <Skeleton shape="ring" />
+        <Skeleton shape="text" rowCount={2} />
       </PendingState>
     </CloneScreen>
   );

@@ -22,7 +22,7 @@ export function AffirmationField({
       isLabelHidden
       placeholder="I am…"
       multiline
-      minLines={2}
+      minLines={1}
       enterKeyHint="done"
       submitBehavior="blurAndSubmit"
       maxCharacters={isNearLimit ? AFFIRMATION_LIMITS.max : undefined}

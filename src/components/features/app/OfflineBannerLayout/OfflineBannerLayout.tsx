@@ -6,7 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import {useIsOnline} from '../../../../hooks/useIsOnline';
-import {sizes, spacing} from '../../../../theme';
+import {MAX_CONSTRAINED_FONT_SCALE, sizes, spacing} from '../../../../theme';
 import {AppText, Icon, useAnnouncement} from '../../../ui';
 import {styles} from './styles';
 
@@ -19,7 +19,10 @@ function OfflineBanner({topInset}: {topInset: number}): ReactElement {
       role="status"
       style={[styles.banner, {paddingTop: topInset + spacing.sm}]}>
       <Icon name="cloud-off" size={sizes.iconSmall} color="highlight" />
-      <AppText variant="caption" style={styles.message}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+        style={styles.message}>
         {OFFLINE_MESSAGE}
       </AppText>
     </View>

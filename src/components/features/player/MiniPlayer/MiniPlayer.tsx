@@ -5,8 +5,10 @@ import {useAudioServices} from '../../../../hooks/playback/useAudioServices';
 import {usePlaybackState} from '../../../../hooks/playback/usePlaybackState';
 import {useAppNavigation} from '../../../../hooks/useAppNavigation';
 import {ROUTES} from '../../../../navigation/routes';
-import {getItemLabel} from '../../../../services/playback/getItemLabel';
-import type {PlaybackStatus} from '../../../../services/playback/playbackState';
+import type {
+  PlaybackState,
+  PlaybackStatus,
+} from '../../../../services/playback/playbackState';
 import {sizes} from '../../../../theme';
 import {AppText, IconButton, Thumbnail, Touchable} from '../../../ui';
 import {PlayPauseButton} from '../PlayPauseButton';
@@ -20,6 +22,10 @@ const STATUS_LABELS: Partial<Record<PlaybackStatus, string>> = {
   failed: 'Couldn’t play',
 };
 
+function selectRemainingMin({item, positionSec}: PlaybackState): number {
+  return item ? Math.ceil((item.durationSec - positionSec) / 60) : 0;
+}
+
 export function MiniPlayer({
   style,
 }: Pick<ViewProps, 'style'>): ReactElement | null {
@@ -27,6 +33,7 @@ export function MiniPlayer({
   const {controller} = useAudioServices();
   const item = usePlaybackState(state => state.item);
   const status = usePlaybackState(state => state.status);
+  const remainingMin = usePlaybackState(selectRemainingMin);
   if (!item) {
     return null;
   }
@@ -48,7 +55,7 @@ export function MiniPlayer({
             variant="caption"
             color={status === 'failed' ? 'error' : 'textSecondary'}
             numberOfLines={1}>
-            {STATUS_LABELS[status] ?? getItemLabel(item)}
+            {STATUS_LABELS[status] ?? `${remainingMin} min left`}
           </AppText>
         </View>
       </Touchable>

@@ -2,17 +2,31 @@ import type {Enrollment} from '@sotto/domain/practice';
 import type {ReactElement} from 'react';
 
 import {useMembership} from '../../../../hooks/account/useMembership';
+import {useEnrollmentSync} from '../../../../hooks/practice/useEnrollmentSync';
 import {selectEnrollment} from '../../../../store/practice/selectEnrollment';
 import {useAppSelector} from '../../../../store/typedHooks';
 import {Screen} from '../../../layout';
+import {Skeleton} from '../../../ui';
+import {PendingState} from '../../app/PendingState';
 import {MembershipLock} from '../../membership/MembershipLock';
-import {EnrollmentLoading} from '../EnrollmentLoading';
 import {ProgramIntroduction} from './ProgramIntroduction';
 
 interface ProgramGateProps {
   header: ReactElement;
   isTab?: boolean;
   children: (enrollment: Enrollment) => ReactElement;
+}
+
+/** Has its own listener, so that it can retry. */
+function PendingEnrollment(): ReactElement {
+  return (
+    <PendingState
+      resource={useEnrollmentSync()}
+      offlineMessage="Your program will load when you’re back online.">
+      <Skeleton rowCount={2} />
+      <Skeleton shape="largeCard" />
+    </PendingState>
+  );
 }
 
 /** Renders `children` for an enrolled member, and the locked, loading or not-started screen otherwise. */
@@ -32,7 +46,7 @@ export function ProgramGate({
   if (enrollment === undefined) {
     return (
       <Screen {...screenProps}>
-        <EnrollmentLoading />
+        <PendingEnrollment />
       </Screen>
     );
   }

@@ -29,7 +29,7 @@ export function ReportSheet({target, onClose}: ReportSheetProps): ReactElement {
   const {showToast} = useToast();
   const form = useReportForm(target, () => {
     onClose();
-    showToast('Report sent. Thank you.');
+    showToast('Report sent');
   });
   const {submission} = form;
 

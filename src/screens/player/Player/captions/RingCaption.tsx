@@ -3,10 +3,11 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {SpokenLine} from '../../../../components/features/player/SpokenLine';
-import {AppText, BreathingRing} from '../../../../components/ui';
+import {AppText, BreathingRing, Icon} from '../../../../components/ui';
 import {useLineIndex} from '../../../../hooks/playback/useLineIndex';
 import {usePlaybackState} from '../../../../hooks/playback/usePlaybackState';
 import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
+import {sizes} from '../../../../theme';
 import {styles} from './styles';
 
 /** The subliminal controls take the height that a full-size ring needs for its halo. */
@@ -49,10 +50,12 @@ export function RingCaption({
     <View style={styles.container}>
       <View style={styles.ring}>
         <BreathingRing size={illustrationHeight} isActive={isPlaying}>
-          {!isCompact && (
+          {line?.stage && !isCompact ? (
             <AppText variant="overline" align="center">
-              {line?.stage}
+              {line.stage}
             </AppText>
+          ) : (
+            <Icon name="audio-lines" size={sizes.iconExtraLarge} />
           )}
         </BreathingRing>
       </View>

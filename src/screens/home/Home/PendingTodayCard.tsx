@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 
-import {useEnrollmentSync} from '../../../../hooks/practice/useEnrollmentSync';
-import {useIsOnline} from '../../../../hooks/useIsOnline';
-import {LoadingState, Notice} from '../../../ui';
+import {LoadingState, Notice} from '../../../components/ui';
+import {useEnrollmentSync} from '../../../hooks/practice/useEnrollmentSync';
+import {useIsOnline} from '../../../hooks/useIsOnline';
 
 /** Shown until the enrollment has been read once. It has its own listener, so that it can retry. */
-export function EnrollmentLoading(): ReactElement {
+export function PendingTodayCard(): ReactElement {
   const {errorMessage, retry} = useEnrollmentSync();
   const isOnline = useIsOnline();
   if (errorMessage) {
@@ -26,5 +26,5 @@ export function EnrollmentLoading(): ReactElement {
       />
     );
   }
-  return <LoadingState shape="card" rowCount={1} onRetry={retry} />;
+  return <LoadingState shape="largeCard" onRetry={retry} />;
 }

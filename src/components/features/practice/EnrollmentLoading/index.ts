@@ -1,1 +1,0 @@
-export {EnrollmentLoading} from './EnrollmentLoading';
