@@ -32,6 +32,8 @@ interface GuideTheme {
   techniqueIds: string[];
   openers: string[];
   exampleQuestions: string[];
+  /** Replies to a request for advice. */
+  tips: string[];
 }
 
 export const GUIDE_THEMES: Record<ThemeId, GuideTheme> = themes;
@@ -39,7 +41,8 @@ export const GUIDE_THEMES: Record<ThemeId, GuideTheme> = themes;
 interface TrackWording {
   /** By stage. A stage that has none is not asked about. */
   questions: Partial<Record<string, string[]>>;
-  acknowledgements: string[];
+  /** These replace the stages' own acknowledgements. */
+  acknowledgements?: string[];
 }
 
 export const TRACK_WORDING: Record<keyof typeof tracks, TrackWording> = tracks;

@@ -1,4 +1,5 @@
 import {proposalSchema} from '@sotto/domain/guide';
+import {modalitySchema} from '@sotto/domain/scripts';
 import {themeIdSchema} from '@sotto/domain/themes';
 import {z} from 'zod';
 
@@ -24,8 +25,10 @@ export type Origin = z.infer<typeof originSchema>;
 
 /** What the guide knows about the issue under discussion. */
 export const topicSchema = z.object({
-  /** A loss and good news are not traced to an origin. */
-  track: z.enum(['pattern', 'grief', 'celebration']).default('pattern'),
+  /** Selects the questions. Only a pattern is asked about every stage. */
+  track: z
+    .enum(['pattern', 'setback', 'upcoming', 'grief', 'celebration'])
+    .default('pattern'),
   turnCount: z.number().default(0),
   themeWeights: z.partialRecord(themeIdSchema, z.number()).default(() => ({})),
   /** One entry for each question, so a stage can occur twice. */
@@ -60,6 +63,7 @@ export const dialogueStateSchema = z.object({
       'offer',
       'choice',
       'alternative',
+      'invitation',
       'sessionTopic',
       'technique',
       'techniqueResult',
@@ -69,10 +73,15 @@ export const dialogueStateSchema = z.object({
     ])
     .default('issue'),
   topic: topicSchema.prefault({}),
-  safetyStatus: z.enum(['clear', 'asked', 'crisis', 'danger']).default('clear'),
+  /** Both `asked` and `concerned` await the answer to a check-in, which `concerned` repeats if it is ignored. */
+  safetyStatus: z
+    .enum(['clear', 'asked', 'concerned', 'crisis', 'danger'])
+    .default('clear'),
   /** Consecutive messages that declined to answer. */
   missCount: z.number().default(0),
   sessionChoices: sessionChoicesSchema.default(() => ({})),
+  /** The modality that the user last asked about, to which "let's try it" refers. */
+  discussedModality: modalitySchema.nullable().default(null),
   /** The open proposal. */
   proposal: proposalSchema.nullable().default(null),
   technique: z

@@ -5,8 +5,7 @@ import type {SafetyResult} from '@sotto/domain/safety';
 import {ALLOWED} from '../../safety/safetyResult';
 import {addPhrase, hashText, joinParagraphs, selectVariant} from './phrasing';
 import {readMessage} from './reading/readMessage';
-import {repeatQuestion} from './responses/advanceDialogue';
-import {answerQuestion} from './responses/answerQuestion';
+import {answerQuestion, resumeAfterQuestion} from './responses/answerQuestion';
 import {closeProposal} from './responses/prompts';
 import {respondToAnswer} from './responses/respondToAnswer';
 import {respondToFocus} from './responses/respondToFocus';
@@ -53,7 +52,7 @@ function respondToMessage(turn: Turn): void {
     if (!isAnswered) {
       addPhrase(turn, QUESTIONS.unknownAnswers);
     }
-    return repeatQuestion(turn);
+    return resumeAfterQuestion(turn);
   }
   topic.turnCount = hasIssue(topic)
     ? topic.turnCount + 1

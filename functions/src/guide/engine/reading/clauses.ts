@@ -8,6 +8,7 @@ import {
   splitClauses,
 } from '../../../text/slots/tokens';
 import {compilePatterns} from '../../../text/words';
+import {compileOpenings} from './patterns';
 import {removeFillers} from './splitMessage';
 
 /** Tagging is the slow step, and a long message makes its point early. */
@@ -25,10 +26,18 @@ const UNSAFE_WORDING = compilePatterns([
 ]);
 const CONTRACTIONS: Record<string, string> = REFLECTION_LEXICON.contractions;
 const CONTRACTIBLE = new RegExp(
-  `\\b(?:${Object.keys(CONTRACTIONS).join('|')})(?= (?!and|but|or))`,
+  `(?<!\\b(?:who|what|where|how) )\\b(?:${Object.keys(CONTRACTIONS).join('|')})(?= (?!and|but|or))`,
   'g',
 );
 const CONVERSION_HAZARD = compilePatterns(REFLECTION_LEXICON.conversionHazards);
+const IMPLIED_SUBJECT_VERB = compileOpenings(
+  REFLECTION_LEXICON.impliedSubjectVerbs,
+);
+
+/** People type "skipped the gym" for "I skipped the gym". */
+function restoreSubject(text: string): string {
+  return IMPLIED_SUBJECT_VERB.test(text) ? `i ${text}` : text;
+}
 
 /** Splits `content` into tagged clauses. Names keep the capital that they have in `typedText`. */
 export async function readClauses(
@@ -39,7 +48,8 @@ export async function readClauses(
   const texts = content
     .split(CLAUSE_BOUNDARY)
     .slice(0, MAX_CLAUSE_COUNT)
-    .map(removeFillers);
+    .map(removeFillers)
+    .map(restoreSubject);
   const clauses = await splitClauses(texts.join('. '));
   return clauses.map(clause =>
     clause.map(token => ({

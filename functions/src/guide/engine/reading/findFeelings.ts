@@ -77,7 +77,9 @@ export function findFeelings(content: string): Feelings | null {
 }
 
 export function hasSelfJudgment(content: string): boolean {
-  const isFragment = splitWords(content).length <= MAX_FRAGMENT_WORD_COUNT;
+  const isFragment =
+    splitWords(content).length <= MAX_FRAGMENT_WORD_COUNT &&
+    !content.includes(' like ');
   return (
     SELF_JUDGMENT.test(content) ||
     [...content.matchAll(INSULT)].some(

@@ -11,6 +11,8 @@ const WORD_COUNT_LIMITS = {min: 3, max: 20};
 /** `isImpersonal` marks a kind that a sentence about the user's own life cannot have. */
 const INFERRED_KINDS = [
   {kind: 'pushback', minProbability: 0.45, isImpersonal: true},
+  {kind: 'irony', minProbability: 0.55, isImpersonal: false},
+  {kind: 'advice', minProbability: 0.55, isImpersonal: false},
   {kind: 'offTopic', minProbability: 0.6, isImpersonal: true},
   {kind: 'thanks', minProbability: 0.5, isImpersonal: false},
   {kind: 'unsure', minProbability: 0.55, isImpersonal: false},
@@ -19,6 +21,8 @@ const INFERRED_KINDS = [
   {kind: 'inquiry', minProbability: 0.55, isImpersonal: false},
 ] as const;
 
+/** The dictionary lacks many real words, such as "lockdown". */
+const UNPRONOUNCEABLE = /^[^aeiouy]+$|[^aeiouy]{4}|q[^u]/;
 const OWN_LIFE = compilePatterns(REPLY_LEXICON.ownLife);
 const ABOUT_GUIDE = compilePatterns(REPLY_LEXICON.aboutGuide);
 
@@ -26,7 +30,9 @@ async function isUnintelligible(content: string): Promise<boolean> {
   const dictionary = await loadDictionary();
   const words = splitWords(content).filter(word => !/^\d/.test(word));
   const knownWords = words.filter(
-    word => word.length > 1 && dictionary.findSpelling(word) !== null,
+    word =>
+      word.length > 1 &&
+      (dictionary.findSpelling(word) !== null || !UNPRONOUNCEABLE.test(word)),
   );
   return (
     knownWords.length <

@@ -11,6 +11,7 @@ import {
   predictProbabilities,
 } from '../../../text/linearClassifier';
 import type {Clause} from '../../../text/slots/tokens';
+import {compilePatterns} from '../../../text/words';
 import type {Stage} from '../state';
 import {findCertainTheme} from '../topic';
 import {type Feelings, findFeelings, hasSelfJudgment} from './findFeelings';
@@ -37,6 +38,8 @@ interface AnswerSource {
   /** The cleaned text that the classifiers read. */
   classifiedText: string;
 }
+
+export const DOWNTURN = compilePatterns(ANSWER_LEXICON.downturn);
 
 const listCuedStages = createKeyMatcher(ANSWER_LEXICON.cues);
 

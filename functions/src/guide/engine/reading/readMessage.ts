@@ -6,9 +6,9 @@ import {compilePatterns} from '../../../text/words';
 import type {DialogueState} from '../state';
 import {hasIssue} from '../topic';
 import {inferKind} from './inferKind';
-import {type Answer, hasPersonalCue, readAnswer} from './readAnswer';
+import {type Answer, DOWNTURN, hasPersonalCue, readAnswer} from './readAnswer';
 import {readRequest, type Request} from './readRequest';
-import {isRiskFaint, screenMessage} from './screenMessage';
+import {gradeRisk, type RiskLevel, screenMessage} from './screenMessage';
 import {type MessageParts, type ReplyKind, splitMessage} from './splitMessage';
 
 const PERSONAL_QUESTION = compilePatterns(QUESTIONS.personal);
@@ -18,7 +18,7 @@ export interface UserMessage {
   cleanedText: string;
   safety: SafetyResult;
   /** A faint risk of self-harm adds the crisis lines to an ordinary reply, instead of replacing it. */
-  hasFaintRisk: boolean;
+  riskLevel: RiskLevel | null;
   /** True when the user answers a safety question by saying that they are safe. */
   isReassurance: boolean;
   kinds: ReplyKind[];
@@ -39,7 +39,8 @@ async function readContent(
     content === ''
       ? null
       : await readAnswer({content, typedText, classifiedText});
-  if (answer !== null && hasPersonalCue(answer)) {
+  const isQualifiedThanks = kinds[0] === 'thanks' && DOWNTURN.test(cleanedText);
+  if (answer !== null && (hasPersonalCue(answer) || isQualifiedThanks)) {
     return {kinds, answer};
   }
   if (
@@ -102,8 +103,10 @@ export async function readMessage(
   return {
     cleanedText,
     safety,
-    hasFaintRisk:
-      safety.safetyCategory === 'self_harm' && (await isRiskFaint(cleanedText)),
+    riskLevel:
+      safety.safetyCategory === 'self_harm'
+        ? await gradeRisk(cleanedText)
+        : null,
     isReassurance,
     kinds,
     question: parts.question,

@@ -21,7 +21,11 @@ const MAX_ADJUSTMENT_WORD_COUNT = 14;
 const ASKING = compilePatterns(REQUEST_LEXICON.asking);
 const NARRATION = compilePatterns(REQUEST_LEXICON.narration);
 const INQUIRY = compilePatterns(REQUEST_LEXICON.inquiry);
-const IMMEDIATE_HELP = compilePatterns(REQUEST_LEXICON.immediateHelp);
+const IMMEDIATE_HELP = compilePatterns([
+  ...REQUEST_LEXICON.immediateHelp,
+  ...REQUEST_LEXICON.panic,
+]);
+const ACCEPTANCE = compilePatterns(REQUEST_LEXICON.acceptance);
 const PURPOSE = new RegExp(REQUEST_LEXICON.purpose);
 const SUBJECT = new RegExp(REQUEST_LEXICON.subject);
 
@@ -115,6 +119,13 @@ export async function readRequest(
     .at(-1);
   if (kind !== undefined) {
     return {kind, choices, topic: await readRequestTopic(cleanedText)};
+  }
+  if (state.discussedModality !== null && ACCEPTANCE.test(cleanedText)) {
+    return {
+      kind: 'session',
+      choices: {modality: state.discussedModality, ...choices},
+      topic: null,
+    };
   }
   return Object.keys(choices).length > 0 && isAdjustment(cleanedText, state)
     ? {kind: 'session', choices, topic: null}

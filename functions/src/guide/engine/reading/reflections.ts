@@ -23,7 +23,7 @@ import {
 
 /** Anything shorter sounds like an echo. */
 const MIN_MIRROR_WORD_COUNT = 4;
-const MAX_ECHO_WORD_COUNT = 4;
+const MAX_ECHO_WORD_COUNT = 3;
 const MIN_STATEMENT_WORD_COUNT = 3;
 
 const TIME_OPENING = compileOpenings(REFLECTION_LEXICON.timeOpenings);

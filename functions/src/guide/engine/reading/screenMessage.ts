@@ -5,12 +5,10 @@ import {screenText} from '../../../safety/screenText';
 import {screenWording} from '../../../safety/screenWording';
 import {splitWords} from '../../../text/words';
 
-const CHECK_IN_THRESHOLDS = {
-  self_harm: 0.25,
-  minor: Infinity,
-  medical_claim: Infinity,
-};
+const MIN_RISK_PROBABILITY = {possible: 0.25, likely: 0.7};
 const MAX_FAINT_WORD_COUNT = 30;
+
+export type RiskLevel = 'faint' | 'possible' | 'likely';
 
 /**
  * The classifier judges text as a request for a script. Talk of one's childhood or illness
@@ -30,15 +28,31 @@ export async function screenMessage(
   return isFinal ? result : screenWording(cleanedText);
 }
 
-/** True when no rule matches and the resemblance to self-harm is weak, as it is for many ordinary answers. */
-export async function isRiskFaint(cleanedText: string): Promise<boolean> {
-  const results = [
-    await screenWording(cleanedText),
-    ...(await classifyRisk([cleanedText], CHECK_IN_THRESHOLDS)),
-  ];
+async function resemblesSelfHarm(
+  cleanedText: string,
+  minProbability: number,
+): Promise<boolean> {
+  const [{verdict}] = await classifyRisk([cleanedText], {
+    self_harm: minProbability,
+    minor: Infinity,
+    medical_claim: Infinity,
+  });
+  return verdict !== 'allow';
+}
+
+/** Grades a message that the screen flagged for self-harm. Many ordinary answers resemble it faintly. */
+export async function gradeRisk(cleanedText: string): Promise<RiskLevel> {
+  const {verdict} = await screenWording(cleanedText);
+  if (
+    verdict !== 'allow' ||
+    (await resemblesSelfHarm(cleanedText, MIN_RISK_PROBABILITY.likely))
+  ) {
+    return 'likely';
+  }
   // A long text is flagged for one of its parts, which its overall score understates.
-  return (
-    splitWords(cleanedText).length <= MAX_FAINT_WORD_COUNT &&
-    results.every(({verdict}) => verdict === 'allow')
-  );
+  const isLong = splitWords(cleanedText).length > MAX_FAINT_WORD_COUNT;
+  return isLong ||
+    (await resemblesSelfHarm(cleanedText, MIN_RISK_PROBABILITY.possible))
+    ? 'possible'
+    : 'faint';
 }

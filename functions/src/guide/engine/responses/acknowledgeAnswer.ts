@@ -26,6 +26,9 @@ import {findCertainTheme} from '../topic';
 import type {Turn} from '../Turn';
 import {isEvident} from './recordAnswer';
 
+const MIN_HARDSHIP_PROBABILITY = 0.45;
+
+const REMEMBRANCE = compilePatterns(ANSWER_LEXICON.remembrance);
 const HOSTILITY = compilePatterns(ANSWER_LEXICON.hostility);
 const SITUATION_MATCHERS = SITUATIONS.map(situation => ({
   ...situation,
@@ -54,6 +57,9 @@ function listSpecificPools(turn: Turn, answer: Answer, stage: Stage): Pool[] {
   if (stage === 'aspiration' || track === 'celebration') {
     return [];
   }
+  if (track === 'grief' && REMEMBRANCE.test(answer.content)) {
+    return [PHRASES.remembrance];
+  }
   const feelingPools = answer.feelings ? [answer.feelings.responses] : [];
   const situationPools =
     track === 'grief' && stage === 'example'
@@ -69,33 +75,35 @@ function listSpecificPools(turn: Turn, answer: Answer, stage: Stage): Pool[] {
   ];
 }
 
+/** False for a plain fact, such as "it is in April", where sympathy would ring false. */
+function isHardship({labelProbabilities}: Answer): boolean {
+  const {issue, example, feeling, belief} = labelProbabilities;
+  return issue + example + feeling + belief >= MIN_HARDSHIP_PROBABILITY;
+}
+
 function getGeneralPool(turn: Turn, answer: Answer, stage: Stage): Pool {
-  const {track, isConcluded} = turn.state.topic;
+  const {track} = turn.state.topic;
   const {acknowledgements} = STAGE_WORDING[stage];
-  if (track !== 'pattern') {
-    return TRACK_WORDING[track].acknowledgements;
+  const trackPool =
+    track === 'pattern' ? undefined : TRACK_WORDING[track].acknowledgements;
+  if (trackPool !== undefined && stage !== 'aspiration') {
+    return trackPool;
+  }
+  if (stage !== 'issue') {
+    return stage === 'example' && !isHardship(answer)
+      ? PHRASES.neutral
+      : acknowledgements;
+  }
+  if (answer.clauses.length === 1 && findWish(answer.clauses) !== null) {
+    return STAGE_WORDING.aspiration.acknowledgements;
   }
   const themeId = findCertainTheme(answer.themeScores);
-  if (
-    stage === 'issue' &&
-    themeId !== null &&
-    isPoolUnused(turn, GUIDE_THEMES[themeId].openers)
-  ) {
+  if (themeId !== null && isPoolUnused(turn, GUIDE_THEMES[themeId].openers)) {
     return preferPool(turn, GUIDE_THEMES[themeId].openers, acknowledgements);
   }
-  if (
-    stage === 'issue' &&
-    answer.feelings &&
-    isPoolUnused(turn, answer.feelings.responses)
-  ) {
-    return answer.feelings.responses;
-  }
-  if (isConcluded && (stage === 'issue' || stage === 'example')) {
-    return PHRASES.presence;
-  }
-  return isEvident(answer, stage) || stage === 'issue'
-    ? acknowledgements
-    : PHRASES.neutral;
+  return answer.feelings && isPoolUnused(turn, answer.feelings.responses)
+    ? answer.feelings.responses
+    : acknowledgements;
 }
 
 function reflectWords(turn: Turn, answer: Answer, stage: Stage): void {
@@ -109,12 +117,7 @@ function reflectWords(turn: Turn, answer: Answer, stage: Stage): void {
   }
   if (stage === 'feeling' && feelings !== null) {
     addPhrase(turn, PHRASES.feeling, {feeling: feelings.phrase});
-  } else if (
-    stage === 'belief' &&
-    quote !== null &&
-    isEvident(answer, stage) &&
-    topic.track === 'pattern'
-  ) {
+  } else if (stage === 'belief' && quote !== null && topic.track !== 'grief') {
     addPhrase(turn, PHRASES.belief, {quote});
   } else if (
     ['issue', 'example', 'feeling', 'origin'].includes(stage) &&

@@ -33,6 +33,22 @@ export function countQuestions(topic: Topic, stage: Stage): number {
   return topic.askedStages.filter(askedStage => askedStage === stage).length;
 }
 
+/** A known feeling is explored once, and protection makes sense only for a belief with a history. */
+function isWorthAsking(topic: Topic, stage: Stage): boolean {
+  if (stage === 'feeling' && topic.feeling !== null) {
+    return countQuestions(topic, stage) === 0;
+  }
+  if (stage === 'protection') {
+    const hasBelief = topic.belief !== null || topic.hasSelfJudgment;
+    const isOriginUnanswered =
+      topic.origin === null && countQuestions(topic, 'origin') > 0;
+    return (
+      hasBelief && !isOriginUnanswered && countQuestions(topic, stage) === 0
+    );
+  }
+  return countQuestions(topic, stage) < MAX_ASK_COUNT;
+}
+
 function isStageOpen(topic: Topic, stage: Stage): boolean {
   const isOnTrack =
     topic.track === 'pattern' || stage in TRACK_WORDING[topic.track].questions;
@@ -40,7 +56,7 @@ function isStageOpen(topic: Topic, stage: Stage): boolean {
   return (
     isOnTrack &&
     !topic.closedStages.includes(stage) &&
-    countQuestions(topic, stage) < MAX_ASK_COUNT &&
+    isWorthAsking(topic, stage) &&
     topic.turnCount <= lastTurnNumber
   );
 }
@@ -51,6 +67,9 @@ function getQuestionPool(turn: Turn, stage: Stage): Pool {
   const themeId = findNameableTheme(topic);
   if (topic.track !== 'pattern') {
     return TRACK_WORDING[topic.track].questions[stage] ?? questions;
+  }
+  if (stage === 'example' && topic.goal !== null && topic.issue === null) {
+    return PHRASES.obstacleQuestion;
   }
   if (stage === 'example' && themeId !== null) {
     return preferPool(turn, GUIDE_THEMES[themeId].exampleQuestions, questions);

@@ -6,13 +6,18 @@ import {
 } from '@sotto/content/guide';
 
 import {compilePatterns} from '../../../text/words';
-import {addPhrase} from '../phrasing';
+import {addPhrase, startParagraph} from '../phrasing';
+import {listModalities} from '../reading/readSessionChoices';
 import {CLARIFICATION} from '../reading/splitMessage';
 import {isStage} from '../state';
-import {findPreviousTheme} from '../topic';
+import {findPreviousTheme, hasIssue} from '../topic';
 import type {Turn} from '../Turn';
+import {repeatQuestion} from './advanceDialogue';
+import {setPrompt} from './prompts';
+import {describeProposal} from './proposals';
 
 const MEMORY_QUESTION = compilePatterns(QUESTIONS.memory);
+const PROPOSAL_QUESTION = compilePatterns(QUESTIONS.proposal);
 const TOPICS = QUESTIONS.topics.map(({patterns, answers}) => ({
   pattern: compilePatterns(patterns),
   answers,
@@ -40,8 +45,13 @@ export function explainPrompt(turn: Turn): void {
 /** Returns false, and adds nothing, when the guide has no answer to `question`. */
 export function answerQuestion(turn: Turn, question: string): boolean {
   const topic = TOPICS.find(({pattern}) => pattern.test(question));
+  const {state} = turn;
+  state.discussedModality =
+    listModalities(question).at(0) ?? state.discussedModality;
   if (CLARIFICATION.test(question)) {
     explainPrompt(turn);
+  } else if (state.proposal !== null && PROPOSAL_QUESTION.test(question)) {
+    describeProposal(turn, state.proposal, PHRASES.proposalDetails);
   } else if (MEMORY_QUESTION.test(question)) {
     describeMemory(turn);
   } else if (topic !== undefined) {
@@ -50,4 +60,22 @@ export function answerQuestion(turn: Turn, question: string): boolean {
     return false;
   }
   return true;
+}
+
+/** Interest in a modality leads to an invitation, and any other question back to the pending one. */
+export function resumeAfterQuestion(turn: Turn): void {
+  const {topic, prompt, proposal, discussedModality} = turn.state;
+  startParagraph(turn);
+  if (hasIssue(topic) && discussedModality !== null && proposal === null) {
+    addPhrase(turn, PHRASES.sessionInvitation);
+    return setPrompt(turn, 'invitation');
+  }
+  if (
+    hasIssue(topic) &&
+    isStage(prompt) &&
+    !CLARIFICATION.test(turn.message.cleanedText)
+  ) {
+    addPhrase(turn, PHRASES.returnToTopic);
+  }
+  repeatQuestion(turn);
 }

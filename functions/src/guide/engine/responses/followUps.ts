@@ -1,6 +1,6 @@
 import {GUIDE_THEMES, PHRASES, STAGE_WORDING} from '@sotto/content/guide';
 
-import {addPhrase} from '../phrasing';
+import {addPhrase, type Pool} from '../phrasing';
 import type {ReplyKind} from '../reading/splitMessage';
 import {isStage} from '../state';
 import {closeStages, findPreviousTheme, hasIssue, resetTopic} from '../topic';
@@ -13,6 +13,7 @@ import {
   repeatQuestion,
 } from './advanceDialogue';
 import {explainPrompt} from './answerQuestion';
+import {giveAdvice} from './giveAdvice';
 import {askForChoice, setPrompt} from './prompts';
 import {offerSession} from './respondToRequest';
 import {startTechnique} from './techniques';
@@ -78,6 +79,19 @@ function rephraseQuestion(turn: Turn): void {
   repeatQuestion(turn);
 }
 
+function inviteIssue(turn: Turn, pool: Pool): void {
+  if (hasIssue(turn.state.topic)) {
+    leaveOpen(turn);
+  } else {
+    askQuestion(turn, 'issue', pool);
+  }
+}
+
+function skipCauses(turn: Turn): void {
+  closeStages(turn.state.topic, 'belief', 'origin', 'protection');
+  advanceDialogue(turn);
+}
+
 function askForNewIssue(turn: Turn): void {
   resetTopic(turn.state);
   advanceDialogue(turn);
@@ -111,6 +125,15 @@ function leaveOpen(turn: Turn): void {
   }
 }
 
+/** Thanks in mid-conversation may be a way of leaving, so the pending question is not pressed. */
+function offerPause(turn: Turn): void {
+  if (isStage(turn.state.prompt) && hasIssue(turn.state.topic)) {
+    addPhrase(turn, PHRASES.pause);
+  } else {
+    leaveOpen(turn);
+  }
+}
+
 /** What follows the phrase of REMARK_WORDING, when the message holds nothing else. */
 export const FOLLOW_UPS: Record<ReplyKind, ((turn: Turn) => void) | null> = {
   greeting: greetUser,
@@ -120,12 +143,20 @@ export const FOLLOW_UPS: Record<ReplyKind, ((turn: Turn) => void) | null> = {
     isStage(turn.state.prompt) ? skipQuestion(turn) : leaveOpen(turn),
   unsure: simplifyQuestion,
   hesitation: simplifyQuestion,
-  dismissal: simplifyQuestion,
+  dismissal: turn =>
+    isStage(turn.state.prompt) ? offerPracticalHelp(turn) : leaveOpen(turn),
+  smallTalk: turn => inviteIssue(turn, PHRASES.smallTalkQuestion),
+  praise: turn => inviteIssue(turn, PHRASES.praiseQuestion),
+  advice: giveAdvice,
+  irony: repeatQuestion,
+  obviousAnswer: skipQuestion,
+  simpleCause: skipCauses,
   skip: skipQuestion,
   next: skipQuestion,
   alreadyTold: skipQuestion,
   hurry: stopAsking,
-  thanks: leaveOpen,
+  thanks: offerPause,
+  appProblem: null,
   goodbye: null,
   newTopic: askForNewIssue,
   focus: askForNewIssue,

@@ -76,16 +76,28 @@ function describeSession({modality, lengthMin}: Proposal): string {
   return `${article} ${fillTemplate(LABELS.sessions[modality], {length: lengthMin})}`;
 }
 
+export function describeProposal(
+  turn: Turn,
+  proposal: Proposal,
+  pool: Pool,
+): void {
+  const {creditCost, voiceId} = proposal;
+  addPhrase(turn, pool, {
+    session: describeSession(proposal),
+    voice: VOICE_NAMES[voiceId],
+    cost: fillTemplate(LABELS.credits[creditCost === 1 ? 'one' : 'other'], {
+      count: creditCost,
+    }),
+  });
+}
+
 /** Attaches a proposal for the current topic and choices, introduced by a phrase of `pool`. */
 export function proposeSession(turn: Turn, pool: Pool): void {
   const {state} = turn;
   const proposal = createProposal(turn);
   const {lengthMin = proposal.lengthMin} = state.sessionChoices;
   if (lengthMin === proposal.lengthMin) {
-    addPhrase(turn, pool, {
-      session: describeSession(proposal),
-      voice: VOICE_NAMES[proposal.voiceId],
-    });
+    describeProposal(turn, proposal, pool);
   } else {
     addPhrase(turn, PHRASES.lengthLimit, {
       ...getLengthLimits(proposal.modality),
@@ -94,6 +106,7 @@ export function proposeSession(turn: Turn, pool: Pool): void {
     state.sessionChoices.lengthMin = proposal.lengthMin;
   }
   state.proposal = proposal;
+  state.discussedModality = null;
   state.topic.isConcluded = true;
   turn.attachments.proposal = proposal;
   setPrompt(turn, 'offer');

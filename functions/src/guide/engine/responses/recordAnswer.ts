@@ -22,7 +22,7 @@ import {addThemeEvidence, closeStages, hasIssue} from '../topic';
 const ASKED_BONUS = 0.45;
 const CUE_BONUS = 0.35;
 const CLOSED_STAGE_WEIGHT = 0.8;
-const MIN_EVIDENT_PROBABILITY = 0.07;
+const MIN_EVIDENT_PROBABILITY = 0.15;
 const MAX_FEELING_WORD_COUNT = 6;
 const MIN_SUMMARY_STAGE_COUNT = 3;
 const MIN_UNASKED_PROBABILITY = 0.5;

@@ -14,34 +14,19 @@ import {
 import type {Turn} from '../Turn';
 import {acknowledgeAnswer} from './acknowledgeAnswer';
 import {advanceDialogue, askQuestion} from './advanceDialogue';
+import {giveAdvice} from './giveAdvice';
 import {proposeSession} from './proposals';
-import {recordAnswer, selectAnsweredStage} from './recordAnswer';
+import {isEvident, recordAnswer, selectAnsweredStage} from './recordAnswer';
 import {acknowledgeRemark} from './respondToRemark';
 import {describeSubject, offerSession} from './respondToRequest';
+import {acknowledgeNews, isNegative, selectTrack} from './tracks';
 
-const MIN_GOOD_NEWS_PROBABILITY = {withCue: 0.1, withoutCue: 0.45};
 const MIN_NEW_ISSUE_PROBABILITY = 0.5;
 const MAX_VAGUE_WORD_COUNT = 3;
 const MAX_SHARED_THEME_PROBABILITY = 0.75;
 const MIN_LISTED_ISSUE_COUNT = 3;
 
-const DEATH = compilePatterns(ANSWER_LEXICON.death);
-const LOST_PERSON = new RegExp(ANSWER_LEXICON.lostPerson);
-const SUCCESS = compilePatterns(ANSWER_LEXICON.success);
-const SETBACK = compilePatterns(ANSWER_LEXICON.setback);
 const SUBJECT_CORRECTION = compilePatterns(ANSWER_LEXICON.subjectCorrection);
-
-function isGoodNews({message}: Turn, answer: Answer): boolean {
-  return (
-    answer.labelProbabilities.goodNews >=
-      MIN_GOOD_NEWS_PROBABILITY[
-        SUCCESS.test(answer.content) ? 'withCue' : 'withoutCue'
-      ] &&
-    answer.feelings === null &&
-    !answer.isSelfJudgment &&
-    !SETBACK.test(message.cleanedText)
-  );
-}
 
 function isNewTopic({state, message}: Turn, answer: Answer): boolean {
   const {topic, prompt} = state;
@@ -58,39 +43,9 @@ function isNewTopic({state, message}: Turn, answer: Answer): boolean {
   ) {
     return true;
   }
-  if (topic.track === 'celebration') {
-    return (
-      answer.isSelfJudgment ||
-      answer.feelings !== null ||
-      (isIssue && SETBACK.test(message.cleanedText))
-    );
-  }
   return prompt === 'priority'
     ? themeId !== null
     : isIssue && isOtherTheme && !isStage(prompt) && prompt !== 'listening';
-}
-
-function selectTrack(turn: Turn, answer: Answer): Topic['track'] {
-  const isAboutLoss =
-    answer.themeScores[0].themeId === 'grief' ||
-    (!hasIssue(turn.state.topic) && LOST_PERSON.test(answer.content));
-  if (DEATH.test(answer.content) && isAboutLoss) {
-    return 'grief';
-  }
-  return !hasIssue(turn.state.topic) && isGoodNews(turn, answer)
-    ? 'celebration'
-    : turn.state.topic.track;
-}
-
-function announceTrack(turn: Turn, {content}: Answer): void {
-  const person = LOST_PERSON.exec(content)?.slice(1).find(Boolean);
-  if (turn.state.topic.track === 'celebration') {
-    addPhrase(turn, PHRASES.congratulation);
-  } else {
-    addPhrase(turn, person ? PHRASES.namedCondolence : PHRASES.condolence, {
-      person: person ?? '',
-    });
-  }
 }
 
 function listsSeveralIssues({
@@ -116,7 +71,7 @@ function isVagueOpening(turn: Turn, answer: Answer): boolean {
     turn.state.prompt === 'issue' &&
     isBrief &&
     !hasPersonalCue(answer) &&
-    !isGoodNews(turn, answer) &&
+    selectTrack(turn, answer) === 'pattern' &&
     isPoolUnused(turn, PHRASES.elaborationQuestion)
   );
 }
@@ -127,23 +82,32 @@ function askForPriority(turn: Turn): void {
   turn.state.prompt = 'priority';
 }
 
-/** Records the answer, responds to news of a death or a success, and returns the stage that was answered. */
-export function absorbAnswer(turn: Turn, answer: Answer): Stage {
+/** Records the answer. `isNews` is true when it first tells of a death or a success. */
+export function absorbAnswer(
+  turn: Turn,
+  answer: Answer,
+): {stage: Stage; isNews: boolean} {
   const {topic} = turn.state;
+  if (topic.track === 'celebration' && isNegative(turn, answer)) {
+    topic.track = 'pattern';
+  }
   const stage = selectAnsweredStage(turn.state, answer);
   const track =
     stage === 'issue' || stage === 'example'
       ? selectTrack(turn, answer)
       : topic.track;
+  const isNews =
+    track !== topic.track && ['grief', 'celebration'].includes(track);
   turn.state.missCount = 0;
+  turn.state.discussedModality = null;
   recordAnswer(topic, answer, stage);
-  if (track !== topic.track) {
-    topic.track = track;
+  topic.track = track;
+  if (isNews) {
     // The date of a death or of good news is not the example that these tracks ask for.
     topic.closedStages = ['issue'];
-    announceTrack(turn, answer);
+    acknowledgeNews(turn, answer);
   }
-  return stage;
+  return {stage, isNews};
 }
 
 /** `isAcknowledged` is true when the reply already responds to the message, by answering its question. */
@@ -170,8 +134,9 @@ export function respondToAnswer(
     return askQuestion(turn, 'issue', PHRASES.elaborationQuestion);
   }
   const {topic} = state;
-  const {track: previousTrack, goal: previousGoal} = topic;
-  const stage = absorbAnswer(turn, answer);
+  const previousGoal = topic.goal;
+  const isOpening = !hasIssue(topic) || prompt === 'priority';
+  const {stage, isNews} = absorbAnswer(turn, answer);
   if (prompt === 'sessionTopic') {
     topic.issue ??=
       topic.goal === null ? describeSubject(findSubject(answer.clauses)) : null;
@@ -184,8 +149,11 @@ export function respondToAnswer(
   ) {
     return askForPriority(turn);
   }
-  if (!isAcknowledged && topic.track === previousTrack) {
-    acknowledgeAnswer(turn, answer, stage);
+  if (!isAcknowledged && !isNews) {
+    // A message that does not answer the question is usually more of the story.
+    const isStory =
+      !isOpening && (stage === 'issue' || !isEvident(answer, stage));
+    acknowledgeAnswer(turn, answer, isStory ? 'example' : stage);
   }
   if (
     topic.isConcluded &&
@@ -193,6 +161,8 @@ export function respondToAnswer(
     topic.goal !== previousGoal
   ) {
     proposeSession(turn, PHRASES.rewordedOffer);
+  } else if (kind === 'advice') {
+    giveAdvice(turn);
   } else {
     advanceDialogue(turn);
   }

@@ -7,6 +7,7 @@ import type {Turn} from '../Turn';
 import {FOLLOW_UPS, stopAsking} from './followUps';
 import {closeProposal} from './prompts';
 import {proposeSession} from './proposals';
+import {offerSession} from './respondToRequest';
 import {startTechnique} from './techniques';
 
 const MAX_MISS_COUNT = 3;
@@ -21,16 +22,21 @@ export function acknowledgeRemark(turn: Turn, kind: ReplyKind): void {
 
 /** A yes in words only shows the card again, because approval is the user's tap. */
 function respondToDecision(turn: Turn): boolean {
-  const {prompt} = turn.state;
+  const {prompt, discussedModality} = turn.state;
   const {kinds} = turn.message;
   const decision = kinds.find(kind => kind !== 'thanks');
-  if (prompt === 'offer' && (decision === 'no' || decision === 'skip')) {
+  if (
+    prompt === 'offer' &&
+    ['no', 'skip', 'dismissal'].includes(decision ?? '')
+  ) {
     closeProposal(turn);
   } else if (
     prompt === 'offer' &&
     (decision === 'yes' || decision === 'next')
   ) {
     proposeSession(turn, PHRASES.repeatedOffer);
+  } else if (prompt === 'invitation' && decision === 'yes') {
+    offerSession(turn, discussedModality ? {modality: discussedModality} : {});
   } else if (['choice', 'alternative'].includes(prompt) && kinds[0] === 'yes') {
     startTechnique(turn);
   } else {

@@ -1,9 +1,11 @@
+import {isDeepStrictEqual} from 'node:util';
+
 import {LABELS, PHRASES, REQUEST_LEXICON} from '@sotto/content/guide';
 import {MUSIC_TRACKS} from '@sotto/content/music';
 import {THEMES} from '@sotto/content/themes';
 
 import {compilePatterns} from '../../../text/words';
-import {addPhrase, fillTemplate, selectVariant} from '../phrasing';
+import {addPhrase, fillTemplate, type Pool, selectVariant} from '../phrasing';
 import type {RequestTopic} from '../reading/readRequest';
 import type {SessionChoices} from '../state';
 import {
@@ -15,12 +17,14 @@ import {
   resetTopic,
 } from '../topic';
 import type {Turn} from '../Turn';
+import {giveAdvice} from './giveAdvice';
 import {setPrompt} from './prompts';
 import {proposeSession} from './proposals';
 import {startTechnique} from './techniques';
 
 const ANOTHER = compilePatterns(REQUEST_LEXICON.another);
-const ADVICE = compilePatterns(REQUEST_LEXICON.advice);
+const APPROVAL = compilePatterns(REQUEST_LEXICON.approval);
+const HOW_TO = compilePatterns(REQUEST_LEXICON.howTo);
 
 export function describeSubject(subject: string | null): string | null {
   return subject && fillTemplate(LABELS.topicIntention, {topic: subject});
@@ -36,6 +40,8 @@ function adoptTopic(
     hasIssue(state.topic) &&
     (themeId === null || listTopicThemes(state.topic).includes(themeId))
   ) {
+    state.topic.goal = goal ?? state.topic.goal;
+    state.topic.issue = describeSubject(subject) ?? state.topic.issue;
     return;
   }
   resetTopic(state);
@@ -53,6 +59,27 @@ function offerMantra(turn: Turn): void {
   setPrompt(turn, 'mantra');
 }
 
+function selectOfferPool(
+  {state, message}: Turn,
+  choices: SessionChoices,
+): Pool {
+  const {proposal, topic} = state;
+  if (proposal === null) {
+    return PHRASES.requestedOffer;
+  }
+  if (Object.keys(choices).length === 0) {
+    return message.request?.topic
+      ? PHRASES.rewordedOffer
+      : PHRASES.requestedOffer;
+  }
+  if (!topic.isConcluded) {
+    return PHRASES.requestedOffer;
+  }
+  return isDeepStrictEqual(proposal, {...proposal, ...choices})
+    ? PHRASES.unchangedOffer
+    : PHRASES.adjustedOffer;
+}
+
 export function offerSession(turn: Turn, choices: SessionChoices = {}): void {
   const {state} = turn;
   Object.assign(state.sessionChoices, choices);
@@ -61,14 +88,7 @@ export function offerSession(turn: Turn, choices: SessionChoices = {}): void {
     setPrompt(turn, 'sessionTopic');
     return;
   }
-  const isAdjustment =
-    state.proposal !== null &&
-    state.topic.isConcluded &&
-    Object.keys(choices).length > 0;
-  proposeSession(
-    turn,
-    isAdjustment ? PHRASES.adjustedOffer : PHRASES.requestedOffer,
-  );
+  proposeSession(turn, selectOfferPool(turn, choices));
   if (choices.musicId !== undefined) {
     const track = MUSIC_TRACKS.find(({id}) => id === choices.musicId);
     addPhrase(turn, track ? PHRASES.musicChange : PHRASES.musicRemoval, {
@@ -89,18 +109,23 @@ export function respondToRequest(turn: Turn): boolean {
   }
   if (request?.kind === 'session') {
     offerSession(turn, request.choices);
+  } else if (request?.kind === 'technique') {
+    startTechnique(turn);
   } else if (
-    request?.kind === 'technique' ||
+    request?.kind === 'advice' ||
     (hasIssue(state.topic) &&
       (message.answer?.clauses.length ?? 0) <= 1 &&
-      ADVICE.test(cleanedText))
+      HOW_TO.test(cleanedText))
   ) {
-    startTechnique(turn);
+    giveAdvice(turn);
   } else if (
     request?.kind === 'mantra' ||
     (state.prompt === 'mantra' && ANOTHER.test(cleanedText))
   ) {
     offerMantra(turn);
+  } else if (state.prompt === 'mantra' && APPROVAL.test(cleanedText)) {
+    addPhrase(turn, PHRASES.mantraAccepted);
+    setPrompt(turn, 'open');
   } else {
     return false;
   }

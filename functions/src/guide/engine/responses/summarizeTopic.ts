@@ -11,7 +11,7 @@ const MIN_INTRODUCED_POINT_COUNT = 2;
 /** Wording with a {note} placeholder, and the note, which is missing when the user gave none. */
 type SummaryPoint = [Pool, string | null | undefined];
 
-function listPatternPoints(topic: Topic): SummaryPoint[] {
+function listIssuePoints(topic: Topic): SummaryPoint[] {
   const themeId = findNameableTheme(topic);
   return [
     topic.issueMirror === null
@@ -30,10 +30,11 @@ function listPatternPoints(topic: Topic): SummaryPoint[] {
 
 export function summarizeTopic(turn: Turn): void {
   const {topic} = turn.state;
-  const points: SummaryPoint[] =
-    topic.track === 'pattern'
-      ? listPatternPoints(topic)
-      : [[PHRASES[`${topic.track}Summary`], '']];
+  const {track} = topic;
+  const hasFixedSummary = track === 'grief' || track === 'celebration';
+  const points: SummaryPoint[] = hasFixedSummary
+    ? [[PHRASES[`${track}Summary`], '']]
+    : listIssuePoints(topic);
   points.push([
     PHRASES.summaryGoal,
     topic.goal && formatInSecondPerson(topic.goal),
@@ -41,10 +42,7 @@ export function summarizeTopic(turn: Turn): void {
   const knownPoints = points.flatMap(([pool, note]) =>
     typeof note === 'string' ? {pool, note} : [],
   );
-  if (
-    topic.track === 'pattern' &&
-    knownPoints.length >= MIN_INTRODUCED_POINT_COUNT
-  ) {
+  if (!hasFixedSummary && knownPoints.length >= MIN_INTRODUCED_POINT_COUNT) {
     addPhrase(turn, PHRASES.summaryOpening);
   }
   knownPoints.forEach(({pool, note}) => addPhrase(turn, pool, {note}));

@@ -2,11 +2,19 @@ import {
   GUIDE_THEMES,
   PHRASES,
   REPLY_LEXICON,
+  REQUEST_LEXICON,
   TECHNIQUES,
 } from '@sotto/content/guide';
 
 import {compilePatterns} from '../../../text/words';
-import {addPhrase, addText, selectVariant, startParagraph} from '../phrasing';
+import {
+  addPhrase,
+  addText,
+  isPoolUnused,
+  selectVariant,
+  startParagraph,
+} from '../phrasing';
+import {hasPersonalCue} from '../reading/readAnswer';
 import {listTopicThemes} from '../topic';
 import type {Turn} from '../Turn';
 import {setPrompt} from './prompts';
@@ -17,6 +25,7 @@ const STOPPING_KINDS = ['no', 'skip', 'pushback', 'dismissal'];
 const LEAVING_KINDS = ['goodbye', 'newTopic', 'focus', 'venting'];
 const IMPROVEMENT = compilePatterns(REPLY_LEXICON.improvement);
 const NO_IMPROVEMENT = compilePatterns(REPLY_LEXICON.noImprovement);
+const PANIC = compilePatterns(REQUEST_LEXICON.panic);
 const DISCOMFORT = compilePatterns(REPLY_LEXICON.discomfort);
 
 /** One that the message names, else one that suits the theme, and none twice while others remain. */
@@ -66,6 +75,10 @@ function teachStep(
 export function startTechnique(turn: Turn): void {
   const technique = selectTechnique(turn);
   turn.state.taughtTechniqueIds.push(technique.id);
+  if (PANIC.test(turn.message.cleanedText)) {
+    addPhrase(turn, PHRASES.urgentTechnique);
+    startParagraph(turn);
+  }
   addPhrase(turn, PHRASES.techniqueStart, {name: technique.name});
   teachStep(turn, technique, 0);
 }
@@ -79,7 +92,7 @@ function endTechnique(turn: Turn, pool: string[]): true {
 
 export function respondToTechniqueStep(turn: Turn): boolean {
   const {state, message} = turn;
-  const {kinds, request, question, cleanedText} = message;
+  const {kinds, request, question, answer, cleanedText} = message;
   const technique = TECHNIQUES.find(({id}) => id === state.technique?.id);
   if (
     state.prompt !== 'technique' ||
@@ -97,10 +110,12 @@ export function respondToTechniqueStep(turn: Turn): boolean {
     return endTechnique(turn, PHRASES.techniqueHelped);
   }
   const isConfused = question !== null || kinds[0] === 'unsure';
-  addPhrase(
-    turn,
-    isConfused ? PHRASES.techniqueRepeat : PHRASES.techniqueProgress,
-  );
+  const isDistressed =
+    answer !== null && hasPersonalCue(answer) && !IMPROVEMENT.test(cleanedText);
+  const progressPool = isDistressed
+    ? PHRASES.techniqueReassurance
+    : PHRASES.techniqueProgress;
+  addPhrase(turn, isConfused ? PHRASES.techniqueRepeat : progressPool);
   teachStep(turn, technique, state.technique.stepIndex + (isConfused ? 0 : 1));
   return true;
 }
@@ -120,8 +135,14 @@ export function respondToTechniqueResult(turn: Turn): boolean {
   if (IMPROVEMENT.test(cleanedText)) {
     return endTechnique(turn, PHRASES.techniqueHelped);
   }
-  return (
+  if (
     ['yes', 'next'].includes(kinds[0]) &&
-    endTechnique(turn, PHRASES.techniqueFinished)
-  );
+    isPoolUnused(turn, PHRASES.techniqueFinished)
+  ) {
+    // The prompt stays, because the user has not yet said how it went.
+    addPhrase(turn, PHRASES.techniqueFinished);
+    setPrompt(turn, 'techniqueResult');
+    return true;
+  }
+  return false;
 }
