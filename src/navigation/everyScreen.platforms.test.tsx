@@ -48,12 +48,8 @@ const ACCOUNT_ROUTE_PARAMS: Omit<
 };
 
 beforeEach(() => {
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
   jest.spyOn(console, 'error').mockClear();
 });
-afterEach(() => jest.useRealTimers());
 
 /** Makes `name` the only route of the stack, and returns the name of the focused route. */
 async function openAccountRoute(

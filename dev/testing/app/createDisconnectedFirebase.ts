@@ -6,9 +6,12 @@ import {getFunctions} from 'firebase/functions';
 import type {FirebaseHandles} from '../../../src/device/firebase';
 import {FIREBASE_OPTIONS} from '../../environment';
 
-// Callable functions go through fetch. A test can spy on it to answer one.
-globalThis.fetch = () =>
-  Promise.reject(new TypeError('Component tests have no network'));
+// Auth and callable functions go through fetch. serveFunctions and signInAs answer it.
+beforeEach(() => {
+  globalThis.fetch = jest.fn(() =>
+    Promise.reject(new TypeError('Component tests have no network')),
+  );
+});
 
 afterAll(() => Promise.all(getApps().map(deleteApp)));
 

@@ -4,6 +4,7 @@ import {connectVoiceEvents} from '../../../src/services/playback/connectVoiceEve
 import {createAudioServices} from '../../../src/services/playback/createAudioServices';
 import type {PlayableItem} from '../../../src/services/playback/PlayableItem';
 import {createTestServices, type TestServices} from './createTestServices';
+import {flushPromises} from './interactions';
 
 export const ITEM_DURATION_SEC = 600;
 export const MUSIC_DURATION_SEC = 150;
@@ -35,10 +36,6 @@ function createTestMusic(services: TestServices): MusicTrack {
     durationSec: MUSIC_DURATION_SEC,
     order: 0,
   };
-}
-
-export function flushPromises() {
-  return new Promise<void>(resolve => setImmediate(resolve));
 }
 
 /** The audio services of one app launch. Pass the same `services` again to imitate a restart. */

@@ -1,5 +1,6 @@
 import {
   createNavigationContainerRef,
+  type InitialState,
   NavigationContainer,
 } from '@react-navigation/native';
 import {configureStore, type UnknownAction} from '@reduxjs/toolkit';
@@ -23,12 +24,13 @@ import {
   type TestServices,
 } from './createTestServices';
 
-interface RenderOptions {
+export interface RenderOptions {
   services?: TestServices;
   status?: EntitlementStatus;
   balance?: number;
   /** Dispatched before the first render, to fill the store. */
   actions?: UnknownAction[];
+  initialState?: InitialState;
 }
 
 function createTestStore({
@@ -74,7 +76,9 @@ export async function renderInAccount(
           <GestureHandlerRootView>
             <ToastProvider>
               <PlaybackProvider>
-                <NavigationContainer ref={navigation}>
+                <NavigationContainer
+                  ref={navigation}
+                  initialState={options.initialState}>
                   {element}
                 </NavigationContainer>
               </PlaybackProvider>

@@ -4,7 +4,7 @@ type Handler = (request: never) => unknown;
 
 /** Answers callables by name, in the callable protocol. A handler fails by returning an AppError. */
 export function serveFunctions(handlers: Record<string, Handler>) {
-  jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+  jest.mocked(fetch).mockImplementation(async (url, options) => {
     const handleRequest = handlers[String(url).split('/').slice(-1)[0]];
     const result = handleRequest(
       JSON.parse(String(options?.body)).data as never,

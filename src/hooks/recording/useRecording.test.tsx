@@ -1,7 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 
+import {createTestItem} from '../../../dev/testing/app/createTestAudio';
 import {createTestServices} from '../../../dev/testing/app/createTestServices';
+import {changeAppState} from '../../../dev/testing/app/interactions';
 import {renderInAccount} from '../../../dev/testing/app/renderInAccount';
 import {useAudioServices} from '../playback/useAudioServices';
 import {type Recording, useRecording} from './useRecording';
@@ -124,15 +125,10 @@ test('unmounting closes the microphone', async () => {
 });
 
 test('leaving the app closes the microphone', async () => {
-  const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
   const {services, recordFor} = await renderRecording();
   await recordFor(4);
 
-  await act(async () =>
-    addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('background'),
-    ),
-  );
+  await changeAppState('background');
 
   expect(services.recorder.isRecording).toBe(false);
 });
@@ -140,17 +136,7 @@ test('leaving the app closes the microphone', async () => {
 test('a recording pauses playback', async () => {
   const {services, hooks, recordFor} = await renderRecording();
   await act(async () =>
-    hooks.audio.controller.playItem({
-      kind: 'reset',
-      id: 'reset',
-      title: 'Breathe',
-      subtitle: 'Reset',
-      modality: 'meditation',
-      audioPath: services.files.serveAudio('reset audio'),
-      durationSec: 60,
-      musicId: null,
-      scriptPath: null,
-    }),
+    hooks.audio.controller.playItem(createTestItem(services)),
   );
   expect(services.voicePlayer.isPlaying).toBe(true);
 

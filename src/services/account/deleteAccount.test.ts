@@ -1,26 +1,16 @@
+import {AppError} from '@sotto/domain/errors';
+
 import type {ProviderOutcome} from '../../../dev/fakes/createFakePlatformSignIn';
 import {createTestServices} from '../../../dev/testing/app/createTestServices';
-import {answerFunctionCalls} from '../../../dev/testing/app/answerFunctionCalls';
+import {serveFunctions} from '../../../dev/testing/app/serveFunctions';
+import {signInAs} from '../../../dev/testing/app/signInAs';
 import {clearDeviceData} from './clearDeviceData';
 import {deleteAccount} from './deleteAccount';
-import {signInWithPlatform} from './signInWithPlatform';
-
-afterEach(() => jest.restoreAllMocks());
 
 async function createAppleAccount(sheetOutcome: ProviderOutcome) {
   const scope = createTestServices();
-  // One body answers Firebase Auth's token exchange, its user lookup and deleteAccount.
-  answerFunctionCalls({
-    idToken: 'id-token',
-    refreshToken: 'refresh-token',
-    expiresIn: '3600',
-    localId: scope.uid,
-    users: [
-      {localId: scope.uid, providerUserInfo: [{providerId: 'apple.com'}]},
-    ],
-    result: {},
-  });
-  await signInWithPlatform(scope);
+  await signInAs(scope, scope.uid);
+  serveFunctions({deleteAccount: () => ({})});
   scope.platformSignIn.settings.outcome.setValue(sheetOutcome);
   return scope;
 }
@@ -40,11 +30,8 @@ test('a failed Apple revocation does not stop the deletion', async () => {
 });
 
 test('a retry after a lost response counts as deleted', async () => {
-  answerFunctionCalls({
-    error: {
-      status: 'UNAUTHENTICATED',
-      details: {code: 'account-deleted', details: {}},
-    },
+  serveFunctions({
+    deleteAccount: () => new AppError('account-deleted', 'Test'),
   });
 
   expect(await deleteAccount(createTestServices())).toBe('deleted');

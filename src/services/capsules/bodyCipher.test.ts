@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {TEST_CAPSULE_KEY as KEY} from '../../../dev/testing/app/capsules';
+import {TEST_CAPSULE_KEY as KEY} from '../../../dev/testing/app/capsuleFixtures';
 import {decryptBody, encryptBody} from './bodyCipher';
 
 // Produced with node:crypto. Stored capsules depend on this format for ten years.

@@ -1,4 +1,4 @@
-import {TEST_CAPSULE_KEY} from '../../../dev/testing/app/capsules';
+import {TEST_CAPSULE_KEY} from '../../../dev/testing/app/capsuleFixtures';
 import {createTestServices} from '../../../dev/testing/app/createTestServices';
 import {serveFunctions} from '../../../dev/testing/app/serveFunctions';
 import {loadCapsuleKey} from './loadCapsuleKey';

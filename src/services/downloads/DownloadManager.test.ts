@@ -1,8 +1,8 @@
 import {
   createTestAudio,
-  flushPromises,
   startTestPlayback,
 } from '../../../dev/testing/app/createTestAudio';
+import {flushPromises} from '../../../dev/testing/app/interactions';
 import {getDownloadDirectory} from './downloadPaths';
 import {cacheScript} from './loadScript';
 

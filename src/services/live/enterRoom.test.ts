@@ -7,9 +7,6 @@ import {
 } from '../../../dev/testing/app/createTestServices';
 import {enterRoom} from './enterRoom';
 
-// No server answers, so real request timeouts would outlast the tests.
-jest.useFakeTimers();
-
 test.each([
   [HEARTBEAT_INTERVAL_MS - 1, false],
   [HEARTBEAT_INTERVAL_MS, true],

@@ -3,11 +3,11 @@ import {DEFAULT_MIX_SETTINGS} from '@sotto/domain/playback';
 
 import {
   createTestAudio,
-  flushPromises,
   ITEM_DURATION_SEC,
   MUSIC_DURATION_SEC,
   startTestPlayback,
 } from '../../../dev/testing/app/createTestAudio';
+import {flushPromises} from '../../../dev/testing/app/interactions';
 import {PROGRESS_INTERVAL_SEC} from '../../device/voicePlayer';
 
 const MIXING_SETTINGS = {...DEFAULT_MIX_SETTINGS, shouldMixWithOthers: true};

@@ -1,9 +1,7 @@
 import {MINUTE_MS} from '@sotto/domain/time';
 
-import {
-  flushPromises,
-  startTestPlayback,
-} from '../../../dev/testing/app/createTestAudio';
+import {startTestPlayback} from '../../../dev/testing/app/createTestAudio';
+import {flushPromises} from '../../../dev/testing/app/interactions';
 
 test.each(['interruptionBegan', 'paused'] as const)(
   'the event %s silences the music',

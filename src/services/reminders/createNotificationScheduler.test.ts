@@ -1,7 +1,7 @@
 import {
   createCapsule,
   createPlanInput,
-} from '../../../dev/testing/app/capsules';
+} from '../../../dev/testing/app/capsuleFixtures';
 import {createTestServices} from '../../../dev/testing/app/createTestServices';
 import {serveFunctions} from '../../../dev/testing/app/serveFunctions';
 import {createNotificationScheduler} from './createNotificationScheduler';

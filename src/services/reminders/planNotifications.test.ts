@@ -7,7 +7,7 @@ import {
   ACTIVE_ENTITLEMENT,
   createCapsule,
   createPlanInput,
-} from '../../../dev/testing/app/capsules';
+} from '../../../dev/testing/app/capsuleFixtures';
 import type {PlanInput} from './PlanInput';
 import {planNotifications} from './planNotifications';
 

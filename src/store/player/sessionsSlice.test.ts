@@ -1,27 +1,11 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 
-import type {SessionSummary} from '../../services/sessions/sessionSummary';
 import {sessionsSlice} from './sessionsSlice';
 
 const {setRecentSessions, unsaveAllSessions, queueRatings, dequeueRatings} =
   sessionsSlice.actions;
 
-const READY_SESSION: SessionSummary = {
-  id: 'session-1',
-  title: 'A steady voice',
-  modality: 'meditation',
-  voiceId: 'wren',
-  musicId: null,
-  lengthMin: 5,
-  status: 'ready',
-  renderProgress: 1,
-  audioPath: 'users/test-user/sessions/session-1/files/abc',
-  durationSec: 300,
-  creditCost: 1,
-  ratingBefore: null,
-  ratingAfter: null,
-  createdAt: 0,
-};
+const READY_SESSION = createSessionSummary();
 
 function reduceActions(...actions: UnknownAction[]) {
   return actions.reduce(sessionsSlice.reducer, sessionsSlice.getInitialState());

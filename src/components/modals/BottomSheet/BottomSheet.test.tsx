@@ -8,8 +8,6 @@ import {motion} from '../../../theme';
 import {BottomSheet} from './BottomSheet';
 import type {SheetPanelProps} from './SheetPanel';
 
-jest.useFakeTimers();
-
 const services = createTestServices();
 
 function Providers({children}: PropsWithChildren) {

@@ -6,8 +6,6 @@ import type {DateTimePickerProps, Views} from '../../../device/views';
 import {DeviceServicesContext} from '../../../hooks/useDeviceServices';
 import {DateField} from './DateField';
 
-jest.useFakeTimers();
-
 function FakePicker({value, onChange}: DateTimePickerProps) {
   return <TextInput testID="picker" value={value} onChangeText={onChange} />;
 }

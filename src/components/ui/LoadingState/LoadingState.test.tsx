@@ -2,8 +2,6 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
 import {LoadingState} from './LoadingState';
 
-jest.useFakeTimers();
-
 function renderAfterDelay(delayMs: number) {
   const onRetry = jest.fn();
   render(<LoadingState onRetry={onRetry} />);

@@ -3,8 +3,6 @@ import {act, renderHook, screen} from '@testing-library/react-native';
 import {useToast} from '../../../hooks/useToast';
 import {ToastProvider} from './ToastProvider';
 
-jest.useFakeTimers();
-
 test.each([
   ['showToast', 3000],
   ['showErrorToast', 6000],

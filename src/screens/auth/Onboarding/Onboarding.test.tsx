@@ -1,14 +1,13 @@
 import {screen} from '@testing-library/react-native';
 
+import {createTestServices} from '../../../../dev/testing/app/createTestServices';
 import {
   enterText,
-  findText,
   pressButton,
-  renderAccountScreen,
   submitBirthDate,
-} from '../../../../dev/testing/app/account';
-import {createTestServices} from '../../../../dev/testing/app/createTestServices';
-import {answerFunctionCalls} from '../../../../dev/testing/app/answerFunctionCalls';
+} from '../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../dev/testing/app/renderRoute';
+import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
 import {accountSlice} from '../../../store/account/accountSlice';
 import {Onboarding} from './Onboarding';
 
@@ -16,21 +15,20 @@ const FOCUS = 'I want to speak up in meetings.';
 const DRAFTED_TEXTS = ['I speak.', 'I listen.', 'I pause.'];
 
 beforeEach(() => answerWithVerdict('allow', null));
-afterEach(() => jest.restoreAllMocks());
 
 function answerWithVerdict(verdict: string, safetyCategory: string | null) {
-  answerFunctionCalls({
-    result: {
+  serveFunctions({
+    draftAffirmations: () => ({
       verdict,
       safetyCategory,
       affirmations: DRAFTED_TEXTS,
-      lineIndex: 1,
-    },
+    }),
+    screenTexts: () => ({verdict, safetyCategory, lineIndex: 1}),
   });
 }
 
 function renderOnboarding(services = createTestServices()) {
-  return renderAccountScreen('Onboarding', Onboarding, {
+  return renderRoute('Onboarding', Onboarding, {
     services,
     actions: [accountSlice.actions.setProfile(null)],
   });
@@ -50,7 +48,7 @@ test('a minor who signed in without the age gate is refused', async () => {
   await submitBirthDate('2012-01-01');
   await pressButton('Yes, that’s right');
 
-  expect(await findText('Sotto is for adults')).toBeOnTheScreen();
+  expect(await screen.findByText('Sotto is for adults')).toBeOnTheScreen();
 });
 
 test.each([
@@ -63,7 +61,7 @@ test.each([
 
     await submitFocus(focus);
 
-    expect(await findText(message)).toBeOnTheScreen();
+    expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(screen.getByLabelText('Your focus')).toHaveDisplayValue(focus);
   },
 );
@@ -84,7 +82,7 @@ test('continuing past a check-in opens the affirmations', async () => {
 
   await pressButton('Yes, continue');
 
-  expect(await findText('Your first affirmations')).toBeOnTheScreen();
+  expect(await screen.findByText('Your first affirmations')).toBeOnTheScreen();
 });
 
 test('a blank row does not count toward the minimum of three', async () => {
@@ -93,7 +91,9 @@ test('a blank row does not count toward the minimum of three', async () => {
   await enterText('Affirmation 1', '  ');
   await pressButton('Save and continue');
 
-  expect(await findText(/Write at least 3 affirmations/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Write at least 3 affirmations/),
+  ).toBeOnTheScreen();
 });
 
 test('an eleventh row cannot be added', async () => {
@@ -108,12 +108,12 @@ test('an eleventh row cannot be added', async () => {
 
 test('a refusal quotes the affirmation that caused it', async () => {
   await submitFocus();
-  await findText('Your first affirmations');
+  await screen.findByText('Your first affirmations');
   answerWithVerdict('refuse', 'minor');
 
   await pressButton('Save and continue');
 
-  expect(await findText(DRAFTED_TEXTS[1])).toBeOnTheScreen();
+  expect(await screen.findByText(DRAFTED_TEXTS[1])).toBeOnTheScreen();
 });
 
 test('an edited row survives a restart and a change of focus', async () => {
@@ -125,7 +125,7 @@ test('an edited row survives a restart and a change of focus', async () => {
   await enterText('Your focus', 'I want to sleep through the night.');
   await pressButton('Continue');
 
-  await findText('Your first affirmations');
+  await screen.findByText('Your first affirmations');
   expect(screen.getByLabelText('Affirmation 1')).toHaveDisplayValue(
     'I wrote this myself.',
   );

@@ -1,23 +1,15 @@
+import {AppError} from '@sotto/domain/errors';
 import {SECOND_MS} from '@sotto/domain/time';
 import {screen} from '@testing-library/react-native';
 
+import {TEST_NOW_MS} from '../../../../dev/testing/app/createTestServices';
 import {
   enterText,
-  findText,
   pressButton,
-  renderSignedOut,
   submitBirthDate,
-} from '../../../../dev/testing/app/account';
-import {TEST_NOW_MS} from '../../../../dev/testing/app/createTestServices';
-import {answerFunctionCalls} from '../../../../dev/testing/app/answerFunctionCalls';
-
-afterEach(() => jest.restoreAllMocks());
-
-function refuseFunctionCalls(code: string, details: object) {
-  answerFunctionCalls({
-    error: {status: 'FAILED_PRECONDITION', details: {code, details}},
-  });
-}
+} from '../../../../dev/testing/app/interactions';
+import {renderSignedOut} from '../../../../dev/testing/app/renderSignedOut';
+import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
 
 async function submitEmail(email = 'ada@sotto.example') {
   const services = await renderSignedOut();
@@ -30,13 +22,15 @@ async function submitEmail(email = 'ada@sotto.example') {
 test('an invalid address gets an inline message', async () => {
   await submitEmail('ada@');
 
-  expect(await findText(/Enter an email address like/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Enter an email address like/),
+  ).toBeOnTheScreen();
 });
 
 test('an unreachable server gets a retry message', async () => {
   await submitEmail();
 
-  expect(await findText(/We couldn’t reach Sotto/)).toBeOnTheScreen();
+  expect(await screen.findByText(/We couldn’t reach Sotto/)).toBeOnTheScreen();
 });
 
 test('the address survives a restart', async () => {
@@ -50,33 +44,39 @@ test('the address survives a restart', async () => {
 });
 
 test('a rate-limited user can still enter an earlier code', async () => {
-  refuseFunctionCalls('rate-limited', {retryAfterSec: 20});
+  serveFunctions({
+    requestCode: () =>
+      new AppError('rate-limited', 'Test', {retryAfterSec: 20}),
+  });
   await submitEmail(' Ada@Sotto.example ');
 
   await pressButton('I already have a code');
 
-  expect(await findText('ada@sotto.example')).toBeOnTheScreen();
+  expect(await screen.findByText('ada@sotto.example')).toBeOnTheScreen();
 });
 
 test('a wrong code shows the remaining tries', async () => {
-  answerFunctionCalls({result: {}});
+  serveFunctions({requestCode: () => ({})});
   await submitEmail();
-  await findText('Check your email');
-  refuseFunctionCalls('code-incorrect', {remainingAttemptCount: 4});
+  await screen.findByText('Check your email');
+  serveFunctions({
+    verifyCode: () =>
+      new AppError('code-incorrect', 'Test', {remainingAttemptCount: 4}),
+  });
 
   await enterText('6-digit code', '123 456');
 
-  expect(await findText(/You have 4 tries left/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You have 4 tries left/)).toBeOnTheScreen();
 });
 
 test('a new code is offered only after 30 seconds', async () => {
-  answerFunctionCalls({result: {}});
+  serveFunctions({requestCode: () => ({})});
   const services = await submitEmail();
-  await findText(/ask for a new code in 0:30/);
+  await screen.findByText(/ask for a new code in 0:30/);
 
   services.settings.nowMs.setValue(TEST_NOW_MS + 30 * SECOND_MS);
 
-  expect(await findText('Send a new code')).toBeOnTheScreen();
+  expect(await screen.findByText('Send a new code')).toBeOnTheScreen();
 });
 
 test('a failure of the provider’s sheet suggests email', async () => {
@@ -86,5 +86,7 @@ test('a failure of the provider’s sheet suggests email', async () => {
 
   await pressButton('Continue with Apple');
 
-  expect(await findText(/Try again, or use your email/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Try again, or use your email/),
+  ).toBeOnTheScreen();
 });

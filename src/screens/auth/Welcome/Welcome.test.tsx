@@ -1,11 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
 import {
-  findText,
   pressButton,
-  renderSignedOut,
   submitBirthDate,
-} from '../../../../dev/testing/app/account';
+} from '../../../../dev/testing/app/interactions';
+import {renderSignedOut} from '../../../../dev/testing/app/renderSignedOut';
 
 // The test clock shows 2027-03-10.
 const ADULT_TODAY = '2009-03-10';
@@ -23,7 +22,9 @@ test('continuing with no date asks for one', async () => {
 
   await pressButton('Continue');
 
-  expect(await findText('Choose your date of birth first.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Choose your date of birth first.'),
+  ).toBeOnTheScreen();
 });
 
 test('an eighteenth birthday opens Sign-in', async () => {
@@ -31,13 +32,13 @@ test('an eighteenth birthday opens Sign-in', async () => {
 
   await submitBirthDate(ADULT_TODAY);
 
-  expect(await findText('Come on in')).toBeOnTheScreen();
+  expect(await screen.findByText('Come on in')).toBeOnTheScreen();
 });
 
 test('the day before an eighteenth birthday is refused', async () => {
   await renderRefusal();
 
-  expect(await findText('Sotto is for adults')).toBeOnTheScreen();
+  expect(await screen.findByText('Sotto is for adults')).toBeOnTheScreen();
 });
 
 test('a mistaken date can be corrected before it is confirmed', async () => {
@@ -47,7 +48,7 @@ test('a mistaken date can be corrected before it is confirmed', async () => {
   await pressButton('Change the date');
   await submitBirthDate('1990-01-01');
 
-  expect(await findText('Come on in')).toBeOnTheScreen();
+  expect(await screen.findByText('Come on in')).toBeOnTheScreen();
 });
 
 test('a refusal ends on the eighteenth birthday', async () => {
@@ -57,5 +58,5 @@ test('a refusal ends on the eighteenth birthday', async () => {
   services.settings.nowMs.setValue(Date.parse('2027-03-11T00:00:00Z'));
   await renderSignedOut(services);
 
-  expect(await findText(/Sessions written from/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Sessions written from/)).toBeOnTheScreen();
 });

@@ -1,21 +1,22 @@
 import type {Capsule} from '@sotto/domain/capsules';
 import {AppError} from '@sotto/domain/errors';
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   createCapsule,
   TEST_CAPSULE_KEY,
-} from '../../../../dev/testing/app/capsules';
-import {CapsuleStack} from '../../../../dev/testing/app/CapsuleStack';
+} from '../../../../dev/testing/app/capsuleFixtures';
 import {
   createTestServices,
   type TestServices,
 } from '../../../../dev/testing/app/createTestServices';
-import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
+import {pressButton} from '../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
 import {encryptBody} from '../../../services/capsules/bodyCipher';
 import {openCapsule} from '../../../services/capsules/openCapsule';
 import {capsulesSlice} from '../../../store/capsule/capsulesSlice';
+import {Capsule as CapsuleScreen} from './Capsule';
 
 const BODY = 'I hope you slept well.';
 
@@ -29,16 +30,11 @@ function serveOpening(result: object) {
 }
 
 function showCapsule(status: Capsule['status']) {
-  return renderInAccount(<CapsuleStack routeName="Capsule" />, {
+  return renderRoute('Capsule', CapsuleScreen, {
+    params: {capsuleId: 'first'},
     services,
     actions: [capsulesSlice.actions.upsertCapsule(createCapsule({status}))],
   });
-}
-
-function pressOpen() {
-  return fireEventAsync.press(
-    screen.getByRole('button', {name: 'Break the seal'}),
-  );
 }
 
 beforeEach(() => {
@@ -50,7 +46,7 @@ test('with the device clock set ahead, the capsule stays sealed', async () => {
   services.settings.nowMs.setValue(Date.parse('2030-01-01'));
   await showCapsule('sealed');
 
-  await pressOpen();
+  await pressButton('Break the seal');
 
   expect(await screen.findByText(/still sealed/)).toBeOnTheScreen();
 });
@@ -59,7 +55,7 @@ test('a body that fails the integrity check shows the reason', async () => {
   serveOpening(encryptBody(BODY, 'second', TEST_CAPSULE_KEY));
   await showCapsule('delivered');
 
-  await pressOpen();
+  await pressButton('Break the seal');
 
   expect(await screen.findByText(/integrity check/)).toBeOnTheScreen();
 });

@@ -1,18 +1,24 @@
 import {AppError} from '@sotto/domain/errors';
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   createCapsule,
   TEST_CAPSULE_KEY,
-} from '../../../../dev/testing/app/capsules';
-import {CapsuleStack} from '../../../../dev/testing/app/CapsuleStack';
+} from '../../../../dev/testing/app/capsuleFixtures';
 import {
   createTestServices,
   type TestServices,
 } from '../../../../dev/testing/app/createTestServices';
-import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
+import {NotificationSync} from '../../../components/features/reminders/NotificationSync';
 import {decryptBody} from '../../../services/capsules/bodyCipher';
+import {CapsuleEditor} from './CapsuleEditor';
 
 const BODY = 'I hope you slept well.';
 const SERVER_ERROR = new AppError('internal', 'Internal error');
@@ -21,7 +27,8 @@ let services: TestServices;
 let sealCapsule: jest.Mock;
 
 function openEditor() {
-  return renderInAccount(<CapsuleStack routeName="CapsuleEditor" />, {
+  return renderRoute('CapsuleEditor', CapsuleEditor, {
+    background: <NotificationSync />,
     services,
     status: 'active',
   });
@@ -32,17 +39,10 @@ async function restartApp() {
   await openEditor();
 }
 
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
-}
-
 async function writeLetter(body = BODY) {
-  await fireEventAsync.changeText(
-    screen.getByLabelText('Title'),
-    'For tomorrow',
-  );
-  await fireEventAsync.changeText(screen.getByLabelText('Your letter'), body);
-  await fireEventAsync.press(screen.getByRole('radio', {name: 'Tomorrow'}));
+  await enterText('Title', 'For tomorrow');
+  await enterText('Your letter', body);
+  await pressControl('radio', 'Tomorrow');
 }
 
 async function sealLetter() {

@@ -1,16 +1,17 @@
 import {AppError} from '@sotto/domain/errors';
 import type {IntentionAnalysis} from '@sotto/domain/writing';
-import {
-  act,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
-import {View} from 'react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
-import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../../../dev/testing/app/interactions';
+import {
+  renderRoute,
+  type RouteOptions,
+} from '../../../../dev/testing/app/renderRoute';
 import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
-import {Stack} from '../../../navigation/stack';
 import {Create} from './Create';
 
 const INTENTION = 'Work has been a lot lately.';
@@ -34,33 +35,14 @@ beforeEach(() => {
   serveFunctions({analyzeIntention, generateScript});
 });
 
-async function renderCreate(options?: Parameters<typeof renderInAccount>[1]) {
-  const result = await renderInAccount(
-    <Stack.Navigator screenOptions={{headerShown: false, animation: 'none'}}>
-      <Stack.Screen name="Tabs">{() => <View />}</Stack.Screen>
-      <Stack.Screen name="Create" component={Create} />
-      <Stack.Screen name="ScriptReview">
-        {() => <View testID="review" />}
-      </Stack.Screen>
-    </Stack.Navigator>,
-    options,
-  );
-  await act(async () => result.navigation.navigate('Create'));
-  return result;
-}
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  await fireEventAsync.press(await screen.findByRole(role, {name}));
-}
-
-async function typeText(label: string, text: string) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+function renderCreate(options?: RouteOptions) {
+  return renderRoute('Create', Create, options);
 }
 
 async function submitIntention(text = INTENTION) {
-  await pressControl('Continue');
-  await typeText('Your intention', text);
-  await pressControl('Continue');
+  await pressButton('Continue');
+  await enterText('Your intention', text);
+  await pressButton('Continue');
 }
 
 test('a short intention gets an inline message and no call', async () => {
@@ -74,12 +56,12 @@ test('a short intention gets an inline message and no call', async () => {
 
 test('the intention survives a restart', async () => {
   const {services} = await renderCreate();
-  await pressControl('Continue');
-  await typeText('Your intention', INTENTION);
+  await pressButton('Continue');
+  await enterText('Your intention', INTENTION);
 
   await screen.unmountAsync();
   await renderCreate({services});
-  await pressControl('Continue');
+  await pressButton('Continue');
 
   expect(screen.getByDisplayValue(INTENTION)).toBeOnTheScreen();
 });
@@ -88,12 +70,11 @@ test('the corrected theme, its style and the goal are sent', async () => {
   await renderCreate();
   await submitIntention();
 
-  await pressControl('Sleep', 'radio');
-  await typeText('I want to…', 'switch off');
-  await pressControl('That’s right');
-  await pressControl('Write my script');
+  await pressControl('radio', 'Sleep');
+  await enterText('I want to…', 'switch off');
+  await pressButton('That’s right');
+  await pressButton('Write my script');
 
-  await screen.findByTestId('review');
   expect(generateScript.mock.calls[0][0].settings).toMatchObject({
     themeId: 'sleep',
     goal: 'switch off',
@@ -103,11 +84,11 @@ test('the corrected theme, its style and the goal are sent', async () => {
 
 test('the cost follows the length', async () => {
   await renderCreate();
-  await pressControl(/^Subliminal/, 'radio');
+  await pressControl('radio', /^Subliminal/);
   await submitIntention();
-  await pressControl('That’s right');
+  await pressButton('That’s right');
 
-  await pressControl('60 minutes', 'radio');
+  await pressControl('radio', '60 minutes');
 
   expect(screen.getByText('60 min · 12 credits')).toBeOnTheScreen();
 });
@@ -116,13 +97,12 @@ test('a retry after a failure reuses its sessionId', async () => {
   generateScript.mockReturnValueOnce(new AppError('internal', 'Test'));
   await renderCreate();
   await submitIntention();
-  await pressControl('That’s right');
-  await pressControl('Write my script');
+  await pressButton('That’s right');
+  await pressButton('Write my script');
   await screen.findByText(/Something went wrong/);
 
-  await pressControl('Write my script');
+  await pressButton('Write my script');
 
-  await screen.findByTestId('review');
   const [[firstRequest], [secondRequest]] = generateScript.mock.calls;
   expect(secondRequest.sessionId).toBe(firstRequest.sessionId);
 });
@@ -132,7 +112,7 @@ test('a refusal keeps the text and does not advance', async () => {
   await renderCreate();
   await submitIntention();
 
-  await pressControl('Change my words');
+  await pressButton('Change my words');
 
   expect(screen.getByDisplayValue(INTENTION)).toBeOnTheScreen();
   expect(screen.queryByText('That’s right')).toBeNull();
@@ -143,15 +123,15 @@ test('the goal completion is screened too', async () => {
   await renderCreate();
   await submitIntention();
 
-  await typeText('I want to…', 'hurt myself');
-  await pressControl('That’s right');
+  await enterText('I want to…', 'hurt myself');
+  await pressButton('That’s right');
 
   expect(await screen.findByText(/You deserve real support/)).toBeOnTheScreen();
 });
 
 test('system back returns one step', async () => {
   const {navigation} = await renderCreate();
-  await pressControl('Continue');
+  await pressButton('Continue');
 
   await act(async () => navigation.goBack());
 

@@ -3,21 +3,22 @@ import '@shopify/flash-list/jestSetup';
 import {AppError} from '@sotto/domain/errors';
 import type {ScriptLine} from '@sotto/domain/scripts';
 import type {Session} from '@sotto/domain/sessions';
-import {
-  act,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
-import {View} from 'react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {
   SAMPLE_INTENTION,
   SAMPLE_SCRIPTS,
 } from '../../../../dev/seed/sampleScripts';
-import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../../../dev/testing/app/interactions';
+import {
+  renderRoute,
+  type RouteOptions,
+} from '../../../../dev/testing/app/renderRoute';
 import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
-import {Stack} from '../../../navigation/stack';
 import {ScriptEditor} from './ScriptEditor';
 
 const SESSION: Session = {
@@ -45,12 +46,12 @@ const SESSION: Session = {
 };
 const EDITED_TEXT = 'I have all the time I need.';
 
-type EditorOptions = Parameters<typeof renderInAccount>[1] & {
+type EditorOptions = RouteOptions & {
   session?: Session;
   script?: ScriptLine[];
 };
 
-async function renderEditor({
+function renderEditor({
   session = SESSION,
   script = SAMPLE_SCRIPTS.meditation,
   ...options
@@ -63,28 +64,16 @@ async function renderEditor({
     goal: null,
     isEdited: false,
   };
-  const result = await renderInAccount(
-    <Stack.Navigator screenOptions={{headerShown: false, animation: 'none'}}>
-      <Stack.Screen name="Tabs">{() => <View />}</Stack.Screen>
-      <Stack.Screen name="ScriptReview">
-        {() => <ScriptEditor session={session} draftScript={draftScript} />}
-      </Stack.Screen>
-    </Stack.Navigator>,
+  return renderRoute(
+    'ScriptReview',
+    () => <ScriptEditor session={session} draftScript={draftScript} />,
     options,
   );
-  await act(async () =>
-    result.navigation.navigate('ScriptReview', {sessionId: session.id}),
-  );
-  return result;
-}
-
-async function pressButton(name: string | RegExp, role = 'button') {
-  await fireEventAsync.press(await screen.findByRole(role, {name}));
 }
 
 async function typeInSecondLine(text: string) {
   await pressButton(/^Line 2:/);
-  await fireEventAsync.changeText(screen.getByLabelText('Line 2'), text);
+  await enterText('Line 2', text);
 }
 
 async function editSecondLine(text: string) {
@@ -171,7 +160,7 @@ test('another length regenerates the script at that length', async () => {
 
   await pressButton('Script options');
   await pressButton('Change the length');
-  await pressButton('10 minutes · 2 credits', 'radio');
+  await pressControl('radio', '10 minutes · 2 credits');
 
   await screen.findByText('Here’s a new script');
   expect(generateScript).toHaveBeenCalledWith(

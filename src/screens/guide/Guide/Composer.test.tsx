@@ -3,14 +3,11 @@ import {useState} from 'react';
 
 import {SAMPLE_TRANSCRIPT} from '../../../../dev/fakes/createFakeTranscriber';
 import {
-  enterText,
-  findText,
-  renderAccountScreen,
-} from '../../../../dev/testing/app/account';
-import {
   createTestServices,
   type TestServices,
 } from '../../../../dev/testing/app/createTestServices';
+import {enterText} from '../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {Composer} from './Composer';
 
 function ComposerScreen() {
@@ -28,7 +25,7 @@ function ComposerScreen() {
 }
 
 async function renderComposer(services = createTestServices()) {
-  await renderAccountScreen('Guide', ComposerScreen, {services});
+  await renderRoute('Guide', ComposerScreen, {services});
   return services;
 }
 
@@ -97,7 +94,7 @@ test('silence is reported', async () => {
   await holdTalkButton(services);
   await releaseTalkButton();
 
-  expect(await findText(/didn’t catch that/)).toBeOnTheScreen();
+  expect(await screen.findByText(/didn’t catch that/)).toBeOnTheScreen();
 });
 
 test('a denied microphone is explained', async () => {
@@ -107,7 +104,7 @@ test('a denied microphone is explained', async () => {
 
   await fireTalkEvent('accessibilityAction');
 
-  expect(await findText(/microphone is off/)).toBeOnTheScreen();
+  expect(await screen.findByText(/microphone is off/)).toBeOnTheScreen();
 });
 
 test('a phone with no recognizer records nothing and says why', async () => {
@@ -117,7 +114,9 @@ test('a phone with no recognizer records nothing and says why', async () => {
 
   await fireTalkEvent('accessibilityAction');
 
-  expect(await findText(/can’t turn speech into text/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/can’t turn speech into text/),
+  ).toBeOnTheScreen();
   expect(services.recorder.isRecording).toBe(false);
 });
 

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {createEnrollAction} from '../../../../dev/testing/app/practice';
+import {createEnrollAction} from '../../../../dev/testing/app/createEnrollAction';
 import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
 import {Home} from './Home';
 

@@ -1,39 +1,27 @@
 import {getEveningPrompt} from '@sotto/content/eveningPrompts';
 import {mergeReflections} from '@sotto/domain/practice';
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   createTestServices,
   type TestServices,
 } from '../../../../dev/testing/app/createTestServices';
-import {
-  createEnrollAction,
-  PracticeStack,
-} from '../../../../dev/testing/app/practice';
-import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
+import {createEnrollAction} from '../../../../dev/testing/app/createEnrollAction';
+import {enterText, pressButton} from '../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {readQueuedItems} from '../../../services/practice/practiceQueue';
+import {Reflection} from './Reflection';
 
 let services: TestServices;
 
 function openAt(time: string) {
   services.settings.nowMs.setValue(Date.parse(time));
-  return renderInAccount(<PracticeStack routeName="Reflection" />, {services});
+  return renderRoute('Reflection', Reflection, {services});
 }
 
 async function restartAt(time: string) {
   await screen.unmountAsync();
   await openAt(time);
-}
-
-async function typeAnswer(answer: string) {
-  await fireEventAsync.changeText(
-    await screen.findByLabelText('Your answer'),
-    answer,
-  );
-}
-
-function pressSave() {
-  return fireEventAsync.press(screen.getByRole('button', {name: /^Save/}));
 }
 
 beforeEach(() => {
@@ -43,7 +31,7 @@ beforeEach(() => {
 
 test('a draft survives a restart', async () => {
   await openAt('2027-03-10T20:00Z');
-  await typeAnswer('Half a thought');
+  await enterText('Your answer', 'Half a thought');
 
   await restartAt('2027-03-10T20:05Z');
 
@@ -52,20 +40,20 @@ test('a draft survives a restart', async () => {
 
 test('an answer from 23:50 to 00:10 is credited to its start date', async () => {
   await openAt('2027-03-10T23:50Z');
-  await typeAnswer('Late, but written.');
+  await enterText('Your answer', 'Late, but written.');
   await restartAt('2027-03-11T00:10Z');
 
-  await pressSave();
+  await pressButton(/^Save/);
 
   expect(await readQueuedItems(services)).toMatchObject([{date: '2027-03-10'}]);
 });
 
 test('a draft from days ago keeps its prompt and is credited to today', async () => {
   await openAt('2027-03-10T20:00Z');
-  await typeAnswer('Half a thought');
+  await enterText('Your answer', 'Half a thought');
   await restartAt('2027-03-13T20:00Z');
 
-  await pressSave();
+  await pressButton(/^Save/);
 
   expect(await readQueuedItems(services)).toMatchObject([
     {date: '2027-03-13', prompt: getEveningPrompt('2027-03-10')},
@@ -74,21 +62,21 @@ test('a draft from days ago keeps its prompt and is credited to today', async ()
 
 test('a reflection saved offline counts toward the streak at once', async () => {
   await openAt('2027-03-10T20:00Z');
-  await typeAnswer('I asked my question.');
+  await enterText('Your answer', 'I asked my question.');
 
-  await pressSave();
+  await pressButton(/^Save/);
 
   expect(screen.getByText('1-day streak')).toBeOnTheScreen();
 });
 
 test('saving again on the same day edits the reflection', async () => {
   await openAt('2027-03-10T20:00Z');
-  await typeAnswer('First version.');
-  await pressSave();
+  await enterText('Your answer', 'First version.');
+  await pressButton(/^Save/);
   await restartAt('2027-03-10T19:00Z');
 
-  await typeAnswer('Second version.');
-  await pressSave();
+  await enterText('Your answer', 'Second version.');
+  await pressButton(/^Save/);
 
   const versions = (await readQueuedItems(services)).filter(
     item => item.kind === 'reflection',
@@ -105,9 +93,9 @@ test.each([
   'an invalid answer is kept, with the message "%s"',
   async (message, answer) => {
     await openAt('2027-03-10T20:00Z');
-    await typeAnswer(answer);
+    await enterText('Your answer', answer);
 
-    await pressSave();
+    await pressButton(/^Save/);
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.getByLabelText('Your answer')).toHaveProp('value', answer);
@@ -115,13 +103,14 @@ test.each([
 );
 
 test('the answer to a reflect day names that day', async () => {
-  await renderInAccount(
-    <PracticeStack routeName="Reflection" params={{dayNumber: 2}} />,
-    {services, actions: [createEnrollAction(2)]},
-  );
-  await typeAnswer('At lunch.');
+  await renderRoute('Reflection', Reflection, {
+    params: {dayNumber: 2},
+    services,
+    actions: [createEnrollAction(2)],
+  });
+  await enterText('Your answer', 'At lunch.');
 
-  await pressSave();
+  await pressButton(/^Save/);
 
   expect(await readQueuedItems(services)).toMatchObject([
     {prompt: 'Where did you speak up?', programDay: {dayNumber: 2}},

@@ -1,16 +1,16 @@
 import {MINUTE_MS, SECOND_MS} from '@sotto/domain/time';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {flushPromises} from '../../../../dev/testing/app/createTestAudio';
 import {createTestServices} from '../../../../dev/testing/app/createTestServices';
+import {pressButton} from '../../../../dev/testing/app/interactions';
 import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
+import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
 import {createLiveEvent} from '../../../../dev/testing/catalogFixtures';
 import {catalogSlice} from '../../../store/catalog/catalogSlice';
 import {Live} from './Live';
 
 const STARTS_AT = '2027-03-10T20:00Z';
 const START_MS = Date.parse(STARTS_AT);
-const WAIT_OPTIONS = {timeout: 20 * SECOND_MS};
 
 async function renderLive(
   deviceNowMs: number,
@@ -28,14 +28,6 @@ async function renderLive(
   return services;
 }
 
-async function findText(text: string | RegExp) {
-  const element = await screen.findByText(text, {}, WAIT_OPTIONS);
-  await act(flushPromises);
-  return element;
-}
-
-afterEach(() => jest.spyOn(globalThis, 'fetch').mockRestore());
-
 test('an upcoming session shows its countdown', async () => {
   await renderLive(START_MS - 42 * MINUTE_MS - 10 * SECOND_MS);
 
@@ -45,7 +37,7 @@ test('an upcoming session shows its countdown', async () => {
 test('the waiting room downloads the audio without playing it', async () => {
   const {files, voicePlayer} = await renderLive(START_MS - MINUTE_MS);
 
-  await findText(/starts by itself/);
+  await screen.findByText(/starts by itself/);
 
   expect(files.requestCount).toBe(1);
   expect(voicePlayer.isPlaying).toBe(false);
@@ -55,7 +47,7 @@ test('the waiting room starts playback at the start time', async () => {
   const {settings, voicePlayer} = await renderLive(START_MS - MINUTE_MS);
 
   settings.nowMs.setValue(START_MS);
-  await findText('Leave');
+  await screen.findByText('Leave');
 
   expect(voicePlayer).toMatchObject({isPlaying: true, positionSec: 0});
 });
@@ -64,24 +56,22 @@ test('a failed download in the waiting room can be retried', async () => {
   const services = createTestServices();
   services.files.downloadOutcome = 'interrupted';
   await renderLive(START_MS - MINUTE_MS, services);
-  const retryButton = await findText('Try again');
+  await screen.findByText('Try again');
 
   services.files.downloadOutcome = 'success';
-  fireEvent.press(retryButton);
+  await pressButton('Try again');
 
-  expect(await findText(/starts by itself/)).toBeOnTheScreen();
+  expect(await screen.findByText(/starts by itself/)).toBeOnTheScreen();
 });
 
 test('joining late takes the offset from server time', async () => {
   const serverNowMs = START_MS + 200 * SECOND_MS;
   const result = {serverReceiveMs: serverNowMs, serverSendMs: serverNowMs};
-  jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation(async () => new Response(JSON.stringify({result})));
+  serveFunctions({getServerTime: () => result});
   const {voicePlayer} = await renderLive(START_MS + 20 * SECOND_MS);
 
-  fireEvent.press(screen.getByText('Join now'));
-  await findText('Leave');
+  await pressButton('Join now');
+  await screen.findByText('Leave');
 
   expect(voicePlayer.positionSec).toBe(200);
 });
@@ -89,9 +79,9 @@ test('joining late takes the offset from server time', async () => {
 test('joining without server time shows the reason and plays nothing', async () => {
   const {voicePlayer} = await renderLive(START_MS + MINUTE_MS);
 
-  fireEvent.press(screen.getByText('Join now'));
+  await pressButton('Join now');
 
-  expect(await findText(/couldn’t reach Sotto/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn’t reach Sotto/)).toBeOnTheScreen();
   expect(voicePlayer.track).toBeNull();
 });
 

@@ -1,9 +1,9 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {renderMembershipRoute} from '../../../../dev/testing/app/renderMembershipRoute';
+import {pressButton} from '../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
-
-afterEach(() => jest.restoreAllMocks());
+import {Membership} from './Membership';
 
 test.each([
   [
@@ -26,7 +26,7 @@ test.each([
 ] as const)(
   'status %s shows "%s" and "%s"',
   async (status, summary, nextGrant) => {
-    await renderMembershipRoute('Membership', {status});
+    await renderRoute('Membership', Membership, {status});
 
     expect(screen.getByText(summary)).toBeVisible();
     expect(screen.getByText(nextGrant)).toBeVisible();
@@ -37,15 +37,13 @@ test.each([
   ['active', /Membership restored/],
   ['expired', /that membership has ended/],
 ])('restoring an %s subscription says so', async (status, expectedMessage) => {
-  const {services} = await renderMembershipRoute('Membership', {
+  const {services} = await renderRoute('Membership', Membership, {
     status: 'none',
   });
   await services.billing.purchase('sotto.monthly');
   serveFunctions({validateReceipt: () => ({status})});
 
-  await fireEventAsync.press(
-    screen.getByRole('button', {name: 'Restore purchases'}),
-  );
+  await pressButton('Restore purchases');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });

@@ -1,20 +1,16 @@
 import {AppError} from '@sotto/domain/errors';
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {createTestServices} from '../../../../dev/testing/app/createTestServices';
-import {renderMembershipRoute} from '../../../../dev/testing/app/renderMembershipRoute';
+import {pressButton} from '../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
 import {createNativeBilling} from '../../../device/native/billing';
 import {accountSlice} from '../../../store/account/accountSlice';
-
-afterEach(() => jest.restoreAllMocks());
+import {Paywall} from './Paywall';
 
 function renderPaywall(services = createTestServices()) {
-  return renderMembershipRoute('Paywall', {services, status: 'none'});
-}
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
+  return renderRoute('Paywall', Paywall, {services, status: 'none'});
 }
 
 test('the trial offer states the price from the store and the renewal terms', async () => {
@@ -31,7 +27,7 @@ test('a returning subscriber is offered no trial', async () => {
   const services = createTestServices();
   await services.billing.purchase('sotto.monthly');
 
-  await renderMembershipRoute('Paywall', {services, status: 'expired'});
+  await renderRoute('Paywall', Paywall, {services, status: 'expired'});
 
   expect(await screen.findByRole('button', {name: 'Subscribe'})).toBeEnabled();
   expect(screen.queryByText(/free|30 credits/i)).toBeNull();
@@ -113,7 +109,7 @@ test('the Paywall closes when the account gains access', async () => {
 });
 
 test('a member who opens the Paywall gets the Membership screen', async () => {
-  const {navigation} = await renderMembershipRoute('Paywall', {
+  const {navigation} = await renderRoute('Paywall', Paywall, {
     status: 'active',
   });
 

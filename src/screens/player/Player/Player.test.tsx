@@ -2,11 +2,12 @@ import type {Modality} from '@sotto/domain/scripts';
 import type {SessionScript} from '@sotto/domain/sessions';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {
-  createTestItem,
-  flushPromises,
-} from '../../../../dev/testing/app/createTestAudio';
+import {createTestItem} from '../../../../dev/testing/app/createTestAudio';
 import {createTestServices} from '../../../../dev/testing/app/createTestServices';
+import {
+  pressButton,
+  pressControl,
+} from '../../../../dev/testing/app/interactions';
 import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
 import {MiniPlayer} from '../../../components/features/player/MiniPlayer';
 import {Button} from '../../../components/ui';
@@ -32,11 +33,6 @@ function LoadButton({item}: {item: PlayableItem}) {
   return <Button label="Load" onPress={() => controller.playItem(item)} />;
 }
 
-async function pressControl(name: string) {
-  fireEvent.press(await screen.findByLabelText(name));
-  await act(flushPromises);
-}
-
 async function renderPlayer(modality: Modality, element = <Player />) {
   const services = createTestServices();
   const item = createTestItem(services, {modality, scriptPath: 'scripts/1'});
@@ -48,7 +44,7 @@ async function renderPlayer(modality: Modality, element = <Player />) {
     </>,
     {services},
   );
-  await pressControl('Load');
+  await pressButton('Load');
   const emitProgress = (positionSec: number) =>
     act(async () => services.voicePlayer.events.emit('progress', positionSec));
   return {...services, emitProgress};
@@ -104,9 +100,9 @@ test('a tick renders nothing in the mini-player', async () => {
 
 test('pressing a script line seeks to it', async () => {
   const {voicePlayer} = await renderPlayer('meditation');
-  await pressControl('Show script');
+  await pressButton('Show script');
 
-  await pressControl('Chin. This worry.');
+  await pressButton('Chin. This worry.');
 
   expect(voicePlayer.positionSec).toBe(20);
 });
@@ -137,7 +133,7 @@ describe('without gestures', () => {
 
   test('the music volume moves by 5 percent', async () => {
     await renderPlayer('meditation');
-    await pressControl('Music and sound');
+    await pressButton('Music and sound');
 
     incrementSlider('Music volume');
 
@@ -148,9 +144,9 @@ describe('without gestures', () => {
 
   test('the sleep timer can be set', async () => {
     await renderPlayer('meditation');
-    await pressControl('Sleep timer: Off');
+    await pressButton('Sleep timer: Off');
 
-    await pressControl('15 minutes');
+    await pressControl('radio', '15 minutes');
 
     expect(await screen.findByText('Stops in 15:00')).toBeOnTheScreen();
   });
@@ -161,14 +157,14 @@ describe('tapping', () => {
     const {voicePlayer} = await renderPlayer('eft');
     expect(voicePlayer.isPlaying).toBe(false);
 
-    await pressControl('Skip the rating');
+    await pressButton('Skip the rating');
 
     expect(voicePlayer.isPlaying).toBe(true);
   });
 
   test('shows the point and the round of the spoken line', async () => {
     const {emitProgress} = await renderPlayer('eft');
-    await pressControl('Skip the rating');
+    await pressButton('Skip the rating');
 
     await emitProgress(41);
 
@@ -178,7 +174,7 @@ describe('tapping', () => {
 
   test('plays haptic taps at a point', async () => {
     const {emitProgress, haptics} = await renderPlayer('eft');
-    await pressControl('Skip the rating');
+    await pressButton('Skip the rating');
 
     await emitProgress(21);
 

@@ -14,9 +14,6 @@ function advanceCues(cueCount: number) {
   }
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('the next line follows two breaths', () => {
   const {result} = renderPacing();
 

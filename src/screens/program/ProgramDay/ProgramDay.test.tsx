@@ -1,16 +1,18 @@
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
+import {createSessionSummary} from '../../../../dev/testing/app/createSessionSummary';
 import {
   createTestServices,
   type TestServices,
 } from '../../../../dev/testing/app/createTestServices';
-import {
-  createEnrollAction,
-  PracticeStack,
-} from '../../../../dev/testing/app/practice';
-import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
+import {createEnrollAction} from '../../../../dev/testing/app/createEnrollAction';
+import {pressButton} from '../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../dev/testing/app/renderRoute';
+import {PracticeSync} from '../../../components/features/practice/PracticeSync';
 import {readQueuedItems} from '../../../services/practice/practiceQueue';
 import {sessionsSlice} from '../../../store/player/sessionsSlice';
+import {AffirmPractice} from '../AffirmPractice';
+import {ProgramDay} from './ProgramDay';
 
 const TODAY = '2027-03-10';
 
@@ -19,37 +21,18 @@ let services: TestServices;
 /** Today is day 4, and the first week's session is ready. */
 function openDay(dayNumber: number) {
   const storeSession = sessionsSlice.actions.setRecentSessions([
-    {
+    createSessionSummary({
       id: 'week-1',
-      title: 'Week 1: Arriving',
-      modality: 'meditation',
-      voiceId: 'wren',
-      musicId: null,
-      lengthMin: 5,
-      status: 'ready',
-      renderProgress: 1,
       audioPath: services.files.serveAudio('week 1'),
-      durationSec: 300,
-      creditCost: 0,
-      ratingBefore: null,
-      ratingAfter: null,
-      createdAt: 0,
-    },
+    }),
   ]);
-  return renderInAccount(
-    <PracticeStack routeName="ProgramDay" params={{dayNumber}} />,
-    {
-      services,
-      actions: [
-        createEnrollAction(4, {sessionIds: {1: 'week-1'}}),
-        storeSession,
-      ],
-    },
-  );
-}
-
-function pressButton(name: string) {
-  return fireEventAsync.press(screen.getByRole('button', {name}));
+  return renderRoute('ProgramDay', ProgramDay, {
+    params: {dayNumber},
+    screens: {AffirmPractice},
+    background: <PracticeSync />,
+    services,
+    actions: [createEnrollAction(4, {sessionIds: {1: 'week-1'}}), storeSession],
+  });
 }
 
 function endPlayback() {
@@ -58,11 +41,7 @@ function endPlayback() {
 
 beforeEach(() => {
   services = createTestServices();
-  // The stack's transitions would otherwise run between the steps of a test.
-  jest.useFakeTimers();
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('starting the session does not complete a listen day', async () => {
   await openDay(4);

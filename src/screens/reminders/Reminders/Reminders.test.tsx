@@ -1,23 +1,22 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {CapsuleStack} from '../../../../dev/testing/app/CapsuleStack';
 import {
   createTestServices,
   type TestServices,
 } from '../../../../dev/testing/app/createTestServices';
-import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
+import {pressControl} from '../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../dev/testing/app/renderRoute';
+import {NotificationSync} from '../../../components/features/reminders/NotificationSync';
+import {Reminders} from './Reminders';
 
 let services: TestServices;
 
 function openReminders() {
-  return renderInAccount(<CapsuleStack routeName="Reminders" />, {
+  return renderRoute('Reminders', Reminders, {
+    background: <NotificationSync />,
     services,
     status: 'active',
   });
-}
-
-function toggleSwitch(name: string) {
-  return fireEventAsync.press(screen.getByRole('switch', {name}));
 }
 
 beforeEach(() => {
@@ -27,7 +26,7 @@ beforeEach(() => {
 test('turning a live reminder on obtains permission and schedules it', async () => {
   await openReminders();
 
-  await toggleSwitch('Evening session');
+  await pressControl('switch', 'Evening session');
 
   expect(await services.push.getScheduledIds()).toContain(
     'live_evening_2027-03-10',
@@ -36,9 +35,9 @@ test('turning a live reminder on obtains permission and schedules it', async () 
 
 test('turning a live reminder off cancels it', async () => {
   await openReminders();
-  await toggleSwitch('Evening session');
+  await pressControl('switch', 'Evening session');
 
-  await toggleSwitch('Evening session');
+  await pressControl('switch', 'Evening session');
 
   expect(await services.push.getScheduledIds()).toEqual([]);
 });

@@ -1,12 +1,14 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {flushPromises} from '../../../../dev/testing/app/createTestAudio';
 import {createTestServices} from '../../../../dev/testing/app/createTestServices';
-import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
+import {
+  flushPromises,
+  pressButton,
+  pressControl,
+} from '../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {createResetClip} from '../../../../dev/testing/catalogFixtures';
 import {CatalogSync} from '../../../components/features/catalog/CatalogSync';
-import {ROUTES} from '../../../navigation/routes';
-import {Stack} from '../../../navigation/stack';
 import {catalogSlice} from '../../../store/catalog/catalogSlice';
 import {Reset} from './Reset';
 
@@ -19,33 +21,21 @@ async function renderReset(services = createTestServices()) {
       audioPath: services.files.serveAudio(category),
     }),
   );
-  await renderInAccount(
-    <>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
-        <Stack.Screen name={ROUTES.RESET} component={Reset} />
-      </Stack.Navigator>
-      <CatalogSync />
-    </>,
-    {
-      services,
-      status: 'none',
-      actions: [catalogSlice.actions.setResetClips(clips)],
-    },
-  );
+  await renderRoute('Reset', Reset, {
+    background: <CatalogSync />,
+    services,
+    status: 'none',
+    actions: [catalogSlice.actions.setResetClips(clips)],
+  });
   await act(flushPromises);
   return services;
-}
-
-async function pressControl(label: string) {
-  fireEvent.press(screen.getByText(label));
-  await act(flushPromises);
 }
 
 test('clips are fetched ahead, so one plays offline', async () => {
   const {settings, voicePlayer} = await renderReset();
   await act(async () => settings.network.setValue('offline'));
 
-  await pressControl('Play a reset');
+  await pressButton('Play a reset');
 
   expect(voicePlayer.isPlaying).toBe(true);
 });
@@ -53,17 +43,17 @@ test('clips are fetched ahead, so one plays offline', async () => {
 test('a category plays one of its clips', async () => {
   const {voicePlayer} = await renderReset();
 
-  await pressControl('Nerves');
+  await pressControl('radio', 'Nerves');
 
   expect(voicePlayer.track?.title).toBe('nerves');
 });
 
 test('the same clip never plays twice running', async () => {
   const {voicePlayer} = await renderReset();
-  await pressControl('Nerves');
+  await pressControl('radio', 'Nerves');
 
   for (const expectedTitle of ['doubt', 'nerves', 'doubt', 'nerves']) {
-    await pressControl('Another one');
+    await pressButton('Another one');
     expect(voicePlayer.track?.title).toBe(expectedTitle);
   }
 });
@@ -73,7 +63,7 @@ test('offline with no stored clip, the screen gives the reason', async () => {
   services.settings.network.setValue('offline');
   await renderReset(services);
 
-  await pressControl('Play a reset');
+  await pressButton('Play a reset');
 
   expect(screen.getByText(/offline/)).toBeOnTheScreen();
 });

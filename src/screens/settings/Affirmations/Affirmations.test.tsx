@@ -1,16 +1,14 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   enterText,
-  findText,
   pressButton,
-  renderAccountScreen,
-} from '../../../../dev/testing/app/account';
-import {answerFunctionCalls} from '../../../../dev/testing/app/answerFunctionCalls';
+  pressControl,
+} from '../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../dev/testing/app/renderRoute';
+import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
 import {accountSlice} from '../../../store/account/accountSlice';
 import {Affirmations} from './Affirmations';
-
-afterEach(() => jest.restoreAllMocks());
 
 function renderAffirmations(rowCount: number) {
   const affirmations = Array.from({length: rowCount}, (_, order) => ({
@@ -19,7 +17,7 @@ function renderAffirmations(rowCount: number) {
     showInWidget: order < 5,
     order,
   }));
-  return renderAccountScreen('Affirmations', Affirmations, {
+  return renderRoute('Affirmations', Affirmations, {
     actions: [accountSlice.actions.setAffirmations(affirmations)],
   });
 }
@@ -34,11 +32,9 @@ async function submitAffirmation(text: string) {
 test('a sixth affirmation cannot be flagged for the widget', async () => {
   await renderAffirmations(6);
 
-  await fireEventAsync.press(
-    screen.getByRole('switch', {name: 'Show on widget: Line 6'}),
-  );
+  await pressControl('switch', 'Show on widget: Line 6');
 
-  expect(await findText(/The widget holds 5/)).toBeOnTheScreen();
+  expect(await screen.findByText(/The widget holds 5/)).toBeOnTheScreen();
 });
 
 test('a list of 50 takes no more', async () => {
@@ -50,27 +46,35 @@ test('a list of 50 takes no more', async () => {
 test('an affirmation of 141 characters is refused', async () => {
   await submitAffirmation('a'.repeat(141));
 
-  expect(await findText(/Keep this to 140 characters/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Keep this to 140 characters/),
+  ).toBeOnTheScreen();
 });
 
 test('a new affirmation is screened', async () => {
-  answerFunctionCalls({
-    result: {verdict: 'refuse', safetyCategory: 'medical_claim', lineIndex: 0},
+  serveFunctions({
+    screenTexts: () => ({
+      verdict: 'refuse',
+      safetyCategory: 'medical_claim',
+      lineIndex: 0,
+    }),
   });
 
   await submitAffirmation('I no longer need my insulin.');
 
-  expect(await findText('Sotto can’t treat a condition')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Sotto can’t treat a condition'),
+  ).toBeOnTheScreen();
 });
 
 test('text that failed to save is there when the editor reopens', async () => {
   await submitAffirmation('I rest\nwhen I need to.');
-  await findText(/We couldn’t reach Sotto/);
+  await screen.findByText(/We couldn’t reach Sotto/);
 
   await pressButton('Dismiss');
   await pressButton('Add an affirmation');
 
-  await findText('New affirmation');
+  await screen.findByText('New affirmation');
   expect(screen.getByLabelText('Affirmation')).toHaveDisplayValue(
     'I rest when I need to.',
   );

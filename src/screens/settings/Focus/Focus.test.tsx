@@ -1,20 +1,20 @@
-import {
-  enterText,
-  findText,
-  pressButton,
-  renderAccountScreen,
-} from '../../../../dev/testing/app/account';
-import {answerFunctionCalls} from '../../../../dev/testing/app/answerFunctionCalls';
+import {enterText, pressButton} from '../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../dev/testing/app/renderRoute';
+import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
 import {Focus} from './Focus';
 
 test('an edited focus is screened', async () => {
-  answerFunctionCalls({
-    result: {verdict: 'refuse', safetyCategory: 'minor', affirmations: []},
+  serveFunctions({
+    draftAffirmations: () => ({
+      verdict: 'refuse',
+      safetyCategory: 'minor',
+      affirmations: [],
+    }),
   });
-  await renderAccountScreen('Focus', Focus);
+  await renderRoute('Focus', Focus);
 
   await enterText('Your focus', 'A session for my eight-year-old.');
   await pressButton('Save');
 
-  expect(await findText('Sotto is for adults')).toBeOnTheScreen();
+  expect(await screen.findByText('Sotto is for adults')).toBeOnTheScreen();
 });

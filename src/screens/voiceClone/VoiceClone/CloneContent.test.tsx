@@ -1,7 +1,6 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {AppError} from '@sotto/domain/errors';
 import type {CloneFailure, CloneState} from '@sotto/domain/voiceClone';
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {useSyncExternalStore} from 'react';
 
 import {createDevSetting} from '../../../../dev/fakes/DevSetting';
@@ -10,12 +9,11 @@ import {
   TEST_NOW_MS,
   type TestServices,
 } from '../../../../dev/testing/app/createTestServices';
-import {renderInAccount} from '../../../../dev/testing/app/renderInAccount';
+import {pressButton} from '../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
 import {CloneContent} from './CloneContent';
 
-// A stack navigator would update after the render, outside act().
-const Tabs = createBottomTabNavigator();
 const serverState = createDevSetting<CloneState | null>(null);
 const submitVoiceClone = jest.fn();
 const deleteVoiceClone = jest.fn();
@@ -39,16 +37,7 @@ function TestScreen() {
 }
 
 function renderScreen(status: 'trial' | 'expired' = 'trial') {
-  return renderInAccount(
-    <Tabs.Navigator screenOptions={{headerShown: false}} tabBar={() => null}>
-      <Tabs.Screen name="VoiceClone" component={TestScreen} />
-    </Tabs.Navigator>,
-    {services, status},
-  );
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
+  return renderRoute('VoiceClone', TestScreen, {services, status});
 }
 
 async function recordTake(durationSec = 12, startLabel = 'Start recording') {

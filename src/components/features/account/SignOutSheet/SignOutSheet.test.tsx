@@ -1,4 +1,3 @@
-import {findText} from '../../../../../dev/testing/app/account';
 import {renderInAccount} from '../../../../../dev/testing/app/renderInAccount';
 import {practiceSlice} from '../../../../store/practice/practiceSlice';
 import {SignOutSheet} from './SignOutSheet';
@@ -10,5 +9,5 @@ test('the sheet warns about unsynced items', async () => {
     actions: [practiceSlice.actions.setQueuedItems([queuedItem, queuedItem])],
   });
 
-  expect(await findText('2 entries haven’t synced')).toBeOnTheScreen();
+  expect(await screen.findByText('2 entries haven’t synced')).toBeOnTheScreen();
 });

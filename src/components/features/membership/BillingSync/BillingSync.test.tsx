@@ -1,7 +1,7 @@
 import {act, waitFor} from '@testing-library/react-native';
 
-import {serveFunctions} from '../../../../../dev/testing/app/serveFunctions';
 import {renderInAccount} from '../../../../../dev/testing/app/renderInAccount';
+import {serveFunctions} from '../../../../../dev/testing/app/serveFunctions';
 import {BillingSync} from './BillingSync';
 
 test('a store update that arrives offline is sent on reconnection', async () => {

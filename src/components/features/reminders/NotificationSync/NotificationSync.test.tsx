@@ -1,28 +1,26 @@
 import {createCapsuleNotification} from '@sotto/content/notifications';
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {CapsuleStack} from '../../../../../dev/testing/app/CapsuleStack';
 import {
   createTestServices,
   type TestServices,
 } from '../../../../../dev/testing/app/createTestServices';
-import {renderInAccount} from '../../../../../dev/testing/app/renderInAccount';
+import {pressButton} from '../../../../../dev/testing/app/interactions';
+import {renderRoute} from '../../../../../dev/testing/app/renderRoute';
 import {accountSlice} from '../../../../store/account/accountSlice';
 import {practiceSlice} from '../../../../store/practice/practiceSlice';
 import {TrialReminderPrompt} from '../TrialReminderPrompt';
+import {NotificationSync} from './NotificationSync';
 
 const NOTIFICATION = createCapsuleNotification('second', 0);
 
 let services: TestServices;
 
 function launchApp() {
-  return renderInAccount(
-    <>
-      <CapsuleStack routeName="Tabs" />
-      <TrialReminderPrompt />
-    </>,
-    {services},
-  );
+  return renderRoute('Settings', TrialReminderPrompt, {
+    services,
+    background: <NotificationSync />,
+  });
 }
 
 beforeEach(() => {
@@ -74,7 +72,7 @@ test('a launch with permission applies the plan', async () => {
 test('accepting the trial prompt schedules its reminder', async () => {
   await launchApp();
 
-  await fireEventAsync.press(screen.getByRole('button', {name: 'Remind me'}));
+  await pressButton('Remind me');
 
   expect(await services.push.getScheduledIds()).toEqual(['trial']);
 });

@@ -1,6 +1,7 @@
 import {AppError} from '@sotto/domain/errors';
 import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 
+import {enterText} from '../../../../../dev/testing/app/interactions';
 import {renderInAccount} from '../../../../../dev/testing/app/renderInAccount';
 import {serveFunctions} from '../../../../../dev/testing/app/serveFunctions';
 import {ReportSheet} from './ReportSheet';
@@ -12,10 +13,7 @@ async function sendReport() {
   const onClose = jest.fn();
   await renderInAccount(<ReportSheet target={TARGET} onClose={onClose} />);
   await fireEventAsync.press(screen.getByText('Harmful or unsafe'));
-  await fireEventAsync.changeText(
-    screen.getByLabelText(/Anything to add/),
-    COMMENT,
-  );
+  await enterText(/Anything to add/, COMMENT);
   await fireEventAsync.press(screen.getByText('Send report'));
   return {onClose};
 }

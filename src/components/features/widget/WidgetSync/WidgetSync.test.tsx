@@ -2,11 +2,9 @@ import {WIDGET_URL} from '@sotto/domain/widget';
 import {act, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
-import {renderAccountScreen} from '../../../../../dev/testing/app/account';
 import {createTestServices} from '../../../../../dev/testing/app/createTestServices';
 import {renderInAccount} from '../../../../../dev/testing/app/renderInAccount';
-import {Stack} from '../../../../navigation/stack';
-import {Affirmations} from '../../../../screens/settings/Affirmations';
+import {renderRoute} from '../../../../../dev/testing/app/renderRoute';
 import {accountSlice} from '../../../../store/account/accountSlice';
 import {WidgetSync} from './WidgetSync';
 
@@ -16,19 +14,13 @@ const SECOND = {id: 'b', text: 'Second', showInWidget: true, order: 1};
 const UNFLAGGED = {id: 'c', text: 'Third', showInWidget: false, order: 2};
 
 function renderSync() {
-  return renderAccountScreen('Tabs', WidgetSync, {
+  return renderInAccount(<WidgetSync />, {
     actions: [setAffirmations([FIRST, SECOND, UNFLAGGED])],
   });
 }
 
 function renderNavigator(services = createTestServices()) {
-  return renderInAccount(
-    <Stack.Navigator screenOptions={{headerShown: false}}>
-      <Stack.Screen name="Tabs" component={WidgetSync} />
-      <Stack.Screen name="Affirmations" component={Affirmations} />
-    </Stack.Navigator>,
-    {services},
-  );
+  return renderRoute('Tabs', WidgetSync, {services});
 }
 
 function setLaunchUrl(url: string | null) {
