@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {DeviceServices} from '../../src/device/DeviceServices';
 import {syncFirestoreNetwork} from '../../src/device/syncFirestoreNetwork';
 import {createDevClock} from '../fakes/createDevClock';
+import {createFakeDisplay} from '../fakes/createFakeDisplay';
 import {createFakeHaptics} from '../fakes/createFakeHaptics';
 import {createFakeNetwork} from '../fakes/createFakeNetwork';
 import {createFakePermissions} from '../fakes/createFakePermissions';
@@ -30,6 +31,7 @@ export async function createPreviewServices(): Promise<DeviceServices> {
   return {
     billing: createPreviewBilling(),
     clock,
+    display: createFakeDisplay(),
     files: createPreviewFiles(),
     firebase,
     haptics: createFakeHaptics(),

@@ -37,3 +37,12 @@ export function playToEnd(page: Page) {
     }
   });
 }
+
+export function countPlayingLayers(page: Page) {
+  return page
+    .locator('audio')
+    .evaluateAll(
+      elements =>
+        elements.filter(audio => 'paused' in audio && !audio.paused).length,
+    );
+}

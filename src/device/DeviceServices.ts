@@ -1,5 +1,6 @@
 import type {Billing} from './billing';
 import type {Clock} from './clock';
+import type {Display} from './display';
 import type {Files} from './files';
 import type {FirebaseHandles} from './firebase';
 import type {Haptics} from './haptics';
@@ -20,6 +21,7 @@ import type {Widget} from './widget';
 export interface DeviceServices {
   billing: Billing;
   clock: Clock;
+  display: Display;
   files: Files;
   firebase: FirebaseHandles;
   haptics: Haptics;

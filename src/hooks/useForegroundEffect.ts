@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 
 import {ignoreFailure} from '../services/errors/ignoreFailure';
-import {onAppState} from '../services/onAppState';
+import {addAppStateListener} from '../services/addAppStateListener';
 
 /**
  * Runs `effect` on mount, when it changes, and whenever the app returns to the foreground,
@@ -16,7 +16,7 @@ export function useForegroundEffect(
       effect(abortController.signal)?.catch(ignoreFailure);
     }
     runEffect();
-    const unsubscribe = onAppState('active', runEffect);
+    const unsubscribe = addAppStateListener('active', runEffect);
     return () => {
       unsubscribe();
       abortController.abort();

@@ -2,7 +2,7 @@ import {useCallback, useEffect, useState} from 'react';
 
 import type {Unsubscribe} from '../device/subscription';
 import {getErrorMessage} from '../services/errors/getErrorMessage';
-import {onAppState} from '../services/onAppState';
+import {addAppStateListener} from '../services/addAppStateListener';
 import type {Observer} from '../services/server/listeners';
 
 export interface Resource<Data> {
@@ -32,7 +32,7 @@ export function useSubscription<Data>(
   // An error ends a Firestore listener, and one that runs in the background has no retry button.
   useEffect(() => {
     if (errorMessage !== null) {
-      return onAppState('active', retry);
+      return addAppStateListener('active', retry);
     }
   }, [errorMessage, retry]);
 

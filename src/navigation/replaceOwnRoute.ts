@@ -5,7 +5,7 @@ import type {StackParamList} from './routes';
 
 /** `navigation.replace` replaces the top route, which after a slow call can be another screen's. */
 export function replaceOwnRoute<Name extends keyof StackParamList>(
-  navigation: AppNavigation,
+  navigation: Pick<AppNavigation, 'dispatch' | 'getState'>,
   name: Name,
   params: StackParamList[Name],
 ): void {

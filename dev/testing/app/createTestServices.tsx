@@ -4,6 +4,7 @@ import type {DeviceServices} from '../../../src/device/DeviceServices';
 import type {PermissionStatus} from '../../../src/device/permissions';
 import type {Views} from '../../../src/device/views';
 import {createFakeBilling} from '../../billing/createFakeBilling';
+import {createFakeDisplay} from '../../fakes/createFakeDisplay';
 import {createFakeFiles} from '../../fakes/createFakeFiles';
 import {createFakeHaptics} from '../../fakes/createFakeHaptics';
 import {
@@ -57,6 +58,7 @@ export function createTestServices() {
   const services = {
     billing: createFakeBilling(),
     clock,
+    display: createFakeDisplay(),
     files,
     firebase: createDisconnectedFirebase(),
     haptics: createFakeHaptics(),

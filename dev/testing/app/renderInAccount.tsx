@@ -33,14 +33,22 @@ export interface RenderOptions {
   initialState?: InitialState;
 }
 
-function createTestStore({
+export function createEntitlementAction(status: EntitlementStatus) {
+  return accountSlice.actions.setEntitlement({
+    status,
+    productId: 'sotto.monthly',
+    periodEnd: TEST_NOW_MS + 7 * DAY_MS,
+    storeTransactionId: 'test-transaction',
+  });
+}
+
+export function listAccountActions({
   status = 'trial',
   balance = 30,
   actions = [],
 }: RenderOptions) {
-  const store = configureStore({reducer: rootReducer});
-  const {setProfile, setEntitlement, setBalance} = accountSlice.actions;
-  const accountActions = [
+  const {setProfile, setBalance} = accountSlice.actions;
+  return [
     setProfile({
       birthDate: '1990-04-12',
       focus: 'Trust my voice and say what I think at work.',
@@ -49,16 +57,10 @@ function createTestStore({
       reflectionReminderTime: null,
       createdAt: TEST_NOW_MS,
     }),
-    setEntitlement({
-      status,
-      productId: 'sotto.monthly',
-      periodEnd: TEST_NOW_MS + 7 * DAY_MS,
-      storeTransactionId: 'test-transaction',
-    }),
+    createEntitlementAction(status),
     setBalance({credits: balance}),
+    ...actions,
   ];
-  [...accountActions, ...actions].forEach(action => store.dispatch(action));
-  return store;
 }
 
 /** Renders `element` inside the providers of a signed-in account. */
@@ -67,7 +69,8 @@ export async function renderInAccount(
   options: RenderOptions = {},
 ) {
   const services = options.services ?? createTestServices();
-  const store = createTestStore(options);
+  const store = configureStore({reducer: rootReducer});
+  listAccountActions(options).forEach(action => store.dispatch(action));
   const navigation = createNavigationContainerRef<StackParamList>();
   await renderAsync(
     <DeviceServicesContext value={services}>

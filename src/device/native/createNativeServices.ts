@@ -5,6 +5,7 @@ import type {DeviceServices} from '../DeviceServices';
 import type {FirebaseHandles} from '../firebase';
 import {syncFirestoreNetwork} from '../syncFirestoreNetwork';
 import {createNativeBilling} from './billing';
+import {nativeDisplay} from './display';
 import {createNativeFiles} from './files';
 import {nativeHaptics} from './haptics';
 import {createNativeNetwork} from './network';
@@ -28,6 +29,7 @@ export function createNativeServices(
   return {
     billing: createNativeBilling(),
     clock: systemClock,
+    display: nativeDisplay,
     files: createNativeFiles(),
     firebase,
     haptics: nativeHaptics,

@@ -4,7 +4,7 @@ import {useCallback, useRef, useState} from 'react';
 
 import type {PermissionStatus} from '../../device/permissions';
 import type {RecordingProgress} from '../../device/recorder';
-import {onAppState} from '../../services/onAppState';
+import {addAppStateListener} from '../../services/addAppStateListener';
 import {
   captureAudio,
   type RecordingEnd,
@@ -13,6 +13,7 @@ import {getActiveRecordingPath} from '../../services/recording/recordingPaths';
 import {usePlayback} from '../playback/usePlayback';
 import {useAccountScope} from '../useAccountScope';
 import {useAction} from '../useAction';
+import {useKeepAwake} from '../useKeepAwake';
 import {usePermission} from '../usePermission';
 
 const METER_FLOOR_DB = -50;
@@ -112,9 +113,10 @@ export function useRecording({
     }
   });
 
+  useKeepAwake(action.isPending);
   useFocusEffect(
     useCallback(() => {
-      const unsubscribe = onAppState('background', cancelRecording);
+      const unsubscribe = addAppStateListener('background', cancelRecording);
       return () => {
         unsubscribe();
         cancelRecording();

@@ -1,7 +1,7 @@
 import {createCapsuleNotification} from '@sotto/content/notifications';
 
 import {createTestServices} from '../../../dev/testing/app/createTestServices';
-import {getAccountKey} from '../storage/accountPaths';
+import {getAccountKey, getCacheKey} from '../storage/accountPaths';
 import {clearDeviceData} from './clearDeviceData';
 import {DEVICE_KEYS} from './deviceKeys';
 import {signOutAccount} from './signOutAccount';
@@ -46,7 +46,7 @@ test.each([
   expect(await scope.storage.getAllKeys()).toEqual([key]);
 });
 
-test('an involuntary sign-out keeps the stored keys', async () => {
+test('an involuntary sign-out keeps drafts', async () => {
   const scope = await createUsedDevice();
   const expectedKeys = await scope.storage.getAllKeys();
 
@@ -97,4 +97,16 @@ test('an involuntary sign-out empties the widget', async () => {
   await clearDeviceData(scope);
 
   expect(scope.widget.updates).toEqual([[]]);
+});
+
+test('an involuntary sign-out removes cached data, downloads and the capsule key', async () => {
+  const scope = await createUsedDevice();
+  const cacheKey = getCacheKey(scope.uid, 'store');
+  await scope.storage.setItem(cacheKey, 'state');
+
+  await clearDeviceData(scope);
+
+  expect(await scope.storage.getItem(cacheKey)).toBeNull();
+  expect(scope.files.contents.size).toBe(0);
+  expect(await scope.secureStorage.getItem('capsuleKey')).toBeNull();
 });

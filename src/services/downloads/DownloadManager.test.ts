@@ -2,6 +2,7 @@ import {
   createTestAudio,
   startTestPlayback,
 } from '../../../dev/testing/app/createTestAudio';
+import {createTestServices} from '../../../dev/testing/app/createTestServices';
 import {flushPromises} from '../../../dev/testing/app/interactions';
 import {getDownloadDirectory} from './downloadPaths';
 import {cacheScript} from './loadScript';
@@ -128,4 +129,15 @@ test('removing a download removes its audio and its script', async () => {
   await audio.downloads.removeDownload(audioPath);
 
   expect(audio.files.contents.size).toBe(0);
+});
+
+test('a directory that cannot be listed at launch does not block playback', async () => {
+  const services = createTestServices();
+  jest
+    .spyOn(services.files, 'listFiles')
+    .mockRejectedValueOnce(new Error('EIO'));
+
+  await createTestAudio(services).playItem();
+
+  expect(services.voicePlayer.isPlaying).toBe(true);
 });

@@ -1,3 +1,5 @@
+import {formatPercent} from '../format/formatPercent';
+
 export function formatDownloadProgress(progress: number): string {
-  return `Downloading · ${Math.round(progress * 100)}%`;
+  return `Downloading · ${formatPercent(progress)}`;
 }

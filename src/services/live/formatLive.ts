@@ -10,8 +10,8 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '@sotto/domain/time';
-import moment from 'moment';
 
+import {formatWeekday} from '../format/formatDate';
 import {formatDuration} from '../format/formatDuration';
 import {formatTime} from '../format/formatTime';
 
@@ -32,8 +32,7 @@ export function formatStartTime(
   today: LocalDate,
 ): string {
   const dayName =
-    DAY_NAMES.get(countDaysBetween(today, date)) ??
-    moment.utc(date).format('dddd');
+    DAY_NAMES.get(countDaysBetween(today, date)) ?? formatWeekday(date);
   return `${dayName}, ${formatSlotTime(slot)}`;
 }
 

@@ -1,7 +1,6 @@
 import {type Entitlement, getGraceEnd} from '@sotto/domain/entitlement';
-import {getLocalDate} from '@sotto/domain/time';
 
-import {formatDate} from '../format/formatDate';
+import {formatTimestamp} from '../format/formatDate';
 
 /** The membership in the user's words. */
 export interface MembershipSummary {
@@ -25,7 +24,7 @@ export function summarizeMembership(
   }
   const {status, periodEnd, isCancelled} = entitlement;
   const accessEndMs = status === 'grace' ? getGraceEnd(periodEnd) : periodEnd;
-  const endDate = formatDate(getLocalDate(accessEndMs, timezone));
+  const endDate = formatTimestamp(accessEndMs, timezone);
   const nextGrantDate = isCancelled ? null : endDate;
   switch (status) {
     case 'trial':

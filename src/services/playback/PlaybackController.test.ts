@@ -137,3 +137,35 @@ describe('a live event', () => {
     expect(controller.state.current.status).toBe('completed');
   });
 });
+
+describe('playedSec of a completion', () => {
+  function endPlayback({
+    controller,
+    voicePlayer,
+  }: ReturnType<typeof createTestAudio>) {
+    const listener = jest.fn();
+    controller.onItemCompleted(listener);
+    voicePlayer.events.emit('ended');
+    return listener.mock.lastCall[0];
+  }
+
+  test('counts a seek back against a seek forward', async () => {
+    const audio = await startTestPlayback();
+
+    audio.controller.seekTo(500);
+    audio.controller.seekTo(100);
+
+    expect(endPlayback(audio).playedSec).toBe(ITEM_DURATION_SEC - 100);
+  });
+
+  test('leaves out a seek made before a restart', async () => {
+    const firstLaunch = await startTestPlayback();
+    firstLaunch.controller.seekTo(500);
+    firstLaunch.controller.stop();
+    const secondLaunch = createTestAudio(firstLaunch);
+
+    await secondLaunch.playItem();
+
+    expect(endPlayback(secondLaunch).playedSec).toBe(ITEM_DURATION_SEC - 500);
+  });
+});

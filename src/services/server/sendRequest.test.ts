@@ -1,5 +1,6 @@
 import {createTestServices} from '../../../dev/testing/app/createTestServices';
-import {sendRequest} from './sendRequest';
+import {signInAs} from '../../../dev/testing/app/signInAs';
+import {REQUEST_TIMEOUT_MS, sendRequest} from './sendRequest';
 
 test('an offline request is refused before it starts', async () => {
   const services = createTestServices();
@@ -16,8 +17,9 @@ test('a request with no response fails with timeout', async () => {
   const request = sendRequest(
     createTestServices(),
     () => new Promise(() => {}),
-    1,
   );
+
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
 
   await expect(request).rejects.toMatchObject({code: 'timeout'});
 });
@@ -38,4 +40,15 @@ test('a write that the rules refuse fails with permission-denied', async () => {
   );
 
   await expect(request).rejects.toMatchObject({code: 'permission-denied'});
+});
+
+test('a request of one account is not sent while another is signed in', async () => {
+  const scope = createTestServices();
+  await signInAs(scope, 'next-user');
+  const startRequest = jest.fn();
+
+  await expect(sendRequest(scope, startRequest)).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
+  expect(startRequest).not.toHaveBeenCalled();
 });

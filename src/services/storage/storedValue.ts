@@ -1,3 +1,4 @@
+import {AppError} from '@sotto/domain/errors';
 import {z} from 'zod';
 
 import type {KeyValueStorage} from '../../device/storage';
@@ -25,13 +26,16 @@ export async function readStoredValue<Schema extends z.ZodType>(
   }
 }
 
-export function writeStoredValue(
+/** Reports any failure as a full disk, the one cause that the user can remove. */
+export async function writeStoredValue(
   storage: KeyValueStorage,
   key: string,
   value: unknown,
 ): Promise<void> {
-  return storage.setItem(
-    key,
-    JSON.stringify({formatVersion: FORMAT_VERSION, value}),
-  );
+  const json = JSON.stringify({formatVersion: FORMAT_VERSION, value});
+  try {
+    await storage.setItem(key, json);
+  } catch {
+    throw new AppError('disk-full', `Cannot write key=${key}`);
+  }
 }

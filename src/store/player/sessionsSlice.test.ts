@@ -1,5 +1,6 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 
+import {createSessionSummary} from '../../../dev/testing/app/createSessionSummary';
 import {sessionsSlice} from './sessionsSlice';
 
 const {setRecentSessions, unsaveAllSessions, queueRatings, dequeueRatings} =
@@ -41,4 +42,16 @@ test('a rating that changes while it is being sent stays queued', () => {
   );
 
   expect(state.queuedRatings['session-1'].ratingAfter).toBe(3);
+});
+
+test('a saved session beyond the newest page takes a new title', () => {
+  const state = reduceActions(
+    sessionsSlice.actions.saveSession(READY_SESSION),
+    sessionsSlice.actions.renameSavedSession({
+      id: READY_SESSION.id,
+      title: 'Renamed',
+    }),
+  );
+
+  expect(state.savedSessions[READY_SESSION.id].title).toBe('Renamed');
 });

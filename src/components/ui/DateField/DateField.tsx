@@ -1,8 +1,8 @@
 import type {LocalDate} from '@sotto/domain/schemas';
-import moment from 'moment';
 import {type ReactElement, useState} from 'react';
 import {Keyboard} from 'react-native';
 
+import {formatDate} from '../../../services/format/formatDate';
 import {PickerSheet} from '../../modals/PickerSheet';
 import {AppText} from '../AppText';
 import {type BaseFieldProps, Field, inputFrameStyles} from '../Field';
@@ -30,7 +30,7 @@ export function DateField({
   ...fieldProps
 }: DateFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const formattedValue = value ? moment.utc(value).format('LL') : undefined;
+  const formattedValue = value ? formatDate(value) : undefined;
 
   function openPicker(): void {
     Keyboard.dismiss();

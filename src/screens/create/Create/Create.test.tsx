@@ -7,6 +7,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../../dev/testing/app/interactions';
+import {createEntitlementAction} from '../../../../dev/testing/app/renderInAccount';
 import {
   renderRoute,
   type RouteOptions,
@@ -153,4 +154,14 @@ test('an expired member sees the lock in place of the steps', async () => {
 
   expect(screen.getByText(/With a membership/)).toBeOnTheScreen();
   expect(screen.queryByText('Continue')).toBeNull();
+});
+
+test('back closes the screen when the membership has ended on a later step', async () => {
+  const {store, navigation} = await renderCreate();
+  await pressButton('Continue');
+  await act(async () => store.dispatch(createEntitlementAction('expired')));
+
+  await act(async () => navigation.goBack());
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
 });

@@ -8,6 +8,7 @@ import {
   Icon,
   ProgressRing,
 } from '../../../components/ui';
+import {formatPercent} from '../../../services/format/formatPercent';
 import {sizes} from '../../../theme';
 
 const RING_TO_WINDOW_HEIGHT_RATIO = 0.22;
@@ -29,7 +30,7 @@ export function StatusRing({session}: {session: Session}): ReactElement {
         size={size}
         progress={renderProgress}
         accessibilityLabel="Voicing progress">
-        <AppText variant="number">{`${Math.round(renderProgress * 100)}%`}</AppText>
+        <AppText variant="number">{formatPercent(renderProgress)}</AppText>
       </ProgressRing>
     );
   }

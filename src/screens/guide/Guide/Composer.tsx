@@ -4,7 +4,7 @@ import {type ReactElement, useState} from 'react';
 
 import {Row} from '../../../components/layout';
 import {IconButton, Notice, TextField} from '../../../components/ui';
-import {useDeviceServices} from '../../../hooks/useDeviceServices';
+import {useOpenSettings} from '../../../hooks/useOpenSettings';
 import {RecordingBar} from './RecordingBar';
 import {styles} from './styles';
 import {TalkButton} from './TalkButton';
@@ -27,7 +27,7 @@ export function Composer({
   onDictationStart,
   onTranscript,
 }: ComposerProps): ReactElement {
-  const {permissions} = useDeviceServices();
+  const openSettings = useOpenSettings();
   const dictation = useDictation(onTranscript);
   const [isHeld, setIsHeld] = useState(false);
   const hasText = text.trim() !== '';
@@ -45,7 +45,7 @@ export function Composer({
             dictation.needsSettings
               ? {
                   label: 'Open settings',
-                  onPress: () => permissions.openSettings(),
+                  onPress: openSettings,
                 }
               : undefined
           }

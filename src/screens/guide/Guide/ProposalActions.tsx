@@ -33,7 +33,9 @@ export function ProposalActions(messageKey: MessageKey): ReactElement {
         approveProposalContract,
         messageKey,
       );
-      navigation.navigate(ROUTES.SCRIPT_REVIEW, {sessionId});
+      if (navigation.isFocused()) {
+        navigation.navigate(ROUTES.SCRIPT_REVIEW, {sessionId});
+      }
     }
   });
 

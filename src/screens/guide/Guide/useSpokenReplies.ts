@@ -1,6 +1,6 @@
 import {speakReplyContract} from '@sotto/domain/guide';
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {z} from 'zod';
 
 import {
@@ -8,6 +8,7 @@ import {
   useAudioPreview,
 } from '../../../hooks/playback/useAudioPreview';
 import {useAccountScope} from '../../../hooks/useAccountScope';
+import {useErrorToast} from '../../../hooks/useErrorToast';
 import {useStoredDraft} from '../../../hooks/useStoredDraft';
 import {useToast} from '../../../hooks/useToast';
 import {getErrorMessage} from '../../../services/errors/getErrorMessage';
@@ -48,11 +49,7 @@ export function useSpokenReplies(conversationId: string): SpokenReplies {
   }, [stopPreview]);
 
   useFocusEffect(useCallback(() => stopSpeaking, [stopSpeaking]));
-  useEffect(() => {
-    if (errorMessage !== null) {
-      showErrorToast(errorMessage);
-    }
-  }, [errorMessage, showErrorToast]);
+  useErrorToast(errorMessage);
 
   async function speakReply(messageId: string): Promise<void> {
     stopPreview();

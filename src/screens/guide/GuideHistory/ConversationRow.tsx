@@ -1,13 +1,12 @@
 import type {Conversation} from '@sotto/domain/guide';
 import {MODALITIES} from '@sotto/domain/scripts';
 import {THEME_IDS, THEME_LABELS} from '@sotto/domain/themes';
-import {getLocalDate} from '@sotto/domain/time';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {IconButton, MediaRow} from '../../../components/ui';
 import {useProfile} from '../../../hooks/account/useProfile';
-import {formatDate} from '../../../services/format/formatDate';
+import {formatTimestamp} from '../../../services/format/formatDate';
 import {styles} from './styles';
 
 interface ConversationRowProps {
@@ -33,7 +32,7 @@ export function ConversationRow({
         artwork={{modality: MODALITIES[paletteIndex], seed: id}}
         overline={themeId === null ? undefined : THEME_LABELS[themeId]}
         title={title}
-        subtitle={formatDate(getLocalDate(updatedAt, timezone))}
+        subtitle={formatTimestamp(updatedAt, timezone)}
         trailing={
           <IconButton
             icon="trash"

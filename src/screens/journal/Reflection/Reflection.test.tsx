@@ -1,5 +1,6 @@
 import {getEveningPrompt} from '@sotto/content/eveningPrompts';
 import {mergeReflections} from '@sotto/domain/practice';
+import {SECOND_MS} from '@sotto/domain/time';
 import {screen} from '@testing-library/react-native';
 
 import {
@@ -7,9 +8,14 @@ import {
   type TestServices,
 } from '../../../../dev/testing/app/createTestServices';
 import {createEnrollAction} from '../../../../dev/testing/app/createEnrollAction';
-import {enterText, pressButton} from '../../../../dev/testing/app/interactions';
+import {
+  advanceTimers,
+  enterText,
+  pressButton,
+} from '../../../../dev/testing/app/interactions';
 import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {readQueuedItems} from '../../../services/practice/practiceQueue';
+import {getAccountKey} from '../../../services/storage/accountPaths';
 import {Reflection} from './Reflection';
 
 let services: TestServices;
@@ -115,4 +121,39 @@ test('the answer to a reflect day names that day', async () => {
   expect(await readQueuedItems(services)).toMatchObject([
     {prompt: 'Where did you speak up?', programDay: {dayNumber: 2}},
   ]);
+});
+
+test('a confirmation left open overnight gives way to the next prompt', async () => {
+  await openAt('2027-03-10T21:00Z');
+  await enterText('Your answer', 'I asked my question.');
+  await pressButton(/^Save/);
+
+  services.settings.nowMs.setValue(Date.parse('2027-03-11T21:00Z'));
+  await advanceTimers(SECOND_MS);
+
+  expect(screen.getByText(getEveningPrompt('2027-03-11'))).toBeOnTheScreen();
+});
+
+test('an unreadable draft opens an empty form', async () => {
+  await services.storage.setItem(
+    getAccountKey(services.uid, 'draft:reflection:evening'),
+    '{"formatV',
+  );
+
+  await openAt('2027-03-10T21:00Z');
+
+  expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('');
+});
+
+test('with a full disk, a failed save is shown and keeps the answer', async () => {
+  await openAt('2027-03-10T21:00Z');
+  jest
+    .spyOn(services.storage, 'setItem')
+    .mockRejectedValue(new Error('SQLITE_FULL'));
+  await enterText('Your answer', 'I asked my question.');
+
+  await pressButton(/^Save/);
+
+  expect(screen.getByText(/out of space/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('I asked my question.')).toBeOnTheScreen();
 });

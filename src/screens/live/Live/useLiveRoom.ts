@@ -14,6 +14,7 @@ import {usePlaybackState} from '../../../hooks/playback/usePlaybackState';
 import {usePrefetchItem} from '../../../hooks/playback/usePrefetchItem';
 import {useAction} from '../../../hooks/useAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useKeepAwake} from '../../../hooks/useKeepAwake';
 import {createLivePlayable} from '../../../services/catalog/playableItems';
 import type {Download} from '../../../services/downloads/DownloadManager';
 
@@ -50,6 +51,7 @@ export function useLiveRoom(
 
   // Stays true until playback has started, so presence has no gap at the start.
   const [isWaiting, setIsWaiting] = useState(false);
+  useKeepAwake(isWaiting);
   useWaitingRoomPresence(isWaiting ? occurrence.roomId : null);
   useEffect(() => {
     if (isWaiting && phase === 'live') {

@@ -1,11 +1,10 @@
 import type {LedgerEntry} from '@sotto/domain/credits';
-import {getLocalDate} from '@sotto/domain/time';
 import type {ReactElement} from 'react';
 
 import {Row} from '../../../components/layout';
 import {AppText, IconCircle, RowText} from '../../../components/ui';
 import {useProfile} from '../../../hooks/account/useProfile';
-import {formatDate} from '../../../services/format/formatDate';
+import {formatTimestamp} from '../../../services/format/formatDate';
 import {sizes} from '../../../theme';
 import {describeLedgerEntry, formatDelta} from './describeLedgerEntry';
 import {styles} from './styles';
@@ -18,7 +17,7 @@ interface LedgerRowProps {
 export function LedgerRow({entry, sessionTitle}: LedgerRowProps): ReactElement {
   const {timezone} = useProfile();
   const {label, icon} = describeLedgerEntry(entry);
-  const date = formatDate(getLocalDate(entry.createdAt, timezone));
+  const date = formatTimestamp(entry.createdAt, timezone);
   const color = entry.delta > 0 ? 'highlight' : 'text';
   return (
     <Row accessible gap="md" align="center" style={styles.row}>

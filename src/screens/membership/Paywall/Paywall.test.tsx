@@ -3,10 +3,10 @@ import {act, screen} from '@testing-library/react-native';
 
 import {createTestServices} from '../../../../dev/testing/app/createTestServices';
 import {pressButton} from '../../../../dev/testing/app/interactions';
+import {createEntitlementAction} from '../../../../dev/testing/app/renderInAccount';
 import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
 import {createNativeBilling} from '../../../device/native/billing';
-import {accountSlice} from '../../../store/account/accountSlice';
 import {Paywall} from './Paywall';
 
 function renderPaywall(services = createTestServices()) {
@@ -94,16 +94,7 @@ test('a receipt that the server refuses shows the reason', async () => {
 test('the Paywall closes when the account gains access', async () => {
   const {store, navigation} = await renderPaywall();
 
-  await act(async () =>
-    store.dispatch(
-      accountSlice.actions.setEntitlement({
-        status: 'trial',
-        productId: 'sotto.monthly',
-        periodEnd: 0,
-        storeTransactionId: 'test-transaction',
-      }),
-    ),
-  );
+  await act(async () => store.dispatch(createEntitlementAction('trial')));
 
   expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
 });

@@ -10,6 +10,7 @@ import {
   StepProgress,
   useAnnouncement,
 } from '../../../components/ui';
+import {useKeepAwake} from '../../../hooks/useKeepAwake';
 import {MAX_CONSTRAINED_FONT_SCALE, motion} from '../../../theme';
 import {styles} from './styles';
 import {usePacing} from './usePacing';
@@ -35,6 +36,7 @@ export function PacedLines({
     onFinish,
   );
   const isLastLine = lineIndex === lines.length - 1;
+  useKeepAwake(!isPaused);
   useAnnouncement(lines[lineIndex]);
   return (
     <>

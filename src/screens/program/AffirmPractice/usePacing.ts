@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 
-import {onAppState} from '../../../services/onAppState';
+import {addAppStateListener} from '../../../services/addAppStateListener';
 import {motion} from '../../../theme';
 
 /** Each line lasts two breaths. A cue lasts one in-breath or one out-breath. */
@@ -39,7 +39,10 @@ export function usePacing(lineCount: number, onFinish: () => void): Pacing {
   }, [isPaused, stepIndex]);
 
   // Timers keep running behind the lock screen while audio plays, and no line must pass unseen.
-  useEffect(() => onAppState('background', () => setIsPaused(true)), []);
+  useEffect(
+    () => addAppStateListener('background', () => setIsPaused(true)),
+    [],
+  );
 
   function goToLine(index: number): void {
     goToStep(index * CUES.length);

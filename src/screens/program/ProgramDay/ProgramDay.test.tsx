@@ -6,7 +6,10 @@ import {
   type TestServices,
 } from '../../../../dev/testing/app/createTestServices';
 import {createEnrollAction} from '../../../../dev/testing/app/createEnrollAction';
-import {pressButton} from '../../../../dev/testing/app/interactions';
+import {
+  changeAppState,
+  pressButton,
+} from '../../../../dev/testing/app/interactions';
 import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {PracticeSync} from '../../../components/features/practice/PracticeSync';
 import {readQueuedItems} from '../../../services/practice/practiceQueue';
@@ -92,4 +95,60 @@ test('a future day says when it opens and offers no task', async () => {
 
   expect(screen.getByText('Opens tomorrow')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Write your answer'})).toBeNull();
+});
+
+test('scrubbing to the end leaves the day open and says so', async () => {
+  await openDay(4);
+  await pressButton('Play the session');
+
+  await act(async () => services.voicePlayer.events.emit('remoteSeek', 299));
+  await endPlayback();
+
+  expect(await readQueuedItems(services)).toEqual([]);
+  expect(screen.getByText(/day 4 is still open/)).toBeOnTheScreen();
+});
+
+test('a session paused for days is credited to the date on which it was resumed', async () => {
+  services.settings.nowMs.setValue(Date.parse('2027-03-07T12:00Z'));
+  await openDay(1);
+  await pressButton('Play the session');
+  await act(async () => services.voicePlayer.events.emit('remotePause'));
+
+  services.settings.nowMs.setValue(Date.parse('2027-03-10T23:58Z'));
+  await act(async () => services.voicePlayer.events.emit('remotePlay'));
+  services.settings.nowMs.setValue(Date.parse('2027-03-11T00:03Z'));
+  await endPlayback();
+
+  expect(await readQueuedItems(services)).toMatchObject([
+    {date: TODAY, programDay: {dayNumber: 4}},
+  ]);
+});
+
+test('the session can be paused after the Player is collapsed', async () => {
+  const {navigation} = await openDay(4);
+  await pressButton('Play the session');
+  await act(async () => navigation.goBack());
+
+  await pressButton('Pause');
+
+  expect(services.voicePlayer.isPlaying).toBe(false);
+});
+
+test('the affirm practice keeps the screen awake until it is closed', async () => {
+  await openDay(3);
+  await pressButton('Begin the practice');
+  expect(services.display.isKeptAwake).toBe(true);
+
+  await pressButton('Close');
+
+  expect(services.display.isKeptAwake).toBe(false);
+});
+
+test('locking the screen pauses the affirm practice', async () => {
+  await openDay(3);
+  await pressButton('Begin the practice');
+
+  await changeAppState('background');
+
+  expect(screen.getByRole('button', {name: 'Resume'})).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import {
 import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {createResetClip} from '../../../../dev/testing/catalogFixtures';
 import {CatalogSync} from '../../../components/features/catalog/CatalogSync';
+import {MiniPlayer} from '../../../components/features/player/MiniPlayer';
 import {catalogSlice} from '../../../store/catalog/catalogSlice';
 import {Reset} from './Reset';
 
@@ -22,6 +23,7 @@ async function renderReset(services = createTestServices()) {
     }),
   );
   await renderRoute('Reset', Reset, {
+    screens: {Tabs: () => <MiniPlayer />},
     background: <CatalogSync />,
     services,
     status: 'none',
@@ -66,4 +68,14 @@ test('offline with no stored clip, the screen gives the reason', async () => {
   await pressButton('Play a reset');
 
   expect(screen.getByText(/offline/)).toBeOnTheScreen();
+});
+
+test('closing a finished reset leaves no mini-player', async () => {
+  const {voicePlayer} = await renderReset();
+  await pressButton('Play a reset');
+  await act(async () => voicePlayer.events.emit('ended'));
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('Finished')).toBeNull();
 });

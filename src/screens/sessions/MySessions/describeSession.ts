@@ -3,6 +3,7 @@ import {MODALITY_LABELS} from '@sotto/domain/scripts';
 import type {Download} from '../../../services/downloads/DownloadManager';
 import {formatDownloadProgress} from '../../../services/downloads/formatDownloadProgress';
 import {formatCount} from '../../../services/format/formatCount';
+import {formatPercent} from '../../../services/format/formatPercent';
 import type {SessionSummary} from '../../../services/sessions/sessionSummary';
 
 interface SessionDescription {
@@ -47,7 +48,7 @@ export function describeSession(
       return {text: 'Draft · Ready for your review'};
     case 'rendering':
       return {
-        text: `Voicing your script · ${Math.round(renderProgress * 100)}%`,
+        text: `Voicing your script · ${formatPercent(renderProgress)}`,
         progress: renderProgress,
       };
     case 'failed':

@@ -1,3 +1,5 @@
+import {screen} from '@testing-library/react-native';
+
 import {enterText, pressButton} from '../../../../dev/testing/app/interactions';
 import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';

@@ -1,9 +1,11 @@
 import {AppError} from '@sotto/domain/errors';
 import type {CloneFailure, CloneState} from '@sotto/domain/voiceClone';
+import {CLONE_VOICE_ID} from '@sotto/domain/voices';
 import {act, screen} from '@testing-library/react-native';
 import {useSyncExternalStore} from 'react';
 
 import {createDevSetting} from '../../../../dev/fakes/DevSetting';
+import {createSessionSummary} from '../../../../dev/testing/app/createSessionSummary';
 import {
   createTestServices,
   TEST_NOW_MS,
@@ -12,6 +14,7 @@ import {
 import {pressButton} from '../../../../dev/testing/app/interactions';
 import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
+import {sessionsSlice} from '../../../store/player/sessionsSlice';
 import {CloneContent} from './CloneContent';
 
 const serverState = createDevSetting<CloneState | null>(null);
@@ -247,4 +250,23 @@ describe('after the membership expires', () => {
     await screen.findByText('Voice clone deleted');
     expect(deleteVoiceClone).toHaveBeenCalledWith({shouldDeleteSessions: true});
   });
+});
+
+test('deleting the clone with its sessions removes them from the phone', async () => {
+  serverState.setValue(createReadyState());
+  const {store} = await renderScreen();
+  const sessions = [
+    createSessionSummary({id: 'stock'}),
+    createSessionSummary({id: 'cloned', voiceId: CLONE_VOICE_ID}),
+  ];
+  await act(async () =>
+    store.dispatch(sessionsSlice.actions.setRecentSessions(sessions)),
+  );
+
+  await pressButton('Delete voice clone');
+  await pressButton('Delete');
+
+  expect(Object.keys(store.getState().sessions.savedSessions)).toEqual([
+    'stock',
+  ]);
 });

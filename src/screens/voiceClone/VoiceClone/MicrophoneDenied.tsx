@@ -1,22 +1,18 @@
 import type {ReactElement} from 'react';
 
 import {Button, Notice} from '../../../components/ui';
-import {useDeviceServices} from '../../../hooks/useDeviceServices';
+import {useOpenSettings} from '../../../hooks/useOpenSettings';
 
 /** Takes the place of a step's controls. */
 export function MicrophoneDenied(): ReactElement {
-  const {permissions} = useDeviceServices();
+  const openSettings = useOpenSettings();
   return (
     <>
       <Notice
         icon="mic-off"
         message="The microphone is off for Sotto. Allow it in your phone’s settings to record."
       />
-      <Button
-        label="Open settings"
-        icon="settings"
-        onPress={() => permissions.openSettings()}
-      />
+      <Button label="Open settings" icon="settings" onPress={openSettings} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import {getLocalDate} from '@sotto/domain/time';
 import type {CloneEnrollment} from '@sotto/domain/voiceClone';
 import type {ReactElement} from 'react';
 
@@ -16,7 +15,7 @@ import {useProfile} from '../../../hooks/account/useProfile';
 import {useAudioPreview} from '../../../hooks/playback/useAudioPreview';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ROUTES} from '../../../navigation/routes';
-import {formatDate} from '../../../services/format/formatDate';
+import {formatTimestamp} from '../../../services/format/formatDate';
 import {CloneScreen} from './CloneScreen';
 
 /** The screens that have a choice of voice. */
@@ -90,7 +89,7 @@ export function ReadyView({
           <ListRow
             icon="mic"
             title="Record again"
-            subtitle={`Last recorded ${formatDate(getLocalDate(enrollment.enrolledAt, timezone))}`}
+            subtitle={`Last recorded ${formatTimestamp(enrollment.enrolledAt, timezone)}`}
             onPress={onReplace}
           />
         )}

@@ -1,3 +1,5 @@
+import {screen} from '@testing-library/react-native';
+
 import {renderInAccount} from '../../../../../dev/testing/app/renderInAccount';
 import {practiceSlice} from '../../../../store/practice/practiceSlice';
 import {SignOutSheet} from './SignOutSheet';

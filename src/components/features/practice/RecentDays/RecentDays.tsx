@@ -1,8 +1,8 @@
-import moment from 'moment';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {useStreak} from '../../../../hooks/practice/useStreak';
+import {formatWeekday} from '../../../../services/format/formatDate';
 import {sizes} from '../../../../theme';
 import {Row, Stack} from '../../../layout';
 import {AppText, Icon} from '../../../ui';
@@ -14,7 +14,7 @@ export function RecentDays(): ReactElement {
   return (
     <Row gap="none" justify="space-between">
       {recentDays.map(({date, hasPractice}) => {
-        const weekday = moment.utc(date).format('dddd');
+        const weekday = formatWeekday(date);
         return (
           <Stack
             key={date}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {useNotificationPermission} from '../../../../hooks/reminders/useNotificationPermission';
-import {useDeviceServices} from '../../../../hooks/useDeviceServices';
+import {useOpenSettings} from '../../../../hooks/useOpenSettings';
 import {Notice} from '../../../ui';
 
 const MESSAGES = {
@@ -16,14 +16,14 @@ export function PermissionNotice({
 }: {
   subject: keyof typeof MESSAGES;
 }): ReactElement | null {
-  const {permissions} = useDeviceServices();
+  const openSettings = useOpenSettings();
   const {status, requestPermission} = useNotificationPermission();
   if (status === null || status === 'granted') {
     return null;
   }
   const action =
     status === 'denied'
-      ? {label: 'Open settings', onPress: () => permissions.openSettings()}
+      ? {label: 'Open settings', onPress: openSettings}
       : {label: 'Allow notifications', onPress: requestPermission};
   return <Notice icon="bell-off" message={MESSAGES[subject]} action={action} />;
 }

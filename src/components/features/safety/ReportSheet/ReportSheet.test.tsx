@@ -1,7 +1,10 @@
 import {AppError} from '@sotto/domain/errors';
 import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 
-import {enterText} from '../../../../../dev/testing/app/interactions';
+import {
+  enterText,
+  pressButton,
+} from '../../../../../dev/testing/app/interactions';
 import {renderInAccount} from '../../../../../dev/testing/app/renderInAccount';
 import {serveFunctions} from '../../../../../dev/testing/app/serveFunctions';
 import {ReportSheet} from './ReportSheet';
@@ -40,5 +43,30 @@ test('a failed report shows the reason and keeps the comment', async () => {
   await sendReport();
 
   expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(COMMENT)).toBeOnTheScreen();
+});
+
+test('a report that changes after a failure gets a new reportId', async () => {
+  const reportContent = jest
+    .fn()
+    .mockReturnValue(new AppError('timeout', 'Test'));
+  serveFunctions({reportContent});
+  await sendReport();
+
+  await enterText(/Anything to add/, 'Line 5, I meant.');
+  await pressButton('Send report');
+
+  const [[firstRequest], [secondRequest]] = reportContent.mock.calls;
+  expect(secondRequest.reportId).not.toBe(firstRequest.reportId);
+});
+
+test('a comment survives a restart', async () => {
+  const sheet = <ReportSheet target={TARGET} onClose={jest.fn()} />;
+  const {services} = await renderInAccount(sheet);
+  await enterText(/Anything to add/, COMMENT);
+
+  await screen.unmountAsync();
+  await renderInAccount(sheet, {services});
+
   expect(screen.getByDisplayValue(COMMENT)).toBeOnTheScreen();
 });

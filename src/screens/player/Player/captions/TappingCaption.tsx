@@ -12,6 +12,7 @@ import {useLineIndex} from '../../../../hooks/playback/useLineIndex';
 import {usePlaybackState} from '../../../../hooks/playback/usePlaybackState';
 import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
 import {SpokenLine} from '../../../../components/features/player/SpokenLine';
+import {useKeepAwake} from '../../../../hooks/useKeepAwake';
 import {styles} from './styles';
 import {useTappingHaptics} from './useTappingHaptics';
 
@@ -38,6 +39,7 @@ export function TappingCaption({
   const lineIndex = useLineIndex(script);
   const line = script?.script[lineIndex];
   const point = line?.tapPoint;
+  useKeepAwake(isPlaying);
   useTappingHaptics(isPlaying && point ? lineIndex : null);
 
   return (

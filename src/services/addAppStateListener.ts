@@ -3,7 +3,7 @@ import {AppState} from 'react-native';
 import type {Unsubscribe} from '../device/subscription';
 
 /** Calls `listener` each time that the app enters `expectedState`. Locking the screen enters `background`. */
-export function onAppState(
+export function addAppStateListener(
   expectedState: 'active' | 'background',
   listener: () => void,
 ): Unsubscribe {

@@ -1,0 +1,4 @@
+export interface Display {
+  /** While true, the screen does not dim or lock by itself. */
+  setKeepAwake(shouldKeepAwake: boolean): void;
+}
