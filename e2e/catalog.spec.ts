@@ -110,7 +110,7 @@ test('a member downloads a favourite and plays it after an offline start', async
   await pressButton(page, /^Kindling, Subliminal/);
   await page.getByRole('checkbox', {name: 'Favorite'}).click();
   await pressButton(page, 'Download');
-  await expect(findText(page, 'Saved for offline listening.')).toBeVisible();
+  await expect(findText(page, 'Saved for offline listening')).toBeVisible();
 
   await setDevSetting(page, 'Network', 'offline');
   await page.reload();

@@ -20,6 +20,7 @@ test('day 13', async ({page}) => {
   await captureWithText(page, 'Best streak', 'home-streak');
   await page.keyboard.press('Escape');
   await openTab(page, 'Program');
+  await pressButton(page, 'No thanks');
   await captureWithText(page, 'Your focus', 'program-day-13');
   await pressButton(page, 'Day 9, completed');
   await findText(page, 'any thoughts').scrollIntoViewIfNeeded();

@@ -48,8 +48,8 @@ export function WelcomeGate(): ReactElement | null {
         <AppText role="heading" variant="display" align="center">
           Sotto
         </AppText>
-        <AppText variant="spoken" align="center">
-          {'Sessions written from\nyour own words.'}
+        <AppText variant="spoken" align="center" style={styles.tagline}>
+          Sessions written from your own words.
         </AppText>
       </Stack>
       <BirthDateForm

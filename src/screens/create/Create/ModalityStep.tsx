@@ -14,7 +14,7 @@ import type {CreateForm} from './useCreateForm';
 const DESCRIPTIONS: Record<Modality, string> = {
   subliminal: 'Affirmations beneath music',
   meditation: 'Identity, vision, sleep or calm',
-  hypnosis: 'From induction to return',
+  hypnosis: 'Deep relaxation, then suggestion',
   eft: 'Guided EFT rounds, point by point',
 };
 
@@ -33,7 +33,8 @@ export function ModalityStep({form}: {form: CreateForm}): ReactElement {
       role="radiogroup"
       aria-label="Kind of session"
       align="stretch"
-      isWrapping>
+      isWrapping
+      style={styles.modalityGrid}>
       {MODALITIES.map(modality => (
         <CoverCard
           key={modality}

@@ -46,11 +46,10 @@ export function SoundStep({
   const musicOptions = [NO_MUSIC_OPTION, ...useMusicTracks()];
   const [sheetName, setSheetName] = useState<'voice' | 'music' | null>(null);
   const cost = formatCount(calculateSessionCost(settings.lengthMin), 'credit');
-  // On a short screen, the cover would push every control out of view.
+  const {height, fontScale} = useWindowDimensions();
+  // On a short screen or with large text, the cover would push every control out of view.
   const Summary =
-    useWindowDimensions().height < MIN_COVER_WINDOW_HEIGHT
-      ? MediaRow
-      : CoverCard;
+    height / fontScale < MIN_COVER_WINDOW_HEIGHT ? MediaRow : CoverCard;
 
   return (
     <>

@@ -4,6 +4,7 @@ import {colors, radii, spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
   fill: {flex: 1},
+  modalityGrid: {flexGrow: 1, alignContent: 'stretch'},
   // Two cards fit in a row, and three do not.
   modalityCard: {flexBasis: '40%', flexGrow: 1},
   fullWidthCard: {width: '100%'},

@@ -41,7 +41,7 @@ export function StreakBadge(): ReactElement | null {
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}>
         <Card gap="lg">
-          <Row>
+          <Row align="flex-start">
             <Statistic
               value={current}
               label="Current streak"

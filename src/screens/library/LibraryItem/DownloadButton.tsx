@@ -30,7 +30,7 @@ export function DownloadButton({
     // The audio skips the background queue. The prefetch then adds its script and music.
     await downloads.downloadAudio(item.audioPath);
     await prefetchItem(createLibraryPlayable(item));
-    showToast('Saved for offline listening.');
+    showToast('Saved for offline listening');
   });
   const removal = useAction(async () => {
     if (controller.state.current.item?.audioPath === item.audioPath) {

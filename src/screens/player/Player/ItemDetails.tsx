@@ -40,8 +40,8 @@ export function ItemDetails({item}: {item: PlayableItem}): ReactElement {
           <AppText
             variant="caption"
             color="textSecondary">{`${item.subtitle} · ${musicLabel}`}</AppText>
+          {item.kind === 'live' && <ListenerCount roomId={item.id} />}
         </Stack>
-        {item.kind === 'live' && <ListenerCount roomId={item.id} />}
         {item.modality === 'subliminal' && item.kind !== 'live' && (
           <RepeatButton />
         )}

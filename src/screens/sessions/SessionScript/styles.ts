@@ -3,5 +3,5 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
-  summary: {paddingHorizontal: spacing.md},
+  summary: {paddingHorizontal: spacing.gutter},
 });
