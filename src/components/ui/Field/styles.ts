@@ -7,10 +7,12 @@ export const styles = StyleSheet.create({
   label: {paddingHorizontal: spacing.xs},
   footer: {
     flexDirection: 'row',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  message: {flex: 1},
+  // A counter that leaves the message less than this width moves below it.
+  message: {flexGrow: 1, flexBasis: '60%'},
 });
 
 /** The outlined pill that every input shares. */

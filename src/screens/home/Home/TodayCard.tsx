@@ -26,7 +26,7 @@ const INVITATIONS = {
     artwork: PROGRAM_ARTWORK,
     overline: 'The 90-day program',
     title: 'Day one is ready when you are',
-    subtitle: 'A few minutes a day, on your focus',
+    subtitle: 'A few minutes a day',
   },
   finished: {
     artwork: SUMMARY_ARTWORK,
