@@ -1,14 +1,15 @@
 import type {EntitlementStatus} from '@sotto/domain/entitlement';
 import {act, screen} from '@testing-library/react-native';
+import type {ComponentType} from 'react';
 
 import {renderInAccount} from '../../dev/testing/app/renderInAccount';
+import {renderRoute} from '../../dev/testing/app/renderRoute';
 import {SignIn} from '../screens/auth/SignIn';
 import {VerifyCode} from '../screens/auth/VerifyCode';
 import {Welcome} from '../screens/auth/Welcome';
 import {accountSlice} from '../store/account/accountSlice';
 import {AccountNavigator} from './AccountNavigator';
 import {ROUTES, type StackParamList} from './routes';
-import {Stack, stackOptions} from './stack';
 
 const SIGNED_OUT_SCREENS = {Welcome, SignIn, VerifyCode};
 const SIGNED_OUT_ROUTES = ['Welcome', 'SignIn', 'VerifyCode'] as const;
@@ -83,15 +84,9 @@ test('every route has a case in this file', () => {
 });
 
 test.each(SIGNED_OUT_ROUTES)('%s mounts', async name => {
-  await renderInAccount(
-    <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen
-        name={name}
-        component={SIGNED_OUT_SCREENS[name]}
-        initialParams={{email: 'user@sotto.example'}}
-      />
-    </Stack.Navigator>,
-  );
+  await renderRoute(name, SIGNED_OUT_SCREENS[name] as ComponentType<object>, {
+    params: {email: 'user@sotto.example'},
+  });
 
   expectUsableScreen();
 });
@@ -117,7 +112,7 @@ test('Onboarding mounts for an account with no profile', async () => {
     },
   );
 
-  expect(navigation.getRootState().routes[0].name).toBe('Onboarding');
+  expect(navigation.getRootState()?.routes[0].name).toBe('Onboarding');
   expectUsableScreen();
 });
 

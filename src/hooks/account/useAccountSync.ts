@@ -2,15 +2,17 @@ import {balanceSchema} from '@sotto/domain/credits';
 import {entitlementSchema} from '@sotto/domain/entitlement';
 import {getStatePath, getUserPath} from '@sotto/domain/paths';
 import {affirmationSchema, profileSchema} from '@sotto/domain/profile';
-import {collection, orderBy, query} from 'firebase/firestore';
-import {useMemo} from 'react';
+import {orderBy} from 'firebase/firestore';
 
 import {accountSlice} from '../../store/account/accountSlice';
 import {useAppSelector} from '../../store/typedHooks';
 import {useAccountScope} from '../useAccountScope';
+import {useCollectionQuery} from '../useCollectionQuery';
 import {useDocument} from '../useDocument';
 import {useQuery} from '../useQuery';
 import {useStoreSync} from '../useStoreSync';
+
+const IN_DISPLAY_ORDER = [orderBy('order')];
 
 interface AccountSync {
   /** True once the store holds the account, from the server or from an earlier launch. */
@@ -20,14 +22,10 @@ interface AccountSync {
 }
 
 export function useAccountSync(): AccountSync {
-  const {uid, firebase} = useAccountScope();
-  const affirmationsQuery = useMemo(
-    () =>
-      query(
-        collection(firebase.firestore, getUserPath(uid, 'affirmations')),
-        orderBy('order'),
-      ),
-    [firebase, uid],
+  const {uid} = useAccountScope();
+  const affirmationsQuery = useCollectionQuery(
+    getUserPath(uid, 'affirmations'),
+    IN_DISPLAY_ORDER,
   );
 
   const profile = useDocument(getUserPath(uid), profileSchema);

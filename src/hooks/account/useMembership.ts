@@ -5,7 +5,7 @@ import {
 
 import {useAppSelector} from '../../store/typedHooks';
 
-export interface Membership {
+interface Membership {
   status: EntitlementStatus;
   hasAccess: boolean;
   balance: number;

@@ -3,10 +3,10 @@ import {
   capsuleSchema,
   getCapsulesPath,
 } from '@sotto/domain/capsules';
-import {collection, orderBy, query, where} from 'firebase/firestore';
-import {useMemo} from 'react';
+import {orderBy, where} from 'firebase/firestore';
 
 import {useAccountScope} from '../useAccountScope';
+import {useCollectionQuery} from '../useCollectionQuery';
 import {type PagedResource, usePagedQuery} from '../usePagedQuery';
 
 const CONSTRAINTS = {
@@ -22,14 +22,10 @@ const CONSTRAINTS = {
 export function useCapsulePages(
   listName: keyof typeof CONSTRAINTS,
 ): PagedResource<Capsule> {
-  const {uid, firebase} = useAccountScope();
-  const capsulesQuery = useMemo(
-    () =>
-      query(
-        collection(firebase.firestore, getCapsulesPath(uid)),
-        ...CONSTRAINTS[listName],
-      ),
-    [firebase, uid, listName],
+  const {uid} = useAccountScope();
+  const capsulesQuery = useCollectionQuery(
+    getCapsulesPath(uid),
+    CONSTRAINTS[listName],
   );
   return usePagedQuery(capsulesQuery, capsuleSchema);
 }

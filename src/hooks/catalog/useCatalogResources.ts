@@ -12,14 +12,7 @@ import {musicTrackSchema} from '@sotto/domain/music';
 import {getUserPath} from '@sotto/domain/paths';
 import {DAY_MS} from '@sotto/domain/time';
 import {stockVoiceSchema} from '@sotto/domain/voices';
-import {
-  collection,
-  limit,
-  orderBy,
-  query,
-  type QueryConstraint,
-  where,
-} from 'firebase/firestore';
+import {limit, orderBy, type QueryConstraint, where} from 'firebase/firestore';
 import {useMemo} from 'react';
 import {z} from 'zod';
 
@@ -27,6 +20,7 @@ import {catalogSlice} from '../../store/catalog/catalogSlice';
 import {useAppSelector} from '../../store/typedHooks';
 import {useServerNow} from '../live/useServerClock';
 import {useAccountScope} from '../useAccountScope';
+import {useCollectionQuery} from '../useCollectionQuery';
 import {useQuery} from '../useQuery';
 import {useStoreSync} from '../useStoreSync';
 import type {Resource} from '../useSubscription';
@@ -46,12 +40,7 @@ function useCollectionSync<Schema extends z.ZodType>(
   schema: Schema,
   createAction: (rows: z.output<Schema>[]) => UnknownAction,
 ): Resource<z.output<Schema>[]> {
-  const {firestore} = useAccountScope().firebase;
-  const rowQuery = useMemo(
-    () => query(collection(firestore, path), ...constraints),
-    [firestore, path, constraints],
-  );
-  const resource = useQuery(rowQuery, schema);
+  const resource = useQuery(useCollectionQuery(path, constraints), schema);
   useStoreSync(resource, createAction);
   return resource;
 }

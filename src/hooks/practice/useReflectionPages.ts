@@ -3,22 +3,20 @@ import {
   type Reflection,
   reflectionSchema,
 } from '@sotto/domain/practice';
-import {collection, orderBy, query} from 'firebase/firestore';
-import {useMemo} from 'react';
+import {orderBy} from 'firebase/firestore';
 
 import {useAccountScope} from '../useAccountScope';
+import {useCollectionQuery} from '../useCollectionQuery';
 import {type PagedResource, usePagedQuery} from '../usePagedQuery';
+
+const NEWEST_FIRST = [orderBy('date', 'desc')];
 
 /** The reflections on the server, newest first. */
 export function useReflectionPages(): PagedResource<Reflection> {
-  const {uid, firebase} = useAccountScope();
-  const reflectionsQuery = useMemo(
-    () =>
-      query(
-        collection(firebase.firestore, getReflectionsPath(uid)),
-        orderBy('date', 'desc'),
-      ),
-    [firebase, uid],
+  const {uid} = useAccountScope();
+  const reflectionsQuery = useCollectionQuery(
+    getReflectionsPath(uid),
+    NEWEST_FIRST,
   );
   return usePagedQuery(reflectionsQuery, reflectionSchema);
 }

@@ -19,7 +19,7 @@ import {usePermission} from '../usePermission';
 const METER_FLOOR_DB = -50;
 const INITIAL_PROGRESS = {elapsedSec: 0, levelDb: METER_FLOOR_DB};
 
-export interface RecordedFile {
+interface RecordedFile {
   /** A path of `Files`. */
   path: string;
   durationSec: number;

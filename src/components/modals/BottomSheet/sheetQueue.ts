@@ -3,7 +3,7 @@ import {createContext} from 'react';
 /** UIKit completes a dismissal asynchronously, even one with no animation. */
 const DISMISSAL_DELAY_MS = 80;
 
-export interface SheetQueue {
+interface SheetQueue {
   /** Calls `presentSheet` once every earlier sheet has left. Returns the function that leaves. */
   enqueueSheet: (presentSheet: () => void) => () => void;
 }

@@ -3,16 +3,18 @@ import {
   type Message,
   messageSchema,
 } from '@sotto/domain/guide';
-import {collection, orderBy, query} from 'firebase/firestore';
-import {useMemo} from 'react';
+import {orderBy} from 'firebase/firestore';
 import {z} from 'zod';
 
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useCollectionQuery} from '../../../hooks/useCollectionQuery';
 import {type PagedResource, usePagedQuery} from '../../../hooks/usePagedQuery';
 import {useStoredDraft} from '../../../hooks/useStoredDraft';
 import {type LastOutgoingMessage, type Outbox, useOutbox} from './useOutbox';
 import {type SpokenReplies, useSpokenReplies} from './useSpokenReplies';
+
+const NEWEST_FIRST = [orderBy('index', 'desc')];
 
 const composerSchema = z.object({text: z.string(), isSpoken: z.boolean()});
 const EMPTY_COMPOSER = {text: '', isSpoken: false};
@@ -38,15 +40,11 @@ export function useChat(
   conversationId: string,
   lastMessage: LastOutgoingMessage,
 ): ChatState {
-  const {firebase, uid} = useAccountScope();
+  const {uid} = useAccountScope();
   const navigation = useAppNavigation();
-  const messagesQuery = useMemo(
-    () =>
-      query(
-        collection(firebase.firestore, getMessagesPath(uid, conversationId)),
-        orderBy('index', 'desc'),
-      ),
-    [firebase, uid, conversationId],
+  const messagesQuery = useCollectionQuery(
+    getMessagesPath(uid, conversationId),
+    NEWEST_FIRST,
   );
   const messages = usePagedQuery(messagesQuery, messageSchema);
   const {draft, setDraft} = useStoredDraft(

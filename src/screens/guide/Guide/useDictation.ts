@@ -10,14 +10,14 @@ import {useDeviceServices} from '../../../hooks/useDeviceServices';
 import {useForegroundEffect} from '../../../hooks/useForegroundEffect';
 import {transcribeRecording} from '../../../services/guide/transcribeRecording';
 
-const OBSTACLE_MESSAGES = {
+const UNAVAILABLE_MESSAGES = {
   microphone: 'The microphone is off for Sotto, so type your message instead.',
   denied: 'Speech recognition is off for Sotto, so type your message instead.',
   unsupported:
     'This phone can’t turn speech into text on its own, so type your message instead.',
 };
 
-export interface Dictation extends Recording {
+interface Dictation extends Recording {
   /** True when the system settings can remove the cause of `errorMessage`. */
   needsSettings: boolean;
 }
@@ -43,17 +43,18 @@ export function useDictation(
     ),
   );
 
-  const microphoneObstacle =
+  const microphoneReason =
     recording.permissionStatus === 'denied' ? 'microphone' : null;
-  const obstacle =
-    transcriberStatus === 'available' ? microphoneObstacle : transcriberStatus;
+  const unavailableReason =
+    transcriberStatus === 'available' ? microphoneReason : transcriberStatus;
   return {
     ...recording,
     errorMessage:
-      hasAttempted && obstacle !== null
-        ? OBSTACLE_MESSAGES[obstacle]
+      hasAttempted && unavailableReason !== null
+        ? UNAVAILABLE_MESSAGES[unavailableReason]
         : recording.errorMessage,
-    needsSettings: obstacle === 'microphone' || obstacle === 'denied',
+    needsSettings:
+      unavailableReason === 'microphone' || unavailableReason === 'denied',
     startRecording() {
       setHasAttempted(true);
       if (transcriberStatus === 'available') {

@@ -1,30 +1,29 @@
 import {conversationSchema} from '@sotto/domain/guide';
 import {getUserPath} from '@sotto/domain/paths';
-import {collection, orderBy, query} from 'firebase/firestore';
-import {type ReactElement, useMemo, useState} from 'react';
+import {orderBy} from 'firebase/firestore';
+import {type ReactElement, useState} from 'react';
 
 import {PendingState} from '../../../components/features/app/PendingState';
 import {DeleteConversationSheet} from '../../../components/features/guide/DeleteConversationSheet';
 import {Screen, ScreenHeader, ScreenList} from '../../../components/layout';
 import {EmptyState, ErrorNotice, IconButton} from '../../../components/ui';
 import {useAccountScope} from '../../../hooks/useAccountScope';
+import {useCollectionQuery} from '../../../hooks/useCollectionQuery';
 import {usePagedQuery} from '../../../hooks/usePagedQuery';
 import {ROUTES, type ScreenProps} from '../../../navigation/routes';
 import {createId} from '../../../services/createId';
 import {ConversationRow} from './ConversationRow';
 
+const NEWEST_FIRST = [orderBy('updatedAt', 'desc')];
+
 export function GuideHistory({
   navigation,
 }: ScreenProps<'GuideHistory'>): ReactElement {
-  const {firebase, uid} = useAccountScope();
+  const {uid} = useAccountScope();
   const [deletingId, setDeletingId] = useState<string | null>(null);
-  const conversationsQuery = useMemo(
-    () =>
-      query(
-        collection(firebase.firestore, getUserPath(uid, 'conversations')),
-        orderBy('updatedAt', 'desc'),
-      ),
-    [firebase, uid],
+  const conversationsQuery = useCollectionQuery(
+    getUserPath(uid, 'conversations'),
+    NEWEST_FIRST,
   );
   const conversations = usePagedQuery(conversationsQuery, conversationSchema);
 

@@ -95,15 +95,7 @@ test('a queued reflection cancels that evening’s reminder', async () => {
   await act(async () =>
     store.dispatch(
       practiceSlice.actions.setQueuedItems([
-        {
-          kind: 'reflection',
-          id: 'first',
-          date: '2027-03-10',
-          prompt: 'What went right?',
-          answer: 'Lunch.',
-          programDay: null,
-          editedAtMs: 0,
-        },
+        {date: '2027-03-10', programDay: null},
       ]),
     ),
   );
