@@ -33,6 +33,8 @@ export const topicSchema = z.object({
   themeWeights: z.partialRecord(themeIdSchema, z.number()).default(() => ({})),
   /** One entry for each question, so a stage can occur twice. */
   askedStages: z.array(stageSchema).default(() => []),
+  /** Questions that followed the user's story instead of asking about a stage. */
+  storyQuestionCount: z.number().default(0),
   /** Answered or skipped. */
   closedStages: z.array(stageSchema).default(() => []),
   issue: z.string().nullable().default(null),
@@ -60,6 +62,7 @@ export const dialogueStateSchema = z.object({
     .enum([
       ...STAGES,
       'priority',
+      'story',
       'offer',
       'choice',
       'alternative',
@@ -111,6 +114,11 @@ export type GuideMemory = z.infer<typeof guideMemorySchema>;
 
 export function isStage(value: string): value is Stage {
   return stageSchema.safeParse(value).success;
+}
+
+/** True while the guide awaits an answer about the issue, as opposed to a decision. */
+export function isTracing(prompt: DialogueState['prompt']): boolean {
+  return prompt === 'story' || isStage(prompt);
 }
 
 export function forgetConversation(

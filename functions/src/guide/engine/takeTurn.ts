@@ -46,7 +46,8 @@ function respondToMessage(turn: Turn): void {
   if (RESPONDERS.some(respond => respond(turn))) {
     return;
   }
-  const hasRemark = kinds[0] in REPLY_LEXICON.remarks;
+  const hasRemark =
+    kinds[0] in REPLY_LEXICON.remarks || kinds[0] === 'sessionRequest';
   const isAnswered = question !== null && answerQuestion(turn, question);
   if (answer === null && question !== null && (isAnswered || !hasRemark)) {
     if (!isAnswered) {

@@ -30,13 +30,14 @@ const CONTRACTIBLE = new RegExp(
   'g',
 );
 const CONVERSION_HAZARD = compilePatterns(REFLECTION_LEXICON.conversionHazards);
-const IMPLIED_SUBJECT_VERB = compileOpenings(
-  REFLECTION_LEXICON.impliedSubjectVerbs,
+const IMPLIED_SUBJECTS = Object.entries(REFLECTION_LEXICON.impliedSubjects).map(
+  ([words, patterns]) => ({words, opening: compileOpenings(patterns)}),
 );
 
-/** People type "skipped the gym" for "I skipped the gym". */
+/** People type "skipped the gym" for "I skipped the gym", and "boss yelled" for "my boss yelled". */
 function restoreSubject(text: string): string {
-  return IMPLIED_SUBJECT_VERB.test(text) ? `i ${text}` : text;
+  const subject = IMPLIED_SUBJECTS.find(({opening}) => opening.test(text));
+  return subject ? `${subject.words} ${text}` : text;
 }
 
 /** Splits `content` into tagged clauses. Names keep the capital that they have in `typedText`. */

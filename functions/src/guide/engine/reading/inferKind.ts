@@ -6,6 +6,8 @@ import {classifyReply} from './readAnswer';
 import type {ReplyKind} from './splitMessage';
 
 const MIN_KNOWN_WORD_SHARE = 0.5;
+/** A guess costs less on a bare question, because no answer is discarded for it. */
+const QUESTION_BONUS = 0.15;
 const WORD_COUNT_LIMITS = {min: 3, max: 20};
 
 /** `isImpersonal` marks a kind that a sentence about the user's own life cannot have. */
@@ -13,9 +15,12 @@ const INFERRED_KINDS = [
   {kind: 'pushback', minProbability: 0.45, isImpersonal: true},
   {kind: 'irony', minProbability: 0.55, isImpersonal: false},
   {kind: 'advice', minProbability: 0.55, isImpersonal: false},
+  {kind: 'sessionRequest', minProbability: 0.5, isImpersonal: false},
+  {kind: 'resolution', minProbability: 0.55, isImpersonal: false},
+  {kind: 'normality', minProbability: 0.55, isImpersonal: false},
   {kind: 'offTopic', minProbability: 0.6, isImpersonal: true},
   {kind: 'thanks', minProbability: 0.5, isImpersonal: false},
-  {kind: 'unsure', minProbability: 0.55, isImpersonal: false},
+  {kind: 'unsure', minProbability: 0.65, isImpersonal: false},
   {kind: 'skip', minProbability: 0.6, isImpersonal: false},
   {kind: 'confusion', minProbability: 0.5, isImpersonal: false},
   {kind: 'inquiry', minProbability: 0.55, isImpersonal: false},
@@ -54,9 +59,11 @@ export async function inferKind(
   }
   const isPersonal = OWN_LIFE.test(content) && !ABOUT_GUIDE.test(content);
   const probabilities = await classifyReply(cleanedText);
+  const bonus = content === '' ? QUESTION_BONUS : 0;
   const match = INFERRED_KINDS.find(
     ({kind, minProbability, isImpersonal}) =>
-      probabilities[kind] >= minProbability && !(isImpersonal && isPersonal),
+      probabilities[kind] + bonus >= minProbability &&
+      !(isImpersonal && isPersonal),
   );
   return match?.kind ?? null;
 }

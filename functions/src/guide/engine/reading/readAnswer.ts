@@ -39,6 +39,7 @@ interface AnswerSource {
   classifiedText: string;
 }
 
+const VENGEANCE = compilePatterns(ANSWER_LEXICON.vengeance);
 export const DOWNTURN = compilePatterns(ANSWER_LEXICON.downturn);
 
 const listCuedStages = createKeyMatcher(ANSWER_LEXICON.cues);
@@ -87,6 +88,8 @@ export async function readAnswer({
     themeScores: await scoreThemes(classifiedText),
     feelings: findFeelings(content),
     isSelfJudgment,
-    hasHarmfulGoal: await hasHarmfulGoal(classifiedText, 'slots'),
+    hasHarmfulGoal:
+      VENGEANCE.test(content) ||
+      (await hasHarmfulGoal(classifiedText, 'slots')),
   };
 }

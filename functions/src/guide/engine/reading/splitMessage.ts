@@ -8,6 +8,8 @@ type ShortReplyKind = keyof typeof REPLY_LEXICON.shortReplies;
 export type ReplyKind =
   | ShortReplyKind
   | keyof typeof REPLY_LEXICON.remarks
+  | 'sessionRequest'
+  | 'resolution'
   | 'unintelligible'
   | 'resumption';
 

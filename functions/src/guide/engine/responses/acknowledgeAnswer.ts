@@ -8,28 +8,23 @@ import {
   TRACK_WORDING,
 } from '@sotto/content/guide';
 
-import {capitalizeText, compilePatterns} from '../../../text/words';
-import {
-  addPhrase,
-  addText,
-  isPoolUnused,
-  type Pool,
-  preferPool,
-} from '../phrasing';
+import {compilePatterns} from '../../../text/words';
+import {addPhrase, isPoolUnused, type Pool, preferPool} from '../phrasing';
 import {isNegated} from '../reading/findFeelings';
-import {formatInSecondPerson} from '../reading/clauses';
 import type {Answer} from '../reading/readAnswer';
 import {findWish} from '../reading/findGoal';
-import {findBeliefQuote, findEcho, findMirror} from '../reading/reflections';
 import type {Stage} from '../state';
 import {findCertainTheme} from '../topic';
 import type {Turn} from '../Turn';
-import {isEvident} from './recordAnswer';
+import {reflectWords} from './reflectWords';
 
-const MIN_HARDSHIP_PROBABILITY = 0.45;
+const MIN_HARDSHIP_PROBABILITY = 0.5;
 
 const REMEMBRANCE = compilePatterns(ANSWER_LEXICON.remembrance);
-const HOSTILITY = compilePatterns(ANSWER_LEXICON.hostility);
+const HOSTILITY = compilePatterns([
+  ...ANSWER_LEXICON.hostility,
+  ...ANSWER_LEXICON.vengeance,
+]);
 const SITUATION_MATCHERS = SITUATIONS.map(situation => ({
   ...situation,
   pattern: compilePatterns(situation.patterns),
@@ -75,10 +70,12 @@ function listSpecificPools(turn: Turn, answer: Answer, stage: Stage): Pool[] {
   ];
 }
 
-/** False for a plain fact, such as "it is in April", where sympathy would ring false. */
+/** False for a plain fact such as "it is in April", after which sympathy would ring false. */
 function isHardship({labelProbabilities}: Answer): boolean {
-  const {issue, example, feeling, belief} = labelProbabilities;
-  return issue + example + feeling + belief >= MIN_HARDSHIP_PROBABILITY;
+  const {issue, example, feeling, belief, origin} = labelProbabilities;
+  return (
+    issue + example + feeling + belief + origin >= MIN_HARDSHIP_PROBABILITY
+  );
 }
 
 function getGeneralPool(turn: Turn, answer: Answer, stage: Stage): Pool {
@@ -104,38 +101,6 @@ function getGeneralPool(turn: Turn, answer: Answer, stage: Stage): Pool {
   return answer.feelings && isPoolUnused(turn, answer.feelings.responses)
     ? answer.feelings.responses
     : acknowledgements;
-}
-
-function reflectWords(turn: Turn, answer: Answer, stage: Stage): void {
-  const {topic} = turn.state;
-  const {clauses, feelings, isSelfJudgment} = answer;
-  const quote = findBeliefQuote(clauses);
-  const clause = findMirror(clauses);
-  const echo = findEcho(clauses);
-  if (isSelfJudgment) {
-    return;
-  }
-  if (stage === 'feeling' && feelings !== null) {
-    addPhrase(turn, PHRASES.feeling, {feeling: feelings.phrase});
-  } else if (stage === 'belief' && quote !== null && topic.track !== 'grief') {
-    addPhrase(turn, PHRASES.belief, {quote});
-  } else if (
-    ['issue', 'example', 'feeling', 'origin'].includes(stage) &&
-    clause !== null
-  ) {
-    addPhrase(turn, PHRASES.mirror, {clause});
-  } else if (
-    ['issue', 'example', 'origin', 'protection'].includes(stage) &&
-    echo !== null
-  ) {
-    addText(turn, `${capitalizeText(echo)}.`);
-  } else if (
-    stage === 'issue' &&
-    topic.goal !== null &&
-    topic.goal === findWish(clauses)
-  ) {
-    addPhrase(turn, PHRASES.wish, {goal: formatInSecondPerson(topic.goal)});
-  }
 }
 
 /** Says back what is safe to repeat, then responds to it as specifically as the lexicons allow. */

@@ -28,36 +28,45 @@ import {summarizeTopic} from './summarizeTopic';
 /** The reply to this message of a topic is an offer, however many stages remain. */
 const OFFER_TURN_NUMBER = 8;
 const MAX_ASK_COUNT = 2;
+const MAX_STORY_QUESTION_COUNT = 2;
 
 export function countQuestions(topic: Topic, stage: Stage): number {
   return topic.askedStages.filter(askedStage => askedStage === stage).length;
 }
 
-/** A known feeling is explored once, and protection makes sense only for a belief with a history. */
-function isWorthAsking(topic: Topic, stage: Stage): boolean {
-  if (stage === 'feeling' && topic.feeling !== null) {
-    return countQuestions(topic, stage) === 0;
-  }
-  if (stage === 'protection') {
-    const hasBelief = topic.belief !== null || topic.hasSelfJudgment;
-    const isOriginUnanswered =
-      topic.origin === null && countQuestions(topic, 'origin') > 0;
-    return (
-      hasBelief && !isOriginUnanswered && countQuestions(topic, stage) === 0
-    );
-  }
-  return countQuestions(topic, stage) < MAX_ASK_COUNT;
+/** An origin is the origin of a feeling or a belief, and protection is the purpose of a belief with a history. */
+function hasPremise(topic: Topic, stage: Stage): boolean {
+  const hasBelief = topic.belief !== null || topic.hasSelfJudgment;
+  const isOriginUnanswered =
+    topic.origin === null && countQuestions(topic, 'origin') > 0;
+  const premises: Partial<Record<Stage, boolean>> = {
+    origin: hasBelief || topic.feeling !== null,
+    protection: hasBelief && !isOriginUnanswered,
+  };
+  return premises[stage] ?? true;
+}
+
+function getMaxAskCount(topic: Topic, stage: Stage): number {
+  const isKnownFeeling = stage === 'feeling' && topic.feeling !== null;
+  return isKnownFeeling || ['origin', 'protection'].includes(stage)
+    ? 1
+    : MAX_ASK_COUNT;
+}
+
+/** The last question before the offer is kept for the aspiration. */
+function hasTurnLeft({turnCount}: Topic, stage: Stage): boolean {
+  return turnCount <= OFFER_TURN_NUMBER - (stage === 'aspiration' ? 1 : 2);
 }
 
 function isStageOpen(topic: Topic, stage: Stage): boolean {
   const isOnTrack =
     topic.track === 'pattern' || stage in TRACK_WORDING[topic.track].questions;
-  const lastTurnNumber = OFFER_TURN_NUMBER - (stage === 'aspiration' ? 1 : 2);
   return (
     isOnTrack &&
     !topic.closedStages.includes(stage) &&
-    isWorthAsking(topic, stage) &&
-    topic.turnCount <= lastTurnNumber
+    hasPremise(topic, stage) &&
+    countQuestions(topic, stage) < getMaxAskCount(topic, stage) &&
+    hasTurnLeft(topic, stage)
   );
 }
 
@@ -146,6 +155,23 @@ export function advanceDialogue(turn: Turn): void {
     advanceDialogue(turn);
   } else {
     askQuestion(turn, stage);
+  }
+}
+
+/** Stays with a user who is still telling what happened, while turns remain before the offer. */
+export function followStory(turn: Turn): void {
+  const {topic, prompt} = turn.state;
+  const canFollow =
+    ['feeling', 'belief'].includes(prompt) &&
+    !['grief', 'celebration'].includes(topic.track) &&
+    topic.storyQuestionCount < MAX_STORY_QUESTION_COUNT &&
+    hasTurnLeft(topic, 'example');
+  if (canFollow) {
+    topic.storyQuestionCount += 1;
+    addPhrase(turn, PHRASES.storyQuestion);
+    setPrompt(turn, 'story');
+  } else {
+    advanceDialogue(turn);
   }
 }
 

@@ -2,7 +2,7 @@ import {GUIDE_THEMES, PHRASES, STAGE_WORDING} from '@sotto/content/guide';
 
 import {addPhrase, type Pool} from '../phrasing';
 import type {ReplyKind} from '../reading/splitMessage';
-import {isStage} from '../state';
+import {isStage, isTracing} from '../state';
 import {closeStages, findPreviousTheme, hasIssue, resetTopic} from '../topic';
 import type {Turn} from '../Turn';
 import {
@@ -117,7 +117,7 @@ function startListening(turn: Turn): void {
 
 function leaveOpen(turn: Turn): void {
   const {prompt, proposal} = turn.state;
-  if (isStage(prompt) || proposal !== null) {
+  if (isTracing(prompt) || proposal !== null) {
     advanceDialogue(turn);
   } else {
     addPhrase(turn, PHRASES.closing);
@@ -127,7 +127,7 @@ function leaveOpen(turn: Turn): void {
 
 /** Thanks in mid-conversation may be a way of leaving, so the pending question is not pressed. */
 function offerPause(turn: Turn): void {
-  if (isStage(turn.state.prompt) && hasIssue(turn.state.topic)) {
+  if (isTracing(turn.state.prompt)) {
     addPhrase(turn, PHRASES.pause);
   } else {
     leaveOpen(turn);
@@ -138,16 +138,21 @@ function offerPause(turn: Turn): void {
 export const FOLLOW_UPS: Record<ReplyKind, ((turn: Turn) => void) | null> = {
   greeting: greetUser,
   yes: turn =>
-    isStage(turn.state.prompt) ? simplifyQuestion(turn) : leaveOpen(turn),
+    isTracing(turn.state.prompt) ? simplifyQuestion(turn) : leaveOpen(turn),
   no: turn =>
-    isStage(turn.state.prompt) ? skipQuestion(turn) : leaveOpen(turn),
+    isTracing(turn.state.prompt) ? skipQuestion(turn) : leaveOpen(turn),
   unsure: simplifyQuestion,
   hesitation: simplifyQuestion,
   dismissal: turn =>
-    isStage(turn.state.prompt) ? offerPracticalHelp(turn) : leaveOpen(turn),
+    isTracing(turn.state.prompt) ? offerPracticalHelp(turn) : leaveOpen(turn),
   smallTalk: turn => inviteIssue(turn, PHRASES.smallTalkQuestion),
-  praise: turn => inviteIssue(turn, PHRASES.praiseQuestion),
+  praise: turn => inviteIssue(turn, PHRASES.feedbackQuestion),
+  complaint: turn => inviteIssue(turn, PHRASES.feedbackQuestion),
   advice: giveAdvice,
+  sessionRequest: offerSession,
+  resolution: offerPause,
+  normality: repeatQuestion,
+  joke: repeatQuestion,
   irony: repeatQuestion,
   obviousAnswer: skipQuestion,
   simpleCause: skipCauses,
@@ -157,6 +162,7 @@ export const FOLLOW_UPS: Record<ReplyKind, ((turn: Turn) => void) | null> = {
   hurry: stopAsking,
   thanks: offerPause,
   appProblem: null,
+  driving: null,
   goodbye: null,
   newTopic: askForNewIssue,
   focus: askForNewIssue,

@@ -1,18 +1,25 @@
-import {GUIDE_THEMES, PHRASES} from '@sotto/content/guide';
+import {GUIDE_THEMES, LABELS, PHRASES} from '@sotto/content/guide';
 
-import {addPhrase, isPoolUnused} from '../phrasing';
+import {addPhrase, isPoolUnused, type Pool} from '../phrasing';
+import type {Topic} from '../state';
 import {findNameableTheme, hasIssue} from '../topic';
 import type {Turn} from '../Turn';
 import {advanceDialogue} from './advanceDialogue';
 import {setPrompt} from './prompts';
 import {startTechnique} from './techniques';
 
+function getTips(topic: Topic): Pool {
+  if (topic.track === 'celebration') {
+    return LABELS.celebration.tips;
+  }
+  const themeId = findNameableTheme(topic);
+  return themeId === null ? PHRASES.generalTip : GUIDE_THEMES[themeId].tips;
+}
+
 /** Gives one practical tip for the topic. A second request gets a technique. */
 export function giveAdvice(turn: Turn): void {
   const {topic} = turn.state;
-  const themeId = findNameableTheme(topic);
-  const tips =
-    themeId === null ? PHRASES.generalTip : GUIDE_THEMES[themeId].tips;
+  const tips = getTips(topic);
   if (!hasIssue(topic)) {
     addPhrase(turn, PHRASES.earlyAdvice);
     advanceDialogue(turn);

@@ -1,89 +1,22 @@
 import {ANSWER_LEXICON} from '@sotto/content/guide';
 
-import {compilePatterns, splitWords} from '../../../text/words';
+import {compilePatterns} from '../../../text/words';
 import type {Answer} from '../reading/readAnswer';
-import {findAspiration, findWish, isWelcomeQuality} from '../reading/findGoal';
+import {findAspiration, findWish} from '../reading/findGoal';
 import {
   findBeliefQuote,
   findIssueStatement,
   findMirror,
   findOrigin,
 } from '../reading/reflections';
-import {
-  type DialogueState,
-  isStage,
-  type Stage,
-  STAGES,
-  type Topic,
-} from '../state';
+import {type Stage, STAGES, type Topic} from '../state';
 import {addThemeEvidence, closeStages, hasIssue} from '../topic';
+import {hasCue, isEvident} from './selectAnsweredStage';
 
-/** Added to the classifier's probability of a stage. */
-const ASKED_BONUS = 0.45;
-const CUE_BONUS = 0.35;
-const CLOSED_STAGE_WEIGHT = 0.8;
-const MIN_EVIDENT_PROBABILITY = 0.15;
-const MAX_FEELING_WORD_COUNT = 6;
 const MIN_SUMMARY_STAGE_COUNT = 3;
-const MIN_UNASKED_PROBABILITY = 0.5;
 
 /** To ask what abuse or a loved one's illness has been good for would be cruel. */
 const UNTRACEABLE = compilePatterns(ANSWER_LEXICON.untraceable);
-
-function hasCue(answer: Answer, stage: Stage): boolean {
-  const implicitCues: Partial<Record<Stage, boolean>> = {
-    feeling: answer.feelings !== null,
-    belief: answer.isSelfJudgment,
-    aspiration:
-      findWish(answer.clauses) !== null ||
-      (answer.clauses.length === 1 && isWelcomeQuality(answer.clauses[0])),
-  };
-  return answer.cuedStages.includes(stage) || (implicitCues[stage] ?? false);
-}
-
-/** False when only the question suggests that the message answers it. */
-export function isEvident(answer: Answer, stage: Stage): boolean {
-  return (
-    hasCue(answer, stage) ||
-    answer.labelProbabilities[stage] >= MIN_EVIDENT_PROBABILITY
-  );
-}
-
-/** The stage that was asked about, unless the message is clearly about another one. */
-export function selectAnsweredStage(
-  {prompt, topic}: DialogueState,
-  answer: Answer,
-): Stage {
-  if (
-    !hasIssue(topic) ||
-    (prompt === 'priority' && answer.cuedStages.length === 0)
-  ) {
-    return 'issue';
-  }
-  if (topic.track === 'celebration' && isStage(prompt)) {
-    return answer.cuedStages.includes('aspiration') ? 'aspiration' : prompt;
-  }
-  const isOnlyFeeling =
-    answer.feelings !== null &&
-    !hasCue(answer, 'belief') &&
-    splitWords(answer.content).length <= MAX_FEELING_WORD_COUNT;
-  if (prompt === 'belief' && isOnlyFeeling) {
-    return 'feeling';
-  }
-  const getScore = (stage: Stage): number =>
-    answer.labelProbabilities[stage] *
-      (topic.closedStages.includes(stage) ? CLOSED_STAGE_WEIGHT : 1) +
-    (stage === prompt ? ASKED_BONUS : 0) +
-    (hasCue(answer, stage) ? CUE_BONUS : 0);
-  const [bestStage = 'issue'] = STAGES.filter(
-    stage =>
-      stage === prompt ||
-      hasCue(answer, stage) ||
-      answer.labelProbabilities[stage] >= MIN_UNASKED_PROBABILITY,
-  ).sort((first, second) => getScore(second) - getScore(first));
-  // A general description is the closest that many users come to an example.
-  return bestStage === 'issue' && prompt === 'example' ? prompt : bestStage;
-}
 
 /** A feeling or a label in the opening message describes the issue, and is still worth asking about. */
 function listToldStages(answer: Answer, mainStage: Stage): Stage[] {

@@ -4,7 +4,7 @@ import {compilePatterns, splitWords} from '../../../text/words';
 import {addPhrase, isPoolUnused} from '../phrasing';
 import {type Answer, hasPersonalCue} from '../reading/readAnswer';
 import {findSubject} from '../reading/reflections';
-import {isStage, type Stage, type Topic} from '../state';
+import {isTracing, type Stage} from '../state';
 import {
   findCertainTheme,
   hasIssue,
@@ -13,12 +13,13 @@ import {
 } from '../topic';
 import type {Turn} from '../Turn';
 import {acknowledgeAnswer} from './acknowledgeAnswer';
-import {advanceDialogue, askQuestion} from './advanceDialogue';
+import {advanceDialogue, askQuestion, followStory} from './advanceDialogue';
 import {giveAdvice} from './giveAdvice';
 import {proposeSession} from './proposals';
-import {isEvident, recordAnswer, selectAnsweredStage} from './recordAnswer';
+import {recordAnswer} from './recordAnswer';
 import {acknowledgeRemark} from './respondToRemark';
 import {describeSubject, offerSession} from './respondToRequest';
+import {isEvident, selectAnsweredStage} from './selectAnsweredStage';
 import {acknowledgeNews, isNegative, selectTrack} from './tracks';
 
 const MIN_NEW_ISSUE_PROBABILITY = 0.5;
@@ -45,7 +46,7 @@ function isNewTopic({state, message}: Turn, answer: Answer): boolean {
   }
   return prompt === 'priority'
     ? themeId !== null
-    : isIssue && isOtherTheme && !isStage(prompt) && prompt !== 'listening';
+    : isIssue && isOtherTheme && !isTracing(prompt) && prompt !== 'listening';
 }
 
 function listsSeveralIssues({
@@ -149,10 +150,10 @@ export function respondToAnswer(
   ) {
     return askForPriority(turn);
   }
+  // A message that does not answer the question is usually more of the story.
+  const isStory =
+    !isOpening && (stage === 'issue' || !isEvident(answer, stage));
   if (!isAcknowledged && !isNews) {
-    // A message that does not answer the question is usually more of the story.
-    const isStory =
-      !isOpening && (stage === 'issue' || !isEvident(answer, stage));
     acknowledgeAnswer(turn, answer, isStory ? 'example' : stage);
   }
   if (
@@ -163,6 +164,8 @@ export function respondToAnswer(
     proposeSession(turn, PHRASES.rewordedOffer);
   } else if (kind === 'advice') {
     giveAdvice(turn);
+  } else if (isStory || stage === 'example') {
+    followStory(turn);
   } else {
     advanceDialogue(turn);
   }

@@ -6,8 +6,6 @@ import type {Topic} from '../state';
 import {findNameableTheme} from '../topic';
 import type {Turn} from '../Turn';
 
-const MIN_INTRODUCED_POINT_COUNT = 2;
-
 /** Wording with a {note} placeholder, and the note, which is missing when the user gave none. */
 type SummaryPoint = [Pool, string | null | undefined];
 
@@ -42,7 +40,7 @@ export function summarizeTopic(turn: Turn): void {
   const knownPoints = points.flatMap(([pool, note]) =>
     typeof note === 'string' ? {pool, note} : [],
   );
-  if (!hasFixedSummary && knownPoints.length >= MIN_INTRODUCED_POINT_COUNT) {
+  if (!hasFixedSummary && knownPoints.length > 0) {
     addPhrase(turn, PHRASES.summaryOpening);
   }
   knownPoints.forEach(({pool, note}) => addPhrase(turn, pool, {note}));
