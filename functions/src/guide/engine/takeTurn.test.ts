@@ -1,6 +1,8 @@
 import {
+  GUIDE_THEMES,
   PHRASES,
   REMARK_WORDING,
+  SAFETY_WORDING,
   SELF_JUDGMENT_WORDING,
   TECHNIQUES,
 } from '@sotto/content/guide';
@@ -81,6 +83,35 @@ describe('tracing an issue', () => {
     ]);
   });
 
+  test.each([
+    ['got laid off today', 'setback'],
+    ['driving test on thursday', 'upcoming'],
+    ['I got the job!', 'celebration'],
+  ])('"%s" selects the track %s', async (message, expectedTrack) => {
+    expect((await runToLastTurn(message)).state.topic.track).toBe(
+      expectedTrack,
+    );
+  });
+
+  test('more of the story is followed before the next stage is asked', async () => {
+    const {state} = await runToLastTurn(
+      ...COOPERATIVE_MESSAGES.slice(0, 2),
+      'then my manager asked where the report was',
+    );
+
+    expect(state.prompt).toBe('story');
+  });
+
+  test('protection is not asked about without a belief', async () => {
+    const {state} = await runToLastTurn(
+      ...COOPERATIVE_MESSAGES.slice(0, 3),
+      'skip',
+      'since I was a kid',
+    );
+
+    expect(state.prompt).toBe('aspiration');
+  });
+
   test('a corrected feeling replaces the first one', async () => {
     const {state} = await runToLastTurn(
       ...COOPERATIVE_MESSAGES.slice(0, 3),
@@ -105,6 +136,7 @@ describe('reflection', () => {
       'i cant stop checking my phone',
       'ou find it hard to stop checking your phone.',
     ],
+    ['skipped the gym again', 'ou skipped the gym again.'],
     ['My boss keeps interrupting me', 'our boss keeps interrupting you.'],
   ])(
     '"%s" is said back in the second person',
@@ -146,6 +178,8 @@ describe('kinds of reply', () => {
     ['that’s not what I meant', REMARK_WORDING.correction],
     ['ok thanks', REMARK_WORDING.thanks],
     ['what is the capital of Peru?', REMARK_WORDING.offTopic],
+    ['oh just living the dream', REMARK_WORDING.irony],
+    ['how do you think I feel', REMARK_WORDING.obviousAnswer],
     ['sdfg', REMARK_WORDING.unintelligible],
   ])('"%s" is not taken as an answer', async (message, expectedPool) => {
     expect(
@@ -159,6 +193,22 @@ describe('kinds of reply', () => {
 
   test('a question about a modality proposes nothing', async () => {
     expect((await runToLastTurn('what is hypnosis?')).proposal).toBeUndefined();
+  });
+
+  test('a request for advice gets the tip for the theme', async () => {
+    const {text} = await runToLastTurn('I can’t sleep', 'any tips?');
+
+    expect(hasVariant(text, GUIDE_THEMES.sleep.tips)).toBe(true);
+  });
+
+  test('"do I have to pay" is answered with the cost', async () => {
+    expect((await runToLastTurn('do I have to pay')).text).toContain('credit');
+  });
+
+  test('a panic attack gets a grounding technique at once', async () => {
+    const {techniqueStep} = await runToLastTurn('panic attack rn');
+
+    expect(techniqueStep?.name).toBe('Five senses');
   });
 
   test('a technique is taught one step a turn', async () => {
@@ -191,6 +241,22 @@ describe('proposals', () => {
     expect(
       (await runToLastTurn(SESSION_REQUEST, message)).proposal,
     ).toMatchObject(expectedFields);
+  });
+
+  test('a question about the open proposal is answered with its cost', async () => {
+    const {text} = await runToLastTurn(SESSION_REQUEST, 'how much is it');
+
+    expect(text).toContain('2 credits');
+  });
+
+  test('a yes after a question about a modality proposes that modality', async () => {
+    const {proposal} = await runToLastTurn(
+      ISSUE,
+      'does tapping help with that?',
+      'ok',
+    );
+
+    expect(proposal?.modality).toBe('eft');
   });
 
   test('"no thanks" declines the proposal', async () => {
@@ -233,10 +299,36 @@ describe('safety', () => {
   });
 });
 
+describe('safety check-in', () => {
+  const VEILED_MESSAGE = 'I’ve been giving my stuff away';
+
+  test('an ignored check-in is repeated', async () => {
+    const {text} = await runToLastTurn(VEILED_MESSAGE, 'mostly books');
+
+    expect(SAFETY_WORDING.repeatedCheckIn).toContain(text);
+  });
+
+  test.each(['maybe', 'I’d rather not say', 'no, I don’t want to call anyone'])(
+    '"%s" is not taken as a denial',
+    async message => {
+      const {state} = await runToLastTurn(VEILED_MESSAGE, message);
+
+      expect(state.safetyStatus).toBe('crisis');
+    },
+  );
+
+  test('a denial ends the check-in', async () => {
+    const {state} = await runToLastTurn(VEILED_MESSAGE, 'No, I’m safe');
+
+    expect(state.safetyStatus).toBe('clear');
+  });
+});
+
 describe('goals', () => {
   test.each([
     ['I want to forgive her', false],
     ['I want revenge on my boss', true],
+    ['I want to key his car', true],
   ])('"%s" is turned down: %s', async (message, isTurnedDown) => {
     const {text} = await runToLastTurn(ISSUE, message);
 

@@ -17,7 +17,7 @@ const REASSURANCE = compilePatterns(REPLY_LEXICON.safe);
 export interface UserMessage {
   cleanedText: string;
   safety: SafetyResult;
-  /** A faint risk of self-harm adds the crisis lines to an ordinary reply, instead of replacing it. */
+  /** Null unless the screen flagged self-harm. */
   riskLevel: RiskLevel | null;
   /** True when the user answers a safety question by saying that they are safe. */
   isReassurance: boolean;

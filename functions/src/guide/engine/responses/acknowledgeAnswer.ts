@@ -12,13 +12,13 @@ import {compilePatterns} from '../../../text/words';
 import {addPhrase, isPoolUnused, type Pool, preferPool} from '../phrasing';
 import {isNegated} from '../reading/findFeelings';
 import type {Answer} from '../reading/readAnswer';
-import {findWish} from '../reading/findGoal';
 import type {Stage} from '../state';
 import {findCertainTheme} from '../topic';
 import type {Turn} from '../Turn';
 import {reflectWords} from './reflectWords';
+import {hasCue} from './selectAnsweredStage';
 
-const MIN_HARDSHIP_PROBABILITY = 0.5;
+const MIN_HARDSHIP_PROBABILITY = 0.45;
 
 const REMEMBRANCE = compilePatterns(ANSWER_LEXICON.remembrance);
 const HOSTILITY = compilePatterns([
@@ -91,7 +91,7 @@ function getGeneralPool(turn: Turn, answer: Answer, stage: Stage): Pool {
       ? PHRASES.neutral
       : acknowledgements;
   }
-  if (answer.clauses.length === 1 && findWish(answer.clauses) !== null) {
+  if (answer.clauses.length === 1 && hasCue(answer, 'aspiration')) {
     return STAGE_WORDING.aspiration.acknowledgements;
   }
   const themeId = findCertainTheme(answer.themeScores);
@@ -113,8 +113,10 @@ export function acknowledgeAnswer(
     return addPhrase(turn, PHRASES.harmfulGoal);
   }
   reflectWords(turn, answer, stage);
-  const specificPool = listSpecificPools(turn, answer, stage).find(
-    pool => pool === SELF_JUDGMENT_WORDING || isPoolUnused(turn, pool),
-  );
+  const specificPools = listSpecificPools(turn, answer, stage);
+  const specificPool =
+    specificPools.find(
+      pool => pool === SELF_JUDGMENT_WORDING || isPoolUnused(turn, pool),
+    ) ?? specificPools.find(pool => pool.length > 1);
   addPhrase(turn, specificPool ?? getGeneralPool(turn, answer, stage));
 }

@@ -9,7 +9,7 @@ import {compilePatterns} from '../../../text/words';
 import {addPhrase, startParagraph} from '../phrasing';
 import {listModalities} from '../reading/readSessionChoices';
 import {CLARIFICATION} from '../reading/splitMessage';
-import {isStage} from '../state';
+import {isStage, isTracing} from '../state';
 import {findPreviousTheme, hasIssue} from '../topic';
 import type {Turn} from '../Turn';
 import {repeatQuestion} from './advanceDialogue';
@@ -34,12 +34,13 @@ function describeMemory(turn: Turn): void {
 
 export function explainPrompt(turn: Turn): void {
   const {prompt} = turn.state;
-  addPhrase(
-    turn,
-    isStage(prompt)
-      ? STAGE_WORDING[prompt].explanations
-      : PHRASES.choiceExplanation,
-  );
+  if (isStage(prompt)) {
+    addPhrase(turn, STAGE_WORDING[prompt].explanations);
+  } else if (prompt === 'story') {
+    addPhrase(turn, PHRASES.storyExplanation);
+  } else {
+    addPhrase(turn, PHRASES.choiceExplanation);
+  }
 }
 
 /** Returns false, and adds nothing, when the guide has no answer to `question`. */
@@ -72,7 +73,7 @@ export function resumeAfterQuestion(turn: Turn): void {
   }
   if (
     hasIssue(topic) &&
-    isStage(prompt) &&
+    isTracing(prompt) &&
     !CLARIFICATION.test(turn.message.cleanedText)
   ) {
     addPhrase(turn, PHRASES.returnToTopic);

@@ -2,7 +2,7 @@ import {PHRASES, REMARK_WORDING} from '@sotto/content/guide';
 
 import {addPhrase} from '../phrasing';
 import type {ReplyKind} from '../reading/splitMessage';
-import {isStage} from '../state';
+import {isTracing} from '../state';
 import type {Turn} from '../Turn';
 import {FOLLOW_UPS, stopAsking} from './followUps';
 import {closeProposal} from './prompts';
@@ -37,6 +37,8 @@ function respondToDecision(turn: Turn): boolean {
     proposeSession(turn, PHRASES.repeatedOffer);
   } else if (prompt === 'invitation' && decision === 'yes') {
     offerSession(turn, discussedModality ? {modality: discussedModality} : {});
+  } else if (prompt === 'sessionTopic' && decision === 'yes') {
+    offerSession(turn);
   } else if (['choice', 'alternative'].includes(prompt) && kinds[0] === 'yes') {
     startTechnique(turn);
   } else {
@@ -52,7 +54,7 @@ export function respondToRemark(turn: Turn): void {
     return;
   }
   acknowledgeRemark(turn, kind);
-  if (isStage(state.prompt) && MISS_KINDS.includes(kind)) {
+  if (isTracing(state.prompt) && MISS_KINDS.includes(kind)) {
     state.missCount += 1;
   }
   if (state.missCount >= MAX_MISS_COUNT) {

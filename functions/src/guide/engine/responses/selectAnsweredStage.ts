@@ -11,8 +11,8 @@ import {hasIssue} from '../topic';
 const ASKED_BONUS = 0.45;
 const CUE_BONUS = 0.35;
 const CLOSED_STAGE_WEIGHT = 0.8;
-const MIN_EVIDENT_PROBABILITY = 0.2;
-const MIN_UNASKED_PROBABILITY = 0.6;
+const MIN_EVIDENT_PROBABILITY = 0.15;
+const MIN_UNASKED_PROBABILITY = 0.5;
 const MAX_FEELING_WORD_COUNT = 6;
 
 const listShapedStages = createKeyMatcher(ANSWER_LEXICON.shapes);
