@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {Row, Stack} from '../../../components/layout';
 import {AppText, Chip, useAnnouncement} from '../../../components/ui';
