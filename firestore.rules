@@ -60,13 +60,32 @@ service cloud.firestore {
         && isOptionalTime(profile.reflectionReminderTime);
     }
 
+    function hasStarterAffirmation(uid, affirmationId) {
+      return existsAfter(/databases/$(database)/documents/users/$(uid)/affirmations/$(affirmationId));
+    }
+
+    // Rules cannot count documents. Onboarding writes the profile in one batch with the
+    // affirmations starter-0 to starter-9, so their ids give the limits of 3 and 10.
+    function hasStarterAffirmations(uid) {
+      return hasStarterAffirmation(uid, 'starter-0')
+        && hasStarterAffirmation(uid, 'starter-1')
+        && hasStarterAffirmation(uid, 'starter-2');
+    }
+
+    function canWriteAffirmation(uid, affirmationId) {
+      let profilePath = /databases/$(database)/documents/users/$(uid);
+      return exists(profilePath)
+        || (affirmationId.matches('starter-[0-9]') && existsAfter(profilePath));
+    }
+
     match /users/{uid} {
       allow get: if isOwner(uid);
       allow create: if isOwner(uid)
         && hasExactFields(['birthDate', 'focus', 'timezone', 'reminderTime', 'reflectionReminderTime', 'createdAt'])
         && isAdultBirthDate(request.resource.data.birthDate)
         && hasValidProfileSettings(request.resource.data)
-        && request.resource.data.createdAt == request.time;
+        && request.resource.data.createdAt == request.time
+        && hasStarterAffirmations(uid);
       allow update: if isOwner(uid)
         && changesOnly(['focus', 'timezone', 'reminderTime', 'reflectionReminderTime'])
         && hasValidProfileSettings(request.resource.data);
@@ -74,6 +93,7 @@ service cloud.firestore {
       match /affirmations/{affirmationId} {
         allow read, delete: if isOwner(uid);
         allow create, update: if isOwner(uid)
+          && canWriteAffirmation(uid, affirmationId)
           && hasExactFields(['text', 'showInWidget', 'order'])
           && isText(request.resource.data.text, 1, 140)
           && request.resource.data.showInWidget is bool

@@ -2,16 +2,27 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
+import {getFirestore} from 'firebase-admin/firestore';
 import {FieldValue, type FirestoreError, setLogLevel} from 'firebase/firestore';
 import {afterAll, beforeEach} from 'vitest';
 
 import {getReference} from '../../../functions/src/platform/documents';
 import {PROJECT_ROOT} from '../../../tools/projectRoot';
+import {PROFILE, STARTER_AFFIRMATIONS} from './validDocuments';
 
 export const RULES_SOURCE = readFileSync(
   path.join(PROJECT_ROOT, 'firestore.rules'),
   'utf8',
 );
+
+const PRECONDITIONS = {
+  'users/owner': PROFILE,
+  ...STARTER_AFFIRMATIONS,
+  'users/owner/state/entitlement': {status: 'active'},
+  'users/other/state/entitlement': {status: 'active'},
+  'users/owner/capsules/delivered': {status: 'delivered'},
+  'libraryItems/published': {isPublished: true},
+};
 
 /** Clients under firestore.rules, with the uids `owner` and `other`. Each test starts on an empty database. */
 export async function createRulesEnvironment() {
@@ -42,9 +53,20 @@ function resolveServerTimestamps(fields: object) {
 
 /** Writes documents by path through the Admin SDK, which bypasses the rules. */
 export async function seedDocuments(documents: Record<string, object>) {
-  await Promise.all(
-    Object.entries(documents).map(([documentPath, fields]) =>
-      getReference(documentPath).set(resolveServerTimestamps(fields)),
+  const batch = getFirestore().batch();
+  for (const [documentPath, fields] of Object.entries(documents)) {
+    batch.set(getReference(documentPath), resolveServerTimestamps(fields));
+  }
+  await batch.commit();
+}
+
+/** Writes every document that a rule depends on, except the one at `testedPath`. */
+export function seedPreconditions(testedPath: string) {
+  return seedDocuments(
+    Object.fromEntries(
+      Object.entries(PRECONDITIONS).filter(
+        ([documentPath]) => documentPath !== testedPath,
+      ),
     ),
   );
 }

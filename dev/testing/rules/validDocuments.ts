@@ -14,6 +14,12 @@ export const AFFIRMATION = {
   showInWidget: true,
   order: 0,
 };
+export const STARTER_AFFIRMATIONS = {
+  'users/owner/affirmations/starter-0': AFFIRMATION,
+  'users/owner/affirmations/starter-1': AFFIRMATION,
+  'users/owner/affirmations/starter-2': AFFIRMATION,
+};
+
 export const FAVOURITE = {createdAt: serverTimestamp()};
 export const SESSION = {
   title: 'A steady voice',

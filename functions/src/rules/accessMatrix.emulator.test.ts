@@ -5,6 +5,7 @@ import {
   isAllowed,
   RULES_SOURCE,
   seedDocuments,
+  seedPreconditions,
 } from '../../../dev/testing/rules/createRulesEnvironment';
 import {
   getCollectionName,
@@ -45,6 +46,7 @@ const MATRIX: MatrixRow[] = [
   ['users/owner/reflections/id', READ, NONE],
   ['users/owner/conversations/id', READ, NONE],
   ['users/owner/conversations/id/messages/id', READ, NONE],
+  ['users/owner/conversations/id/files/id/chunks/id', NONE, NONE],
   ['users/owner/capsules/id', READ, NONE],
   ['users/owner/capsuleBodies/delivered', GET, NONE],
   ['users/owner/private/id', NONE, NONE],
@@ -61,29 +63,28 @@ const MATRIX: MatrixRow[] = [
   ['libraryItems/published/files/id', NONE, NONE],
   ['libraryItems/published/files/id/chunks/id', NONE, NONE],
   ['voices/id', READ, READ],
+  ['voices/id/files/id/chunks/id', NONE, NONE],
   ['music/id', READ, READ],
+  ['music/id/files/id/chunks/id', NONE, NONE],
   ['resetClips/id', READ, READ],
   ['resetClips/id/scripts/id', GET, GET],
+  ['resetClips/id/files/id/chunks/id', NONE, NONE],
   ['liveEvents/id', READ, READ],
   ['liveEvents/id/scripts/id', GET, GET],
+  ['liveEvents/id/files/id/chunks/id', NONE, NONE],
   ['liveSessions/id', NONE, NONE],
   ['liveSessions/id/scripts/id', GET, GET],
+  ['liveSessions/id/files/id/chunks/id', NONE, NONE],
   ['listenerCounts/id', READ, READ],
   ['livePresence/owner', WRITE, NONE, PRESENCE],
 
   ['accountDeletions/id', NONE, NONE],
+  ['catalogSettings/id', NONE, NONE],
   ['liveRooms/id', NONE, NONE],
   ['rateLimits/id', NONE, NONE],
   ['receipts/id', NONE, NONE],
   ['signInCodes/id', NONE, NONE],
 ];
-
-const PRECONDITIONS = {
-  'users/owner/state/entitlement': {status: 'active'},
-  'users/other/state/entitlement': {status: 'active'},
-  'users/owner/capsules/delivered': {status: 'delivered'},
-  'libraryItems/published': {isPublished: true},
-};
 
 const clients = await createRulesEnvironment();
 
@@ -98,7 +99,7 @@ async function listAllowedOperations(
       ? document.parent.where('isPublished', '==', true)
       : document.parent;
 
-  await seedDocuments(PRECONDITIONS);
+  await seedPreconditions(path);
   const isCreateAllowed = await isAllowed(document.set(fields));
   await seedDocuments({[path]: fields});
   const results = {

@@ -2,12 +2,13 @@ import {affirmationTextSchema} from '@sotto/domain/profile';
 import {addDays, addYears, getLocalDate} from '@sotto/domain/time';
 import fc from 'fast-check';
 import {deleteField} from 'firebase/firestore';
-import {describe, expect, test} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 
 import {
   createRulesEnvironment,
   isAllowed,
   seedDocuments,
+  seedPreconditions,
 } from '../../../dev/testing/rules/createRulesEnvironment';
 import {
   AFFIRMATION,
@@ -98,6 +99,8 @@ const COLLECTIONS = [
 ];
 
 describe.each(COLLECTIONS)('$path', ({path, fields, accepted, refused}) => {
+  beforeEach(() => seedPreconditions(path));
+
   test.each(Object.entries(accepted))(
     'update accepts %s',
     async (_, change) => {
@@ -135,6 +138,8 @@ describe('birthDate', () => {
   const latestToday = getLocalDate(Date.now(), 'Pacific/Kiritimati');
   const youngestBirthDate = addYears(latestToday, -18);
 
+  beforeEach(() => seedPreconditions('users/owner'));
+
   test.each([
     ['an 18th birthday today', youngestBirthDate, true],
     ['a leap day', '2000-02-29', true],
@@ -159,6 +164,7 @@ describe('birthDate', () => {
 });
 
 test('the rules accept exactly the texts that the schema leaves unchanged', async () => {
+  await seedDocuments({'users/owner': PROFILE});
   const character = fc.constantFrom(
     ...'aé🌙 \t\n\u0001\u001F\u0085\u00A0\u180E\u2003\u200B\u2028\u3000\uFEFF',
   );

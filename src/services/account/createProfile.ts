@@ -15,7 +15,7 @@ import {getDeviceTimezone} from './getDeviceTimezone';
 interface OnboardingAnswers {
   birthDate: LocalDate;
   focus: string;
-  affirmations: Pick<Affirmation, 'id' | 'text'>[];
+  affirmations: Pick<Affirmation, 'text'>[];
 }
 
 /** Writes the profile and the starter affirmations atomically. */
@@ -25,8 +25,9 @@ export function createProfile(
 ): Promise<void> {
   const batch = createAffirmationBatch(
     scope,
-    affirmations.map(({id, text}, order) => ({
-      id,
+    affirmations.map(({text}, order) => ({
+      // firestore.rules counts the starter affirmations by these ids.
+      id: `starter-${order}`,
       text,
       order,
       showInWidget: order < MAX_WIDGET_AFFIRMATION_COUNT,
