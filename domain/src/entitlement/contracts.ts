@@ -1,14 +1,15 @@
 import {z} from 'zod';
 
+import {tokenSchema} from '../schemas';
 import {entitlementStatusSchema} from './entitlement';
 
 /** What the store hands to the app. Every field is a claim until the verifier confirms it. */
 export const receiptSchema = z.object({
-  storeTransactionId: z.string().min(1).max(1024),
-  productId: z.string().min(1).max(256),
+  storeTransactionId: tokenSchema.max(1024),
+  productId: tokenSchema.max(256),
   periodEnd: z.number(),
   /** The App Store's signed transaction, or Google Play's purchase token. */
-  token: z.string().min(1).max(16_384),
+  token: tokenSchema.max(16_384),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 

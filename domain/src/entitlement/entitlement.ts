@@ -24,6 +24,8 @@ export const entitlementSchema = z.object({
   storeTransactionId: z.string(),
   /** True when the subscriber has turned renewal off in the store. */
   isCancelled: z.boolean().optional(),
+  /** True when grace follows `periodEnd` unless the subscription renews. */
+  hasGrace: z.boolean().optional(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 

@@ -11,16 +11,21 @@ import {getLatestPeriod, type StoreSubscription} from './storeSubscription';
 /** How long after `periodEnd` a store can still recover a failed charge. */
 const BILLING_RETRY_MS = 60 * DAY_MS;
 
+function hasGrace({periods, isCancelled}: StoreSubscription): boolean {
+  return !getLatestPeriod(periods).isTrial && !isCancelled;
+}
+
 function getStatus(
-  {periods, isCancelled}: StoreSubscription,
+  subscription: StoreSubscription,
   nowMs: EpochMs,
 ): EntitlementStatus {
-  const {isTrial, endMs} = getLatestPeriod(periods);
+  const {isTrial, endMs} = getLatestPeriod(subscription.periods);
   if (nowMs < endMs) {
     return isTrial ? 'trial' : 'active';
   }
-  const hasRenewalFailed = !isTrial && !isCancelled;
-  return hasRenewalFailed && nowMs < getGraceEnd(endMs) ? 'grace' : 'expired';
+  return hasGrace(subscription) && nowMs < getGraceEnd(endMs)
+    ? 'grace'
+    : 'expired';
 }
 
 /** An account can own several subscriptions. An ended one must not displace one that gives access. */
@@ -47,6 +52,7 @@ export function getNextEntitlement(
     periodEnd: getLatestPeriod(periods).endMs,
     storeTransactionId,
     isCancelled,
+    hasGrace: hasGrace(subscription),
   };
   return current === null || shouldReplace(current, candidate)
     ? candidate

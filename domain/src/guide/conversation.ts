@@ -24,7 +24,7 @@ export const proposalSchema = z.object({
 export type Proposal = z.infer<typeof proposalSchema>;
 
 /** What a guide message can carry besides its text. */
-export const attachmentsSchema = z.object({
+const attachmentsSchema = z.object({
   proposal: proposalSchema.optional(),
   mantra: z.string().optional(),
   techniqueStep: z

@@ -1,12 +1,12 @@
 import {z} from 'zod';
 
-import {emptySchema, idSchema} from '../schemas';
+import {emptySchema, idSchema, tokenSchema} from '../schemas';
 import {MAX_SCHEDULED_CAPSULE_COUNT} from './notification';
 
 const MAX_TOKEN_LENGTH = 4096;
 
 export const pushDeviceSchema = z.object({
-  token: z.string().min(1).max(MAX_TOKEN_LENGTH),
+  token: tokenSchema.max(MAX_TOKEN_LENGTH),
   /** The device notifies for these by itself, so the server sends it no push for them. */
   scheduledCapsuleIds: z.array(idSchema).max(MAX_SCHEDULED_CAPSULE_COUNT),
 });

@@ -3,7 +3,7 @@ export function getUserPath(uid: string, ...segments: string[]): string {
   return ['users', uid, ...segments].join('/');
 }
 
-export type StateName =
+type StateName =
   'entitlement' | 'balance' | 'streak' | 'program' | 'voiceClone' | 'guide';
 
 /** A single document that the server writes and its owner reads. */

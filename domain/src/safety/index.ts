@@ -8,7 +8,7 @@ export const safetyCategorySchema = z.enum([
 ]);
 export type SafetyCategory = z.infer<typeof safetyCategorySchema>;
 
-export const verdictSchema = z.enum(['allow', 'confirm', 'refuse']);
+const verdictSchema = z.enum(['allow', 'confirm', 'refuse']);
 export type Verdict = z.infer<typeof verdictSchema>;
 
 export type SafetyResult =

@@ -11,6 +11,9 @@ export const localDateSchema = z.iso.date();
 /** Safe as one segment of a Firestore or file path. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,127}$/);
 
+/** A token or an id that a store or a push service issued: printable ASCII. */
+export const tokenSchema = z.string().regex(/^[ -~]+$/);
+
 interface FirestoreTimestamp {
   toMillis(): number;
 }

@@ -1,7 +1,7 @@
 import type {z} from 'zod';
 
 /** A Firestore document snapshot from either SDK. */
-export interface Snapshot {
+interface Snapshot {
   id: string;
   data(): object | undefined;
 }

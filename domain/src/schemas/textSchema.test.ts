@@ -19,3 +19,7 @@ test('text above the maximum names the limit', () => {
     'Keep this to 4 characters or fewer.',
   );
 });
+
+test('half of an emoji is replaced, and a whole one is kept', () => {
+  expect(schema.parse('a🌙\uD83C')).toBe('a🌙\uFFFD');
+});

@@ -1,5 +1,9 @@
 import {z} from 'zod';
 
+const SURROGATE_PAIR_OR_HALF =
+  /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
 export interface Limits {
   min: number;
   max: number;
@@ -8,6 +12,18 @@ export interface Limits {
 /** Counts Unicode code points, the unit of every length limit. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
+}
+
+/** A cut or a paste can leave half of an emoji. It has no UTF-8 form, so Firestore cannot store it. */
+function replaceLoneSurrogates(text: string): string {
+  return text.replace(SURROGATE_PAIR_OR_HALF, match =>
+    match.length === 2 ? match : REPLACEMENT_CHARACTER,
+  );
+}
+
+/** A code point has at most two code units, so a huge text is refused without counting. */
+function fitsLength(text: string, maxLength: number): boolean {
+  return text.length <= 2 * maxLength && countCharacters(text) <= maxLength;
 }
 
 /** A trimmed string within `limits`. Issue messages are written for the user. */
@@ -20,8 +36,12 @@ export function createTextSchema(limits: Limits): z.ZodString {
   return z
     .string()
     .trim()
-    .refine(text => countCharacters(text) >= limits.min, tooShortMessage)
-    .refine(text => countCharacters(text) <= limits.max, tooLongMessage);
+    .overwrite(replaceLoneSurrogates)
+    .refine(text => fitsLength(text, limits.max), {
+      error: tooLongMessage,
+      abort: true,
+    })
+    .refine(text => countCharacters(text) >= limits.min, tooShortMessage);
 }
 
 /** Returns the first issue's message, or null when `value` is valid. */

@@ -7,7 +7,7 @@ export const LINE_LIMITS = {min: 1, max: 400};
 export const MAX_LINE_COUNT = 600;
 export const MAX_SILENCE_SEC = 60;
 
-export const lineTextSchema = createTextSchema(LINE_LIMITS);
+const lineTextSchema = createTextSchema(LINE_LIMITS);
 
 export const scriptLineSchema = z.object({
   /** Spoken as written. A tapping line starts with its point's label. */

@@ -17,15 +17,10 @@ export const intentionSchema = createTextSchema(INTENTION_LIMITS);
 export const sessionTitleSchema = createTextSchema(SESSION_TITLE_LIMITS);
 
 /** Approval and the start of rendering are one transaction, so no status lies between them. */
-export const SESSION_STATUSES = [
-  'draft',
-  'rendering',
-  'ready',
-  'failed',
-] as const;
+const SESSION_STATUSES = ['draft', 'rendering', 'ready', 'failed'] as const;
 export type SessionStatus = (typeof SESSION_STATUSES)[number];
 
-export const sessionSourceSchema = z.enum(['create', 'guide', 'program']);
+const sessionSourceSchema = z.enum(['create', 'guide', 'program']);
 export type SessionSource = z.infer<typeof sessionSourceSchema>;
 
 export const ratingSchema = z.number().int().min(0).max(10);

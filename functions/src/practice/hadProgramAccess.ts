@@ -1,4 +1,8 @@
-import {type Entitlement, hasMemberAccess} from '@sotto/domain/entitlement';
+import {
+  type Entitlement,
+  getGraceEnd,
+  hasMemberAccess,
+} from '@sotto/domain/entitlement';
 import type {LocalDate} from '@sotto/domain/schemas';
 import {getLocalDate} from '@sotto/domain/time';
 
@@ -8,9 +12,10 @@ export function hadProgramAccess(
   date: LocalDate,
   timezone: string,
 ): boolean {
-  return (
-    entitlement !== null &&
-    (hasMemberAccess(entitlement.status) ||
-      date <= getLocalDate(entitlement.periodEnd, timezone))
-  );
+  if (entitlement === null) {
+    return false;
+  }
+  const {status, periodEnd, hasGrace} = entitlement;
+  const accessEndMs = hasGrace ? getGraceEnd(periodEnd) : periodEnd;
+  return hasMemberAccess(status) || date <= getLocalDate(accessEndMs, timezone);
 }
