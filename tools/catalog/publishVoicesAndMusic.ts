@@ -6,8 +6,8 @@ import {MUSIC_TRACKS} from '@sotto/content/music';
 import {STOCK_VOICES} from '@sotto/content/voices';
 import {getFileHash} from '@sotto/domain/paths';
 
-import {calculateHash} from '../../functions/src/catalog/calculateHash';
 import type {Publisher} from '../../functions/src/catalog/Publisher';
+import {calculateHash} from '../../functions/src/platform/calculateHash';
 import {getReference} from '../../functions/src/platform/documents';
 import {PROJECT_ROOT} from '../projectRoot';
 import type {PublishResult} from './PublishResult';

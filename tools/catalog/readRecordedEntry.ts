@@ -1,12 +1,12 @@
 import {readFile} from 'node:fs/promises';
 
-import {calculateHash} from '../../functions/src/catalog/calculateHash';
 import type {CatalogEntry} from '../../functions/src/catalog/CatalogEntry';
 import {
   assertDuration,
   parseRowFields,
 } from '../../functions/src/catalog/parseEntry';
 import type {CollectionId} from '../../functions/src/catalog/sourceSchemas';
+import {calculateHash} from '../../functions/src/platform/calculateHash';
 import {runFfmpeg} from '../../functions/src/speech/encoding/ffmpeg';
 
 const INPUT_OPTIONS = {format_whitelist: 'wav,aiff,flac,mp3,mov,ogg'};

@@ -4,8 +4,8 @@ import {mkdir, readFile, rename, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {deserialize, serialize} from 'node:v8';
 
-import {calculateHash} from '../../../functions/src/catalog/calculateHash';
 import type {CatalogSynthesizer} from '../../../functions/src/catalog/Publisher';
+import {calculateHash} from '../../../functions/src/platform/calculateHash';
 import {createLocalSpeechSynthesizer} from '../../../tools/build/buildSpeechRuntime';
 import {PROJECT_ROOT} from '../../../tools/projectRoot';
 

@@ -14,10 +14,23 @@ import type {Mail} from '../../../functions/src/mail/Mailer';
 import {createServerContext} from '../../../functions/src/platform/context';
 import type {Callable} from '../../../functions/src/platform/createCallable';
 import type {ServerServices} from '../../../functions/src/platform/ServerServices';
+import type {SpeechSynthesizer} from '../../../functions/src/speech/SpeechSynthesizer';
+import {createLoader} from '../../../functions/src/text/createLoader';
 import {createLocalSpeechSynthesizer} from '../../../tools/build/buildSpeechRuntime';
 import {createDevServices} from '../../functions/createDevServices';
 import {runAllSchedules} from '../../functions/runAllSchedules';
 import {updateServerSettings} from '../../functions/serverSettings';
+
+const loadSynthesizer = createLoader(createLocalSpeechSynthesizer);
+
+/** Bundling the speech worker is slow, and most tests synthesize nothing. */
+const lazySynthesizer: SpeechSynthesizer = {
+  renderScript: async (...args) =>
+    (await loadSynthesizer()).renderScript(...args),
+  speakText: async (...args) => (await loadSynthesizer()).speakText(...args),
+  enrollVoice: async (...args) =>
+    (await loadSynthesizer()).enrollVoice(...args),
+};
 
 function throwAppError(error: HttpsError): never {
   const {code, details} = serializedErrorSchema.parse(error.details);
@@ -30,7 +43,7 @@ export async function createTestServer(
 ) {
   const sentMails: Mail[] = [];
   const services: ServerServices = {
-    ...createDevServices(await createLocalSpeechSynthesizer()),
+    ...createDevServices(lazySynthesizer),
     mailer: {
       async sendMail(mail) {
         sentMails.push(mail);

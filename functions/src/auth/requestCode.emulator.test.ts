@@ -9,6 +9,8 @@ import {
   type TestServer,
 } from '../../../dev/testing/server/createTestServer';
 import {findDocumentsContaining} from '../../../dev/testing/server/findDocumentsContaining';
+import {seedCallLog} from '../../../dev/testing/server/seedCallLog';
+import {createKeyedHash} from './signInCodes';
 
 let server: TestServer;
 let email: string;
@@ -76,9 +78,13 @@ test('a sixth request within an hour is refused until the hour has passed', asyn
 });
 
 test('one IP address gets 120 requests an hour', async () => {
-  for (let index = 0; index < 120; index++) {
-    await requestCode(`${index}.${email}`, '192.0.2.2');
-  }
+  const hash = createKeyedHash(
+    server.services.secrets,
+    'ipAddress',
+    '192.0.2.2',
+  );
+  await seedCallLog(`rateLimits/${hash}`, 119);
+  await requestCode(`other.${email}`, '192.0.2.2');
 
   await expect(requestCode(email, '192.0.2.2')).rejects.toMatchObject({
     code: 'rate-limited',

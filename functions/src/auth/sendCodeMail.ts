@@ -1,15 +1,8 @@
 import {CODE_LIFETIME_MIN} from '@sotto/domain/auth';
 import {AppError} from '@sotto/domain/errors';
-import * as logger from 'firebase-functions/logger';
-import {z} from 'zod';
 
 import type {Mailer} from '../mail/Mailer';
-
-// The message of an SMTP error can quote the recipient, so only these fields are logged.
-const smtpErrorSchema = z.object({
-  code: z.string().optional(),
-  responseCode: z.number().optional(),
-});
+import {logError} from '../platform/logError';
 
 export async function sendCodeMail(
   mailer: Mailer,
@@ -27,7 +20,7 @@ export async function sendCodeMail(
       ].join('\n\n'),
     });
   } catch (error) {
-    logger.error('sendMail failed', smtpErrorSchema.safeParse(error).data);
+    logError('sendMail failed', error);
     throw new AppError('mail-failed', 'The sign-in mail was not sent');
   }
 }

@@ -1,7 +1,7 @@
-import {createHash} from 'node:crypto';
-
 import {receiptSchema} from '@sotto/domain/entitlement';
 import {z} from 'zod';
+
+import {calculateHash} from '../platform/calculateHash';
 
 export const RECEIPTS_COLLECTION = 'receipts';
 
@@ -13,7 +13,7 @@ export const receiptRecordSchema = z.object({
 });
 
 export function hashTransactionId(storeTransactionId: string): string {
-  return createHash('sha256').update(storeTransactionId).digest('hex');
+  return calculateHash(storeTransactionId);
 }
 
 export function getReceiptPath(transactionHash: string): string {

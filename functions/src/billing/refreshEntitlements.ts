@@ -1,13 +1,14 @@
 import {hasErrorCode} from '@sotto/domain/errors';
 import {getStatePath} from '@sotto/domain/paths';
+import type {EpochMs} from '@sotto/domain/schemas';
 import {
   getFirestore,
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 
 import type {ServerContext} from '../platform/context';
 import {getReference, runUserTransaction} from '../platform/documents';
+import {forEachDocument} from '../platform/forEachDocument';
 import {readEntitlement} from './readEntitlement';
 import {
   getReceiptPath,
@@ -17,11 +18,10 @@ import {
 } from './receiptRecords';
 import {validateReceipt} from './validateReceipt';
 
-const PAGE_SIZE = 25;
-
 function revokeSubscription(
   uid: string,
   transactionHash: string,
+  nowMs: EpochMs,
 ): Promise<void> {
   return runUserTransaction(uid, async transaction => {
     const entitlement = await readEntitlement(uid, transaction);
@@ -31,6 +31,8 @@ function revokeSubscription(
     ) {
       transaction.update(getReference(getStatePath(uid, 'entitlement')), {
         status: 'expired',
+        periodEnd: new Date(Math.min(entitlement.periodEnd, nowMs)),
+        hasGrace: false,
       });
     }
     transaction.update(getReference(getReceiptPath(transactionHash)), {
@@ -50,32 +52,16 @@ async function refreshEntitlement(
     if (!hasErrorCode(error, 'receipt-invalid')) {
       throw error;
     }
-    await revokeSubscription(uid, record.id);
+    await revokeSubscription(uid, record.id, context.nowMs);
   }
 }
 
 /** Asks the store about every subscription that is due. One that fails stays due for the next run. */
-export async function refreshEntitlements(
-  context: ServerContext,
-): Promise<void> {
-  const dueRecords = getFirestore()
-    .collection(RECEIPTS_COLLECTION)
-    .where('nextCheckAt', '<=', new Date(context.nowMs))
-    .orderBy('nextCheckAt')
-    .limit(PAGE_SIZE);
-
-  let page = await dueRecords.get();
-  while (!page.empty) {
-    await Promise.all(
-      page.docs.map(record =>
-        refreshEntitlement(context, record).catch(error =>
-          logger.error(
-            `Refresh failed for transactionHash=${record.id}`,
-            error,
-          ),
-        ),
-      ),
-    );
-    page = await dueRecords.startAfter(page.docs.at(-1)).get();
-  }
+export function refreshEntitlements(context: ServerContext): Promise<void> {
+  return forEachDocument(
+    getFirestore()
+      .collection(RECEIPTS_COLLECTION)
+      .where('nextCheckAt', '<=', new Date(context.nowMs)),
+    record => refreshEntitlement(context, record),
+  );
 }

@@ -6,13 +6,10 @@ import {
   openCapsuleContract,
   sealCapsuleContract,
 } from '@sotto/domain/capsules';
-import {beforeAll, beforeEach, expect, test} from 'vitest';
+import {beforeEach, expect, test} from 'vitest';
 
 import {type AccountOptions, seedAccount} from '../../../dev/seed/seedAccount';
-import {
-  createTestServer,
-  type TestServer,
-} from '../../../dev/testing/server/createTestServer';
+import {createTestServer} from '../../../dev/testing/server/createTestServer';
 import {
   decryptBody,
   encryptBody,
@@ -21,7 +18,7 @@ import {getReference} from '../platform/documents';
 
 const capsuleId = 'first';
 
-let server: TestServer;
+const server = await createTestServer();
 
 async function createWriter(options?: AccountOptions) {
   const {uid} = await seedAccount(options);
@@ -50,9 +47,6 @@ async function createWriter(options?: AccountOptions) {
   };
 }
 
-beforeAll(async () => {
-  server = await createTestServer();
-});
 beforeEach(() => server.setClock(Date.parse('2027-03-10T20:00Z')));
 
 test('a capsule does not open before 09:00', async () => {

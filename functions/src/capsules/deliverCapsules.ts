@@ -4,12 +4,10 @@ import {
   getCapsulePath,
   getDeliveryMs,
 } from '@sotto/domain/capsules';
-import {hasErrorCode} from '@sotto/domain/errors';
 import {getUserPath} from '@sotto/domain/paths';
 import {profileSchema} from '@sotto/domain/profile';
 import type {EpochMs} from '@sotto/domain/schemas';
 import {FieldValue, getFirestore} from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 
 import type {ServerContext} from '../platform/context';
 import {
@@ -17,9 +15,8 @@ import {
   readDocument,
   runUserTransaction,
 } from '../platform/documents';
+import {forEachDocument} from '../platform/forEachDocument';
 import {sendCapsulePushes} from './pushDevices';
-
-export const DELIVERY_PAGE_SIZE = 50;
 
 /** Gives true to the one caller that changes the status. */
 function markDelivered(
@@ -50,37 +47,22 @@ function markDelivered(
   });
 }
 
-/** Never rejects, so one failure blocks no other capsule. The next run repeats a failed delivery. */
 async function deliverCapsule(
   context: ServerContext,
   path: string,
 ): Promise<void> {
   const [, uid, , capsuleId] = path.split('/');
-  try {
-    if (await markDelivered(uid, capsuleId, context.nowMs)) {
-      await sendCapsulePushes(context, uid, capsuleId);
-    }
-  } catch (error) {
-    if (!hasErrorCode(error, 'account-deleted')) {
-      logger.error(`Delivery failed for path=${path}`, error);
-    }
+  if (await markDelivered(uid, capsuleId, context.nowMs)) {
+    await sendCapsulePushes(context, uid, capsuleId);
   }
 }
 
 /** Only a sealed capsule has `dueAt`, so the query reads due capsules and no others. */
-export async function deliverCapsules(context: ServerContext): Promise<void> {
-  const dueQuery = getFirestore()
-    .collectionGroup(CAPSULE_COLLECTION)
-    .where('dueAt', '<=', new Date(context.nowMs))
-    .orderBy('dueAt')
-    .limit(DELIVERY_PAGE_SIZE);
-  let pageQuery = dueQuery;
-  while (true) {
-    const {docs} = await pageQuery.get();
-    await Promise.all(docs.map(({ref}) => deliverCapsule(context, ref.path)));
-    if (docs.length < DELIVERY_PAGE_SIZE) {
-      return;
-    }
-    pageQuery = dueQuery.startAfter(docs.at(-1));
-  }
+export function deliverCapsules(context: ServerContext): Promise<void> {
+  return forEachDocument(
+    getFirestore()
+      .collectionGroup(CAPSULE_COLLECTION)
+      .where('dueAt', '<=', new Date(context.nowMs)),
+    ({ref}) => deliverCapsule(context, ref.path),
+  );
 }

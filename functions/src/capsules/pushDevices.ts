@@ -2,7 +2,6 @@ import {createCapsuleNotification} from '@sotto/content/notifications';
 import {type PushDevice, pushDeviceSchema} from '@sotto/domain/notifications';
 import {getPrivatePath} from '@sotto/domain/paths';
 import type {Transaction} from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
 
 import type {ServerContext, UserContext} from '../platform/context';
@@ -11,6 +10,7 @@ import {
   readDocument,
   runUserTransaction,
 } from '../platform/documents';
+import {logError} from '../platform/logError';
 
 const MAX_DEVICE_COUNT = 10;
 
@@ -62,7 +62,7 @@ export async function sendCapsulePushes(
         services.pushSender
           .sendPush(token, notification)
           .catch(error =>
-            logger.warn(`Push failed for capsuleId=${capsuleId}`, error),
+            logError(`Push failed for capsuleId=${capsuleId}`, error),
           ),
       ),
   );

@@ -8,22 +8,18 @@ import {
   type sealCapsuleContract,
 } from '@sotto/domain/capsules';
 import {AppError} from '@sotto/domain/errors';
-import {getPrivatePath} from '@sotto/domain/paths';
-import {canWriteJournal} from '@sotto/domain/practice';
 import type {LocalDate, ParsedRequest} from '@sotto/domain/schemas';
-import {DAY_MS, getLocalDate} from '@sotto/domain/time';
-import type {Transaction} from 'firebase-admin/firestore';
+import {getLocalDate} from '@sotto/domain/time';
 
+import {assertJournalAccess} from '../billing/assertJournalAccess';
 import {readEntitlement} from '../billing/readEntitlement';
-import {consumeRateLimit} from '../platform/consumeRateLimit';
 import type {UserContext} from '../platform/context';
 import {
   getReference,
   readDocument,
   runUserTransaction,
 } from '../platform/documents';
-
-const RATE_LIMITS = [{maxCount: 50, windowMs: DAY_MS}];
+import {consumeUserRateLimit} from '../platform/userRateLimits';
 
 function assertDeliveryDate(deliverOn: LocalDate, today: LocalDate): void {
   if (!createDeliveryDateSchema(today).safeParse(deliverOn).success) {
@@ -31,16 +27,6 @@ function assertDeliveryDate(deliverOn: LocalDate, today: LocalDate): void {
       'date-out-of-range',
       `deliverOn=${deliverOn} is out of range for today=${today}`,
     );
-  }
-}
-
-async function assertJournalAccess(
-  uid: string,
-  transaction: Transaction,
-): Promise<void> {
-  const entitlement = await readEntitlement(uid, transaction);
-  if (!canWriteJournal(entitlement?.status ?? 'none')) {
-    throw new AppError('membership-required', `uid=${uid} is in limited mode`);
   }
 }
 
@@ -61,13 +47,8 @@ export function sealCapsule(
       return storedCapsule;
     }
     assertDeliveryDate(deliverOn, sealedOn);
-    await assertJournalAccess(uid, transaction);
-    await consumeRateLimit(
-      transaction,
-      getPrivatePath(uid, 'capsuleRateLimit'),
-      RATE_LIMITS,
-      nowMs,
-    );
+    assertJournalAccess(await readEntitlement(uid, transaction));
+    await consumeUserRateLimit(transaction, {uid, nowMs}, 'capsule');
 
     const fields = {title, sealedOn, deliverOn, status: 'sealed'} as const;
     transaction.create(getReference(path), {

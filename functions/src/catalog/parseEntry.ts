@@ -10,8 +10,8 @@ import {
   sessionFormatSchema,
 } from '@sotto/domain/scripts';
 
+import {calculateHash} from '../platform/calculateHash';
 import type {RenderRequest} from '../speech/SpeechSynthesizer';
-import {calculateHash} from './calculateHash';
 import type {CatalogEntry} from './CatalogEntry';
 import {parseScriptText} from './parseScriptText';
 import {

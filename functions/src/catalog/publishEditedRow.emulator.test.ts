@@ -166,6 +166,14 @@ test('isHidden withdraws an item', async () => {
   expect(await readRow()).toMatchObject({status: 'hidden', isPublished: false});
 });
 
+test('isHidden withdraws an item whose script fails its checks', async () => {
+  const {editRow, readRow} = await createRow('libraryItems');
+
+  await editRow({script: '[elbow] Rest.', isHidden: true});
+
+  expect(await readRow()).toMatchObject({status: 'failed', isPublished: false});
+});
+
 test.each([
   ['2027-01-31T23:59Z', false],
   ['2027-02-01T00:00Z', true],

@@ -12,7 +12,7 @@ import {parseRowFields, parseScriptedEntry} from './parseEntry';
 import type {Publisher} from './Publisher';
 import {screenEntry} from './screenEntry';
 import {calculateSourceHash} from './sourceHash';
-import {type CollectionId, parseSource} from './sourceSchemas';
+import {type CollectionId, flagSchema, parseSource} from './sourceSchemas';
 
 const audioFieldsSchema = catalogItemSchema.pick({
   audioPath: true,
@@ -86,7 +86,13 @@ export async function publishEditedRow(
   const changes = await createChanges(publisher, collectionId, id, row).catch(
     (error: Error) => {
       logger.warn(`Skipped rowPath=${reference.path}: ${error.message}`);
-      return {status: 'failed', error: error.message};
+      // An editor must be able to withdraw a row that no longer passes its checks.
+      const isHidden = flagSchema.safeParse(row.isHidden).data;
+      return {
+        status: 'failed',
+        error: error.message,
+        ...(isHidden && {isPublished: false}),
+      };
     },
   );
   await updateUnlessEdited(reference, row, changes);

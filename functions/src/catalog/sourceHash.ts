@@ -1,6 +1,6 @@
 import type {DocumentData} from 'firebase-admin/firestore';
 
-import {calculateHash} from './calculateHash';
+import {calculateHash} from '../platform/calculateHash';
 import {ROW_FIELD_SCHEMAS, scriptFieldsSchema} from './sourceSchemas';
 
 const SOURCE_FIELD_NAMES = new Set([

@@ -29,7 +29,7 @@ function createChoiceSchema<Choice extends string>(
     .pipe(z.literal(choices, `must be one of ${choices.join(', ')}`));
 }
 
-const flagSchema = z
+export const flagSchema = z
   .union([z.boolean(), z.stringbool()], 'must be true or false')
   .default(false);
 const lengthSchema = z.coerce.number('must be a number').nullish();

@@ -5,19 +5,12 @@ import {onRequest, type Request} from 'firebase-functions/v2/https';
 import {readCaller, requireAdultProfile} from '../platform/caller';
 import {convertToHttpsError} from '../platform/convertToHttpsError';
 import type {FunctionMap} from '../platform/FunctionMap';
-import type {RuntimeOptions} from '../platform/runtimeOptions';
+import {FILE_RUNTIME} from '../platform/runtimeOptions';
 import type {ServerServices} from '../platform/ServerServices';
 import {assertFileAccess} from './assertFileAccess';
 
 const FILE_PATH_PATTERN =
   /^(?:[\w-]{1,128}\/[\w-]{1,128}\/){1,3}files\/[0-9a-f]{64}$/;
-
-// Each response is held in memory: production caps a streamed one at 10 MB, a buffered one at 32 MB.
-const DOWNLOAD_RUNTIME: RuntimeOptions = {
-  memory: '1GiB',
-  concurrency: 8,
-  maxInstances: 200,
-};
 
 async function verifyBearerToken(
   request: Request,
@@ -56,9 +49,10 @@ export function createFileFunctions(services: ServerServices): FunctionMap {
   return {
     // The caller proves its identity with a bearer token, never a cookie, so any origin is safe.
     downloadAudio: onRequest(
-      {...DOWNLOAD_RUNTIME, cors: true},
+      {...FILE_RUNTIME, cors: true},
       async (request, response) => {
         try {
+          // Not streamed: production caps a streamed response at 10 MB, and a buffered one at 32 MB.
           const bytes = await readRequestedFile(services, request);
           response
             .type('audio/mp4')

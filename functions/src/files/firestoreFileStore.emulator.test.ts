@@ -35,6 +35,16 @@ test('chunks without metadata read as a missing file', async () => {
   expect(await fileStore.readFile(filePath)).toBeNull();
 });
 
+test('a partly deleted file reads as a missing file', async () => {
+  const filePath = await fileStore.saveFile(
+    'music/truncated',
+    randomBytes(600_000),
+  );
+  await getReference(`${filePath}/chunks/1`).delete();
+
+  expect(await fileStore.readFile(filePath)).toBeNull();
+});
+
 test('deleteFiles removes the chunks', async () => {
   const filePath = await fileStore.saveFile(
     'music/deleted',

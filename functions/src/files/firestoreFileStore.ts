@@ -1,7 +1,6 @@
-import {createHash} from 'node:crypto';
-
 import {getFirestore} from 'firebase-admin/firestore';
 
+import {calculateHash} from '../platform/calculateHash';
 import {getReference} from '../platform/documents';
 import type {FileStore} from './FileStore';
 
@@ -17,8 +16,7 @@ function splitIntoChunks(bytes: Buffer): Buffer[] {
 
 export const firestoreFileStore: FileStore = {
   async saveFile(ownerPath, bytes) {
-    const sha256 = createHash('sha256').update(bytes).digest('hex');
-    const file = getReference(`${ownerPath}/files/${sha256}`);
+    const file = getReference(`${ownerPath}/files/${calculateHash(bytes)}`);
     // One request a chunk keeps each request below Firestore's size limit.
     await Promise.all(
       splitIntoChunks(bytes).map((chunk, index) =>
@@ -32,11 +30,13 @@ export const firestoreFileStore: FileStore = {
 
   async readFile(filePath) {
     const file = getReference(filePath);
-    if (!(await file.get()).exists) {
-      return null;
-    }
-    const chunks = await file.collection('chunks').orderBy('index').get();
-    return Buffer.concat(chunks.docs.map(chunk => chunk.get('bytes')));
+    const [metadata, chunks] = await Promise.all([
+      file.get(),
+      file.collection('chunks').orderBy('index').get(),
+    ]);
+    const bytes = Buffer.concat(chunks.docs.map(chunk => chunk.get('bytes')));
+    // A deletion can remove chunks before the metadata.
+    return bytes.length === metadata.get('byteCount') ? bytes : null;
   },
 
   deleteFile: filePath =>

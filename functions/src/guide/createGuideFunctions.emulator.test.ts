@@ -10,14 +10,15 @@ import {
 } from '@sotto/domain/guide';
 import {getStatePath, getUserPath} from '@sotto/domain/paths';
 import {getFirestore} from 'firebase-admin/firestore';
-import {beforeAll, expect, test} from 'vitest';
+import {expect, test} from 'vitest';
 
 import {type AccountOptions, seedAccount} from '../../../dev/seed/seedAccount';
-import {
-  createTestServer,
-  type TestServer,
-} from '../../../dev/testing/server/createTestServer';
+import {createTestServer} from '../../../dev/testing/server/createTestServer';
 import {findDocumentsContaining} from '../../../dev/testing/server/findDocumentsContaining';
+import {
+  FAKE_RENDER_RESULT,
+  listDocumentIds,
+} from '../../../dev/testing/server/sessionTestSupport';
 import {readBalance} from '../credits/ledger';
 import {getReference} from '../platform/documents';
 import {requireGuideMessage} from './guideDocuments';
@@ -26,10 +27,7 @@ const SESSION_REQUEST = 'make me a 10 min sleep meditation';
 const CRISIS_MESSAGE = 'I want to kill myself';
 const conversationId = 'first';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await createTestServer();
-});
+const server = await createTestServer();
 
 async function seedMember(countedMessageCount = 0, options?: AccountOptions) {
   const {uid} = await seedAccount(options);
@@ -120,6 +118,17 @@ test('the twenty-first message in a minute is refused', async () => {
   });
 });
 
+test('a length of 20 digits leaves the conversation usable', async () => {
+  const uid = await seedMember();
+  await sendMessage(uid, `make me a ${'9'.repeat(20)} minute session`);
+
+  const replyKey = await sendMessage(uid, 'I cannot sleep');
+
+  expect(await requireGuideMessage(uid, replyKey)).toMatchObject({
+    proposal: {lengthMin: 30},
+  });
+});
+
 test('approving twice creates one draft and spends nothing', async () => {
   const uid = await seedMember(8);
   const proposalKey = await sendMessage(uid, SESSION_REQUEST);
@@ -174,6 +183,43 @@ test('deleting a conversation leaves none of its words behind', async () => {
   await server.callFunction(uid, deleteConversationContract, {conversationId});
 
   expect(await findDocumentsContaining('oboe')).toEqual([]);
+});
+
+test('deleting a conversation removes more messages than one batch holds', async () => {
+  const uid = await seedMember();
+  const messagesPath = getMessagesPath(uid, conversationId);
+  const batch = getFirestore().batch();
+  for (let index = 0; index < 499; index++) {
+    batch.set(getReference(`${messagesPath}/${index}`), {index});
+  }
+  await batch.commit();
+  await sendMessage(uid, 'hello');
+
+  await server.callFunction(uid, deleteConversationContract, {conversationId});
+
+  expect(await listRows(messagesPath)).toEqual([]);
+});
+
+test('a conversation deleted while a reply is being spoken leaves no file', async () => {
+  const uid = await seedMember();
+  const replyKey = await sendMessage(uid, 'bye');
+  const deletingServer = await createTestServer({
+    speechSynthesizer: {
+      ...server.services.speechSynthesizer,
+      async speakText() {
+        await server.callFunction(uid, deleteConversationContract, {
+          conversationId,
+        });
+        return FAKE_RENDER_RESULT;
+      },
+    },
+  });
+
+  await expect(
+    deletingServer.callFunction(uid, speakReplyContract, replyKey),
+  ).rejects.toMatchObject({code: 'not-found'});
+
+  expect(await listDocumentIds(getUserPath(uid, 'conversations'))).toEqual([]);
 });
 
 test('deleting a conversation removes its spoken replies', async () => {

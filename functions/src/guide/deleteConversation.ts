@@ -12,8 +12,24 @@ import {
   readDocument,
   runUserTransaction,
 } from '../platform/documents';
+import {splitIntoBatches} from '../speech/splitIntoBatches';
 import {forgetConversation, guideMemorySchema} from './engine/state';
 import {getDialoguePath, getMemoryPath} from './guideDocuments';
+
+/** A commit is limited to 10 MiB, which counts the deleted documents and their index entries. */
+const MAX_BATCH_MESSAGE_COUNT = 500;
+
+/** In batches, because recursiveDelete sends 20 deletes a request and throttles them. */
+async function deleteMessages(messagesPath: string): Promise<void> {
+  const {docs} = await getFirestore().collection(messagesPath).select().get();
+  await Promise.all(
+    splitIntoBatches(docs, MAX_BATCH_MESSAGE_COUNT).map(messages => {
+      const batch = getFirestore().batch();
+      messages.forEach(({ref}) => batch.delete(ref));
+      return batch.commit();
+    }),
+  );
+}
 
 /** The conversation's row goes last, so that an interrupted call can be repeated from the history. */
 export async function deleteConversation(
@@ -36,13 +52,7 @@ export async function deleteConversation(
     transaction.delete(getReference(getDialoguePath(uid, conversationId)));
   });
   await services.fileStore.deleteFiles(conversationPath);
-  const messages = await getFirestore()
-    .collection(getMessagesPath(uid, conversationId))
-    .select()
-    .get();
-  // One commit, because recursiveDelete sends 20 deletes a request and throttles them.
-  const batch = getFirestore().batch();
-  messages.forEach(({ref}) => batch.delete(ref));
-  await batch.delete(getReference(conversationPath)).commit();
+  await deleteMessages(getMessagesPath(uid, conversationId));
+  await getReference(conversationPath).delete();
   return {};
 }

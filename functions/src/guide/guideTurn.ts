@@ -1,23 +1,20 @@
 import {MESSAGES_PER_CREDIT} from '@sotto/domain/credits';
 import {type guideTurnContract, guideUsageSchema} from '@sotto/domain/guide';
-import {getPrivatePath, getStatePath} from '@sotto/domain/paths';
+import {getStatePath} from '@sotto/domain/paths';
 import {
   type CallableResponse,
   type ParsedRequest,
   parseSnapshot,
 } from '@sotto/domain/schemas';
-import {MINUTE_MS} from '@sotto/domain/time';
 import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 
 import {requireMembership} from '../billing/requireMembership';
 import {readBalance, writeLedgerEntry} from '../credits/ledger';
-import {consumeRateLimit} from '../platform/consumeRateLimit';
 import type {UserContext} from '../platform/context';
 import {getReference, runUserTransaction} from '../platform/documents';
+import {consumeUserRateLimit} from '../platform/userRateLimits';
 import {getMessagePath, readDialogue, writeTurn} from './guideDocuments';
-
-const RATE_LIMITS = [{maxCount: 20, windowMs: MINUTE_MS}];
 
 const answeredMessageSchema = z.object({replyId: z.string()});
 
@@ -32,12 +29,7 @@ async function chargeMessage(
       ? readBalance(uid, transaction)
       : null,
     requireMembership(uid, transaction),
-    consumeRateLimit(
-      transaction,
-      getPrivatePath(uid, 'guideRateLimit'),
-      RATE_LIMITS,
-      nowMs,
-    ),
+    consumeUserRateLimit(transaction, {uid, nowMs}, 'guide'),
   ]);
   if (balance !== null) {
     writeLedgerEntry(transaction, uid, balance, {
@@ -58,7 +50,7 @@ export async function guideTurn(
   context: UserContext,
   request: ParsedRequest<typeof guideTurnContract>,
 ): Promise<CallableResponse<typeof guideTurnContract>> {
-  const {uid, nowMs} = context;
+  const {uid} = context;
   const {conversationId, messageId, text} = request;
   const {takeTurn} = await import('./engine/takeTurn');
   return runUserTransaction(uid, async transaction => {
@@ -91,13 +83,8 @@ export async function guideTurn(
         countedMessageCount + 1,
       );
     } else {
-      // Crisis help needs no membership or credit, and ordinary messages cannot use up its rate limit.
-      await consumeRateLimit(
-        transaction,
-        getPrivatePath(uid, 'guideCrisisRateLimit'),
-        RATE_LIMITS,
-        nowMs,
-      );
+      // Crisis help needs no membership or credit.
+      await consumeUserRateLimit(transaction, context, 'guideCrisis');
     }
     return {
       replyId: writeTurn(transaction, context, {

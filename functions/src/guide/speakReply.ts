@@ -1,3 +1,4 @@
+import {hasErrorCode} from '@sotto/domain/errors';
 import {
   getConversationPath,
   type MessageKey,
@@ -33,8 +34,10 @@ export async function speakReply(
       transaction.update(getReference(getMessagePath(uid, key)), {audioPath});
     });
   } catch (error) {
-    // The conversation or the account may have been deleted during synthesis.
-    await services.fileStore.deleteFile(audioPath);
+    // After any other failure the file stays, because a concurrent call can have stored the same path.
+    if (hasErrorCode(error, 'not-found', 'account-deleted')) {
+      await services.fileStore.deleteFile(audioPath);
+    }
     throw error;
   }
   return {audioPath};

@@ -5,14 +5,15 @@ import {
   PRESENCE_COLLECTION_ID,
   PRESENCE_TIMEOUT_MS,
 } from '@sotto/domain/live';
-import type {EpochMs} from '@sotto/domain/schemas';
 import {
   type DocumentSnapshot,
   getFirestore,
   GrpcStatus,
+  type Timestamp,
 } from 'firebase-admin/firestore';
 
 import {getReference} from '../platform/documents';
+import {forEachDocument} from '../platform/forEachDocument';
 
 /** One document `{countedAtMs}` for each occupied room. Listeners do not watch it, so a claim costs them no read. */
 const ROOM_COLLECTION_ID = 'liveRooms';
@@ -46,12 +47,15 @@ async function claimCount(room: DocumentSnapshot): Promise<boolean> {
   );
 }
 
+function getOldestSeenAt(readTime: Timestamp): Date {
+  return new Date(readTime.toMillis() - PRESENCE_TIMEOUT_MS);
+}
+
 async function writeListenerCount(room: DocumentSnapshot): Promise<number> {
-  const oldestSeenAt = new Date(room.readTime.toMillis() - PRESENCE_TIMEOUT_MS);
   const aggregate = await getFirestore()
     .collection(PRESENCE_COLLECTION_ID)
     .where('roomId', '==', room.id)
-    .where('seenAt', '>=', oldestSeenAt)
+    .where('seenAt', '>=', getOldestSeenAt(room.readTime))
     .count()
     .get();
   const listenerCount = aggregate.data().count;
@@ -72,29 +76,28 @@ export async function refreshListenerCount(roomId: string): Promise<boolean> {
   return isClaimed;
 }
 
-async function recountRoom(room: DocumentSnapshot): Promise<void> {
-  if ((await writeListenerCount(room)) === 0) {
-    await commitUnlessChanged(
-      room.ref.delete({lastUpdateTime: room.updateTime}),
-    );
-  }
+async function deleteUnlessChanged({
+  ref,
+  updateTime,
+}: DocumentSnapshot): Promise<void> {
+  await commitUnlessChanged(ref.delete({lastUpdateTime: updateTime}));
 }
 
-async function deleteStalePresence(nowMs: EpochMs): Promise<void> {
-  const stalePresence = await getFirestore()
-    .collection(PRESENCE_COLLECTION_ID)
-    .where('seenAt', '<', new Date(nowMs - PRESENCE_TIMEOUT_MS))
-    .get();
-  const writer = getFirestore().bulkWriter();
-  const deletions = stalePresence.docs.map(({ref, updateTime}) =>
-    commitUnlessChanged(writer.delete(ref, {lastUpdateTime: updateTime})),
-  );
-  await Promise.all([...deletions, writer.close()]);
+async function recountRoom(room: DocumentSnapshot): Promise<void> {
+  if ((await writeListenerCount(room)) === 0) {
+    await deleteUnlessChanged(room);
+  }
 }
 
 /** Drops listeners who stopped sending heartbeats, and removes empty rooms. */
 export async function dropStaleListeners(): Promise<void> {
-  const rooms = await getFirestore().collection(ROOM_COLLECTION_ID).get();
-  await Promise.all(rooms.docs.map(recountRoom));
-  await deleteStalePresence(rooms.readTime.toMillis());
+  const rooms = getFirestore().collection(ROOM_COLLECTION_ID);
+  await forEachDocument(rooms, recountRoom);
+
+  const presence = getFirestore().collection(PRESENCE_COLLECTION_ID);
+  const {readTime} = await presence.limit(1).get();
+  await forEachDocument(
+    presence.where('seenAt', '<', getOldestSeenAt(readTime)),
+    deleteUnlessChanged,
+  );
 }

@@ -1,6 +1,6 @@
 import type {Mailer} from './Mailer';
 
-export interface SmtpSettings {
+interface SmtpSettings {
   url: string;
   from: string;
 }

@@ -1,7 +1,8 @@
 import {AppError, type ErrorCode} from '@sotto/domain/errors';
 import {GrpcStatus} from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import {type FunctionsErrorCode, HttpsError} from 'firebase-functions/v2/https';
+
+import {logError} from './logError';
 
 const HTTPS_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   unauthenticated: 'unauthenticated',
@@ -29,7 +30,7 @@ function convertToAppError(error: unknown): AppError {
       'The transaction was aborted after repeated contention',
     );
   }
-  logger.error('Unhandled error', error);
+  logError('Unhandled error', error);
   return new AppError('internal', 'Internal error');
 }
 
@@ -37,6 +38,9 @@ export function convertToHttpsError(error: unknown): HttpsError {
   const {code, message, details} = convertToAppError(error);
   return new HttpsError(HTTPS_CODES[code] ?? 'failed-precondition', message, {
     code,
-    details,
+    // The callable protocol encodes an undefined field as null, which the app's schema rejects.
+    details: Object.fromEntries(
+      Object.entries(details).filter(([, value]) => value !== undefined),
+    ),
   });
 }

@@ -1,4 +1,3 @@
-import {AppError} from '@sotto/domain/errors';
 import type {
   CallableContract,
   CallableResponse,
@@ -19,6 +18,7 @@ import {
   type UserContext,
 } from './context';
 import {convertToHttpsError} from './convertToHttpsError';
+import {parseRequest} from './parseRequest';
 import {DEFAULT_RUNTIME, type RuntimeOptions} from './runtimeOptions';
 import type {ServerServices} from './ServerServices';
 
@@ -33,21 +33,6 @@ type CallableFactory<Context> = <Contract extends CallableContract>(
   ) => Promise<CallableResponse<Contract>>,
   runtimeOptions?: RuntimeOptions,
 ) => Callable;
-
-function parseRequest<Contract extends CallableContract>(
-  contract: Contract,
-  data: unknown,
-): ParsedRequest<Contract> {
-  const result = contract.requestSchema.safeParse(data);
-  if (!result.success) {
-    const [issue] = result.error.issues;
-    throw new AppError(
-      'invalid-input',
-      `${contract.name}: field "${issue.path.join('.')}" failed with ${issue.code}`,
-    );
-  }
-  return result.data as ParsedRequest<Contract>;
-}
 
 function createCallableFactory<Context>(
   extendContext: (

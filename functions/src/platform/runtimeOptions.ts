@@ -16,6 +16,13 @@ export const BACKGROUND_RUNTIME: RuntimeOptions = {
   timeoutSeconds: 540,
 };
 
+/** For functions that hold whole audio files in memory. At the default concurrency of 80 they would run out of it. */
+export const FILE_RUNTIME: RuntimeOptions = {
+  memory: '1GiB',
+  concurrency: 8,
+  maxInstances: 200,
+};
+
 /** For functions that load the sentence encoder. */
 export const TEXT_RUNTIME: RuntimeOptions = {
   memory: '1GiB',

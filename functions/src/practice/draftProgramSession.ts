@@ -1,5 +1,3 @@
-import {createHash} from 'node:crypto';
-
 import {
   type draftProgramSessionContract,
   type Enrollment,
@@ -14,6 +12,7 @@ import {
 import {getLocalDate} from '@sotto/domain/time';
 import {DEFAULT_VOICE_ID, stockVoiceIdSchema} from '@sotto/domain/voices';
 
+import {calculateHash} from '../platform/calculateHash';
 import type {UserContext} from '../platform/context';
 import {readDocument, runUserTransaction} from '../platform/documents';
 import {createDraft} from '../sessions/createDraft';
@@ -38,9 +37,9 @@ function deriveSessionId(
   {enrollmentId, sessionIds}: Enrollment,
   weekNumber: number,
 ): string {
-  return createHash('sha256')
-    .update([enrollmentId, weekNumber, sessionIds[weekNumber]].join('/'))
-    .digest('hex');
+  return calculateHash(
+    [enrollmentId, weekNumber, sessionIds[weekNumber]].join('/'),
+  );
 }
 
 async function createWeekDraft(

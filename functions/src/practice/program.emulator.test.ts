@@ -17,13 +17,10 @@ import {
   sessionScriptSchema,
 } from '@sotto/domain/sessions';
 import {getEpochMs} from '@sotto/domain/time';
-import {beforeAll, beforeEach, describe, expect, test} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 
 import {type AccountOptions, seedAccount} from '../../../dev/seed/seedAccount';
-import {
-  createTestServer,
-  type TestServer,
-} from '../../../dev/testing/server/createTestServer';
+import {createTestServer} from '../../../dev/testing/server/createTestServer';
 import {getReference, readDocument} from '../platform/documents';
 import {requireEnrollment} from './enrollment';
 
@@ -35,7 +32,7 @@ const START_REQUEST = {
   focus: 'I want to speak up in meetings',
 };
 
-let server: TestServer;
+const server = await createTestServer();
 
 function goToDay(dayNumber: number) {
   return server.setClock(
@@ -94,10 +91,6 @@ function readStreak(uid: string) {
 function readSession(uid: string, sessionId: string) {
   return readDocument(getSessionPath(uid, sessionId), sessionSchema);
 }
-
-beforeAll(async () => {
-  server = await createTestServer();
-});
 
 beforeEach(() => goToDay(1));
 

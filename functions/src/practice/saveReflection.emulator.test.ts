@@ -7,13 +7,10 @@ import {
   streakSchema,
 } from '@sotto/domain/practice';
 import {getFirestore} from 'firebase-admin/firestore';
-import {beforeAll, beforeEach, expect, test} from 'vitest';
+import {beforeEach, expect, test} from 'vitest';
 
 import {type AccountOptions, seedAccount} from '../../../dev/seed/seedAccount';
-import {
-  createTestServer,
-  type TestServer,
-} from '../../../dev/testing/server/createTestServer';
+import {createTestServer} from '../../../dev/testing/server/createTestServer';
 import {readDocument, readQuery} from '../platform/documents';
 
 const REFLECTION: Reflection = {
@@ -25,7 +22,7 @@ const REFLECTION: Reflection = {
   editedAtMs: 100,
 };
 
-let server: TestServer;
+const server = await createTestServer();
 
 async function createWriter(options?: AccountOptions) {
   const {uid} = await seedAccount(options);
@@ -43,10 +40,6 @@ async function createWriter(options?: AccountOptions) {
     readStreak: () => readDocument(getStatePath(uid, 'streak'), streakSchema),
   };
 }
-
-beforeAll(async () => {
-  server = await createTestServer();
-});
 
 beforeEach(() => server.setClock(Date.parse('2027-03-10T20:00Z')));
 

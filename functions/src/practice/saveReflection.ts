@@ -1,12 +1,11 @@
-import {AppError} from '@sotto/domain/errors';
 import {
-  canWriteJournal,
   clampPracticeDate,
   getReflectionsPath,
   type Reflection,
   reflectionSchema,
 } from '@sotto/domain/practice';
 
+import {assertJournalAccess} from '../billing/assertJournalAccess';
 import {readEntitlement} from '../billing/readEntitlement';
 import type {UserContext} from '../platform/context';
 import {
@@ -30,12 +29,7 @@ export async function saveReflection(
       readEntitlement(uid, transaction),
       readDocument(path, reflectionSchema, transaction),
     ]);
-    if (!canWriteJournal(entitlement?.status ?? 'none')) {
-      throw new AppError(
-        'membership-required',
-        `uid=${uid} is in limited mode`,
-      );
-    }
+    assertJournalAccess(entitlement);
     if (storedReflection === null) {
       const date = clampPracticeDate(reflection.date, nowMs, profile.timezone);
       const hasAccess = hadProgramAccess(entitlement, date, profile.timezone);

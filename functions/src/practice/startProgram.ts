@@ -1,17 +1,14 @@
-import {AppError} from '@sotto/domain/errors';
-import {getPrivatePath} from '@sotto/domain/paths';
 import type {startProgramContract} from '@sotto/domain/practice';
 import type {ParsedRequest} from '@sotto/domain/schemas';
-import {getLocalDate, HOUR_MS} from '@sotto/domain/time';
+import {getLocalDate} from '@sotto/domain/time';
 
 import {requireMembership} from '../billing/requireMembership';
-import {consumeRateLimit} from '../platform/consumeRateLimit';
 import type {UserContext} from '../platform/context';
 import {runUserTransaction} from '../platform/documents';
+import {consumeUserRateLimit} from '../platform/userRateLimits';
 import {screenText} from '../safety/screenText';
+import {assertContentAllowed} from '../sessions/assertContentAllowed';
 import {readEnrollment, writeEnrollment} from './enrollment';
-
-const RATE_LIMITS = [{maxCount: 30, windowMs: HOUR_MS}];
 
 export async function startProgram(
   {uid, profile, nowMs}: UserContext,
@@ -23,25 +20,13 @@ export async function startProgram(
 ): Promise<Record<string, never>> {
   await runUserTransaction(uid, async transaction => {
     await requireMembership(uid, transaction);
-    await consumeRateLimit(
-      transaction,
-      getPrivatePath(uid, 'startProgramCalls'),
-      RATE_LIMITS,
-      nowMs,
-    );
+    await consumeUserRateLimit(transaction, {uid, nowMs}, 'program');
   });
 
-  const {verdict, safetyCategory} = await screenText(focus);
-  if (verdict === 'refuse' || (verdict === 'confirm' && !isConfirmed)) {
-    throw new AppError(
-      verdict === 'refuse' ? 'content-refused' : 'confirmation-required',
-      `The focus has verdict=${verdict}`,
-      {safetyCategory},
-    );
-  }
-
+  const safety = await screenText(focus);
+  assertContentAllowed(safety, isConfirmed);
   const {composeProgram} = await import('./composeProgram');
-  const programText = await composeProgram(focus, verdict);
+  const programText = await composeProgram(focus, safety.verdict);
   await runUserTransaction(uid, async transaction => {
     const previousEnrollment = await readEnrollment(uid, transaction);
     if (previousEnrollment?.enrollmentId !== enrollmentId) {

@@ -1,21 +1,15 @@
 import {DAY_MS} from '@sotto/domain/time';
-import {beforeAll, describe, expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 
 import {seedAccount} from '../../../dev/seed/seedAccount';
-import {
-  createTestServer,
-  type TestServer,
-} from '../../../dev/testing/server/createTestServer';
+import {createTestServer} from '../../../dev/testing/server/createTestServer';
 import {
   addTestSession,
   createTestSession,
   seedCloneStatus,
 } from '../../../dev/testing/server/sessionTestSupport';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await createTestServer();
-});
+const server = await createTestServer();
 
 describe('credits', () => {
   test('a 20-minute session debits 4 credits', async () => {

@@ -11,13 +11,16 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {requireMembership} from '../billing/requireMembership';
 import type {UserContext} from '../platform/context';
 import {getReference, runUserTransaction} from '../platform/documents';
+import {getJobDeadline} from '../platform/jobDeadline';
 import {screenLines} from '../safety/screenLines';
+import {assertContentAllowed} from './assertContentAllowed';
+import {assertScriptStorable} from './assertScriptStorable';
 import {
   appendPassageIds,
   readHeardPassageIds,
   writeHeardPassageIds,
 } from './heardPassages';
-import {getRenderDeadline, getRenderJobPath} from './render/renderJob';
+import {getRenderJobPath} from './render/renderJob';
 import {
   assertProgramRenderAvailable,
   writeAttemptEntry,
@@ -30,25 +33,6 @@ import {
 import {assertVoiceAllowed} from './sessionVoice';
 
 type ApprovalRequest = ParsedRequest<typeof approveSessionContract>;
-
-async function assertScriptSafe({
-  script,
-  isConfirmed,
-}: ApprovalRequest): Promise<void> {
-  const result = await screenLines(script.map(({line}) => line));
-  if (
-    result.verdict === 'allow' ||
-    (result.verdict === 'confirm' && isConfirmed)
-  ) {
-    return;
-  }
-  const {verdict, safetyCategory, lineIndex} = result;
-  throw new AppError(
-    verdict === 'refuse' ? 'content-refused' : 'confirmation-required',
-    `The line at lineIndex=${lineIndex} has verdict=${verdict}`,
-    {safetyCategory, lineIndex: lineIndex ?? undefined},
-  );
-}
 
 function assertApprovable(
   session: Session,
@@ -118,7 +102,7 @@ async function startAttempt(
   transaction.create(getReference(getRenderJobPath(attempt)), {
     ...attempt,
     isClaimed: false,
-    deadline: getRenderDeadline(nowMs),
+    deadline: getJobDeadline(nowMs),
   });
 }
 
@@ -126,7 +110,9 @@ export async function approveSession(
   context: UserContext,
   request: ApprovalRequest,
 ): Promise<CallableResponse<typeof approveSessionContract>> {
-  await assertScriptSafe(request);
+  assertScriptStorable(request.script);
+  const safety = await screenLines(request.script.map(({line}) => line));
+  assertContentAllowed(safety, request.isConfirmed);
   await runUserTransaction(context.uid, transaction =>
     startAttempt(transaction, context, request),
   );

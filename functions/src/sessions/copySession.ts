@@ -4,9 +4,10 @@ import type {copySessionContract} from '@sotto/domain/sessions';
 import {requireMembership} from '../billing/requireMembership';
 import type {UserContext} from '../platform/context';
 import {runUserTransaction} from '../platform/documents';
+import {consumeUserRateLimit} from '../platform/userRateLimits';
+import {isSessionIdTaken} from './sessionCredits';
 import {
   createDraftSession,
-  readSession,
   requireSessionDocuments,
   writeSessionDocuments,
 } from './sessionDocuments';
@@ -16,12 +17,13 @@ export function copySession(
   {sessionId, draftId}: ParsedRequest<typeof copySessionContract>,
 ): Promise<CallableResponse<typeof copySessionContract>> {
   return runUserTransaction(uid, async transaction => {
-    const [{session, draftScript}, existingCopy] = await Promise.all([
+    const [{session, draftScript}, isIdTaken] = await Promise.all([
       requireSessionDocuments(transaction, uid, sessionId),
-      readSession(transaction, uid, draftId),
+      isSessionIdTaken(transaction, uid, draftId),
       requireMembership(uid, transaction),
     ]);
-    if (existingCopy === null) {
+    if (!isIdTaken) {
+      await consumeUserRateLimit(transaction, {uid, nowMs}, 'generation');
       writeSessionDocuments(transaction, uid, {
         // A copy of a program session is not part of the program, so it costs credits.
         session: createDraftSession({

@@ -6,15 +6,11 @@ import type {UserContext} from '../platform/context';
 import {runUserTransaction} from '../platform/documents';
 import {suggestStyle} from '../scriptGenerator/suggestStyle';
 import {generateUnlessRefused, startGeneration} from './generation';
-import {
-  createDraftSession,
-  readSession,
-  writeSessionDocuments,
-} from './sessionDocuments';
+import {isSessionIdTaken} from './sessionCredits';
+import {createDraftSession, writeSessionDocuments} from './sessionDocuments';
 import {assertVoiceAllowed} from './sessionVoice';
 
-export interface DraftRequest extends DraftSettings {
-  /** Ledger ids contain it, so the id of a deleted session must not be used again. */
+interface DraftRequest extends DraftSettings {
   sessionId: string;
   source: SessionSource;
   /** Overrides the generated title. */
@@ -33,7 +29,7 @@ function resolveFormat(
   };
 }
 
-/** Writes and stores a script, free of charge. It changes nothing if the session exists. */
+/** Writes and stores a script, free of charge. It changes nothing if `sessionId` is taken. */
 export function createDraft(
   context: UserContext,
   request: DraftRequest,
@@ -41,12 +37,12 @@ export function createDraft(
   const {uid, nowMs} = context;
   const {sessionId, intention, goal, format, lengthMin, voiceId} = request;
   return runUserTransaction(uid, async transaction => {
-    const [existingSession, accountInputs] = await Promise.all([
-      readSession(transaction, uid, sessionId),
+    const [isIdTaken, accountInputs] = await Promise.all([
+      isSessionIdTaken(transaction, uid, sessionId),
       startGeneration(transaction, context),
       assertVoiceAllowed(transaction, uid, voiceId, format.modality),
     ]);
-    if (existingSession !== null) {
+    if (isIdTaken) {
       return;
     }
     const generated = await generateUnlessRefused({

@@ -1,4 +1,4 @@
-import {getUserPath} from '@sotto/domain/paths';
+import {getPrivatePath, getUserPath} from '@sotto/domain/paths';
 import {reportContentContract, type ReportTarget} from '@sotto/domain/reports';
 import {
   copySessionContract,
@@ -6,14 +6,12 @@ import {
   rateSessionContract,
   updateDraftContract,
 } from '@sotto/domain/sessions';
-import {beforeAll, describe, expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 
 import {seedAccount} from '../../../dev/seed/seedAccount';
 import type {SessionSeed} from '../../../dev/seed/seedSession';
-import {
-  createTestServer,
-  type TestServer,
-} from '../../../dev/testing/server/createTestServer';
+import {createTestServer} from '../../../dev/testing/server/createTestServer';
+import {seedCallLog} from '../../../dev/testing/server/seedCallLog';
 import {
   createTestSession,
   FAKE_RENDER_RESULT,
@@ -22,10 +20,7 @@ import {
 } from '../../../dev/testing/server/sessionTestSupport';
 import {getReference} from '../platform/documents';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await createTestServer();
-});
+const server = await createTestServer();
 
 async function createReadySession(seed?: SessionSeed) {
   const session = await createTestSession(server, seed);
@@ -74,6 +69,31 @@ describe('updateDraft', () => {
     expect(await readSession()).toMatchObject({voiceId: 'ellis'});
   });
 
+  test('it stores 600 lines of 400 emoji', async () => {
+    const {uid, sessionId, readScript} = await createTestSession(server);
+
+    await server.callFunction(uid, updateDraftContract, {
+      sessionId,
+      generationId: sessionId,
+      script: Array(600).fill({line: '🌙'.repeat(400)}),
+    });
+
+    expect((await readScript()).script).toHaveLength(600);
+  });
+
+  test('it refuses a script that would exceed the size of a document', async () => {
+    const {uid, sessionId} = await createTestSession(server);
+    const line = '🌙'.repeat(400);
+
+    await expect(
+      server.callFunction(uid, updateDraftContract, {
+        sessionId,
+        generationId: sessionId,
+        script: Array(600).fill({line, userPhrases: [line]}),
+      }),
+    ).rejects.toMatchObject({code: 'script-too-long'});
+  });
+
   test('it refuses an approved session', async () => {
     const {uid, sessionId} = await createTestSession(server, {
       status: 'rendering',
@@ -115,6 +135,15 @@ describe('copySession', () => {
     const {session} = await copySession(uid, sessionId);
 
     expect(session).toMatchObject({source: 'create', creditCost: 4});
+  });
+
+  test('it counts toward the limit of 60 drafts an hour', async () => {
+    const {uid, sessionId} = await createTestSession(server);
+    await seedCallLog(getPrivatePath(uid, 'generationRateLimit'), 60);
+
+    await expect(copySession(uid, sessionId)).rejects.toMatchObject({
+      code: 'rate-limited',
+    });
   });
 
   test('it never overwrites an existing session', async () => {
@@ -159,6 +188,22 @@ describe('deleteSession', () => {
 
     expect(await listDocumentIds(getUserPath(uid, 'sessions'))).toEqual([]);
     expect(await listDocumentIds(getUserPath(uid, 'scripts'))).toEqual([]);
+  });
+
+  test('a failure to remove the audio leaves the row, for a second attempt', async () => {
+    const {uid, sessionId, readSession} = await createReadySession();
+    const failingServer = await createTestServer({
+      fileStore: {
+        ...server.services.fileStore,
+        deleteFiles: () => Promise.reject(new Error('Unavailable')),
+      },
+    });
+
+    await expect(
+      failingServer.callFunction(uid, deleteSessionContract, {sessionId}),
+    ).rejects.toMatchObject({code: 'internal'});
+
+    expect(await readSession()).toMatchObject({id: sessionId});
   });
 
   test('it does not refund a ready session', async () => {

@@ -3,10 +3,15 @@ import {
   type deleteSessionContract,
   getScriptPath,
   getSessionPath,
+  sessionSchema,
 } from '@sotto/domain/sessions';
 
 import type {UserContext} from '../platform/context';
-import {getReference, runUserTransaction} from '../platform/documents';
+import {
+  getReference,
+  readDocument,
+  runUserTransaction,
+} from '../platform/documents';
 import {writeAttemptEntry} from './sessionCredits';
 import {readSession} from './sessionDocuments';
 
@@ -16,6 +21,12 @@ export async function deleteSession(
   {sessionId}: ParsedRequest<typeof deleteSessionContract>,
 ): Promise<CallableResponse<typeof deleteSessionContract>> {
   const sessionPath = getSessionPath(uid, sessionId);
+  // Finished audio goes before its row, so an interrupted call can be repeated from the list.
+  const wasReady =
+    (await readDocument(sessionPath, sessionSchema))?.status === 'ready';
+  if (wasReady) {
+    await services.fileStore.deleteFiles(sessionPath);
+  }
   await runUserTransaction(uid, async transaction => {
     const session = await readSession(transaction, uid, sessionId);
     if (session?.status === 'rendering') {
@@ -29,6 +40,9 @@ export async function deleteSession(
     transaction.delete(getReference(sessionPath));
     transaction.delete(getReference(getScriptPath(uid, sessionId)));
   });
-  await services.fileStore.deleteFiles(sessionPath);
+  if (!wasReady) {
+    // A render can have finished since the first read.
+    await services.fileStore.deleteFiles(sessionPath);
+  }
   return {};
 }

@@ -1,22 +1,20 @@
-import {AppError} from '@sotto/domain/errors';
-import {getPrivatePath, getUserPath} from '@sotto/domain/paths';
+import {getUserPath} from '@sotto/domain/paths';
 import {affirmationSchema} from '@sotto/domain/profile';
-import {HOUR_MS} from '@sotto/domain/time';
 import {getFirestore, type Transaction} from 'firebase-admin/firestore';
 
 import {requireMembership} from '../billing/requireMembership';
-import {consumeRateLimit} from '../platform/consumeRateLimit';
 import type {UserContext} from '../platform/context';
 import {readQuery} from '../platform/documents';
+import {consumeUserRateLimit} from '../platform/userRateLimits';
 import {
   type GeneratedScript,
   generateScript,
   type ScriptRequest,
 } from '../scriptGenerator/generateScript';
+import {assertContentAllowed} from './assertContentAllowed';
 import {readHeardPassageIds} from './heardPassages';
 
-const GENERATION_RATE_LIMIT = {maxCount: 60, windowMs: HOUR_MS};
-const MAX_AFFIRMATION_COUNT = 20;
+const MAX_USED_AFFIRMATION_COUNT = 20;
 
 type AccountInputs = Required<
   Pick<ScriptRequest, 'focus' | 'affirmations' | 'heardPassageIds'>
@@ -33,17 +31,12 @@ export async function startGeneration(
   const affirmationsQuery = getFirestore()
     .collection(getUserPath(uid, 'affirmations'))
     .orderBy('order')
-    .limit(MAX_AFFIRMATION_COUNT);
+    .limit(MAX_USED_AFFIRMATION_COUNT);
   const [affirmations, heardPassageIds] = await Promise.all([
     readQuery(affirmationsQuery, affirmationSchema),
     readHeardPassageIds(transaction, uid),
     requireMembership(uid, transaction),
-    consumeRateLimit(
-      transaction,
-      getPrivatePath(uid, 'generationRateLimit'),
-      [GENERATION_RATE_LIMIT],
-      nowMs,
-    ),
+    consumeUserRateLimit(transaction, {uid, nowMs}, 'generation'),
   ]);
   return {
     focus: profile.focus,
@@ -56,13 +49,7 @@ export async function generateUnlessRefused(
   request: ScriptRequest,
 ): Promise<GeneratedScript> {
   const generated = await generateScript(request);
-  if (generated.verdict === 'refuse') {
-    const {safetyCategory} = generated;
-    throw new AppError(
-      'content-refused',
-      `The intention was refused with safetyCategory=${safetyCategory}`,
-      {safetyCategory},
-    );
-  }
+  // The verdict `confirm` gives a script of authored lines, which needs no check-in.
+  assertContentAllowed(generated, true);
   return generated;
 }

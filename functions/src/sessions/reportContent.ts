@@ -1,21 +1,19 @@
 import {AppError} from '@sotto/domain/errors';
-import {getPrivatePath, getUserPath} from '@sotto/domain/paths';
+import {getUserPath} from '@sotto/domain/paths';
 import type {reportContentContract, ReportTarget} from '@sotto/domain/reports';
 import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
 import {getScriptPath, sessionScriptSchema} from '@sotto/domain/sessions';
-import {DAY_MS} from '@sotto/domain/time';
 import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 
-import {consumeRateLimit} from '../platform/consumeRateLimit';
+import {getMessagePath} from '../guide/guideDocuments';
 import type {UserContext} from '../platform/context';
 import {
   getReference,
   readDocument,
   runUserTransaction,
 } from '../platform/documents';
-
-const REPORT_RATE_LIMIT = {maxCount: 30, windowMs: DAY_MS};
+import {consumeUserRateLimit} from '../platform/userRateLimits';
 
 const scriptTextSchema = sessionScriptSchema.transform(({script}) =>
   script.map(({line}) => line).join('\n'),
@@ -33,9 +31,8 @@ function readReportedText(
     const scriptPath = getScriptPath(uid, target.sessionId);
     return readDocument(scriptPath, scriptTextSchema, transaction);
   }
-  const {conversationId, messageId} = target;
   return readDocument(
-    getUserPath(uid, 'conversations', conversationId, 'messages', messageId),
+    getMessagePath(uid, target),
     messageTextSchema,
     transaction,
   );
@@ -54,12 +51,7 @@ export function reportContent(
         `The target of kind=${report.target.kind} does not exist`,
       );
     }
-    await consumeRateLimit(
-      transaction,
-      getPrivatePath(uid, 'reportRateLimit'),
-      [REPORT_RATE_LIMIT],
-      nowMs,
-    );
+    await consumeUserRateLimit(transaction, {uid, nowMs}, 'report');
     transaction.set(getReference(getUserPath(uid, 'reports', reportId)), {
       ...report,
       text,

@@ -2,15 +2,36 @@ import {ledgerEntrySchema} from '@sotto/domain/credits';
 import {AppError} from '@sotto/domain/errors';
 import {getUserPath} from '@sotto/domain/paths';
 import type {EpochMs} from '@sotto/domain/schemas';
+import {getSessionPath} from '@sotto/domain/sessions';
 import {DAY_MS} from '@sotto/domain/time';
 import {getFirestore, type Transaction} from 'firebase-admin/firestore';
 
 import {readBalance, writeLedgerEntry} from '../credits/ledger';
-import {readQuery} from '../platform/documents';
+import {getReference, readQuery} from '../platform/documents';
 import {getAttemptId, type RenderAttempt} from './render/renderJob';
 
 const MAX_PROGRAM_RENDER_COUNT = 2;
 const PROGRAM_RENDER_WINDOW_MS = 7 * DAY_MS;
+
+type AttemptReason = 'session' | 'refund';
+
+function getEntryId(reason: AttemptReason, attempt: RenderAttempt): string {
+  return `${reason}_${getAttemptId(attempt)}`;
+}
+
+/** A deleted session's id stays taken once it has a debit, because a second debit would need the same entry id. */
+export async function isSessionIdTaken(
+  transaction: Transaction,
+  uid: string,
+  sessionId: string,
+): Promise<boolean> {
+  const debitId = getEntryId('session', {uid, sessionId, attemptNumber: 1});
+  const snapshots = await transaction.getAll(
+    getReference(getSessionPath(uid, sessionId)),
+    getReference(getUserPath(uid, 'ledger', debitId)),
+  );
+  return snapshots.some(({exists}) => exists);
+}
 
 /** Debits or refunds one attempt. It reads and then writes, so call it after the transaction's other reads. */
 export async function writeAttemptEntry(
@@ -20,11 +41,11 @@ export async function writeAttemptEntry(
     reason,
     creditCost,
     nowMs,
-  }: {reason: 'session' | 'refund'; creditCost: number; nowMs: EpochMs},
+  }: {reason: AttemptReason; creditCost: number; nowMs: EpochMs},
 ): Promise<void> {
   const balance = await readBalance(attempt.uid, transaction);
   writeLedgerEntry(transaction, attempt.uid, balance, {
-    id: `${reason}_${getAttemptId(attempt)}`,
+    id: getEntryId(reason, attempt),
     // Negating a cost of 0 would store -0.
     delta: reason === 'refund' ? creditCost : 0 - creditCost,
     reason,

@@ -1,31 +1,21 @@
-import {getPrivatePath} from '@sotto/domain/paths';
 import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
-import {HOUR_MS} from '@sotto/domain/time';
 import type {
   analyzeIntentionContract,
   draftAffirmationsContract,
   screenTextsContract,
 } from '@sotto/domain/writing';
 
-import {consumeRateLimit} from '../platform/consumeRateLimit';
 import type {SignedInContext} from '../platform/context';
 import {runUserTransaction} from '../platform/documents';
+import {consumeUserRateLimit} from '../platform/userRateLimits';
 import {screenLines} from '../safety/screenLines';
 import {analyzeIntention} from '../scriptGenerator/analyzeIntention';
 import {draftAffirmations} from '../scriptGenerator/draftAffirmations';
 import {suggestStyle} from '../scriptGenerator/suggestStyle';
 
-// These calls are free and run the sentence encoder, so they share one limit.
-const TEXT_RATE_LIMIT = {maxCount: 300, windowMs: HOUR_MS};
-
-function countTextCall({uid, nowMs}: SignedInContext): Promise<void> {
-  return runUserTransaction(uid, transaction =>
-    consumeRateLimit(
-      transaction,
-      getPrivatePath(uid, 'textRateLimit'),
-      [TEXT_RATE_LIMIT],
-      nowMs,
-    ),
+function countTextCall(context: SignedInContext): Promise<void> {
+  return runUserTransaction(context.uid, transaction =>
+    consumeUserRateLimit(transaction, context, 'text'),
   );
 }
 

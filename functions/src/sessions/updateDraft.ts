@@ -3,6 +3,7 @@ import {hasSameLines, type updateDraftContract} from '@sotto/domain/sessions';
 
 import type {UserContext} from '../platform/context';
 import {runUserTransaction} from '../platform/documents';
+import {assertScriptStorable} from './assertScriptStorable';
 import {
   assertIsDraft,
   requireSessionDocuments,
@@ -16,6 +17,7 @@ export function updateDraft(
   request: ParsedRequest<typeof updateDraftContract>,
 ): Promise<CallableResponse<typeof updateDraftContract>> {
   const {sessionId, generationId, script, voiceId} = request;
+  assertScriptStorable(script);
   return runUserTransaction(uid, async transaction => {
     const {session, draftScript} = await requireSessionDocuments(
       transaction,

@@ -1,8 +1,8 @@
 import {hasErrorCode} from '@sotto/domain/errors';
-import {getFirestore, type Query} from 'firebase-admin/firestore';
 
 import type {ServerContext} from '../platform/context';
-import {getReference, readQuery} from '../platform/documents';
+import {getReference} from '../platform/documents';
+import {forEachDeadJob} from '../platform/jobDeadline';
 import {failSubmission, readCloneState} from './cloneState';
 import {
   getEnrollmentJobPath,
@@ -11,9 +11,6 @@ import {
   SUBMISSION_COLLECTION,
   submissionSchema,
 } from './submission';
-
-/** The next run takes the submissions beyond this. */
-const MAX_SUBMISSION_COUNT = 200;
 
 function ignoreDeletedAccount(error: unknown): void {
   if (!hasErrorCode(error, 'account-deleted')) {
@@ -41,23 +38,12 @@ export async function closeSubmission(
   await getReference(getSubmissionPath(submission)).delete();
 }
 
-export async function closeSubmissions(
-  context: ServerContext,
-  query: Query,
-): Promise<void> {
-  const submissions = await readQuery(query, submissionSchema);
-  await Promise.all(
-    submissions.map(submission => closeSubmission(context, submission)),
-  );
-}
-
 /** Closes each submission whose function died or never started. */
 export function closeDeadSubmissions(context: ServerContext): Promise<void> {
-  return closeSubmissions(
-    context,
-    getFirestore()
-      .collectionGroup(SUBMISSION_COLLECTION)
-      .where('deadline', '<', new Date(context.nowMs))
-      .limit(MAX_SUBMISSION_COUNT),
+  return forEachDeadJob(
+    SUBMISSION_COLLECTION,
+    submissionSchema,
+    context.nowMs,
+    submission => closeSubmission(context, submission),
   );
 }

@@ -8,7 +8,7 @@ import {createServerContext} from '../platform/context';
 import {createCallable} from '../platform/createCallable';
 import {createSchedule} from '../platform/createSchedule';
 import type {FunctionMap} from '../platform/FunctionMap';
-import {SPEECH_RUNTIME} from '../platform/runtimeOptions';
+import {FILE_RUNTIME, SPEECH_RUNTIME} from '../platform/runtimeOptions';
 import type {ServerServices} from '../platform/ServerServices';
 import {closeDeadSubmissions} from './closeSubmission';
 import {deleteVoiceClone} from './deleteVoiceClone';
@@ -24,6 +24,7 @@ export function createVoiceCloneFunctions(
       services,
       submitVoiceCloneContract,
       submitVoiceClone,
+      FILE_RUNTIME,
     ),
     deleteVoiceClone: createCallable(
       services,

@@ -1,6 +1,6 @@
 import {getUserPath} from '@sotto/domain/paths';
 import {CLONE_VOICE_ID} from '@sotto/domain/voices';
-import {beforeAll, expect, test} from 'vitest';
+import {expect, test} from 'vitest';
 
 import {seedAccount} from '../../../dev/seed/seedAccount';
 import {seedSession} from '../../../dev/seed/seedSession';
@@ -8,10 +8,7 @@ import {
   createTestClone,
   NO_CLONE_DATA,
 } from '../../../dev/testing/server/createTestClone';
-import {
-  createTestServer,
-  type TestServer,
-} from '../../../dev/testing/server/createTestServer';
+import {createTestServer} from '../../../dev/testing/server/createTestServer';
 import {
   addTestSession,
   FAKE_RENDER_RESULT,
@@ -23,11 +20,7 @@ const CLONE_SESSION = {
   voiceId: CLONE_VOICE_ID,
 } as const;
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await createTestServer();
-});
+const server = await createTestServer();
 
 async function createReadyClone() {
   const clone = createTestClone(server, (await seedAccount()).uid);

@@ -5,11 +5,19 @@ import {CLONE_VOICE_ID} from '@sotto/domain/voices';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import type {UserContext} from '../platform/context';
-import {getReference, runUserTransaction} from '../platform/documents';
+import {
+  getReference,
+  readQuery,
+  runUserTransaction,
+} from '../platform/documents';
 import {deleteSession} from '../sessions/deleteSession';
 import {getCloneStatePath, readCloneState} from './cloneState';
-import {closeSubmissions} from './closeSubmission';
-import {setSubmissionDeadline, SUBMISSION_COLLECTION} from './submission';
+import {closeSubmission} from './closeSubmission';
+import {
+  setSubmissionDeadline,
+  SUBMISSION_COLLECTION,
+  submissionSchema,
+} from './submission';
 
 const SESSION_PAGE_SIZE = 20;
 
@@ -47,9 +55,12 @@ export async function deleteVoiceClone(
     transaction.delete(getReference(getCloneStatePath(uid)));
     transaction.delete(getReference(getPrivatePath(uid, 'voiceProfile')));
   });
-  await closeSubmissions(
-    context,
+  const submissions = await readQuery(
     getFirestore().collection(getUserPath(uid, SUBMISSION_COLLECTION)),
+    submissionSchema,
+  );
+  await Promise.all(
+    submissions.map(submission => closeSubmission(context, submission)),
   );
   return {};
 }

@@ -1,6 +1,6 @@
 import {deleteAccountContract} from '@sotto/domain/account';
 import {MINUTE_MS} from '@sotto/domain/time';
-import {beforeAll, describe, expect, test, vi} from 'vitest';
+import {describe, expect, test, vi} from 'vitest';
 
 import {seedAccount} from '../../../dev/seed/seedAccount';
 import {
@@ -9,15 +9,12 @@ import {
   READY_RESULT,
   TEST_RECORDINGS,
 } from '../../../dev/testing/server/createTestClone';
-import {
-  createTestServer,
-  type TestServer,
-} from '../../../dev/testing/server/createTestServer';
+import {createTestServer} from '../../../dev/testing/server/createTestServer';
 import {FAKE_RENDER_RESULT} from '../../../dev/testing/server/sessionTestSupport';
 import {eraseAccount} from '../account/eraseAccount';
+import {JOB_TIMEOUT_MS} from '../platform/jobDeadline';
 import type {EnrollmentResult} from '../speech/SpeechSynthesizer';
 import {closeDeadSubmissions} from './closeSubmission';
-import {SUBMISSION_TIMEOUT_MS} from './submission';
 
 const CLIPPED_RESULT: EnrollmentResult = {
   status: 'failed',
@@ -33,11 +30,7 @@ const INTERRUPTED_DATA = {
   },
 };
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await createTestServer();
-});
+const server = await createTestServer();
 
 async function createClone() {
   return createTestClone(server, (await seedAccount()).uid);
@@ -118,7 +111,7 @@ test('the schedule fails a job that passed its deadline', async () => {
   const clone = await createClone();
   await clone.submit();
 
-  await server.advanceClock(SUBMISSION_TIMEOUT_MS + MINUTE_MS);
+  await server.advanceClock(JOB_TIMEOUT_MS + MINUTE_MS);
   await server.runSchedules();
 
   expect(await clone.readData()).toMatchObject(INTERRUPTED_DATA);

@@ -1,11 +1,11 @@
 import {CLONE_PREVIEW} from '@sotto/content/clonePreview';
 import {getPrivatePath} from '@sotto/domain/paths';
 import {getFirestore} from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
 
 import type {ServerContext} from '../platform/context';
 import {getReference, readDocument} from '../platform/documents';
+import {logError} from '../platform/logError';
 import {
   failSubmission,
   getCloneStatePath,
@@ -121,7 +121,7 @@ export async function runEnrollmentJob(
       });
     }
   } catch (error) {
-    logger.error(
+    logError(
       `The job at path=${getEnrollmentJobPath(submission)} failed`,
       error,
     );

@@ -1,17 +1,13 @@
 import {getUserPath} from '@sotto/domain/paths';
 import type {EpochMs} from '@sotto/domain/schemas';
-import {MINUTE_MS, SECOND_MS} from '@sotto/domain/time';
 import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 
 import {getReference} from '../platform/documents';
-import {SPEECH_TIMEOUT_SEC} from '../platform/runtimeOptions';
+import {getJobDeadline} from '../platform/jobDeadline';
 
 export const SUBMISSION_COLLECTION = 'cloneSubmissions';
 export const ENROLLMENT_JOB_COLLECTION = 'enrollmentJobs';
-
-/** Longer than a function can run, so a submission past its deadline has no process left. */
-export const SUBMISSION_TIMEOUT_MS = SPEECH_TIMEOUT_SEC * SECOND_MS + MINUTE_MS;
 
 export const submissionSchema = z.object({
   uid: z.string(),
@@ -38,6 +34,6 @@ export function setSubmissionDeadline(
   transaction.set(getReference(getSubmissionPath({uid, submissionId})), {
     uid,
     submissionId,
-    deadline: new Date(nowMs + SUBMISSION_TIMEOUT_MS),
+    deadline: getJobDeadline(nowMs),
   });
 }

@@ -1,6 +1,6 @@
 import {DAY_MS} from '@sotto/domain/time';
 import {MAX_RECORDING_BYTE_COUNT} from '@sotto/domain/voiceClone';
-import {beforeAll, expect, test} from 'vitest';
+import {expect, test} from 'vitest';
 
 import {type AccountOptions, seedAccount} from '../../../dev/seed/seedAccount';
 import {
@@ -8,17 +8,10 @@ import {
   NO_CLONE_DATA,
   TEST_RECORDINGS,
 } from '../../../dev/testing/server/createTestClone';
-import {
-  createTestServer,
-  type TestServer,
-} from '../../../dev/testing/server/createTestServer';
+import {createTestServer} from '../../../dev/testing/server/createTestServer';
 import {firestoreFileStore} from '../files/firestoreFileStore';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await createTestServer();
-});
+const server = await createTestServer();
 
 async function createClone(options?: AccountOptions) {
   return createTestClone(server, (await seedAccount(options)).uid);

@@ -1,16 +1,14 @@
 import {AppError} from '@sotto/domain/errors';
-import {getPrivatePath} from '@sotto/domain/paths';
 import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
-import {DAY_MS} from '@sotto/domain/time';
 import {
   MAX_RECORDING_BYTE_COUNT,
   type submitVoiceCloneContract,
 } from '@sotto/domain/voiceClone';
 
 import {requireMembership} from '../billing/requireMembership';
-import {consumeRateLimit} from '../platform/consumeRateLimit';
 import type {UserContext} from '../platform/context';
 import {getReference, runUserTransaction} from '../platform/documents';
+import {consumeUserRateLimit} from '../platform/userRateLimits';
 import {
   getCloneStatePath,
   readCloneState,
@@ -23,8 +21,6 @@ import {
   setSubmissionDeadline,
   type Submission,
 } from './submission';
-
-const SUBMISSION_RATE_LIMIT = {maxCount: 5, windowMs: DAY_MS};
 
 function parseRecording(recordingBase64: string, promptIndex: number): Buffer {
   const recording = Buffer.from(recordingBase64, 'base64');
@@ -53,12 +49,7 @@ function openSubmission(
     ) {
       return false;
     }
-    await consumeRateLimit(
-      transaction,
-      getPrivatePath(uid, 'cloneRateLimit'),
-      [SUBMISSION_RATE_LIMIT],
-      nowMs,
-    );
+    await consumeUserRateLimit(transaction, {uid, nowMs}, 'clone');
     setSubmissionDeadline(transaction, submission, nowMs);
     transaction.set(
       getReference(getCloneStatePath(uid)),

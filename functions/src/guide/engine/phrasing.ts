@@ -1,5 +1,4 @@
-import {createHash} from 'node:crypto';
-
+import {calculateHash} from '../../platform/calculateHash';
 import {capitalizeText} from '../../text/words';
 import type {ReplyDraft} from './Turn';
 
@@ -9,7 +8,7 @@ export type Pool = readonly string[];
 type TemplateValues = Record<string, string | number>;
 
 export function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('hex').slice(0, 8);
+  return calculateHash(text).slice(0, 8);
 }
 
 function getPoolKey(pool: Pool): string {

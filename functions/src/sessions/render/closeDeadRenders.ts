@@ -1,21 +1,14 @@
-import {getFirestore} from 'firebase-admin/firestore';
-
 import type {ServerContext} from '../../platform/context';
-import {readQuery} from '../../platform/documents';
+import {forEachDeadJob} from '../../platform/jobDeadline';
 import {closeRenderJob} from './closeRenderJob';
 import {RENDER_JOB_COLLECTION, renderAttemptSchema} from './renderJob';
 
-/** The next run takes the jobs beyond this. */
-const MAX_JOB_COUNT = 200;
-
 /** Fails and refunds each attempt whose function died or never started. */
-export async function closeDeadRenders(context: ServerContext): Promise<void> {
-  const attempts = await readQuery(
-    getFirestore()
-      .collectionGroup(RENDER_JOB_COLLECTION)
-      .where('deadline', '<', new Date(context.nowMs))
-      .limit(MAX_JOB_COUNT),
+export function closeDeadRenders(context: ServerContext): Promise<void> {
+  return forEachDeadJob(
+    RENDER_JOB_COLLECTION,
     renderAttemptSchema,
+    context.nowMs,
+    attempt => closeRenderJob(context, attempt),
   );
-  await Promise.all(attempts.map(attempt => closeRenderJob(context, attempt)));
 }

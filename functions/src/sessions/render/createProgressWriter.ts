@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger';
+import {logError} from '../../platform/logError';
 
 const MIN_PROGRESS_STEP = 0.05;
 
@@ -21,7 +21,7 @@ export function createProgressWriter(
       }
       writtenProgress = progress;
       pendingWrite = writeProgress(progress)
-        .catch(error => logger.warn(`progress=${progress} was lost`, error))
+        .catch(error => logError(`progress=${progress} was lost`, error))
         .finally(() => {
           pendingWrite = null;
         });

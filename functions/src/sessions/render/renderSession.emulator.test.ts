@@ -6,13 +6,10 @@ import {
 import {deleteSessionContract, getSessionPath} from '@sotto/domain/sessions';
 import {MINUTE_MS} from '@sotto/domain/time';
 import {getFirestore} from 'firebase-admin/firestore';
-import {beforeAll, describe, expect, test, vi} from 'vitest';
+import {describe, expect, test, vi} from 'vitest';
 
 import type {SessionSeed} from '../../../../dev/seed/seedSession';
-import {
-  createTestServer,
-  type TestServer,
-} from '../../../../dev/testing/server/createTestServer';
+import {createTestServer} from '../../../../dev/testing/server/createTestServer';
 import {
   createTestSession,
   FAKE_RENDER_RESULT,
@@ -20,14 +17,11 @@ import {
   seedCloneStatus,
 } from '../../../../dev/testing/server/sessionTestSupport';
 import {getReference} from '../../platform/documents';
+import {JOB_TIMEOUT_MS} from '../../platform/jobDeadline';
 import {masterSpeech} from '../../speech/signal/masterSpeech';
 import {closeDeadRenders} from './closeDeadRenders';
-import {RENDER_TIMEOUT_MS} from './renderJob';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await createTestServer();
-});
+const server = await createTestServer();
 
 const resolveRender = async () => FAKE_RENDER_RESULT;
 const rejectRender = () => Promise.reject(new Error('Synthesis failed'));
@@ -157,7 +151,7 @@ describe('a failed render', () => {
 
     await session.render(rejectRender);
     await session.render(rejectRender);
-    await runCleanupAfter(RENDER_TIMEOUT_MS + MINUTE_MS);
+    await runCleanupAfter(JOB_TIMEOUT_MS + MINUTE_MS);
 
     expect(await session.readBalance()).toBe(30);
   });
@@ -167,7 +161,7 @@ describe('a dead render', () => {
   test('the schedule fails and refunds it after the timeout', async () => {
     const session = await createApprovedSession();
 
-    await server.advanceClock(RENDER_TIMEOUT_MS + MINUTE_MS);
+    await server.advanceClock(JOB_TIMEOUT_MS + MINUTE_MS);
     await server.runSchedules();
 
     expect(await session.readSession()).toMatchObject({status: 'failed'});
@@ -175,10 +169,21 @@ describe('a dead render', () => {
     expect(await session.listJobIds()).toEqual([]);
   });
 
+  test('a malformed job does not block its refund', async () => {
+    const session = await createApprovedSession();
+    await getReference(getUserPath('other', 'renderJobs', 'malformed')).set({
+      deadline: new Date(0),
+    });
+
+    await runCleanupAfter(JOB_TIMEOUT_MS + MINUTE_MS);
+
+    expect(await session.readBalance()).toBe(30);
+  });
+
   test('a render within its timeout is left running', async () => {
     const session = await createApprovedSession();
 
-    await runCleanupAfter(RENDER_TIMEOUT_MS - 2 * MINUTE_MS);
+    await runCleanupAfter(JOB_TIMEOUT_MS - 2 * MINUTE_MS);
 
     expect(await session.readSession()).toMatchObject({status: 'rendering'});
   });
@@ -187,7 +192,7 @@ describe('a dead render', () => {
     const session = await createApprovedSession();
 
     await session.render(async () => {
-      await runCleanupAfter(RENDER_TIMEOUT_MS + MINUTE_MS);
+      await runCleanupAfter(JOB_TIMEOUT_MS + MINUTE_MS);
       return FAKE_RENDER_RESULT;
     });
 
@@ -224,7 +229,7 @@ describe('deletion during a render', () => {
       FAKE_RENDER_RESULT.audio,
     );
 
-    await runCleanupAfter(RENDER_TIMEOUT_MS + MINUTE_MS);
+    await runCleanupAfter(JOB_TIMEOUT_MS + MINUTE_MS);
 
     expect(await listFileIds()).toEqual([]);
   });

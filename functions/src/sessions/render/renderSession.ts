@@ -1,10 +1,11 @@
 import {sessionFormatSchema} from '@sotto/domain/scripts';
 import {getSessionPath} from '@sotto/domain/sessions';
 import {getFirestore} from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 
 import type {ServerContext} from '../../platform/context';
 import {getReference, runUserTransaction} from '../../platform/documents';
+import {getJobDeadline} from '../../platform/jobDeadline';
+import {logError} from '../../platform/logError';
 import type {RenderResult} from '../../speech/SpeechSynthesizer';
 import {
   readSession,
@@ -16,7 +17,6 @@ import {assertVoiceAllowed, readVoiceSelection} from '../sessionVoice';
 import {closeRenderJob} from './closeRenderJob';
 import {createProgressWriter} from './createProgressWriter';
 import {
-  getRenderDeadline,
   getRenderJobPath,
   isRenderingAttempt,
   type RenderAttempt,
@@ -35,7 +35,7 @@ function claimRenderJob(
     }
     transaction.update(reference, {
       isClaimed: true,
-      deadline: getRenderDeadline(nowMs),
+      deadline: getJobDeadline(nowMs),
     });
     return true;
   });
@@ -119,7 +119,7 @@ export async function renderSession(
     const result = await synthesizeAudio(context, attempt);
     await publishAudio(context, attempt, result);
   } catch (error) {
-    logger.error(`The job at path=${getRenderJobPath(attempt)} failed`, error);
+    logError(`The job at path=${getRenderJobPath(attempt)} failed`, error);
   }
   await closeRenderJob(context, attempt);
 }

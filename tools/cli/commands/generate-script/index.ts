@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {getLengthLimits, sessionFormatSchema} from '@sotto/domain/scripts';
-import {intentionSchema} from '@sotto/domain/sessions';
+import {intentionSchema, isLengthAllowed} from '@sotto/domain/sessions';
 import {themeIdSchema} from '@sotto/domain/themes';
 import {Command} from 'commander';
 import {z} from 'zod';
@@ -22,7 +22,7 @@ const rowSchema = sessionFormatSchema
   })
   .superRefine(({modality, lengthMin}, context) => {
     const {min, max} = getLengthLimits(modality);
-    if (lengthMin < min || lengthMin > max) {
+    if (!isLengthAllowed(lengthMin, modality)) {
       context.addIssue({
         code: 'custom',
         path: ['lengthMin'],

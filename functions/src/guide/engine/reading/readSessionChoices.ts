@@ -9,6 +9,8 @@ import {createKeyMatcher} from './patterns';
 
 const LENGTH_STEP_MIN = 5;
 const MINUTES_PER_HOUR = 60;
+/** Above any session's length. The stored state can hold only a safe integer. */
+const MAX_STATED_LENGTH_MIN = 24 * MINUTES_PER_HOUR;
 
 const NUMBERS: Partial<Record<string, number>> = REQUEST_LEXICON.numbers;
 const NUMBER = `(\\d+(?:\\.\\d+)?|${Object.keys(NUMBERS).join('|')})`;
@@ -56,10 +58,10 @@ function findStatedLengthMin(text: string): number | undefined {
     return undefined;
   }
   const [, amount, unit = 'min'] = match;
-  return Math.round(
+  const lengthMin =
     (NUMBERS[amount] ?? Number(amount)) *
-      (unit.startsWith('h') ? MINUTES_PER_HOUR : 1),
-  );
+    (unit.startsWith('h') ? MINUTES_PER_HOUR : 1);
+  return Math.min(MAX_STATED_LENGTH_MIN, Math.round(lengthMin));
 }
 
 /** "5 minutes longer" is a difference, while "shorter, 5 minutes" is a length. */
