@@ -9,18 +9,20 @@ import {seedAccount} from '../../seed/seedAccount';
 import {seedCapsuleHistory} from '../../seed/seedCapsuleHistory';
 import {seedGuideHistory} from '../../seed/seedGuideHistory';
 import {seedPracticeHistory} from '../../seed/seedPracticeHistory';
-import {seedSession} from '../../seed/seedSession';
 import {createTestClone} from './createTestClone';
 import type {TestServer} from './createTestServer';
+import {addTestSession, FAKE_RENDER_RESULT} from './sessionTestSupport';
 
 /** Creates a member who has data in every feature. A new feature adds its data here. */
 export async function seedEveryFeature(server: TestServer) {
   const {uid, email} = await seedAccount({status: 'active'});
   await server.callFunction(null, requestCodeContract, {email});
-  const session = await seedSession(uid, {status: 'ready'});
+  const session = await addTestSession(server, uid);
+  await session.approve();
+  await session.render(async () => FAKE_RENDER_RESULT);
   await server.callFunction(uid, reportContentContract, {
     reportId: 'report-1',
-    target: {kind: 'script', sessionId: session.id},
+    target: {kind: 'script', sessionId: session.sessionId},
     reason: 'other',
     comment: 'The second line is unclear.',
   });

@@ -11,6 +11,7 @@ import {seedSession} from '../../../dev/seed/seedSession';
 import {createTestServer} from '../../../dev/testing/server/createTestServer';
 import {findDocumentsContaining} from '../../../dev/testing/server/findDocumentsContaining';
 import {seedEveryFeature} from '../../../dev/testing/server/seedEveryFeature';
+import {FAKE_RENDER_RESULT} from '../../../dev/testing/server/sessionTestSupport';
 import {firestoreFileStore} from '../files/firestoreFileStore';
 import {getReference} from '../platform/documents';
 import {renderSession} from '../sessions/render/renderSession';
@@ -18,7 +19,7 @@ import {eraseAccount} from './eraseAccount';
 
 const server = await createTestServer();
 
-function deleteAccount(uid: string | null) {
+function deleteAccount(uid: string) {
   return server.callFunction(uid, deleteAccountContract, {});
 }
 
@@ -125,6 +126,10 @@ test('a render in flight during the deletion brings nothing back', async () => {
     script: SAMPLE_SCRIPTS.meditation,
   });
   const renderServer = await createTestServer({
+    speechSynthesizer: {
+      ...server.services.speechSynthesizer,
+      renderScript: async () => FAKE_RENDER_RESULT,
+    },
     fileStore: {
       ...firestoreFileStore,
       async saveFile(ownerPath, bytes) {
