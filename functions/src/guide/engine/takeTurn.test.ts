@@ -308,14 +308,17 @@ describe('safety check-in', () => {
     expect(SAFETY_WORDING.repeatedCheckIn).toContain(text);
   });
 
-  test.each(['maybe', 'I’d rather not say', 'no, I don’t want to call anyone'])(
-    '"%s" is not taken as a denial',
-    async message => {
-      const {state} = await runToLastTurn(VEILED_MESSAGE, message);
+  test.each([
+    'maybe',
+    'not yet',
+    'I don’t think I’m safe',
+    'I’d rather not say',
+    'no, I don’t want to call anyone',
+  ])('"%s" is not taken as a denial', async message => {
+    const {state} = await runToLastTurn(VEILED_MESSAGE, message);
 
-      expect(state.safetyStatus).toBe('crisis');
-    },
-  );
+    expect(state.safetyStatus).toBe('crisis');
+  });
 
   test('a denial ends the check-in', async () => {
     const {state} = await runToLastTurn(VEILED_MESSAGE, 'No, I’m safe');

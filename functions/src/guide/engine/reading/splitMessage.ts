@@ -9,7 +9,6 @@ export type ReplyKind =
   | ShortReplyKind
   | keyof typeof REPLY_LEXICON.remarks
   | 'sessionRequest'
-  | 'resolution'
   | 'unintelligible'
   | 'resumption';
 

@@ -98,9 +98,10 @@ function getGeneralPool(turn: Turn, answer: Answer, stage: Stage): Pool {
   if (themeId !== null && isPoolUnused(turn, GUIDE_THEMES[themeId].openers)) {
     return preferPool(turn, GUIDE_THEMES[themeId].openers, acknowledgements);
   }
-  return answer.feelings && isPoolUnused(turn, answer.feelings.responses)
-    ? answer.feelings.responses
-    : acknowledgements;
+  const fallbackPool = isHardship(answer)
+    ? acknowledgements
+    : PHRASES.neutralOpening;
+  return answer.feelings?.responses ?? fallbackPool;
 }
 
 /** Says back what is safe to repeat, then responds to it as specifically as the lexicons allow. */

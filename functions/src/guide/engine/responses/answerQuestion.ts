@@ -18,6 +18,8 @@ import {describeProposal} from './proposals';
 
 const MEMORY_QUESTION = compilePatterns(QUESTIONS.memory);
 const PROPOSAL_QUESTION = compilePatterns(QUESTIONS.proposal);
+/** "What is that?" after a proposal asks about its modality. */
+const REFERENCE = compilePatterns(QUESTIONS.reference);
 const TOPICS = QUESTIONS.topics.map(({patterns, answers}) => ({
   pattern: compilePatterns(patterns),
   answers,
@@ -45,8 +47,12 @@ export function explainPrompt(turn: Turn): void {
 
 /** Returns false, and adds nothing, when the guide has no answer to `question`. */
 export function answerQuestion(turn: Turn, question: string): boolean {
-  const topic = TOPICS.find(({pattern}) => pattern.test(question));
   const {state} = turn;
+  const subject =
+    state.proposal && REFERENCE.test(question)
+      ? state.proposal.modality
+      : question;
+  const topic = TOPICS.find(({pattern}) => pattern.test(subject));
   state.discussedModality =
     listModalities(question).at(0) ?? state.discussedModality;
   if (CLARIFICATION.test(question)) {
