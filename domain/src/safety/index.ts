@@ -8,8 +8,7 @@ export const safetyCategorySchema = z.enum([
 ]);
 export type SafetyCategory = z.infer<typeof safetyCategorySchema>;
 
-const verdictSchema = z.enum(['allow', 'confirm', 'refuse']);
-export type Verdict = z.infer<typeof verdictSchema>;
+export type Verdict = 'allow' | 'confirm' | 'refuse';
 
 export type SafetyResult =
   | {verdict: 'allow'; safetyCategory: null}
