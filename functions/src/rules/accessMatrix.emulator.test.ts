@@ -32,6 +32,18 @@ const GET: Operation[] = ['get'];
 const READ: Operation[] = ['get', 'list'];
 const WRITE: Operation[] = ['create', 'update', 'delete'];
 
+const FILE_OWNER_PATHS = [
+  'users/owner/sessions/id',
+  'users/owner/conversations/id',
+  'users/owner/cloneSubmissions/id',
+  'libraryItems/published',
+  'voices/id',
+  'music/id',
+  'resetClips/id',
+  'liveEvents/id',
+  'liveSessions/id',
+];
+
 /** What two members may do with each document. A signed-out caller and a deleted account may do nothing. */
 const MATRIX: MatrixRow[] = [
   ['users/owner', ['get', 'create', 'update'], NONE, PROFILE],
@@ -46,35 +58,24 @@ const MATRIX: MatrixRow[] = [
   ['users/owner/reflections/id', READ, NONE],
   ['users/owner/conversations/id', READ, NONE],
   ['users/owner/conversations/id/messages/id', READ, NONE],
-  ['users/owner/conversations/id/files/id/chunks/id', NONE, NONE],
   ['users/owner/capsules/id', READ, NONE],
   ['users/owner/capsuleBodies/delivered', GET, NONE],
   ['users/owner/private/id', NONE, NONE],
   ['users/owner/renderJobs/id', NONE, NONE],
   ['users/owner/enrollmentJobs/id', NONE, NONE],
   ['users/owner/cloneSubmissions/id', NONE, NONE],
-  ['users/owner/cloneSubmissions/id/files/id/chunks/id', NONE, NONE],
   ['users/owner/reports/id', READ, NONE],
-  ['users/owner/sessions/id/files/id', NONE, NONE],
-  ['users/owner/sessions/id/files/id/chunks/id', NONE, NONE],
 
   ['libraryItems/id', READ, READ, {isPublished: true}],
   ['libraryItems/published/scripts/id', GET, GET],
-  ['libraryItems/published/files/id', NONE, NONE],
-  ['libraryItems/published/files/id/chunks/id', NONE, NONE],
   ['voices/id', READ, READ],
-  ['voices/id/files/id/chunks/id', NONE, NONE],
   ['music/id', READ, READ],
-  ['music/id/files/id/chunks/id', NONE, NONE],
   ['resetClips/id', READ, READ],
   ['resetClips/id/scripts/id', GET, GET],
-  ['resetClips/id/files/id/chunks/id', NONE, NONE],
   ['liveEvents/id', READ, READ],
   ['liveEvents/id/scripts/id', GET, GET],
-  ['liveEvents/id/files/id/chunks/id', NONE, NONE],
   ['liveSessions/id', NONE, NONE],
   ['liveSessions/id/scripts/id', GET, GET],
-  ['liveSessions/id/files/id/chunks/id', NONE, NONE],
   ['listenerCounts/id', READ, READ],
   ['livePresence/owner', WRITE, NONE, PRESENCE],
 
@@ -84,6 +85,11 @@ const MATRIX: MatrixRow[] = [
   ['rateLimits/id', NONE, NONE],
   ['receipts/id', NONE, NONE],
   ['signInCodes/id', NONE, NONE],
+
+  ...FILE_OWNER_PATHS.flatMap((ownerPath): MatrixRow[] => [
+    [`${ownerPath}/files/id`, NONE, NONE],
+    [`${ownerPath}/files/id/chunks/id`, NONE, NONE],
+  ]),
 ];
 
 const clients = await createRulesEnvironment();
