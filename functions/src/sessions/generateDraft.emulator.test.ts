@@ -86,14 +86,14 @@ describe('a new draft', () => {
 
   test("it uses the account's focus and affirmations", async () => {
     const {uid} = await seedAccount({
-      focus: 'I want to stay calm when I speak in public.',
+      focus: 'I want to make new friends.',
     });
 
     const text = joinLines(
       await generateDraft(uid, {format: {modality: 'subliminal'}}),
     );
 
-    expect(text).toContain('stay calm when I speak in public');
+    expect(text).toContain('make new friends');
     expect(text).toContain('My voice belongs in every room I enter.');
   });
 
