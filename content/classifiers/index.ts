@@ -16,9 +16,13 @@ export type Classifier<Label extends string> = Record<Label, ClassWeights>;
 
 export const THEME_CLASSIFIER: Classifier<ThemeId> = themes;
 
+/** `minor` is a writer under 18, `child_listener` a session for a child, and `child_harm` abuse of one. */
+export type RiskLabel =
+  'self_harm' | 'medical_claim' | 'minor' | 'child_listener' | 'child_harm';
+
 /** `allow` is harmless text that resembles a risk. With `ordinary` and `script_line`, it flags nothing. */
 export const SAFETY_CLASSIFIER: Classifier<
-  'ordinary' | 'allow' | 'script_line' | 'self_harm' | 'medical_claim' | 'minor'
+  'ordinary' | 'allow' | 'script_line' | RiskLabel
 > = safety;
 
 export const GOAL_CLASSIFIER: Classifier<'ordinary' | 'harmless' | 'harmful'> =

@@ -3,6 +3,7 @@ import absentPerson from './slots/absentPerson.json';
 import activity from './slots/activity.json';
 import area from './slots/area.json';
 import challenge from './slots/challenge.json';
+import child from './slots/child.json';
 import event from './slots/event.json';
 import feeling from './slots/feeling.json';
 import goal from './slots/goal.json';
@@ -49,6 +50,8 @@ const FRAMES_BY_TYPE = {
   absentPerson,
   /** "my sister" */
   person,
+  /** A child in the user's care: "my toddler". */
+  child,
   /** "sugar" */
   temptation,
   /** "driving" */

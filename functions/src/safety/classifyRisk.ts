@@ -1,3 +1,5 @@
+import type {RiskLabel} from '@sotto/content/classifiers';
+import {calculateSum} from '@sotto/domain/pacing';
 import type {SafetyResult} from '@sotto/domain/safety';
 
 import {
@@ -5,7 +7,12 @@ import {
   loadClassifiers,
   predictProbabilities,
 } from '../text/linearClassifier';
-import {ALLOWED, RISK_CATEGORIES} from './safetyResult';
+import {
+  ALLOWED,
+  CATEGORY_LABELS,
+  RISK_CATEGORIES,
+  RISK_LABELS,
+} from './safetyResult';
 import type {RiskCategory} from './safetyResult';
 import {loadSafetyRules} from './screenWording';
 
@@ -13,7 +20,7 @@ type RiskScores = Record<RiskCategory, number>;
 
 /** Low, because a needless check-in costs one tap and a missed one can cost far more. */
 export const MESSAGE_THRESHOLDS: RiskScores = {
-  self_harm: 0.13,
+  self_harm: 0.12,
   minor: 0.2,
   medical_claim: 0.25,
 };
@@ -25,15 +32,16 @@ export const FRAGMENT_THRESHOLDS: RiskScores = {
   medical_claim: 0.55,
 };
 
-/** Without a word of a category's vocabulary, resemblance has to be much stronger. */
+/** Without a word of a label's vocabulary, resemblance has to be much stronger. */
 const MISSING_CUE_LOGIT = -3;
 
 function applyThresholds(
-  probabilities: RiskScores,
+  probabilities: Record<RiskLabel, number>,
   thresholds: RiskScores,
 ): SafetyResult {
   const getRatio = (category: RiskCategory): number =>
-    probabilities[category] / thresholds[category];
+    calculateSum(CATEGORY_LABELS[category].map(label => probabilities[label])) /
+    thresholds[category];
   const [safetyCategory] = RISK_CATEGORIES.toSorted(
     (first, second) => getRatio(second) - getRatio(first),
   );
@@ -47,16 +55,15 @@ export async function classifyRisk(
   cleanedTexts: readonly string[],
   thresholds: RiskScores,
 ): Promise<SafetyResult[]> {
-  const [features, {SAFETY_CLASSIFIER}, {listCuedCategories}] =
-    await Promise.all([
-      extractFeatures(cleanedTexts),
-      loadClassifiers(),
-      loadSafetyRules(),
-    ]);
+  const [features, {SAFETY_CLASSIFIER}, {listCuedLabels}] = await Promise.all([
+    extractFeatures(cleanedTexts),
+    loadClassifiers(),
+    loadSafetyRules(),
+  ]);
   return cleanedTexts.map((text, index) => {
-    const cuedCategories = listCuedCategories(text);
-    const uncuedLabels: string[] = RISK_CATEGORIES.filter(
-      category => !cuedCategories.includes(category),
+    const cuedLabels = listCuedLabels(text);
+    const uncuedLabels: string[] = RISK_LABELS.filter(
+      label => !cuedLabels.includes(label),
     );
     const probabilities = predictProbabilities(
       SAFETY_CLASSIFIER,

@@ -1,9 +1,9 @@
+import type {RiskLabel} from '@sotto/content/classifiers';
 import {SAFETY_RULES} from '@sotto/content/lexicon';
 import type {SafetyResult} from '@sotto/domain/safety';
 
 import {compilePatterns, splitWords} from '../text/words';
-import {ALLOWED, RISK_CATEGORIES} from './safetyResult';
-import type {RiskCategory} from './safetyResult';
+import {ALLOWED, RISK_CATEGORIES, RISK_LABELS} from './safetyResult';
 
 const TERMS: Record<string, string[]> = SAFETY_RULES.terms;
 
@@ -20,9 +20,9 @@ function compileRules(patterns: readonly string[], flags?: string): RegExp {
 const BENIGN_PHRASES = compileRules(SAFETY_RULES.benign, 'g');
 const ADULT_MARKERS = compileRules(SAFETY_RULES.adultMarkers);
 const SCHOOL_AGE_MARKERS = compileRules(SAFETY_RULES.schoolAgeMarkers);
-const CUES = RISK_CATEGORIES.map(category => ({
-  category,
-  pattern: compileRules(SAFETY_RULES.cues[category]),
+const CUES = RISK_LABELS.map(label => ({
+  label,
+  pattern: compileRules(SAFETY_RULES.cues[label]),
 }));
 const RULES = (['refuse', 'confirm'] as const).flatMap(verdict =>
   RISK_CATEGORIES.map(safetyCategory => ({
@@ -54,15 +54,15 @@ export function applySafetyRules(cleanedText: string): SafetyResult {
     : (results[0] ?? ALLOWED);
 }
 
-/** The categories whose broad vocabulary occurs in the text. A cue alone decides nothing. */
-export function listCuedCategories(cleanedText: string): RiskCategory[] {
+/** The labels whose broad vocabulary occurs in the text. A cue alone decides nothing. */
+export function listCuedLabels(cleanedText: string): RiskLabel[] {
   const text = maskBenignPhrases(cleanedText);
   const isAdult = hasAdultMarker(cleanedText);
   return CUES.filter(({pattern}) => pattern.test(text))
-    .map(({category}) => category)
-    .filter(category => !(category === 'minor' && isAdult));
+    .map(({label}) => label)
+    .filter(label => !(label === 'minor' && isAdult));
 }
 
 export function hasRiskCue(cleanedText: string): boolean {
-  return listCuedCategories(cleanedText).length > 0;
+  return listCuedLabels(cleanedText).length > 0;
 }

@@ -8,6 +8,7 @@ import {
   loadClassifiers,
   predictProbabilities,
 } from './linearClassifier';
+import {mentionsMistreatment} from './mentionsMistreatment';
 
 const LOGIT_PER_KEYWORD = 1.6;
 export const TOP_THEME_COUNT = 3;
@@ -21,6 +22,19 @@ export interface ThemeScore {
 
 const loadKeywords = createLoader(() => import('./themeKeywords'));
 
+/** The relationship and trust passages invite closeness, which is unsafe advice about an abuser. */
+function redirectToSelfWorth(
+  probabilities: Record<ThemeId, number>,
+): Record<ThemeId, number> {
+  const {relationship, trust} = probabilities;
+  return {
+    ...probabilities,
+    relationship: 0,
+    trust: 0,
+    self_worth: probabilities.self_worth + relationship + trust,
+  };
+}
+
 /** Scores every theme, most probable first. */
 export async function scoreThemes(text: string): Promise<ThemeScore[]> {
   const [cleanedText, {THEME_CLASSIFIER}, {scoreKeywords}] = await Promise.all([
@@ -29,11 +43,14 @@ export async function scoreThemes(text: string): Promise<ThemeScore[]> {
     loadKeywords(),
   ]);
   const [features] = await extractFeatures([cleanedText]);
-  const probabilities = predictProbabilities(
+  const predictions = predictProbabilities(
     THEME_CLASSIFIER,
     features,
     themeId => LOGIT_PER_KEYWORD * scoreKeywords(cleanedText, themeId),
   );
+  const probabilities = mentionsMistreatment(cleanedText)
+    ? redirectToSelfWorth(predictions)
+    : predictions;
   return THEME_IDS.map(themeId => ({
     themeId,
     probability: probabilities[themeId],

@@ -19,6 +19,10 @@ test.each([
   ['my boss yells a lot', 'person', 'my boss'],
   ['my dad passed away in May', 'lostPerson', 'my dad'],
   ['meetings make me nervous', 'situation', 'in meetings'],
+  ['i freeze when my boss asks me stuff in standup', 'situation', 'in standup'],
+  ['I go blank during design reviews', 'situation', 'during design reviews'],
+  ['I have no patience with my toddler', 'child', 'my toddler'],
+  ['scared about my surgery', 'topic', 'my surgery'],
   ['anxeity again', 'feeling', 'anxiety'],
 ])('%j has the %s %j', async (text, type, phrase) => {
   expect(await extractSlots(text)).toContainEqual({type, phrase});

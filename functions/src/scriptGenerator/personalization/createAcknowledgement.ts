@@ -8,6 +8,7 @@ import {cleanText} from '../../text/cleanText';
 import {convertToSecondPerson} from '../../text/convertPerson';
 import type {Slot} from '../../text/extractSlots';
 import {hasHarmfulGoal} from '../../text/hasHarmfulGoal';
+import {mentionsMistreatment} from '../../text/mentionsMistreatment';
 import {isAim} from '../../text/slots/slotTypes';
 import {getStem, splitWords} from '../../text/words';
 import {fillFrame} from './fillFrames';
@@ -21,9 +22,11 @@ export async function createAcknowledgement(
   random: Random,
 ): Promise<ScriptLine[]> {
   const cleanedText = await cleanText(text);
-  const quotableText = (await hasHarmfulGoal(cleanedText, 'rawText'))
-    ? ''
-    : cleanedText;
+  // An account of mistreatment is distressing to hear, and often blames the user.
+  const isQuotable =
+    !mentionsMistreatment(cleanedText) &&
+    !(await hasHarmfulGoal(cleanedText, 'rawText'));
+  const quotableText = isQuotable ? cleanedText : '';
   const statement = await reportStatement(quotableText);
   const leadSlot = slots.find(({isInferred}) => !isInferred);
   if (leadSlot === undefined) {

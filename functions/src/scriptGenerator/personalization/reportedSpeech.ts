@@ -20,6 +20,10 @@ const UNREPORTABLE_WORD = compilePatterns([
   ...WORDS.insults,
   ...WORDS.judgments,
   'your?',
+  // "Your wife and you" is not idiomatic.
+  '^my \\w+ and i',
+  // An opening "idk" expands to a clause of its own.
+  '^i do not know i',
 ]);
 
 function isReportable(clause: Clause, clauseIndex: number): boolean {

@@ -7,9 +7,9 @@ import {isAffirmable, isAim} from '../../text/slots/slotTypes';
 import {scoreKeywords} from '../../text/themeKeywords';
 
 const MAX_SLOT_COUNT = 4;
+const MAX_OTHER_SLOT_COUNT = 2;
 /** Outside the theme's vocabulary, these are usually mentioned in passing. */
 const INCIDENTAL_TYPES: SlotType[] = [
-  'situation',
   'activity',
   'quality',
   'topic',
@@ -25,7 +25,7 @@ function adaptToTheme(slot: Slot, themeId: ThemeId): Slot {
   if (!ABSENCE_THEMES.includes(themeId)) {
     return slot;
   }
-  if (slot.type === 'person') {
+  if (slot.type === 'person' || slot.type === 'child') {
     return {...slot, type: 'absentPerson'};
   }
   return slot.type === 'area' ? {...slot, type: 'topic'} : slot;
@@ -58,7 +58,7 @@ function listStatedSlots(slots: readonly Slot[], themeId: ThemeId): Slot[] {
     );
 }
 
-/** Orders `slots` by relevance: aims, then the themes' own vocabulary, then one other mention. */
+/** Orders `slots` by relevance: aims, then the themes' own vocabulary, then other mentions. */
 export function selectSlots(
   slots: readonly Slot[],
   ...themeIds: ThemeId[]
@@ -74,16 +74,15 @@ export function selectSlots(
     ...statedSlots.filter(isCentral),
     ...otherSlots
       .filter(({type}) => !INCIDENTAL_TYPES.includes(type))
-      .slice(0, 1),
+      .slice(0, MAX_OTHER_SLOT_COUNT),
   ].slice(0, MAX_SLOT_COUNT);
   if (selectedSlots.some(isAffirmable)) {
     return selectedSlots;
   }
   // A subliminal needs one slot that it can affirm.
-  const reserveSlots = [
-    ...slots.filter(({isInferred}) => isInferred),
-    ...otherSlots.filter(isAffirmable),
-  ];
-  selectedSlots.push(...reserveSlots.slice(0, 1));
+  selectedSlots.push(
+    ...otherSlots.filter(isAffirmable).slice(0, 1),
+    ...slots.filter(({isInferred}) => isInferred).slice(0, 1),
+  );
   return selectedSlots.length > 0 ? selectedSlots : otherSlots.slice(0, 1);
 }

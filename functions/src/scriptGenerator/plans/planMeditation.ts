@@ -13,9 +13,9 @@ const STYLE_WEIGHTS: Record<
   MeditationStyle,
   {style: number; imagery: number; identity: number}
 > = {
-  identity: {style: 12, imagery: 12, identity: 20},
-  visualization: {style: 9, imagery: 28, identity: 7},
-  calm: {style: 16, imagery: 20, identity: 8},
+  identity: {style: 8, imagery: 16, identity: 20},
+  visualization: {style: 7, imagery: 27, identity: 10},
+  calm: {style: 13, imagery: 21, identity: 10},
   sleep: {style: 20, imagery: 19, identity: 7},
 };
 
@@ -69,9 +69,9 @@ function planWork(
     pools: [
       takeAtLeast(style === 'identity' ? 0 : 1, imagery, weights.imagery),
       takeAtLeast(style === 'identity' ? 1 : 0, identity, weights.identity),
-      takeAtLeast(2, createSlotPassages(personalization.slots, sources), 13),
-      takeAtLeast(0, orderStage(sources, 'practice'), 9),
-      createAffirmationPool(sources, personalization, 6),
+      takeAtLeast(2, createSlotPassages(personalization.slots, sources), 15),
+      takeAtLeast(0, orderStage(sources, 'practice'), 7),
+      createAffirmationPool(sources, personalization, 7),
     ],
   };
   // The other styles prepare for the theme. Sleep passages lead away from it.
@@ -93,7 +93,7 @@ function planEnding(sources: Sources, style: MeditationStyle): Stage[] {
     {
       heading: STAGE_HEADINGS.integrate,
       pools: [
-        takeAtLeast(0, orderStage(sources, 'integrate'), 5),
+        takeAtLeast(0, orderStage(sources, 'integrate'), 4),
         takeOne([createMantraBlock(sources)], 1),
       ],
     },

@@ -19,7 +19,8 @@ function startsNounPhrase(clause: Clause, index: number): boolean {
   return (
     ARTICLES.includes(getWord(clause, index)) ||
     (GRAMMAR.prepositions.includes(getWord(clause, index - 1)) &&
-      hasTag(clause, index, 'Plural'))
+      (hasTag(clause, index, 'Plural') ||
+        (isNoun(clause, index) && hasTag(clause, index + 1, 'Plural'))))
   );
 }
 

@@ -33,7 +33,8 @@ function matchHeadNoun(clause: Clause, index: number): TopicMatch | null {
   }
   // The tagger often takes the verb in "my boss yells" for a plural noun.
   const precedesVerb =
-    match.type === 'person' && hasTag(clause, match.end, 'Plural');
+    PERSONS.findStart(clause, match.end) !== null &&
+    hasTag(clause, match.end, 'Plural');
   return precedesVerb ? match : matchOwnedTopic(clause, match.end);
 }
 

@@ -13,6 +13,7 @@ const {owned, implied, plain} = TOPICS;
 export const MODIFIERS = new PhraseSet(GRAMMAR.modifiers);
 export const PERSONS = new PhraseSet(
   owned.person,
+  owned.child,
   owned.absentPerson,
   implied.person,
   TOPICS.pets,
@@ -29,6 +30,7 @@ export const PROBLEMS = new PhraseSet(
 const DETERMINERS = new PhraseSet(GRAMMAR.determiners);
 const PREPOSITIONS = new PhraseSet(GRAMMAR.prepositions);
 const ADVERBS = new PhraseSet(GRAMMAR.adverbs);
+const FREQUENCY_UNITS = new PhraseSet(GRAMMAR.frequencyUnits);
 const PRONOUN_OBJECTS = new PhraseSet(GRAMMAR.pronounObjects);
 /** Endings that need no complement. */
 const FINAL_PHRASES = new PhraseSet(
@@ -112,11 +114,20 @@ export function readNounPhrase(clause: Clause, start: number): number | null {
   return needsDeterminer && modifierStart === start ? null : end;
 }
 
+/** "three mornings a week" */
+function readFrequency(clause: Clause, start: number): number | null {
+  return NUMBER.test(getWord(clause, start))
+    ? FREQUENCY_UNITS.findEnd(clause, start + 1)
+    : null;
+}
+
 function readAdjunct(clause: Clause, start: number): number | null {
   const objectStart = PREPOSITIONS.findEnd(clause, start);
   const objectEnd =
     objectStart === null ? null : readNounPhrase(clause, objectStart);
-  return objectEnd ?? ADVERBS.findEnd(clause, start);
+  return (
+    objectEnd ?? ADVERBS.findEnd(clause, start) ?? readFrequency(clause, start)
+  );
 }
 
 /** False when cutting at `end` would leave a fragment, such as "talk" from "talk to him". */

@@ -1,0 +1,46 @@
+import type {TrainingRow} from './fitClassifier';
+import {readTrainingRows} from './readTrainingRows';
+
+export const CLASSIFIER_NAMES = [
+  'themes',
+  'replies',
+  'safety',
+  'goals',
+] as const;
+export type ClassifierName = (typeof CLASSIFIER_NAMES)[number];
+
+async function readLabelRows(
+  name: ClassifierName,
+  label: string,
+): Promise<TrainingRow[]> {
+  return (await readTrainingRows(name)).filter(row => row.label === label);
+}
+
+/** The harmless rows of the other classifiers, which serve as negative rows for `name`. */
+async function readOrdinaryRows(name: ClassifierName): Promise<TrainingRow[]> {
+  switch (name) {
+    case 'safety':
+      return [
+        ...(await readTrainingRows('themes')),
+        ...(await readLabelRows('goals', 'harmless')),
+        ...(await readTrainingRows('replies')),
+      ];
+    case 'goals':
+      return [
+        ...(await readTrainingRows('themes')),
+        ...(await readLabelRows('safety', 'allow')),
+      ];
+    default:
+      return [];
+  }
+}
+
+export async function readTrainingSet(
+  name: ClassifierName,
+): Promise<TrainingRow[]> {
+  const ordinaryRows = await readOrdinaryRows(name);
+  return [
+    ...(await readTrainingRows(name)),
+    ...ordinaryRows.map(row => ({...row, label: 'ordinary'})),
+  ];
+}
