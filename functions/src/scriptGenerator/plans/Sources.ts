@@ -14,7 +14,7 @@ import type {Block} from './plan';
 /** Lets passages heard at about the same time change places, so that no order recurs. */
 const RECENCY_JITTER = 0.3;
 /** In a blend, the main theme supplies this many items for each one of the second theme. */
-const MAIN_THEME_RATIO = 2;
+const MAIN_THEME_RATIO = 3;
 
 /** Each word shared with the intention moves a theme passage forward, up to a limit. */
 const RELEVANCE = {rankPerStem: 0.08, maxStemCount: 2};

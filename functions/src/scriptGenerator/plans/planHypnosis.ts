@@ -24,9 +24,9 @@ function listSuggestionPools(
     takeAtLeast(
       1,
       sources.orderThemePassages(theme => theme.suggestions),
-      15,
+      16,
     ),
-    takeAtLeast(0, sources.orderPassages(HYPNOSIS_STAGES.suggestion), 2),
+    takeAtLeast(0, sources.orderPassages(HYPNOSIS_STAGES.suggestion), 1),
     createAffirmationPool(sources, personalization, 2),
   ];
 }
@@ -55,8 +55,8 @@ export function planHypnosis(
     {heading: induction, pools: [takeOne(orderStage('induction'), 12)]},
     {heading: induction, pools: [takeAtLeast(0, orderStage('relaxation'), 13)]},
     {heading: deepening, pools: [takeOne(orderStage('countdown'), 8)]},
-    {heading: deepening, pools: [takeAtLeast(0, orderStage('deepening'), 5)]},
-    {heading: deepening, pools: [takeAtLeast(0, restfulPlaces, 7)]},
+    {heading: deepening, pools: [takeAtLeast(0, orderStage('deepening'), 3)]},
+    {heading: deepening, pools: [takeAtLeast(0, restfulPlaces, 9)]},
     {
       heading: suggestion,
       pools: listSuggestionPools(sources, personalization, ending),
