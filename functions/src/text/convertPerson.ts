@@ -26,7 +26,7 @@ const SECOND_PERSON_FORMS: Record<string, string> = {
 const FIRST_PERSON = compilePatterns(Object.keys(SECOND_PERSON_FORMS), 'gi');
 const SENTENCE_START = /(?:^|[.?!]\s+)$/;
 const OBJECT_YOU =
-  /\b(to|for|with|without|of|about|at|from|miss|helps?|makes?|lets?|needs?) you\b/g;
+  /\b(to|for|with|without|of|about|at|from|around|beside|behind|beneath|above|near|inside|under|through|toward|miss|helps?|makes?|lets?|needs?) you\b/g;
 
 /** "I trust my voice" becomes "You trust your voice". A lower-case fragment stays lower-case. */
 export function convertToSecondPerson(text: string): string {

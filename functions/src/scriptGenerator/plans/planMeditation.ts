@@ -15,7 +15,7 @@ const STYLE_WEIGHTS: Record<
 > = {
   identity: {style: 8, imagery: 16, identity: 20},
   visualization: {style: 7, imagery: 27, identity: 10},
-  calm: {style: 13, imagery: 21, identity: 10},
+  calm: {style: 11, imagery: 22, identity: 11},
   sleep: {style: 20, imagery: 19, identity: 7},
 };
 
@@ -40,11 +40,11 @@ function planOpening(
     },
     {
       heading: STAGE_HEADINGS.breath,
-      pools: [takeAtLeast(1, orderStage(sources, 'breath'), 6)],
+      pools: [takeAtLeast(1, orderStage(sources, 'breath'), 5)],
     },
     {
       heading: STAGE_HEADINGS.body,
-      pools: [takeAtLeast(1, orderStage(sources, 'body'), 6)],
+      pools: [takeAtLeast(1, orderStage(sources, 'body'), 5)],
     },
   ];
 }
@@ -69,9 +69,9 @@ function planWork(
     pools: [
       takeAtLeast(style === 'identity' ? 0 : 1, imagery, weights.imagery),
       takeAtLeast(style === 'identity' ? 1 : 0, identity, weights.identity),
-      takeAtLeast(2, createSlotPassages(personalization.slots, sources), 15),
+      takeAtLeast(2, createSlotPassages(personalization.slots, sources), 14),
       takeAtLeast(0, orderStage(sources, 'practice'), 7),
-      createAffirmationPool(sources, personalization, 7),
+      createAffirmationPool(sources, personalization, 10),
     ],
   };
   // The other styles prepare for the theme. Sleep passages lead away from it.

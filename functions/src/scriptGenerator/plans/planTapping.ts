@@ -108,7 +108,7 @@ function planRounds(
         extractRounds(themeSequences, type),
         10,
       ),
-      takeAtLeast(0, listGeneralRounds(sources, type), 5.5),
+      takeAtLeast(0, listGeneralRounds(sources, type), 6),
       takeAtLeast(
         0,
         breaths.filter((_, index) => index % ROUND_TYPES.length === typeIndex),
@@ -117,7 +117,7 @@ function planRounds(
     ];
     if (type === 'choice') {
       pools.push(
-        takeAtLeast(0, createAffirmationRounds(sources, personalization), 14),
+        takeAtLeast(0, createAffirmationRounds(sources, personalization), 13),
       );
     }
     return {heading: STAGE_HEADINGS[type], pools};
