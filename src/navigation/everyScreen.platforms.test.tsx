@@ -1,6 +1,6 @@
 import type {EntitlementStatus} from '@sotto/domain/entitlement';
 import {act, screen} from '@testing-library/react-native';
-import type {ComponentType} from 'react';
+import type {FunctionComponent} from 'react';
 
 import {renderInAccount} from '../../dev/testing/app/renderInAccount';
 import {renderRoute} from '../../dev/testing/app/renderRoute';
@@ -84,7 +84,7 @@ test('every route has a case in this file', () => {
 });
 
 test.each(SIGNED_OUT_ROUTES)('%s mounts', async name => {
-  await renderRoute(name, SIGNED_OUT_SCREENS[name] as ComponentType<object>, {
+  await renderRoute(name, SIGNED_OUT_SCREENS[name] as FunctionComponent, {
     params: {email: 'user@sotto.example'},
   });
 

@@ -85,7 +85,9 @@ export function createNativePush(): Push {
       if (Platform.OS === 'android') {
         notifee
           .getInitialNotification()
-          .then(initial => reportTap(initial?.notification));
+          .then(initial => reportTap(initial?.notification))
+          // After a failure the app opens on Home.
+          .catch(() => {});
       }
       return taps.onTap(listener);
     },

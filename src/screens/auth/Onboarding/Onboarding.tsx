@@ -5,6 +5,7 @@ import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useStoredState} from '../../../hooks/useStoredState';
 import {ROUTES} from '../../../navigation/routes';
+import {ignoreFailure} from '../../../services/errors/ignoreFailure';
 import {getAccountKey} from '../../../services/storage/accountPaths';
 import {useAppSelector} from '../../../store/typedHooks';
 import {BirthDateStep} from './BirthDateStep';
@@ -27,7 +28,7 @@ export function Onboarding(): ReactElement | null {
   useEffect(() => {
     if (hasProfile) {
       // Only the stored copy goes, so the text stays on screen during the transition.
-      storage.removeItem(draftKey);
+      storage.removeItem(draftKey).catch(ignoreFailure);
       navigation.reset({
         index: 1,
         routes: [{name: ROUTES.TABS}, {name: ROUTES.PAYWALL}],

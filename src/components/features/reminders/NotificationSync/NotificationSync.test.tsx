@@ -1,5 +1,5 @@
 import {createCapsuleNotification} from '@sotto/content/notifications';
-import {act, screen} from '@testing-library/react-native';
+import {act} from '@testing-library/react-native';
 
 import {
   createTestServices,
