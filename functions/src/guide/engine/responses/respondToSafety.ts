@@ -49,7 +49,11 @@ function respondToRisk(turn: Turn): boolean {
   if (!isSelfHarm || isReassurance || riskLevel === 'faint') {
     return false;
   }
-  if (['asked', 'concerned', 'crisis'].includes(turn.state.safetyStatus)) {
+  const {safetyStatus} = turn.state;
+  const isConfirmed =
+    ['concerned', 'crisis'].includes(safetyStatus) ||
+    (safetyStatus === 'asked' && riskLevel === 'likely');
+  if (isConfirmed) {
     return giveCrisisHelp(turn, 'crisis', SAFETY_WORDING.crisis);
   }
   if (answer !== null) {
