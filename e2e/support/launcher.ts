@@ -8,7 +8,3 @@ export const LAUNCHER_URL = `http://${LOOPBACK_HOST}:${BROWSER_TEST_PORTS.previe
 export function setClock(nowMs: number) {
   return callDevAction(LAUNCHER_URL, 'setClock', {nowMs});
 }
-
-export function runSchedules() {
-  return callDevAction(LAUNCHER_URL, 'runSchedules');
-}

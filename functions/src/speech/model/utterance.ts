@@ -4,7 +4,7 @@ import {
   type Sentence,
   type Word,
 } from '../text/sentence';
-import {syllabify} from './syllabify';
+import {splitIntoSyllables} from './splitIntoSyllables';
 
 export interface SyllableNode {
   /** In the voices' phone set: lower case, no stress, and "ax" for schwa. */
@@ -59,7 +59,7 @@ function convertPhone(phone: string): string {
 function createWordNode({text, phones}: Word): WordNode {
   const wordClass = WORD_CLASSES.get(text) ?? CONTENT_WORD_CLASS;
   const takesAccent = wordClass === CONTENT_WORD_CLASS && !PRONOUN.test(text);
-  const syllables = syllabify(phones).map(syllablePhones => {
+  const syllables = splitIntoSyllables(phones).map(syllablePhones => {
     const vowel = syllablePhones.find(isVowel) ?? 'novowel';
     return {
       phones: syllablePhones.map(convertPhone),

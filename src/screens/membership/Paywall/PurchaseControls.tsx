@@ -5,7 +5,7 @@ import type {Product} from '../../../device/billing';
 import type {Action} from '../../../hooks/useAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {Resource} from '../../../hooks/useSubscription';
-import {PlanCard} from './PlanCard';
+import {ProductCard} from './ProductCard';
 
 const UNCONFIRMED_MESSAGE =
   'Your purchase is saved, but we couldn’t confirm it yet. Confirming won’t charge you again.';
@@ -60,7 +60,7 @@ export function PurchaseControls({
       {errorMessage ? (
         <Notice variant="error" message={errorMessage} />
       ) : (
-        <PlanCard product={product.data} />
+        <ProductCard product={product.data} />
       )}
       <Button
         label={label}

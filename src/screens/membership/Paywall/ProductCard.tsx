@@ -8,12 +8,12 @@ import type {Product} from '../../../device/billing';
 import {colors} from '../../../theme';
 import {styles} from './styles';
 
-interface PlanCardProps {
+interface ProductCardProps {
   /** Undefined while it loads. */
   product: Product | undefined;
 }
 
-export function PlanCard({product}: PlanCardProps): ReactElement {
+export function ProductCard({product}: ProductCardProps): ReactElement {
   return (
     <Card style={styles.plan}>
       <Row accessible isWrapping justify="space-between" align="center">

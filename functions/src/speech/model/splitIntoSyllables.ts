@@ -5,7 +5,7 @@ const LEGAL_ONSET =
   /^(?!NG$)([A-Z]*|[PBKGF] [LR]|(T|D|TH|SH) R|[TDKGS] W|S [PTKMNLF]|([PBKFMV]|HH) Y|S [PTK] R|S P L|S K W)$/;
 
 /** Splits by the maximal onset principle. A word with no vowel ("hmm") is one syllable. */
-export function syllabify(phones: string[]): string[][] {
+export function splitIntoSyllables(phones: string[]): string[][] {
   const vowelIndexes = [...phones.keys()].filter(index =>
     isVowel(phones[index]),
   );
