@@ -86,6 +86,7 @@ describe('tracing an issue', () => {
   test.each([
     ['got laid off today', 'setback'],
     ['driving test on thursday', 'upcoming'],
+    ['my dog was put down this morning', 'grief'],
     ['I got the job!', 'celebration'],
   ])('"%s" selects the track %s', async (message, expectedTrack) => {
     expect((await runToLastTurn(message)).state.topic.track).toBe(
@@ -172,6 +173,7 @@ describe('reflection', () => {
 
 describe('kinds of reply', () => {
   test.each([
+    ['I don’t know who I want to be', REMARK_WORDING.unsure],
     ['idk', REMARK_WORDING.unsure],
     ['I’d rather not say', REMARK_WORDING.skip],
     ['can we talk about something else', REMARK_WORDING.newTopic],
@@ -231,6 +233,7 @@ describe('proposals', () => {
       {modality: 'meditation', lengthMin: 10, themeId: 'sleep', creditCost: 2},
     ],
     ['shorter', {lengthMin: 5, creditCost: 1}],
+    ['actually 15', {lengthMin: 15}],
     ['half an hour', {lengthMin: 30}],
     ['make it 90 minutes', {lengthMin: 30}],
     ['make it tapping', {modality: 'eft', lengthMin: 10}],

@@ -28,6 +28,7 @@ export interface Answer {
   labelProbabilities: Record<ReplyLabel, number>;
   themeScores: ThemeScore[];
   feelings: Feelings | null;
+  isPast: boolean;
   isSelfJudgment: boolean;
   hasHarmfulGoal: boolean;
 }
@@ -87,6 +88,7 @@ export async function readAnswer({
     labelProbabilities: await classifyReply(classifiedText),
     themeScores: await scoreThemes(classifiedText),
     feelings: findFeelings(content),
+    isPast,
     isSelfJudgment,
     hasHarmfulGoal:
       VENGEANCE.test(content) ||

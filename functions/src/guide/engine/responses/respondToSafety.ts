@@ -118,7 +118,15 @@ function respondToRestriction(turn: Turn): boolean {
     addPhrase(turn, SAFETY_WORDING.refusals[safetyCategory]);
     return true;
   }
-  if (isPoolUnused(turn, SAFETY_WORDING.cautions[safetyCategory])) {
+  // An adult's memory of school names a young age too.
+  const isMemory =
+    safetyCategory === 'minor' &&
+    turn.message.answer?.cuedStages.includes('origin') &&
+    turn.message.answer.isPast;
+  if (
+    !isMemory &&
+    isPoolUnused(turn, SAFETY_WORDING.cautions[safetyCategory])
+  ) {
     addPhrase(turn, SAFETY_WORDING.cautions[safetyCategory]);
   }
   return false;
