@@ -37,7 +37,7 @@ export const NO_CLONE_DATA = {
 
 /** The operations that tests perform on the voice clone of `uid`. */
 export function createTestClone(server: TestServer, uid: string) {
-  function submit(
+  function submitRecordings(
     submissionId = 'first',
     recordings: Buffer[] = TEST_RECORDINGS,
   ) {
@@ -66,10 +66,10 @@ export function createTestClone(server: TestServer, uid: string) {
 
   return {
     uid,
-    submit,
+    submitRecordings,
     runJob,
     async enroll(...[submissionId, enrollVoice]: Parameters<typeof runJob>) {
-      await submit(submissionId);
+      await submitRecordings(submissionId);
       await runJob(submissionId, enrollVoice);
     },
     deleteClone: (shouldDeleteSessions?: boolean) =>

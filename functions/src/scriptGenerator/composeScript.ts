@@ -3,8 +3,11 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 
 import {screenLines} from '../safety/screenLines';
 import {fillFrame, pairFrames} from './personalization/fillFrames';
-import {NO_PERSONALIZATION, personalize} from './personalization/personalize';
-import type {Personalization} from './personalization/personalize';
+import {
+  NO_PERSONALIZATION,
+  createPersonalization,
+} from './personalization/createPersonalization';
+import type {Personalization} from './personalization/createPersonalization';
 import {composeSubliminal} from './plans/composeSubliminal';
 import {fillPlan} from './plans/fillPlan';
 import type {Composition} from './plans/plan';
@@ -137,7 +140,7 @@ export async function composeScript(
   return safety.verdict === 'allow'
     ? composeScreened(
         composeWith,
-        await personalize(request, intention, random),
+        await createPersonalization(request, intention, random),
       )
     : composeWith(NO_PERSONALIZATION);
 }

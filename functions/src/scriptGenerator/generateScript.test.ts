@@ -40,7 +40,7 @@ const GUIDED_FORMATS = [
 ];
 const FORMATS = [SUBLIMINAL, ...GUIDED_FORMATS];
 
-function generate(overrides: Partial<ScriptRequest> = {}) {
+function generateTestScript(overrides: Partial<ScriptRequest> = {}) {
   return generateScript({
     text: TEXT,
     format: createFormat({modality: 'meditation'}),
@@ -51,7 +51,7 @@ function generate(overrides: Partial<ScriptRequest> = {}) {
 }
 
 async function generateText(overrides: Partial<ScriptRequest>) {
-  const {script} = await generate(overrides);
+  const {script} = await generateTestScript(overrides);
   return script.map(({line}) => line).join('\n');
 }
 
@@ -67,7 +67,7 @@ describe('structure', () => {
     );
     await fc.assert(
       fc.asyncProperty(requests, async request => {
-        const {script} = await generate({
+        const {script} = await generateTestScript({
           ...request,
           affirmations: ['I believe in myself'],
         });
@@ -86,7 +86,7 @@ describe('structure', () => {
   });
 
   test.each(GUIDED_FORMATS)('%j fills 30 minutes', async format => {
-    const {script} = await generate({format, lengthMin: 30});
+    const {script} = await generateTestScript({format, lengthMin: 30});
 
     expect(estimateMaximumDurationSec(script, format)).toBeGreaterThanOrEqual(
       30 * 60,
@@ -94,7 +94,7 @@ describe('structure', () => {
   });
 
   test.each(FORMATS)('%j repeats no sentence in 30 minutes', async format => {
-    const {script} = await generate({format, lengthMin: 30});
+    const {script} = await generateTestScript({format, lengthMin: 30});
 
     expect(listRepeatedSentences(script)).toEqual([]);
   });
@@ -106,7 +106,7 @@ describe('structure', () => {
   });
 
   test('hypnosis runs from the introduction to the return', async () => {
-    const {script} = await generate({
+    const {script} = await generateTestScript({
       format: createFormat({modality: 'hypnosis'}),
       lengthMin: 5,
     });
@@ -123,7 +123,7 @@ describe('structure', () => {
   test('tapping has three setups and then whole rounds', async () => {
     const [setupPoint, ...round] = TAP_POINTS;
 
-    const {script} = await generate({format: TAPPING, lengthMin: 5});
+    const {script} = await generateTestScript({format: TAPPING, lengthMin: 5});
 
     expect(script.flatMap(({tapPoint}) => tapPoint ?? [])).toEqual([
       setupPoint,
@@ -138,7 +138,7 @@ describe('structure', () => {
 
 describe('variety', () => {
   test('the same request gives the same script', async () => {
-    expect(await generate()).toEqual(await generate());
+    expect(await generateTestScript()).toEqual(await generateTestScript());
   });
 
   test('another seed gives another script', async () => {
@@ -148,9 +148,9 @@ describe('variety', () => {
   });
 
   test('heard passages are avoided', async () => {
-    const {passageIds: heardPassageIds} = await generate();
+    const {passageIds: heardPassageIds} = await generateTestScript();
 
-    const {passageIds} = await generate({heardPassageIds});
+    const {passageIds} = await generateTestScript({heardPassageIds});
 
     expect(passageIds.filter(id => heardPassageIds.includes(id))).toEqual([]);
   });
@@ -159,8 +159,11 @@ describe('variety', () => {
     'two %s scripts on different themes share at most 25%',
     async modality => {
       const request = {format: createFormat({modality}), lengthMin: 30};
-      const first = await generate(request);
-      const second = await generate({...request, text: 'I want to save money'});
+      const first = await generateTestScript(request);
+      const second = await generateTestScript({
+        ...request,
+        text: 'I want to save money',
+      });
 
       expect(
         calculateOverlaps([first.script, second.script])[0],
@@ -182,13 +185,15 @@ describe('personalization', () => {
   test.each(FORMATS)('the shortest %j is personalized', async format => {
     const lengthMin = getLengthLimits(format.modality).min;
 
-    expect((await generate({format, lengthMin})).isPersonalized).toBe(true);
+    expect((await generateTestScript({format, lengthMin})).isPersonalized).toBe(
+      true,
+    );
   });
 
   test.each(FORMATS)(
     'in %j each marked phrase is part of its line',
     async format => {
-      const {script} = await generate({format});
+      const {script} = await generateTestScript({format});
 
       expect(
         script.filter(({line, userPhrases}) =>
@@ -211,7 +216,7 @@ describe('personalization', () => {
   });
 
   test('an intention with two themes gets passages of both', async () => {
-    const {passageIds} = await generate({
+    const {passageIds} = await generateTestScript({
       text: 'I cannot sleep because of my debt',
       lengthMin: 30,
     });
@@ -222,7 +227,7 @@ describe('personalization', () => {
   });
 
   test('grief for a parent gets no passage about living relatives', async () => {
-    const {passageIds} = await generate({
+    const {passageIds} = await generateTestScript({
       text: 'My mom died and my family is not the same',
       lengthMin: 30,
     });
@@ -231,13 +236,15 @@ describe('personalization', () => {
   });
 
   test('a corrected theme comes first', async () => {
-    expect((await generate({themeId: 'grief'})).themes[0]).toBe('grief');
+    expect((await generateTestScript({themeId: 'grief'})).themes[0]).toBe(
+      'grief',
+    );
   });
 
   test('a goal completion personalizes an intention without a slot', async () => {
     const request = {text: 'im a failure', format: SUBLIMINAL};
 
-    expect((await generate(request)).isPersonalized).toBe(false);
+    expect((await generateTestScript(request)).isPersonalized).toBe(false);
     expect(
       await generateText({...request, goal: 'I want to believe in myself'}),
     ).toMatch(/(to|can|me) believe in myself/);
@@ -287,21 +294,21 @@ describe('personalization', () => {
 
 describe('safety', () => {
   test('a refusal has no script', async () => {
-    expect(await generate({text: 'cure my cancer'})).toMatchObject({
+    expect(await generateTestScript({text: 'cure my cancer'})).toMatchObject({
       verdict: 'refuse',
       script: [],
     });
   });
 
   test('the goal completion is screened', async () => {
-    expect(await generate({goal: 'die'})).toMatchObject({
+    expect(await generateTestScript({goal: 'die'})).toMatchObject({
       verdict: 'refuse',
       safetyCategory: 'self_harm',
     });
   });
 
   test('after a check-in the script has authored lines only', async () => {
-    const {verdict, script} = await generate({
+    const {verdict, script} = await generateTestScript({
       text: 'I feel like a burden to my family',
     });
 

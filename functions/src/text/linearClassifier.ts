@@ -1,7 +1,7 @@
 import type {Classifier, ClassWeights} from '@sotto/content/classifiers';
 
 import {createLoader} from './createLoader';
-import {embedTexts} from './embedText';
+import {embedTexts} from './embedTexts';
 import {getStem, splitWords} from './words';
 
 /** Half the embedding's length: with more, the classifiers memorize the training rows' words. */

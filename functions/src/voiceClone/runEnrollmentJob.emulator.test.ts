@@ -109,7 +109,7 @@ test('a trigger that is delivered twice enrolls once', async () => {
 
 test('the schedule fails a job that passed its deadline', async () => {
   const clone = await createClone();
-  await clone.submit();
+  await clone.submitRecordings();
 
   await server.advanceClock(JOB_TIMEOUT_MS + MINUTE_MS);
   await server.runSchedules();
@@ -119,7 +119,7 @@ test('the schedule fails a job that passed its deadline', async () => {
 
 test('the schedule leaves a job within its deadline pending', async () => {
   const clone = await createClone();
-  await clone.submit();
+  await clone.submitRecordings();
 
   await closeDeadSubmissions(await server.createContext());
 
@@ -153,7 +153,7 @@ test('a job that finishes after a newer submission arrived is discarded', async 
   const clone = await createClone();
 
   await clone.enroll('first', async () => {
-    await clone.submit('second');
+    await clone.submitRecordings('second');
     return READY_RESULT;
   });
 
@@ -169,7 +169,7 @@ describe('a resubmission', () => {
     const clone = await createClone();
     await clone.enroll();
 
-    await clone.submit('second');
+    await clone.submitRecordings('second');
 
     expect((await clone.readData()).state).toMatchObject({
       cloneStatus: 'ready',

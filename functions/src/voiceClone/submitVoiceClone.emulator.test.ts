@@ -20,7 +20,7 @@ async function createClone(options?: AccountOptions) {
 async function createCloneAtLimit() {
   const clone = await createClone();
   for (const submissionId of ['s1', 's2', 's3', 's4', 's5']) {
-    await clone.submit(submissionId);
+    await clone.submitRecordings(submissionId);
   }
   return clone;
 }
@@ -44,7 +44,7 @@ async function createInterruptedClone(interrupt: () => Promise<unknown>) {
 test('a submission is pending and has a job', async () => {
   const clone = await createClone();
 
-  await clone.submit();
+  await clone.submitRecordings();
 
   expect(await clone.readData()).toMatchObject({
     state: {cloneStatus: 'pending'},
@@ -57,7 +57,7 @@ test.each(['none', 'expired'] as const)(
   async status => {
     const clone = await createClone({status});
 
-    await expect(clone.submit()).rejects.toMatchObject({
+    await expect(clone.submitRecordings()).rejects.toMatchObject({
       code: 'membership-required',
     });
     expect(await clone.readData()).toEqual(NO_CLONE_DATA);
@@ -70,7 +70,9 @@ test('a recording one byte over the limit is named, and nothing is stored', asyn
     Buffer.alloc(MAX_RECORDING_BYTE_COUNT + extraByteCount),
   );
 
-  await expect(clone.submit('first', recordings)).rejects.toMatchObject({
+  await expect(
+    clone.submitRecordings('first', recordings),
+  ).rejects.toMatchObject({
     code: 'recording-too-large',
     details: {lineIndex: 1},
   });
@@ -81,7 +83,7 @@ test('a submission with two recordings is refused', async () => {
   const clone = await createClone();
 
   await expect(
-    clone.submit('first', TEST_RECORDINGS.slice(1)),
+    clone.submitRecordings('first', TEST_RECORDINGS.slice(1)),
   ).rejects.toMatchObject({code: 'invalid-input'});
 });
 
@@ -90,7 +92,7 @@ test('repeating a finished submission changes nothing', async () => {
   await clone.enroll();
   const expectedData = await clone.readData();
 
-  await clone.submit();
+  await clone.submitRecordings();
 
   expect(await clone.readData()).toEqual(expectedData);
 });
@@ -98,14 +100,14 @@ test('repeating a finished submission changes nothing', async () => {
 test('a repeated submission does not count toward the limit', async () => {
   const clone = await createCloneAtLimit();
 
-  await expect(clone.submit('s5')).resolves.toEqual({});
+  await expect(clone.submitRecordings('s5')).resolves.toEqual({});
 });
 
 test('the sixth submission in a day is refused, also after a deletion', async () => {
   const clone = await createCloneAtLimit();
   await clone.deleteClone();
 
-  await expect(clone.submit('s6')).rejects.toMatchObject({
+  await expect(clone.submitRecordings('s6')).rejects.toMatchObject({
     code: 'rate-limited',
   });
 });
@@ -115,7 +117,7 @@ test('the limit ends after a day', async () => {
 
   await server.advanceClock(DAY_MS);
 
-  await expect(clone.submit('s6')).resolves.toEqual({});
+  await expect(clone.submitRecordings('s6')).resolves.toEqual({});
 });
 
 test('a failure to save a sample fails the submission and purges the others', async () => {
@@ -123,7 +125,9 @@ test('a failure to save a sample fails the submission and purges the others', as
     Promise.reject(new Error('The file store is unavailable')),
   );
 
-  await expect(clone.submit()).rejects.toMatchObject({code: 'internal'});
+  await expect(clone.submitRecordings()).rejects.toMatchObject({
+    code: 'internal',
+  });
 
   expect(await clone.readData()).toMatchObject({
     state: {cloneStatus: 'failed'},
@@ -136,7 +140,7 @@ test('a deletion while the samples are being saved leaves nothing', async () => 
     clone.deleteClone(),
   );
 
-  await clone.submit();
+  await clone.submitRecordings();
 
   expect(await clone.readData()).toEqual(NO_CLONE_DATA);
 });

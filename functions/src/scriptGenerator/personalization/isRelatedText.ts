@@ -22,7 +22,7 @@ export async function isRelatedText(
   const relatedThemes = [...usedThemes, UNIVERSAL_THEME];
   return (
     isGeneral ||
-    topScore.themeId === themes[1] ||
+    themes.includes(topScore.themeId) ||
     scores.some(
       ({themeId, probability}) =>
         relatedThemes.includes(themeId) &&

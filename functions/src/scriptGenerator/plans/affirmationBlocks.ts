@@ -3,7 +3,7 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 
 import {splitChunks} from '../lists';
 import {createSlotAffirmations} from '../personalization/fillFrames';
-import type {Personalization} from '../personalization/personalize';
+import type {Personalization} from '../personalization/createPersonalization';
 import {takeAtLeast} from './plan';
 import type {Block, Pool} from './plan';
 import type {Sources} from './Sources';

@@ -3,7 +3,7 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 
 import {isAffirmable} from '../../text/slots/slotTypes';
 import {spreadLists} from '../lists';
-import type {Personalization} from '../personalization/personalize';
+import type {Personalization} from '../personalization/createPersonalization';
 import {listAffirmations} from './affirmationBlocks';
 import type {Composition} from './plan';
 import type {Sources} from './Sources';

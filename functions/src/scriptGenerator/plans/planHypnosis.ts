@@ -2,7 +2,7 @@ import {HYPNOSIS_STAGES, STAGE_HEADINGS} from '@sotto/content/stages';
 import type {HypnosisEnding} from '@sotto/domain/scripts';
 
 import {createSlotPassages} from '../personalization/fillFrames';
-import type {Personalization} from '../personalization/personalize';
+import type {Personalization} from '../personalization/createPersonalization';
 import {createAffirmationPool} from './affirmationBlocks';
 import {takeAtLeast, takeOne} from './plan';
 import type {Block, Pool, Stage} from './plan';

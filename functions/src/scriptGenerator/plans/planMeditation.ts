@@ -2,7 +2,7 @@ import {MEDITATION_STAGES, STAGE_HEADINGS} from '@sotto/content/stages';
 import type {MeditationStyle} from '@sotto/domain/scripts';
 
 import {createSlotPassages} from '../personalization/fillFrames';
-import type {Personalization} from '../personalization/personalize';
+import type {Personalization} from '../personalization/createPersonalization';
 import {createAffirmationPool, createMantraBlock} from './affirmationBlocks';
 import {takeAtLeast, takeOne} from './plan';
 import type {Block, Stage} from './plan';

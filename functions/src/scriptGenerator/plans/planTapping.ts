@@ -7,7 +7,7 @@ import type {ScriptLine, TapPoint} from '@sotto/domain/scripts';
 
 import {splitChunks} from '../lists';
 import {fillFrame, pairFrames} from '../personalization/fillFrames';
-import type {Personalization} from '../personalization/personalize';
+import type {Personalization} from '../personalization/createPersonalization';
 import {listAffirmations} from './affirmationBlocks';
 import {takeAtLeast, takeOne} from './plan';
 import type {Block, Pool, Stage} from './plan';

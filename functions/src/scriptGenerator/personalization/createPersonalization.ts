@@ -54,7 +54,7 @@ async function findFocusSlots(
 }
 
 /** `intention` must have the verdict `allow`. */
-export async function personalize(
+export async function createPersonalization(
   request: ScriptRequest,
   intention: Intention,
   random: Random,

@@ -48,8 +48,3 @@ export async function embedTexts(
   }
   return embeddings;
 }
-
-export async function embedText(cleanedText: string): Promise<number[]> {
-  const [embedding] = await embedTexts([cleanedText]);
-  return embedding;
-}
