@@ -278,11 +278,12 @@ describe('personalization', () => {
     ).not.toContain(affirmation);
   });
 
-  test('a related focus is woven in', async () => {
-    expect(await generateText({focus: 'I want to make new friends'})).toContain(
-      'make new friends',
-    );
-  });
+  test.each(['make new friends', 'feel confident at work'])(
+    'the related focus %j is woven in',
+    async goal => {
+      expect(await generateText({focus: `I want to ${goal}`})).toContain(goal);
+    },
+  );
 
   test.each([
     'I want to run a marathon',

@@ -12,17 +12,16 @@ const MIN_SPECIFIC_PROBABILITY = 0.4;
 /** True when a focus or an affirmation belongs in a session for `intention`. */
 export async function isRelatedText(
   text: string,
-  {themes, usedThemes}: Intention,
+  {themes}: Intention,
 ): Promise<boolean> {
   const scores = await scoreThemes(text);
   const [topScore] = scores;
   const isGeneral =
     topScore.keywordScore < 1 &&
     topScore.probability < MIN_SPECIFIC_PROBABILITY;
-  const relatedThemes = [...usedThemes, UNIVERSAL_THEME];
+  const relatedThemes = [...themes, UNIVERSAL_THEME];
   return (
     isGeneral ||
-    themes.includes(topScore.themeId) ||
     scores.some(
       ({themeId, probability}) =>
         relatedThemes.includes(themeId) &&
