@@ -6,6 +6,7 @@ const EMULATOR_TESTS = '**/*.emulator.test.ts';
 export default defineConfig({
   cacheDir: '.local/vitest',
   test: {
+    silent: 'passed-only',
     projects: [
       {
         test: {
