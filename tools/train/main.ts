@@ -1,24 +1,49 @@
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 
+import type {Classifier} from '@sotto/content/classifiers';
 import {Argument, Command} from 'commander';
 import {format, resolveConfig} from 'prettier';
 
+import {crossValidate, FOLD_COUNT} from './crossValidate';
 import {fitClassifier} from './fitClassifier';
+import {printPredictions} from './printPredictions';
 import {CLASSIFIER_NAMES, readTrainingSet} from './readTrainingSet';
 import type {ClassifierName} from './readTrainingSet';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../content/classifiers');
-const L2_PENALTY = 0.0003;
 
-async function trainClassifiers(names: ClassifierName[]): Promise<void> {
+/** A lower penalty gives sharper probabilities, so review a classifier's thresholds with it. */
+const L2_PENALTIES: Record<ClassifierName, number> = {
+  themes: 0.0003,
+  replies: 0.0003,
+  safety: 0.0003,
+  goals: 0.0003,
+};
+
+async function writeClassifier(
+  name: ClassifierName,
+  classifier: Classifier<string>,
+): Promise<void> {
+  const filepath = path.join(OUTPUT_DIRECTORY, `${name}.json`);
+  const options = await resolveConfig(filepath);
+  const json = JSON.stringify(classifier);
+  writeFileSync(filepath, await format(json, {...options, filepath}));
+}
+
+async function trainClassifiers(
+  names: ClassifierName[],
+  options: {crossValidate?: boolean},
+): Promise<void> {
   for (const name of names) {
     const rows = await readTrainingSet(name);
-    const filepath = path.join(OUTPUT_DIRECTORY, `${name}.json`);
-    const json = JSON.stringify(fitClassifier(rows, L2_PENALTY));
-    const options = await resolveConfig(filepath);
-    writeFileSync(filepath, await format(json, {...options, filepath}));
-    console.log(`${name}: trained on ${rows.length} rows`);
+    if (options.crossValidate) {
+      printPredictions(crossValidate(rows, L2_PENALTIES[name]));
+      console.log(`${name}: cross-validated on ${rows.length} rows`);
+    } else {
+      await writeClassifier(name, fitClassifier(rows, L2_PENALTIES[name]));
+      console.log(`${name}: trained on ${rows.length} rows`);
+    }
   }
 }
 
@@ -28,6 +53,10 @@ new Command('train')
     new Argument('[names...]', 'the classifiers to train')
       .choices(CLASSIFIER_NAMES)
       .default(CLASSIFIER_NAMES, 'all'),
+  )
+  .option(
+    '--cross-validate',
+    `print the errors and figures of a ${FOLD_COUNT}-fold cross-validation, and write no weights`,
   )
   .action(trainClassifiers)
   .parseAsync()

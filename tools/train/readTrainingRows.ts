@@ -2,10 +2,17 @@ import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
 import {cleanText} from '../../functions/src/text/cleanText';
-import {extractFeatures} from '../../functions/src/text/linearClassifier';
-import type {TrainingRow} from './fitClassifier';
+import {createFeatures} from '../../functions/src/text/linearClassifier';
+import type {TextFeatures} from '../../functions/src/text/linearClassifier';
+import {embedWithCache} from './embedWithCache';
 
 const TRAINING_DIRECTORY = path.join(__dirname, '../../content/training');
+
+export interface TrainingRow {
+  label: string;
+  cleanedText: string;
+  features: TextFeatures;
+}
 
 /** Reads content/training/`name`, which has one file for each label and one row on each line. */
 export async function readTrainingRows(name: string): Promise<TrainingRow[]> {
@@ -17,9 +24,11 @@ export async function readTrainingRows(name: string): Promise<TrainingRow[]> {
       .trim()
       .split('\n');
     const cleanedTexts = await Promise.all(texts.map(cleanText));
-    for (const features of await extractFeatures(cleanedTexts)) {
-      rows.push({label, features});
-    }
+    const embeddings = await embedWithCache(cleanedTexts);
+    cleanedTexts.forEach((cleanedText, index) => {
+      const features = createFeatures(cleanedText, embeddings[index]);
+      rows.push({label, cleanedText, features});
+    });
   }
   return rows;
 }

@@ -1,5 +1,5 @@
-import type {TrainingRow} from './fitClassifier';
 import {readTrainingRows} from './readTrainingRows';
+import type {TrainingRow} from './readTrainingRows';
 
 export const CLASSIFIER_NAMES = [
   'themes',

@@ -19,7 +19,7 @@ const loadEncoder = createLoader(async () => {
 const embeddingCache = new Map<string, number[]>();
 
 /** Punctuation is dropped so that it cannot change a result. The encoder throws on "". */
-function createEncoderInput(cleanedText: string): string {
+export function createEncoderInput(cleanedText: string): string {
   const words = splitWords(cleanedText).slice(0, MAX_WORD_COUNT);
   return `${words.join(' ').replace(/\bi\b/g, 'I')}.`;
 }

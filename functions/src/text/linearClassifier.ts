@@ -18,15 +18,22 @@ export const loadClassifiers = createLoader(
   () => import('@sotto/content/classifiers'),
 );
 
+export function createFeatures(
+  cleanedText: string,
+  embedding: number[],
+): TextFeatures {
+  const stems = [...new Set(splitWords(cleanedText).map(getStem))];
+  const stemValue = STEM_VECTOR_LENGTH / Math.sqrt(Math.max(1, stems.length));
+  return {embedding, stems, stemValue};
+}
+
 export async function extractFeatures(
   cleanedTexts: readonly string[],
 ): Promise<TextFeatures[]> {
   const embeddings = await embedTexts(cleanedTexts);
-  return cleanedTexts.map((text, index) => {
-    const stems = [...new Set(splitWords(text).map(getStem))];
-    const stemValue = STEM_VECTOR_LENGTH / Math.sqrt(Math.max(1, stems.length));
-    return {embedding: embeddings[index], stems, stemValue};
-  });
+  return cleanedTexts.map((text, index) =>
+    createFeatures(text, embeddings[index]),
+  );
 }
 
 export function calculateSoftmax(logits: readonly number[]): number[] {

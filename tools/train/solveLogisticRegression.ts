@@ -1,0 +1,104 @@
+import {createRandom, shuffleItems} from '@sotto/domain/random';
+
+import {calculateSoftmax} from '../../functions/src/text/linearClassifier';
+
+const SHUFFLE_SEED = 1;
+const MAX_EPOCH_COUNT = 2000;
+const RESIDUAL_TOLERANCE = 0.002;
+/** Most labels are improbable for a row, and skipping their updates halves an epoch. */
+const MIN_UPDATED_RESIDUAL = 0.00005;
+
+export interface SparseRow {
+  columns: Int32Array;
+  values: Float64Array;
+  labelIndex: number;
+  /** The row's share of the loss. The weights of all rows sum to 1. */
+  weight: number;
+}
+
+interface DualRow extends SparseRow {
+  /** One for each label. At the optimum, each equals the target minus the probability. */
+  dualVariables: Float64Array;
+  stepSize: number;
+}
+
+function calculateDotProduct(
+  vector: Float64Array,
+  {columns, values}: SparseRow,
+): number {
+  let sum = 0;
+  for (let index = 0; index < columns.length; index++) {
+    sum += vector[columns[index]] * values[index];
+  }
+  return sum;
+}
+
+function addScaledRow(
+  vector: Float64Array,
+  {columns, values}: SparseRow,
+  scale: number,
+): void {
+  for (let index = 0; index < columns.length; index++) {
+    vector[columns[index]] += scale * values[index];
+  }
+}
+
+/** The step cannot overshoot, because the curvature of the cross-entropy is at most 1/2. */
+function calculateStepSize(row: SparseRow, l2Penalty: number): number {
+  const squaredLength = row.values.reduce((sum, value) => sum + value ** 2, 0);
+  return 1 / (1 + (row.weight * squaredLength) / (2 * l2Penalty));
+}
+
+/** Updates the row's dual variables and `weights`, and returns the row's distance from the optimum. */
+function updateRow(
+  weights: Float64Array[],
+  row: DualRow,
+  l2Penalty: number,
+): number {
+  const logits = weights.map(vector => calculateDotProduct(vector, row));
+  let totalResidual = 0;
+  calculateSoftmax(logits).forEach((probability, labelIndex) => {
+    const target = labelIndex === row.labelIndex ? 1 : 0;
+    const residual = target - probability - row.dualVariables[labelIndex];
+    if (Math.abs(residual) >= MIN_UPDATED_RESIDUAL) {
+      const step = row.stepSize * residual;
+      row.dualVariables[labelIndex] += step;
+      addScaledRow(weights[labelIndex], row, (step * row.weight) / l2Penalty);
+      totalResidual += Math.abs(residual);
+    }
+  });
+  return totalResidual;
+}
+
+/**
+ * Minimizes the weighted cross-entropy plus the L2 penalty by stochastic dual coordinate ascent
+ * (Shalev-Shwartz and Zhang, 2013). Returns one weight vector for each label. Deterministic.
+ */
+export function solveLogisticRegression(
+  rows: readonly SparseRow[],
+  {labelCount, columnCount}: {labelCount: number; columnCount: number},
+  l2Penalty: number,
+): Float64Array[] {
+  const weights = Array.from(
+    {length: labelCount},
+    () => new Float64Array(columnCount),
+  );
+  const dualRows = rows.map(row => ({
+    ...row,
+    dualVariables: new Float64Array(labelCount),
+    stepSize: calculateStepSize(row, l2Penalty),
+  }));
+  const random = createRandom(SHUFFLE_SEED);
+  for (let epoch = 0; epoch < MAX_EPOCH_COUNT; epoch++) {
+    let meanResidual = 0;
+    for (const row of shuffleItems(dualRows, random)) {
+      meanResidual += row.weight * updateRow(weights, row, l2Penalty);
+    }
+    if (meanResidual < RESIDUAL_TOLERANCE) {
+      return weights;
+    }
+  }
+  throw new Error(
+    `The fit did not converge in ${MAX_EPOCH_COUNT} epochs with l2Penalty=${l2Penalty}`,
+  );
+}
