@@ -39,6 +39,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, the line break strategies of AppText avoid a last line of one word. */
+body {
+  text-wrap-style: pretty;
+}
+
 /* On a phone, a multiline field grows with its text. */
 textarea {
   field-sizing: content;

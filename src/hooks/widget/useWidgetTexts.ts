@@ -1,3 +1,4 @@
+import {formatTypography} from '../../services/format/formatTypography';
 import {selectWidgetTexts} from '@sotto/domain/widget';
 import {shallowEqual} from 'react-redux';
 
@@ -6,7 +7,8 @@ import {useAppSelector} from '../../store/typedHooks';
 /** The result keeps its identity until a text or the order changes. */
 export function useWidgetTexts(): string[] {
   return useAppSelector(
-    state => selectWidgetTexts(state.account.affirmations),
+    state =>
+      selectWidgetTexts(state.account.affirmations).map(formatTypography),
     shallowEqual,
   );
 }

@@ -53,6 +53,7 @@ export function createLivePlayable(
   return {
     ...createPlayableItem('live', event, formatSlotTime(slot)),
     id: roomId,
+    liveSlot: slot,
     getLiveOffsetSec: () => (getServerNow() - startMs) / SECOND_MS,
   };
 }

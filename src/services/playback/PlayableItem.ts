@@ -1,8 +1,8 @@
+import type {LiveSlot} from '@sotto/domain/live';
 import type {Modality} from '@sotto/domain/scripts';
 
 export interface PlayableItem {
   kind: 'session' | 'library' | 'reset' | 'live';
-  /** Also the seed of the item's artwork. */
   id: string;
   title: string;
   /** Shown under the title, also on the lock screen. */
@@ -14,6 +14,8 @@ export interface PlayableItem {
   musicId: string | null;
   /** A Firestore document with the fields `script` and `timing`. */
   scriptPath: string | null;
+  /** Live events only. */
+  liveSlot?: LiveSlot;
   /** Live events only: the position that everyone hears now. */
   getLiveOffsetSec?(): number;
 }

@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import {formatTypography} from '../../../services/format/formatTypography';
+import {Children, type ReactElement} from 'react';
 import {Text, type TextProps} from 'react-native';
 
 import {
@@ -22,18 +23,29 @@ export function AppText({
   color = 'text',
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
+  const isHeading = HEADING_VARIANTS.includes(variant);
+
   return (
     <Text
-      role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
+      role={isHeading ? 'heading' : undefined}
+      // Both strategies avoid a last line of one word.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={
+        isHeading || align === 'center' ? 'balanced' : 'highQuality'
+      }
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         typography[variant],
         {color: colors[color], textAlign: align},
         style,
       ]}
-      {...textProps}
-    />
+      {...textProps}>
+      {Children.map(children, child =>
+        typeof child === 'string' ? formatTypography(child) : child,
+      )}
+    </Text>
   );
 }

@@ -54,7 +54,7 @@ export function LiveRoom({
 
   return (
     <Screen
-      artwork={{...getLiveArtwork(occurrence), showDisc: false}}
+      artwork={getLiveArtwork(slot, event.title)}
       header={header}
       footer={<LiveActions room={room} slot={slot} />}>
       <TimerRing

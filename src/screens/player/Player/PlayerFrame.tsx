@@ -1,3 +1,4 @@
+import {getItemArtwork} from '../../../components/features/player/getItemArtwork';
 import type {ComponentProps, ReactElement, ReactNode} from 'react';
 
 import {Screen, ScreenHeader} from '../../../components/layout';
@@ -18,7 +19,7 @@ export function PlayerFrame({
   const navigation = useAppNavigation();
   return (
     <Screen
-      artwork={{modality: item.modality, seed: item.id}}
+      artwork={getItemArtwork(item)}
       header={
         <ScreenHeader
           title={getItemLabel(item)}

@@ -40,7 +40,7 @@ export function NextLiveCard(): ReactElement {
     <MediaRow
       isCard
       hasChevron={isLive}
-      artwork={getLiveArtwork(occurrence)}
+      artwork={getLiveArtwork(occurrence.slot, occurrence.event.title)}
       overline={
         isLive ? 'Live now' : `Live at ${formatSlotTime(occurrence.slot)}`
       }

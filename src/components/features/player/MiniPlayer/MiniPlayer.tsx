@@ -1,3 +1,4 @@
+import {getItemArtwork} from '../getItemArtwork';
 import type {ReactElement} from 'react';
 import {View, type ViewProps} from 'react-native';
 
@@ -43,10 +44,7 @@ export function MiniPlayer({
         accessibilityLabel={`Open the player: ${item.title}`}
         style={styles.summary}
         onPress={() => navigation.navigate(ROUTES.PLAYER)}>
-        <Thumbnail
-          artwork={{modality: item.modality, seed: item.id}}
-          size={sizes.thumbnailSmall}
-        />
+        <Thumbnail artwork={getItemArtwork(item)} size={sizes.thumbnailSmall} />
         <View style={styles.text}>
           <AppText variant="labelSmall" numberOfLines={1}>
             {item.title}

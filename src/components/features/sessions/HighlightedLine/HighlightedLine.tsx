@@ -1,3 +1,4 @@
+import {formatTypography} from '../../../../services/format/formatTypography';
 import type {ScriptLine} from '@sotto/domain/scripts';
 import type {ReactElement} from 'react';
 
@@ -9,18 +10,22 @@ export function HighlightedLine({
   line,
   userPhrases = [],
 }: Pick<ScriptLine, 'line' | 'userPhrases'>): ReactElement {
+  // The shape of a quote depends on the character before it, which can be in another segment.
+  const segments = splitHighlights(
+    formatTypography(line),
+    userPhrases.map(formatTypography),
+  );
+
   return (
     <AppText variant="bodyLarge">
-      {splitHighlights(line, userPhrases).map(
-        ({text, isHighlighted}, index) => (
-          <AppText
-            key={index}
-            variant="bodyLarge"
-            color={isHighlighted ? 'accent' : 'text'}>
-            {text}
-          </AppText>
-        ),
-      )}
+      {segments.map(({text, isHighlighted}, index) => (
+        <AppText
+          key={index}
+          variant="bodyLarge"
+          color={isHighlighted ? 'accent' : 'text'}>
+          {text}
+        </AppText>
+      ))}
     </AppText>
   );
 }

@@ -1,0 +1,20 @@
+import {formatTypography} from './formatTypography';
+
+test.each([
+  ["You're here, and that's enough.", 'You’re here, and that’s enough.'],
+  ["my parents' house", 'my parents’ house'],
+  ['Say "I\'m ready."', 'Say “I’m ready.”'],
+  ["the word ('calm')", 'the word (‘calm’)'],
+])('curls the quotes of %s', (text, expected) => {
+  expect(formatTypography(text)).toBe(expected);
+});
+
+test('leaves an email address as it was typed', () => {
+  expect(formatTypography("o'brien@sotto.example")).toBe(
+    "o'brien@sotto.example",
+  );
+});
+
+test('joins a time to its AM or PM with a no-break space', () => {
+  expect(formatTypography('at 8:00 AM')).toBe('at 8:00\u00A0AM');
+});
