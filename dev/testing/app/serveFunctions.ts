@@ -6,7 +6,7 @@ type Handler = (request: never) => unknown;
 export function serveFunctions(handlers: Record<string, Handler>) {
   jest.mocked(fetch).mockImplementation(async (url, options) => {
     const handleRequest = handlers[String(url).split('/').slice(-1)[0]];
-    const result = handleRequest(
+    const result = await handleRequest(
       JSON.parse(String(options?.body)).data as never,
     );
     const body =

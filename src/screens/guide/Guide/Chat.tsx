@@ -11,11 +11,11 @@ import {ChatHeader} from './ChatHeader';
 import {Introduction} from './Introduction';
 import {MessageList} from './MessageList';
 import {type ChatState, useChat} from './useChat';
-import type {LastOutgoingMessage} from './useOutbox';
+import type {MessageDelivery} from './useMessageDelivery';
 
 interface ChatProps {
   conversationId: string;
-  lastMessage: LastOutgoingMessage;
+  delivery: MessageDelivery;
 }
 
 function ChatBody({
@@ -45,8 +45,8 @@ function ChatBody({
   );
 }
 
-export function Chat({conversationId, lastMessage}: ChatProps): ReactElement {
-  const chat = useChat(conversationId, lastMessage);
+export function Chat({conversationId, delivery}: ChatProps): ReactElement {
+  const chat = useChat(conversationId, delivery);
   const {hasAccess} = useMembership();
   const hasMessages = Boolean(chat.messages.data?.length);
   // Without a membership, earlier conversations can still be read and deleted.

@@ -6,7 +6,7 @@ import {useDeviceServices} from '../../../hooks/useDeviceServices';
 import type {ScreenProps} from '../../../navigation/routes';
 import {createId} from '../../../services/createId';
 import {Chat} from './Chat';
-import {type OutgoingMessage, useLastOutgoingMessage} from './useOutbox';
+import {type OutgoingMessage, useMessageDelivery} from './useMessageDelivery';
 
 const RESUME_WINDOW_MS = 6 * HOUR_MS;
 
@@ -24,17 +24,17 @@ function selectConversationId(
 
 export function Guide({route, navigation}: ScreenProps<'Guide'>): ReactElement {
   const {clock} = useDeviceServices();
-  const lastMessage = useLastOutgoingMessage();
-  const {draft, isLoaded} = lastMessage;
+  const delivery = useMessageDelivery();
+  const {lastMessage, isLoaded} = delivery;
   const conversationId = route.params?.conversationId;
 
   useEffect(() => {
     if (conversationId === undefined && isLoaded) {
       navigation.setParams({
-        conversationId: selectConversationId(draft, clock.getNow()),
+        conversationId: selectConversationId(lastMessage, clock.getNow()),
       });
     }
-  }, [conversationId, isLoaded, draft, navigation, clock]);
+  }, [conversationId, isLoaded, lastMessage, navigation, clock]);
 
   return conversationId === undefined || !isLoaded ? (
     <Screen
@@ -44,7 +44,7 @@ export function Guide({route, navigation}: ScreenProps<'Guide'>): ReactElement {
     <Chat
       key={conversationId}
       conversationId={conversationId}
-      lastMessage={lastMessage}
+      delivery={delivery}
     />
   );
 }

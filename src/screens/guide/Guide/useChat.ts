@@ -11,7 +11,8 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useCollectionQuery} from '../../../hooks/useCollectionQuery';
 import {type PagedResource, usePagedQuery} from '../../../hooks/usePagedQuery';
 import {useStoredDraft} from '../../../hooks/useStoredDraft';
-import {type LastOutgoingMessage, type Outbox, useOutbox} from './useOutbox';
+import type {MessageDelivery} from './useMessageDelivery';
+import {type Outbox, useOutbox} from './useOutbox';
 import {type SpokenReplies, useSpokenReplies} from './useSpokenReplies';
 
 const NEWEST_FIRST = [orderBy('index', 'desc')];
@@ -38,7 +39,7 @@ function joinTexts(...texts: (string | null | undefined)[]): string {
 
 export function useChat(
   conversationId: string,
-  lastMessage: LastOutgoingMessage,
+  delivery: MessageDelivery,
 ): ChatState {
   const {uid} = useAccountScope();
   const navigation = useAppNavigation();
@@ -55,7 +56,7 @@ export function useChat(
   const speech = useSpokenReplies(conversationId);
   const outbox = useOutbox({
     conversationId,
-    lastMessage,
+    delivery,
     messages: messages.data,
     onSpokenMessageAnswered(replyId) {
       if (!speech.isMuted && navigation.isFocused()) {
@@ -67,7 +68,7 @@ export function useChat(
   /** The outbox holds one message, so a failed one returns to the composer when another replaces it. */
   function restoreUnsentText(typedText: string): void {
     setDraft({
-      text: joinTexts(lastMessage.draft?.unsentText, typedText),
+      text: joinTexts(delivery.lastMessage?.unsentText, typedText),
       isSpoken: false,
     });
   }
@@ -93,7 +94,7 @@ export function useChat(
     },
     editUnsentText() {
       restoreUnsentText(draft.text);
-      lastMessage.clearDraft();
+      delivery.setLastMessage(null);
     },
   };
 }

@@ -1,36 +1,13 @@
-import {hasErrorCode} from '@sotto/domain/errors';
-import {guideTurnContract, type Message} from '@sotto/domain/guide';
-import {useEffect, useState} from 'react';
-import {z} from 'zod';
+import type {Message} from '@sotto/domain/guide';
+import {useEffect} from 'react';
 
-import {useAccountScope} from '../../../hooks/useAccountScope';
-import {useAction} from '../../../hooks/useAction';
-import {useStoredDraft} from '../../../hooks/useStoredDraft';
-import type {StoredDraft} from '../../../hooks/useStoredState';
+import {useDeviceServices} from '../../../hooks/useDeviceServices';
 import {createId} from '../../../services/createId';
-import {callFunction} from '../../../services/server/callFunction';
-
-const NO_CREDIT_MESSAGE =
-  'Every tenth message costs 1 credit, and you have none left. Your message is kept here.';
-const INTERRUPTED_MESSAGE = 'This message wasn’t sent.';
-
-const outgoingMessageSchema = z.object({
-  conversationId: z.string(),
-  messageId: z.string(),
-  /** Null once the server has the message. */
-  unsentText: z.string().nullable(),
-  isSpoken: z.boolean(),
-  sentAtMs: z.number(),
-});
-export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>;
-
-const storedMessageSchema = outgoingMessageSchema.nullable();
-
-export type LastOutgoingMessage = StoredDraft<OutgoingMessage | null>;
+import type {MessageDelivery, OutgoingMessage} from './useMessageDelivery';
 
 interface OutboxOptions {
   conversationId: string;
-  lastMessage: LastOutgoingMessage;
+  delivery: MessageDelivery;
   messages: Message[] | undefined;
   onSpokenMessageAnswered(replyId: string): void;
 }
@@ -38,78 +15,60 @@ interface OutboxOptions {
 export interface Outbox {
   /** The text of this conversation that `messages` does not hold yet. */
   unsentText: string | null;
+  /** Also true while another conversation's message is in flight. */
   isSending: boolean;
   failureMessage: string | null;
   sendMessage(text: string, isSpoken: boolean): void;
   retryMessage(): void;
 }
 
-/** Stored with its id, so that a retry after a restart cannot count twice. */
-export function useLastOutgoingMessage(): LastOutgoingMessage {
-  return useStoredDraft('guideOutbox', storedMessageSchema, null);
-}
-
+/** One conversation's view of `delivery`. */
 export function useOutbox({
   conversationId,
-  lastMessage,
+  delivery,
   messages,
   onSpokenMessageAnswered,
 }: OutboxOptions): Outbox {
-  const scope = useAccountScope();
-  const [acceptedId, setAcceptedId] = useState<string | null>(null);
-  const {draft, setDraft} = lastMessage;
-  const outgoing =
-    draft?.conversationId === conversationId && draft.unsentText !== null
-      ? draft
-      : null;
-  const isListed = messages?.some(({id}) => id === outgoing?.messageId);
+  const {clock} = useDeviceServices();
+  const {lastMessage, setLastMessage} = delivery;
+  const isOwnMessage = lastMessage?.conversationId === conversationId;
+  // An accepted message stays on screen until the listener has it.
+  const isDelivered = isOwnMessage
+    ? messages?.some(({id}) => id === lastMessage.messageId)
+    : delivery.isAccepted;
 
   useEffect(() => {
-    if (outgoing !== null && isListed) {
-      setDraft({...outgoing, unsentText: null});
+    if (lastMessage?.unsentText && isDelivered) {
+      setLastMessage({...lastMessage, unsentText: null});
     }
-  }, [outgoing, isListed, setDraft]);
+  }, [lastMessage, isDelivered, setLastMessage]);
 
-  const delivery = useAction(
-    async ({messageId, unsentText, isSpoken}: OutgoingMessage) => {
-      const {replyId} = await callFunction(scope, guideTurnContract, {
-        conversationId,
-        messageId,
-        text: unsentText ?? '',
-      });
-      setAcceptedId(messageId);
-      if (isSpoken) {
+  function deliverMessage(message: OutgoingMessage): void {
+    delivery.deliverMessage(message, replyId => {
+      if (message.isSpoken) {
         onSpokenMessageAnswered(replyId);
       }
-    },
-  );
+    });
+  }
 
-  const unsentText = isListed ? null : (outgoing?.unsentText ?? null);
-  const hasFailed =
-    unsentText !== null &&
-    !delivery.isPending &&
-    acceptedId !== outgoing?.messageId;
-  const reason = hasErrorCode(delivery.error, 'insufficient-credits')
-    ? NO_CREDIT_MESSAGE
-    : delivery.errorMessage;
+  const unsentText =
+    isOwnMessage && !isDelivered ? lastMessage.unsentText : null;
   return {
     unsentText,
-    isSending: delivery.isPending || (unsentText !== null && !hasFailed),
-    failureMessage: hasFailed ? (reason ?? INTERRUPTED_MESSAGE) : null,
-    sendMessage(text, isSpoken) {
-      const message = {
+    isSending:
+      delivery.isPending || (unsentText !== null && delivery.isAccepted),
+    failureMessage: unsentText === null ? null : delivery.failureMessage,
+    sendMessage: (text, isSpoken) =>
+      deliverMessage({
         conversationId,
         messageId: createId(),
         unsentText: text,
         isSpoken,
-        sentAtMs: scope.clock.getNow(),
-      };
-      setDraft(message);
-      delivery.run(message);
-    },
+        sentAtMs: clock.getNow(),
+      }),
     retryMessage() {
-      if (outgoing !== null) {
-        delivery.run(outgoing);
+      if (lastMessage !== null) {
+        deliverMessage(lastMessage);
       }
     },
   };
