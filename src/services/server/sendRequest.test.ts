@@ -1,3 +1,5 @@
+import {signOut} from 'firebase/auth';
+
 import {createTestServices} from '../../../dev/testing/app/createTestServices';
 import {signInAs} from '../../../dev/testing/app/signInAs';
 import {REQUEST_TIMEOUT_MS, sendRequest} from './sendRequest';
@@ -51,4 +53,16 @@ test('a request of one account is not sent while another is signed in', async ()
     code: 'unauthenticated',
   });
   expect(startRequest).not.toHaveBeenCalled();
+});
+
+test('a response that arrives after a sign-out is discarded', async () => {
+  const scope = createTestServices();
+  await signInAs(scope, scope.uid);
+
+  const request = sendRequest(scope, async () => {
+    await signOut(scope.firebase.auth);
+    return 'private text';
+  });
+
+  await expect(request).rejects.toMatchObject({code: 'unauthenticated'});
 });

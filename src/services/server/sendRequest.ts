@@ -6,11 +6,14 @@ import {convertToAppError} from '../errors/convertToAppError';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
-/** Work that outlasts a sign-out would otherwise be sent with the next account's token. */
-function assertSameAccount({uid, firebase}: RequestScope): void {
-  const {currentUser} = firebase.auth;
-  if (uid !== undefined && currentUser !== null && currentUser.uid !== uid) {
-    throw new AppError('unauthenticated', `uid=${uid} is not signed in`);
+function getCurrentUid({firebase}: RequestScope): string | undefined {
+  return firebase.auth.currentUser?.uid;
+}
+
+/** Work that outlasts a sign-out would otherwise use the next account's token, or store its response on the device. */
+function assertSameAccount(scope: RequestScope): void {
+  if (scope.uid !== undefined && getCurrentUid(scope) !== scope.uid) {
+    throw new AppError('unauthenticated', `uid=${scope.uid} is not signed in`);
   }
 }
 
@@ -20,18 +23,26 @@ export async function sendRequest<Result>(
   startRequest: () => Promise<Result>,
   timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Result> {
-  assertSameAccount(scope);
+  // At launch, requests start before Firebase Auth has restored the login.
+  const isSignedIn = getCurrentUid(scope) !== undefined;
+  if (isSignedIn) {
+    assertSameAccount(scope);
+  }
   if (!scope.network.isOnline()) {
     throw new AppError('offline', 'The device has no network connection');
   }
   try {
-    return await pTimeout(startRequest(), {
+    const result = await pTimeout(startRequest(), {
       milliseconds: timeoutMs,
       message: new AppError(
         'timeout',
         `No response within timeoutMs=${timeoutMs}`,
       ),
     });
+    if (isSignedIn) {
+      assertSameAccount(scope);
+    }
+    return result;
   } catch (error) {
     throw convertToAppError(error);
   }
