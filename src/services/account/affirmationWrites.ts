@@ -11,7 +11,7 @@ import {
 import type {AccountScope} from '../AccountScope';
 import {sendRequest} from '../server/sendRequest';
 
-function getAffirmationReference(
+export function getAffirmationReference(
   {firebase, uid}: AccountScope,
   id: string,
 ): DocumentReference {

@@ -1,3 +1,5 @@
+import {STARTER_AFFIRMATION_COUNTS} from '@sotto/domain/account';
+import {hasErrorCode} from '@sotto/domain/errors';
 import {getUserPath} from '@sotto/domain/paths';
 import {
   type Affirmation,
@@ -5,11 +7,15 @@ import {
   MAX_WIDGET_AFFIRMATION_COUNT,
 } from '@sotto/domain/profile';
 import type {LocalDate} from '@sotto/domain/schemas';
-import {doc, serverTimestamp} from 'firebase/firestore';
+import {doc, serverTimestamp, type WriteBatch} from 'firebase/firestore';
 
 import type {AccountScope} from '../AccountScope';
+import {convertToAppError} from '../errors/convertToAppError';
 import {sendRequest} from '../server/sendRequest';
-import {createAffirmationBatch} from './affirmationWrites';
+import {
+  createAffirmationBatch,
+  getAffirmationReference,
+} from './affirmationWrites';
 import {getDeviceTimezone} from './getDeviceTimezone';
 
 interface OnboardingAnswers {
@@ -18,28 +24,73 @@ interface OnboardingAnswers {
   affirmations: Pick<Affirmation, 'text'>[];
 }
 
-/** Writes the profile and the starter affirmations atomically. */
-export function createProfile(
+/** firestore.rules counts the starter affirmations by these ids. */
+function getStarterId(order: number): string {
+  return `starter-${order}`;
+}
+
+function createStarterBatch(
   scope: AccountScope,
-  {birthDate, focus, affirmations}: OnboardingAnswers,
-): Promise<void> {
-  const batch = createAffirmationBatch(
+  {affirmations}: OnboardingAnswers,
+): WriteBatch {
+  return createAffirmationBatch(
     scope,
     affirmations.map(({text}, order) => ({
-      // firestore.rules counts the starter affirmations by these ids.
-      id: `starter-${order}`,
+      id: getStarterId(order),
       text,
       order,
       showInWidget: order < MAX_WIDGET_AFFIRMATION_COUNT,
     })),
   );
-  batch.set(doc(scope.firebase.firestore, getUserPath(scope.uid)), {
-    birthDate,
-    focus: focusSchema.parse(focus),
-    timezone: getDeviceTimezone(scope.clock),
-    reminderTime: null,
-    reflectionReminderTime: null,
-    createdAt: serverTimestamp(),
-  });
-  return sendRequest(scope, () => batch.commit());
+}
+
+function writeNewProfile(
+  scope: AccountScope,
+  answers: OnboardingAnswers,
+): Promise<void> {
+  return createStarterBatch(scope, answers)
+    .set(doc(scope.firebase.firestore, getUserPath(scope.uid)), {
+      birthDate: answers.birthDate,
+      focus: focusSchema.parse(answers.focus),
+      timezone: getDeviceTimezone(scope.clock),
+      reminderTime: null,
+      reflectionReminderTime: null,
+      createdAt: serverTimestamp(),
+    })
+    .commit();
+}
+
+function overwriteAnswers(
+  scope: AccountScope,
+  answers: OnboardingAnswers,
+): Promise<void> {
+  const batch = createStarterBatch(scope, answers);
+  for (
+    let order = answers.affirmations.length;
+    order < STARTER_AFFIRMATION_COUNTS.max;
+    order++
+  ) {
+    batch.delete(getAffirmationReference(scope, getStarterId(order)));
+  }
+  return batch
+    .update(doc(scope.firebase.firestore, getUserPath(scope.uid)), {
+      focus: focusSchema.parse(answers.focus),
+    })
+    .commit();
+}
+
+/** Writes the profile and the starter affirmations atomically. */
+export function createProfile(
+  scope: AccountScope,
+  answers: OnboardingAnswers,
+): Promise<void> {
+  return sendRequest(scope, () =>
+    writeNewProfile(scope, answers).catch(error => {
+      // Firestore still delivers an attempt that timed out, and the rules then refuse a second createdAt.
+      if (hasErrorCode(convertToAppError(error), 'permission-denied')) {
+        return overwriteAnswers(scope, answers);
+      }
+      throw error;
+    }),
+  );
 }
