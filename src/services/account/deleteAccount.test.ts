@@ -1,9 +1,11 @@
 import {AppError} from '@sotto/domain/errors';
+import {signOut} from 'firebase/auth';
 
 import type {ProviderOutcome} from '../../../dev/fakes/createFakePlatformSignIn';
 import {createTestServices} from '../../../dev/testing/app/createTestServices';
 import {serveFunctions} from '../../../dev/testing/app/serveFunctions';
 import {signInAs} from '../../../dev/testing/app/signInAs';
+import {getAccountKey} from '../storage/accountPaths';
 import {clearDeviceData} from './clearDeviceData';
 import {deleteAccount} from './deleteAccount';
 
@@ -37,12 +39,31 @@ test('a retry after a lost response counts as deleted', async () => {
   expect(await deleteAccount(createTestServices())).toBe('deleted');
 });
 
-test('a failed deletion schedules no cleanup of the device', async () => {
-  const scope = createTestServices();
+describe('a deletion with no response', () => {
+  async function failDeletion() {
+    const scope = await createAppleAccount('success');
+    const draftKey = getAccountKey(scope.uid, 'draft:capsule');
+    await scope.storage.setItem(draftKey, 'Dear me');
+    serveFunctions({deleteAccount: () => new AppError('timeout', 'Test')});
+    await expect(deleteAccount(scope)).rejects.toMatchObject({code: 'timeout'});
+    return {scope, draftKey};
+  }
 
-  await expect(deleteAccount(scope)).rejects.toMatchObject({code: 'timeout'});
+  test('keeps the login and the drafts', async () => {
+    const {scope, draftKey} = await failDeletion();
 
-  expect(await scope.storage.getAllKeys()).toEqual([]);
+    expect(scope.firebase.auth.currentUser).not.toBeNull();
+    expect(await scope.storage.getItem(draftKey)).toBe('Dear me');
+  });
+
+  test('removes the drafts once Firebase Auth signs out', async () => {
+    const {scope, draftKey} = await failDeletion();
+
+    await signOut(scope.firebase.auth);
+    await clearDeviceData(scope);
+
+    expect(await scope.storage.getItem(draftKey)).toBeNull();
+  });
 });
 
 test('the cleanup after a deletion empties the widget', async () => {

@@ -4,7 +4,7 @@ import {hasErrorCode} from '@sotto/domain/errors';
 import type {AccountScope} from '../AccountScope';
 import {callFunction} from '../server/callFunction';
 import {sendRequest} from '../server/sendRequest';
-import {signOutAccount} from './signOutAccount';
+import {scheduleDeviceCleanup, signOutAccount} from './signOutAccount';
 
 type DeletionOutcome = 'deleted' | 'deleted-without-revocation' | 'cancelled';
 
@@ -35,6 +35,8 @@ export async function deleteAccount(
   if (revocation === 'cancelled') {
     return 'cancelled';
   }
+  // After a lost response Firebase Auth signs out by itself, which would leave the drafts on the device.
+  await scheduleDeviceCleanup(scope);
   try {
     await callFunction(scope, deleteAccountContract, {});
     await signOutAccount(scope);

@@ -4,12 +4,15 @@ import type {AccountScope} from '../AccountScope';
 import {writeStoredValue} from '../storage/storedValue';
 import {DEVICE_KEYS} from './deviceKeys';
 
-/** The account's screens can write until they unmount, so clearDeviceData removes the data afterwards. */
-export async function signOutAccount({
+/** The account's screens can write until they unmount, so clearDeviceData removes the data after the next sign-out. */
+export function scheduleDeviceCleanup({
   uid,
   storage,
-  firebase,
 }: AccountScope): Promise<void> {
-  await writeStoredValue(storage, DEVICE_KEYS.signedOutUid, uid);
-  await signOut(firebase.auth);
+  return writeStoredValue(storage, DEVICE_KEYS.signedOutUid, uid);
+}
+
+export async function signOutAccount(scope: AccountScope): Promise<void> {
+  await scheduleDeviceCleanup(scope);
+  await signOut(scope.firebase.auth);
 }
