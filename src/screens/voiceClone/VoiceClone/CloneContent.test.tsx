@@ -156,10 +156,13 @@ describe('sending', () => {
     ).toBeDisabled();
   });
 
-  test('a retry after a timeout reuses the submissionId', async () => {
+  test('a retry after a timeout and a restart reuses the submissionId', async () => {
     await openReview();
     submitVoiceClone.mockReturnValueOnce(new AppError('timeout', ''));
     const firstId = await sendTakes();
+
+    await screen.unmountAsync();
+    await renderScreen();
 
     expect(await sendTakes()).toBe(firstId);
   });
@@ -220,17 +223,37 @@ describe('sending', () => {
   });
 });
 
-test('deletion removes the downloaded preview', async () => {
-  serverState.setValue(createReadyState());
-  await renderScreen();
-  await pressButton('Play your voice');
-  expect([...services.files.contents.values()]).toEqual(['preview']);
+test.each([
+  ['arrives', {}],
+  ['is lost', new AppError('timeout', '')],
+])(
+  'a deletion whose response %s removes the downloaded preview',
+  async (_outcome, response) => {
+    serverState.setValue(createReadyState());
+    deleteVoiceClone.mockReturnValue(response);
+    await renderScreen();
+    await pressButton('Play your voice');
+    expect([...services.files.contents.values()]).toEqual(['preview']);
 
+    await pressButton('Delete voice clone');
+    await pressButton('Delete');
+    await act(async () => serverState.setValue(null));
+
+    expect(services.files.contents.size).toBe(0);
+  },
+);
+
+test('a deletion that timed out can be repeated', async () => {
+  serverState.setValue(createReadyState());
+  deleteVoiceClone.mockReturnValueOnce(new AppError('timeout', ''));
+  await renderScreen();
   await pressButton('Delete voice clone');
   await pressButton('Delete');
+  await screen.findByText(/couldn’t reach Sotto/);
 
-  await screen.findByText('Voice clone deleted');
-  expect(services.files.contents.size).toBe(0);
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Voice clone deleted')).toBeOnTheScreen();
 });
 
 describe('after the membership expires', () => {

@@ -1,9 +1,10 @@
 import type {CloneState} from '@sotto/domain/voiceClone';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 
 import {MembershipLock} from '../../../components/features/membership/MembershipLock';
 import {useMembership} from '../../../hooks/account/useMembership';
 import {useAudioServices} from '../../../hooks/playback/useAudioServices';
+import {ignoreFailure} from '../../../services/errors/ignoreFailure';
 import {CloneScreen} from './CloneScreen';
 import {DeleteCloneSheet} from './DeleteCloneSheet';
 import {PendingView} from './PendingView';
@@ -23,12 +24,15 @@ export function CloneContent({
   // Recording again lasts until the server has a newer submission than this one.
   const [replacedId, setReplacedId] = useState<string | null>(null);
 
-  async function removeDeviceAudio(): Promise<void> {
-    await takes.discardTakes();
-    if (state?.enrollment) {
-      await downloads.removeDownload(state.enrollment.previewPath);
+  // The preview is kept only while it is shown, since the clone can be deleted with no response reaching this device.
+  const previewPath = state?.enrollment?.previewPath;
+  useEffect(() => {
+    if (previewPath !== undefined) {
+      return () => {
+        downloads.removeDownload(previewPath).catch(ignoreFailure);
+      };
     }
-  }
+  }, [downloads, previewPath]);
 
   function renderView(): ReactElement {
     const showDeleteSheet = (): void => setIsDeleteVisible(true);
@@ -68,7 +72,7 @@ export function CloneContent({
       {renderView()}
       <DeleteCloneSheet
         isVisible={isDeleteVisible}
-        onDeleted={removeDeviceAudio}
+        onDeleted={takes.discardTakes}
         onClose={() => setIsDeleteVisible(false)}
       />
     </>
