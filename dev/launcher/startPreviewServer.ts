@@ -17,12 +17,13 @@ export interface PreviewServer {
   markReady(): void;
 }
 
-async function buildBundle(url: string): Promise<void> {
+async function buildBundle(url: string): Promise<Buffer> {
   const response = await fetch(url + BUNDLE_PATH);
   const body = await response.text();
   if (!response.ok) {
     throw new Error(`The preview failed to build: ${JSON.parse(body).message}`);
   }
+  return Buffer.from(body);
 }
 
 /** Resolves once the preview's bundle is built. */
@@ -40,11 +41,16 @@ export async function startPreviewServer(
   );
 
   let isReady = false;
+  let staticBundle: Buffer | null = null;
   const app = express();
   app.get('/ready', (_request, response) =>
     response.sendStatus(isReady ? 200 : 503),
   );
-  app.get('/app.js', (_request, response) => response.redirect(BUNDLE_PATH));
+  app.get('/app.js', (_request, response) =>
+    staticBundle
+      ? response.type('js').end(staticBundle)
+      : response.redirect(BUNDLE_PATH),
+  );
   app.use('/actions', createDevActionRouter(ports));
   app.use(
     '/fonts',
@@ -55,7 +61,11 @@ export async function startPreviewServer(
   await once(app.listen(ports.preview, LOOPBACK_HOST), 'listening');
 
   const url = `http://${LOOPBACK_HOST}:${ports.preview}`;
-  await buildBundle(url);
+  const bundle = await buildBundle(url);
+  if (!metroOptions.watch) {
+    // Metro serializes the whole bundle again for every request.
+    staticBundle = bundle;
+  }
   return {
     url,
     markReady() {
