@@ -28,6 +28,15 @@ async function renderLive(
   return services;
 }
 
+function serveServerTime(serverNowMs: number) {
+  serveFunctions({
+    getServerTime: () => ({
+      serverReceiveMs: serverNowMs,
+      serverSendMs: serverNowMs,
+    }),
+  });
+}
+
 test('an upcoming session shows its countdown', async () => {
   await renderLive(START_MS - 42 * MINUTE_MS - 10 * SECOND_MS);
 
@@ -65,9 +74,7 @@ test('a failed download in the waiting room can be retried', async () => {
 });
 
 test('joining late takes the offset from server time', async () => {
-  const serverNowMs = START_MS + 200 * SECOND_MS;
-  const result = {serverReceiveMs: serverNowMs, serverSendMs: serverNowMs};
-  serveFunctions({getServerTime: () => result});
+  serveServerTime(START_MS + 200 * SECOND_MS);
   const {voicePlayer} = await renderLive(START_MS + 20 * SECOND_MS);
 
   await pressButton('Join now');
@@ -83,6 +90,32 @@ test('joining without server time shows the reason and plays nothing', async () 
 
   expect(await screen.findByText(/couldn’t reach Sotto/)).toBeOnTheScreen();
   expect(voicePlayer.track).toBeNull();
+});
+
+test('a join whose download was interrupted can be repeated', async () => {
+  const services = createTestServices();
+  services.files.downloadOutcome = 'interrupted';
+  serveServerTime(START_MS + MINUTE_MS);
+  await renderLive(START_MS + MINUTE_MS, services);
+  await pressButton('Join now');
+  await screen.findByText(/download was interrupted/);
+
+  services.files.downloadOutcome = 'success';
+  await pressButton('Join now');
+  await screen.findByText('Leave');
+
+  expect(services.voicePlayer.positionSec).toBe(60);
+});
+
+test('a joined session keeps playing when the network drops', async () => {
+  serveServerTime(START_MS + MINUTE_MS);
+  const {settings, voicePlayer} = await renderLive(START_MS + MINUTE_MS);
+  await pressButton('Join now');
+  await screen.findByText('Leave');
+
+  await act(async () => settings.network.setValue('offline'));
+
+  expect(voicePlayer.isPlaying).toBe(true);
 });
 
 test('joining is disabled offline', async () => {

@@ -70,6 +70,19 @@ test('offline with no stored clip, the screen gives the reason', async () => {
   expect(screen.getByText(/offline/)).toBeOnTheScreen();
 });
 
+test('a reset whose download was interrupted plays on the next tap', async () => {
+  const services = createTestServices();
+  services.files.downloadOutcome = 'interrupted';
+  await renderReset(services);
+  await pressButton('Play a reset');
+  await screen.findByText(/download was interrupted/);
+
+  services.files.downloadOutcome = 'success';
+  await pressButton('Play');
+
+  expect(services.voicePlayer.isPlaying).toBe(true);
+});
+
 test('closing a finished reset leaves no mini-player', async () => {
   const {voicePlayer} = await renderReset();
   await pressButton('Play a reset');
