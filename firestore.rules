@@ -134,8 +134,14 @@ service cloud.firestore {
         allow read: if isOwner(uid);
       }
 
+      // A deleted conversation's messages are withheld at once, and erased in the background.
       match /conversations/{conversationId}/messages/{messageId} {
-        allow read: if isOwner(uid);
+        allow read: if isOwner(uid)
+          && !exists(/databases/$(database)/documents/users/$(uid)/conversationDeletions/$(conversationId));
+      }
+
+      match /conversationDeletions/{conversationId} {
+        allow get: if isOwner(uid);
       }
 
       match /reports/{reportId} {

@@ -104,3 +104,15 @@ test('a conversation can be reopened from the history and deleted', async ({
   await expect(findText(page, 'Conversation deleted')).toBeVisible();
   expect(await countRows(uid, 'conversations')).toBe(0);
 });
+
+test('a message after a deletion starts a new conversation', async ({page}) => {
+  const {uid} = await openGuide(page);
+  await sendMessage(page, 'I worry about money');
+  await selectMenuItem(page, 'Delete conversation');
+  await pressButton(page, 'Delete for good');
+  await expect(findText(page, 'I worry about money')).toBeHidden();
+
+  await sendMessage(page, 'I cannot sleep');
+
+  expect(await countRows(uid, 'conversations')).toBe(1);
+});

@@ -7,7 +7,7 @@ import {
   readBalance,
   writeLedgerEntry,
 } from '../../functions/src/credits/ledger';
-import {runUserTransaction} from '../../functions/src/platform/documents';
+import {runUserTransaction} from '../../functions/src/platform/transactions';
 import {fakeReceiptVerifier} from './fakeReceiptVerifier';
 import {
   changeSubscription,

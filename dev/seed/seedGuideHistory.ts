@@ -3,15 +3,13 @@ import {randomUUID} from 'node:crypto';
 import {DAY_MS, SECOND_MS} from '@sotto/domain/time';
 
 import {takeTurn} from '../../functions/src/guide/engine/takeTurn';
-import {
-  readDialogue,
-  writeTurn,
-} from '../../functions/src/guide/guideDocuments';
+import {readDialogue} from '../../functions/src/guide/storedDialogue';
+import {writeTurn} from '../../functions/src/guide/writeTurn';
 import {
   readCaller,
   requireAdultProfile,
 } from '../../functions/src/platform/caller';
-import {runUserTransaction} from '../../functions/src/platform/documents';
+import {runUserTransaction} from '../../functions/src/platform/transactions';
 import {getDevNow} from '../functions/createDevServices';
 
 /** Oldest first. */

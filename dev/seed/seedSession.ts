@@ -6,7 +6,7 @@ import {getSessionPath, type Session} from '@sotto/domain/sessions';
 import {DEFAULT_VOICE_ID} from '@sotto/domain/voices';
 
 import {firestoreFileStore} from '../../functions/src/files/firestoreFileStore';
-import {runUserTransaction} from '../../functions/src/platform/documents';
+import {runUserTransaction} from '../../functions/src/platform/transactions';
 import {
   createDraftSession,
   type SessionDocuments,

@@ -6,7 +6,7 @@ import {
   readBalance,
   writeLedgerEntry,
 } from '../../functions/src/credits/ledger';
-import {runUserTransaction} from '../../functions/src/platform/documents';
+import {runUserTransaction} from '../../functions/src/platform/transactions';
 import {pressButton} from './locators';
 
 /** Opens Membership from Home's credit badge. */

@@ -4,10 +4,8 @@ import {approveSessionContract, getSessionPath} from '@sotto/domain/sessions';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import {readBalance} from '../../../functions/src/credits/ledger';
-import {
-  getReference,
-  runUserTransaction,
-} from '../../../functions/src/platform/documents';
+import {getReference} from '../../../functions/src/platform/documents';
+import {runUserTransaction} from '../../../functions/src/platform/transactions';
 import {renderSession} from '../../../functions/src/sessions/render/renderSession';
 import {requireSessionDocuments} from '../../../functions/src/sessions/sessionDocuments';
 import type {

@@ -35,7 +35,7 @@ export const speakReplyContract = {
   responseSchema: z.object({audioPath: z.string()}),
 };
 
-/** Also removes what the guide remembers from the conversation. */
+/** Also removes what the guide remembers from the conversation. Its id then takes no more messages. */
 export const deleteConversationContract = {
   name: 'deleteConversation',
   requestSchema: z.object({conversationId: idSchema}),

@@ -63,6 +63,13 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
+/** users/{uid}/conversationDeletions/{conversationId} */
+export const conversationDeletionSchema = z.object({
+  uid: z.string(),
+  conversationId: idSchema,
+});
+export type ConversationDeletion = z.infer<typeof conversationDeletionSchema>;
+
 /** users/{uid}/state/guide. A missing document means 0. */
 export const guideUsageSchema = z.object({
   countedMessageCount: z.number().int(),
@@ -77,6 +84,16 @@ export function getConversationPath(
 
 export function getMessagesPath(uid: string, conversationId: string): string {
   return `${getConversationPath(uid, conversationId)}/messages`;
+}
+
+export const CONVERSATION_DELETION_COLLECTION = 'conversationDeletions';
+
+/** The record holds no text. It outlives the conversation, so that the id is never used again. */
+export function getConversationDeletionPath(
+  uid: string,
+  conversationId: string,
+): string {
+  return getUserPath(uid, CONVERSATION_DELETION_COLLECTION, conversationId);
 }
 
 /** Derived from the proposal's message, so that a repeated approval finds the same draft. */

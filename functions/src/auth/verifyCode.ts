@@ -4,10 +4,11 @@ import type {verifyCodeContract} from '@sotto/domain/auth';
 import {AppError} from '@sotto/domain/errors';
 import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
 import {getAuth} from 'firebase-admin/auth';
-import {getFirestore, type Transaction} from 'firebase-admin/firestore';
+import type {Transaction} from 'firebase-admin/firestore';
 
 import type {ServerContext} from '../platform/context';
 import {getReference, readDocument} from '../platform/documents';
+import {runRefusableTransaction} from '../platform/transactions';
 import {findOrCreateUser} from './findOrCreateUser';
 import {
   createKeyedHash,
@@ -58,12 +59,9 @@ export async function verifyCode(
   context: ServerContext,
   request: VerifyCodeRequest,
 ): Promise<CallableResponse<typeof verifyCodeContract>> {
-  const refusal = await getFirestore().runTransaction(transaction =>
+  await runRefusableTransaction(transaction =>
     consumeCode(transaction, context, request),
   );
-  if (refusal) {
-    throw refusal;
-  }
   const {uid} = await findOrCreateUser(request.email);
   return {token: await getAuth().createCustomToken(uid)};
 }

@@ -4,6 +4,7 @@ import {createCallable} from '../platform/createCallable';
 import {createSchedule} from '../platform/createSchedule';
 import type {FunctionMap} from '../platform/FunctionMap';
 import type {ServerServices} from '../platform/ServerServices';
+import {countUserCall} from '../platform/userRateLimits';
 import {refreshEntitlements} from './refreshEntitlements';
 import {validateReceipt} from './validateReceipt';
 
@@ -12,7 +13,10 @@ export function createBillingFunctions(services: ServerServices): FunctionMap {
     validateReceipt: createCallable(
       services,
       validateReceiptContract,
-      validateReceipt,
+      async (context, request) => {
+        await countUserCall(context, 'receipt');
+        return validateReceipt(context, request);
+      },
     ),
     refreshEntitlements: createSchedule(
       services,

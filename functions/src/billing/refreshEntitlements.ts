@@ -7,8 +7,9 @@ import {
 } from 'firebase-admin/firestore';
 
 import type {ServerContext} from '../platform/context';
-import {getReference, runUserTransaction} from '../platform/documents';
+import {getReference} from '../platform/documents';
 import {forEachDocument} from '../platform/forEachDocument';
+import {runUserTransaction} from '../platform/transactions';
 import {readEntitlement} from './readEntitlement';
 import {
   getReceiptPath,

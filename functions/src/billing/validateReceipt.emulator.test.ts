@@ -11,7 +11,9 @@ import {
   submitReceipt,
 } from '../../../dev/testing/server/billingSteps';
 import {createTestServer} from '../../../dev/testing/server/createTestServer';
+import {seedCallLog} from '../../../dev/testing/server/seedCallLog';
 import {getReference} from '../platform/documents';
+import {getRateLimitPath} from '../platform/userRateLimits';
 import {readEntitlement} from './readEntitlement';
 import {getReceiptPath, hashTransactionId} from './receiptRecords';
 import {releaseReceiptVerifier} from './ReceiptVerifier';
@@ -159,4 +161,13 @@ test('a released subscription restores on a new account with no repeated grant',
   await submitReceipt(server, newUid, receipt);
 
   expect(await readMembership(newUid)).toEqual({status: 'active', balance: 0});
+});
+
+test('the 61st receipt in an hour is refused', async () => {
+  const uid = await createLimitedUid();
+  await seedCallLog(getRateLimitPath(uid, 'receipt'), 60);
+
+  await expect(
+    submitReceipt(server, uid, await purchaseTrial()),
+  ).rejects.toMatchObject({code: 'rate-limited'});
 });

@@ -12,12 +12,9 @@ import {getStatePath} from '@sotto/domain/paths';
 import type {EpochMs} from '@sotto/domain/schemas';
 import type {Transaction} from 'firebase-admin/firestore';
 
-import {
-  getReference,
-  readDocument,
-  runUserTransaction,
-} from '../platform/documents';
+import {getReference, readDocument} from '../platform/documents';
 import type {ServerServices} from '../platform/ServerServices';
+import {runUserTransaction} from '../platform/transactions';
 import {grantCredits} from './grantCredits';
 import {readEntitlement} from './readEntitlement';
 import {

@@ -1,7 +1,8 @@
 import {getCapsuleBodyPath, getCapsulePath} from '@sotto/domain/capsules';
 
 import type {UserContext} from '../platform/context';
-import {getReference, runUserTransaction} from '../platform/documents';
+import {getReference} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
 
 export async function deleteCapsule(
   {uid}: UserContext,

@@ -10,12 +10,9 @@ import type {EpochMs} from '@sotto/domain/schemas';
 import {FieldValue, getFirestore} from 'firebase-admin/firestore';
 
 import type {ServerContext} from '../platform/context';
-import {
-  getReference,
-  readDocument,
-  runUserTransaction,
-} from '../platform/documents';
+import {getReference, readDocument} from '../platform/documents';
 import {forEachDocument} from '../platform/forEachDocument';
+import {runUserTransaction} from '../platform/transactions';
 import {sendCapsulePushes} from './pushDevices';
 
 /** Gives true to the one caller that changes the status. */

@@ -7,12 +7,9 @@ import {
 } from '@sotto/domain/capsules';
 import {getPrivatePath} from '@sotto/domain/paths';
 
-import {
-  getReference,
-  readDocument,
-  runUserTransaction,
-} from '../platform/documents';
+import {getReference, readDocument} from '../platform/documents';
 import type {MasterKey} from '../platform/ServerServices';
+import {runUserTransaction} from '../platform/transactions';
 import {unwrapKey, wrapKey, wrappedKeySchema} from './keyWrapping';
 
 function generateCapsuleKey(): CapsuleKey {

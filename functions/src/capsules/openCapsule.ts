@@ -10,11 +10,8 @@ import {AppError} from '@sotto/domain/errors';
 import {FieldValue} from 'firebase-admin/firestore';
 
 import type {UserContext} from '../platform/context';
-import {
-  getReference,
-  readDocument,
-  runUserTransaction,
-} from '../platform/documents';
+import {getReference, readDocument} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
 
 /** Does not wait for deliverCapsules, because a local notification can precede its next run. */
 export function openCapsule(

@@ -5,12 +5,9 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 
 import type {ServerContext, UserContext} from '../platform/context';
-import {
-  getReference,
-  readDocument,
-  runUserTransaction,
-} from '../platform/documents';
+import {getReference, readDocument} from '../platform/documents';
 import {logError} from '../platform/logError';
+import {runUserTransaction} from '../platform/transactions';
 
 const MAX_DEVICE_COUNT = 10;
 

@@ -14,11 +14,8 @@ import {getLocalDate} from '@sotto/domain/time';
 import {assertJournalAccess} from '../billing/assertJournalAccess';
 import {readEntitlement} from '../billing/readEntitlement';
 import type {UserContext} from '../platform/context';
-import {
-  getReference,
-  readDocument,
-  runUserTransaction,
-} from '../platform/documents';
+import {getReference, readDocument} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
 import {consumeUserRateLimit} from '../platform/userRateLimits';
 
 function assertDeliveryDate(deliverOn: LocalDate, today: LocalDate): void {

@@ -1,6 +1,7 @@
 import {AppError} from '@sotto/domain/errors';
 
 import {requireMembership} from '../billing/requireMembership';
+import {assertConversationNotDeleted} from '../guide/assertConversationNotDeleted';
 import {getReference} from '../platform/documents';
 
 const FREE_COLLECTIONS = [
@@ -26,7 +27,8 @@ export async function assertFileAccess(
   uid: string,
   filePath: string,
 ): Promise<void> {
-  const [collectionId, documentId] = filePath.split('/');
+  const [collectionId, documentId, subcollectionId, subdocumentId] =
+    filePath.split('/');
   if (collectionId === 'libraryItems') {
     return assertLibraryAccess(uid, documentId);
   }
@@ -36,5 +38,8 @@ export async function assertFileAccess(
       'permission-denied',
       `uid=${uid} may not read this file`,
     );
+  }
+  if (isOwnFile && subcollectionId === 'conversations') {
+    await assertConversationNotDeleted(uid, subdocumentId);
   }
 }

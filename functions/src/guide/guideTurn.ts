@@ -1,97 +1,71 @@
-import {MESSAGES_PER_CREDIT} from '@sotto/domain/credits';
-import {type guideTurnContract, guideUsageSchema} from '@sotto/domain/guide';
-import {getStatePath} from '@sotto/domain/paths';
-import {
-  type CallableResponse,
-  type ParsedRequest,
-  parseSnapshot,
-} from '@sotto/domain/schemas';
+import {AppError} from '@sotto/domain/errors';
+import type {guideTurnContract} from '@sotto/domain/guide';
+import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
 import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 
-import {requireMembership} from '../billing/requireMembership';
-import {readBalance, writeLedgerEntry} from '../credits/ledger';
-import type {UserContext} from '../platform/context';
-import {getReference, runUserTransaction} from '../platform/documents';
-import {consumeUserRateLimit} from '../platform/userRateLimits';
-import {getMessagePath, readDialogue, writeTurn} from './guideDocuments';
+import {
+  readUserContext,
+  type TokenContext,
+  type UserContext,
+} from '../platform/context';
+import {runRefusableTransaction} from '../platform/transactions';
+import {
+  consumeUserRateLimit,
+  getRateLimitPath,
+} from '../platform/userRateLimits';
+import {chargeMessage, listChargePaths} from './chargeMessage';
+import {listDialoguePaths, readDialogue} from './storedDialogue';
+import {listMessagePaths, readMessage} from './storedMessages';
+import {writeTurn} from './writeTurn';
+
+type TurnRequest = ParsedRequest<typeof guideTurnContract>;
+type TurnResponse = CallableResponse<typeof guideTurnContract>;
 
 const answeredMessageSchema = z.object({replyId: z.string()});
 
-async function chargeMessage(
+async function answerMessage(
   transaction: Transaction,
-  {uid, nowMs}: UserContext,
-  conversationId: string,
-  messageNumber: number,
-): Promise<void> {
-  const [balance] = await Promise.all([
-    messageNumber % MESSAGES_PER_CREDIT === 0
-      ? readBalance(uid, transaction)
-      : null,
-    requireMembership(uid, transaction),
-    consumeUserRateLimit(transaction, {uid, nowMs}, 'guide'),
-  ]);
-  if (balance !== null) {
-    writeLedgerEntry(transaction, uid, balance, {
-      id: `chat_${messageNumber}`,
-      delta: -1,
-      reason: 'chat',
-      refId: conversationId,
-      createdAt: nowMs,
-    });
+  context: UserContext,
+  {conversationId, messageId, text}: TurnRequest,
+): Promise<TurnResponse | AppError> {
+  const stored = await readDialogue(transaction, context, conversationId);
+  await consumeUserRateLimit(transaction, context, 'guideScreening');
+  const {takeTurn} = await import('./engine/takeTurn');
+  const result = await takeTurn(stored.dialogue, text);
+  try {
+    await chargeMessage(transaction, context, result);
+  } catch (error) {
+    if (error instanceof AppError) {
+      return error;
+    }
+    throw error;
   }
-  transaction.set(getReference(getStatePath(uid, 'guide')), {
-    countedMessageCount: messageNumber,
-  });
+  const userMessage = {id: messageId, text};
+  return {
+    replyId: writeTurn(transaction, context, {stored, result, userMessage}),
+  };
 }
 
-/** The messages, the counter and the debit commit together, so a failed turn leaves nothing behind. */
-export async function guideTurn(
-  context: UserContext,
-  request: ParsedRequest<typeof guideTurnContract>,
-): Promise<CallableResponse<typeof guideTurnContract>> {
-  const {uid} = context;
-  const {conversationId, messageId, text} = request;
-  const {takeTurn} = await import('./engine/takeTurn');
-  return runUserTransaction(uid, async transaction => {
-    const [stored, [messageSnapshot, usageSnapshot]] = await Promise.all([
-      readDialogue(transaction, context, conversationId),
-      transaction.getAll(
-        getReference(getMessagePath(uid, request)),
-        getReference(getStatePath(uid, 'guide')),
-      ),
+/** The messages, the counter and the debit commit together. A refused turn changes only the rate limits. */
+export function guideTurn(
+  tokenContext: TokenContext,
+  request: TurnRequest,
+): Promise<TurnResponse> {
+  const {uid} = tokenContext;
+  return runRefusableTransaction(async transaction => {
+    const context = await readUserContext(transaction, tokenContext, [
+      ...listMessagePaths(uid, request),
+      ...listDialoguePaths(uid, request.conversationId),
+      ...listChargePaths(uid),
+      getRateLimitPath(uid, 'guideScreening'),
     ]);
-    const answeredMessage = parseSnapshot(
-      messageSnapshot,
+    const answeredMessage = await readMessage(
+      uid,
+      request,
       answeredMessageSchema,
+      transaction,
     );
-    if (answeredMessage !== null) {
-      return answeredMessage;
-    }
-    const result = await takeTurn(stored.dialogue, text);
-    if (
-      result.dialogue.state.safetyStatus === 'clear' &&
-      result.safety.safetyCategory !== 'self_harm'
-    ) {
-      const countedMessageCount =
-        parseSnapshot(usageSnapshot, guideUsageSchema)?.countedMessageCount ??
-        0;
-      await chargeMessage(
-        transaction,
-        context,
-        conversationId,
-        countedMessageCount + 1,
-      );
-    } else {
-      // Crisis help needs no membership or credit.
-      await consumeUserRateLimit(transaction, context, 'guideCrisis');
-    }
-    return {
-      replyId: writeTurn(transaction, context, {
-        stored,
-        result,
-        userMessage: {id: messageId, text},
-      }),
-    };
+    return answeredMessage ?? answerMessage(transaction, context, request);
   });
 }

@@ -8,18 +8,21 @@ import type {CallableResponse} from '@sotto/domain/schemas';
 import {DEFAULT_VOICE_ID} from '@sotto/domain/voices';
 
 import type {UserContext} from '../platform/context';
-import {getReference, runUserTransaction} from '../platform/documents';
-import {getMessagePath, requireGuideMessage} from './guideDocuments';
+import {getReference} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
+import {countUserCall} from '../platform/userRateLimits';
+import {getMessagePath, requireGuideMessage} from './storedMessages';
 
-/** Synthesizes a reply once, and returns the stored file afterwards. */
+/** Synthesizes a reply once, and returns the stored file afterwards. It needs no membership, because a reply can be crisis help. */
 export async function speakReply(
-  {uid, services}: UserContext,
+  {uid, nowMs, services}: UserContext,
   key: MessageKey,
 ): Promise<CallableResponse<typeof speakReplyContract>> {
   const message = await requireGuideMessage(uid, key);
   if (message.audioPath !== undefined) {
     return {audioPath: message.audioPath};
   }
+  await countUserCall({uid, nowMs}, 'spokenReply');
   const {audio} = await services.speechSynthesizer.speakText(
     message.text,
     DEFAULT_VOICE_ID,

@@ -3,9 +3,9 @@ import {getAccountDeletionPath, getUserPath} from '@sotto/domain/paths';
 import {isAdult, type Profile, profileSchema} from '@sotto/domain/profile';
 import {type EpochMs, parseSnapshot} from '@sotto/domain/schemas';
 import {getLocalDate} from '@sotto/domain/time';
-import {getFirestore} from 'firebase-admin/firestore';
+import {type DocumentSnapshot, getFirestore} from 'firebase-admin/firestore';
 
-import {assertNotDeleted, getReference} from './documents';
+import {getReference} from './documents';
 
 export interface Caller {
   uid: string;
@@ -13,17 +13,42 @@ export interface Caller {
   profile: Profile | null;
 }
 
-/** Refuses a signed-out caller and a deleted account. */
-export async function readCaller(uid: string | undefined): Promise<Caller> {
+export function requireUid(uid: string | undefined): string {
   if (uid === undefined) {
     throw new AppError('unauthenticated', 'The request has no valid ID token');
   }
-  const [deletionSnapshot, profileSnapshot] = await getFirestore().getAll(
-    getReference(getAccountDeletionPath(uid)),
-    getReference(getUserPath(uid)),
-  );
+  return uid;
+}
+
+export function assertNotDeleted(deletionSnapshot: DocumentSnapshot): void {
+  if (deletionSnapshot.exists) {
+    throw new AppError(
+      'account-deleted',
+      `uid=${deletionSnapshot.id} is in accountDeletions`,
+    );
+  }
+}
+
+export function listCallerPaths(uid: string): string[] {
+  return [getAccountDeletionPath(uid), getUserPath(uid)];
+}
+
+/** Takes the snapshots of `listCallerPaths`, and refuses a deleted account. */
+export function parseCaller([
+  deletionSnapshot,
+  profileSnapshot,
+]: DocumentSnapshot[]): Caller {
   assertNotDeleted(deletionSnapshot);
-  return {uid, profile: parseSnapshot(profileSnapshot, profileSchema)};
+  return {
+    uid: profileSnapshot.id,
+    profile: parseSnapshot(profileSnapshot, profileSchema),
+  };
+}
+
+/** Refuses a signed-out caller and a deleted account. */
+export async function readCaller(uid: string | undefined): Promise<Caller> {
+  const references = listCallerPaths(requireUid(uid)).map(getReference);
+  return parseCaller(await getFirestore().getAll(...references));
 }
 
 export function requireAdultProfile(

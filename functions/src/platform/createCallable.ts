@@ -9,12 +9,13 @@ import {
   onCall,
 } from 'firebase-functions/v2/https';
 
-import {readCaller, requireAdultProfile} from './caller';
+import {readCaller, requireUid} from './caller';
 import {
   createServerContext,
+  createUserContext,
   type PublicContext,
-  type ServerContext,
   type SignedInContext,
+  type TokenContext,
   type UserContext,
 } from './context';
 import {convertToHttpsError} from './convertToHttpsError';
@@ -35,8 +36,8 @@ type CallableFactory<Context> = <Contract extends CallableContract>(
 ) => Callable;
 
 function createCallableFactory<Context>(
-  extendContext: (
-    context: ServerContext,
+  createContext: (
+    services: ServerServices,
     request: CallableRequest,
   ) => Promise<Context>,
 ): CallableFactory<Context> {
@@ -48,10 +49,7 @@ function createCallableFactory<Context>(
   ) =>
     onCall<unknown, Promise<unknown>>(runtimeOptions, async request => {
       try {
-        const context = await extendContext(
-          await createServerContext(services),
-          request,
-        );
+        const context = await createContext(services, request);
         return await handleRequest(
           context,
           parseRequest(contract, request.data),
@@ -64,33 +62,37 @@ function createCallableFactory<Context>(
 
 /** For a signed-in adult with a profile. This is the usual kind. */
 export const createCallable = createCallableFactory<UserContext>(
-  async (context, request) => {
-    const caller = await readCaller(request.auth?.uid);
-    return {
-      ...context,
-      uid: caller.uid,
-      profile: requireAdultProfile(caller, context.nowMs),
-    };
+  async (services, {auth}) => {
+    const [context, caller] = await Promise.all([
+      createServerContext(services),
+      readCaller(auth?.uid),
+    ]);
+    return createUserContext(context, caller);
   },
+);
+
+/** For a handler whose transaction starts with `readUserContext`, which makes the checks of `createCallable` with no request of its own. */
+export const createTransactionCallable = createCallableFactory<TokenContext>(
+  async (services, {auth}) => ({services, uid: requireUid(auth?.uid)}),
 );
 
 /** For calls that an account needs before it has a profile. */
 export const createSignedInCallable = createCallableFactory<SignedInContext>(
-  async (context, request) => ({
-    ...context,
-    ...(await readCaller(request.auth?.uid)),
+  async (services, {auth}) => ({
+    ...(await createServerContext(services)),
+    ...(await readCaller(auth?.uid)),
   }),
 );
 
 /** For calls made while signed out. */
 export const createPublicCallable = createCallableFactory<PublicContext>(
-  async (context, request) => {
+  async (services, request) => {
     // Google's front end appends the peer address. Earlier entries are the client's own claim.
     const forwardedAddresses = request.rawRequest
       .get('x-forwarded-for')
       ?.split(',');
     return {
-      ...context,
+      ...(await createServerContext(services)),
       ipAddress: forwardedAddresses?.at(-1)?.trim() ?? 'unknown',
     };
   },

@@ -1,5 +1,3 @@
-import {AppError} from '@sotto/domain/errors';
-import {getAccountDeletionPath} from '@sotto/domain/paths';
 import {parseSnapshot} from '@sotto/domain/schemas';
 import {
   type DocumentReference,
@@ -10,8 +8,44 @@ import {
 } from 'firebase-admin/firestore';
 import type {z} from 'zod';
 
+// A retry reuses the Transaction object, and its own prefetch replaces the entry.
+const prefetchedSnapshots = new WeakMap<Transaction, DocumentSnapshot[]>();
+
 export function getReference(path: string): DocumentReference {
   return getFirestore().doc(path);
+}
+
+/**
+ * Reads `paths` in one request, and answers the transaction's later reads of them from the result.
+ * Those reads can follow a write, but do not see it. Call it once, before any other read.
+ */
+export async function prefetchDocuments(
+  transaction: Transaction,
+  paths: string[],
+): Promise<DocumentSnapshot[]> {
+  const snapshots = await transaction.getAll(...paths.map(getReference));
+  prefetchedSnapshots.set(transaction, snapshots);
+  return snapshots;
+}
+
+async function readSnapshot(
+  path: string,
+  transaction?: Transaction,
+): Promise<DocumentSnapshot> {
+  if (transaction === undefined) {
+    return getReference(path).get();
+  }
+  return (
+    prefetchedSnapshots.get(transaction)?.find(({ref}) => ref.path === path) ??
+    transaction.get(getReference(path))
+  );
+}
+
+export async function hasDocument(
+  path: string,
+  transaction?: Transaction,
+): Promise<boolean> {
+  return (await readSnapshot(path, transaction)).exists;
 }
 
 /** A missing document gives null. */
@@ -20,11 +54,7 @@ export async function readDocument<Schema extends z.ZodType>(
   schema: Schema,
   transaction?: Transaction,
 ): Promise<z.output<Schema> | null> {
-  const reference = getReference(path);
-  const snapshot = await (transaction
-    ? transaction.get(reference)
-    : reference.get());
-  return parseSnapshot(snapshot, schema);
+  return parseSnapshot(await readSnapshot(path, transaction), schema);
 }
 
 export async function readQuery<Schema extends z.ZodType>(
@@ -36,26 +66,4 @@ export async function readQuery<Schema extends z.ZodType>(
   return docs.map(snapshot =>
     schema.parse({...snapshot.data(), id: snapshot.id}),
   );
-}
-
-export function assertNotDeleted(deletionSnapshot: DocumentSnapshot): void {
-  if (deletionSnapshot.exists) {
-    throw new AppError(
-      'account-deleted',
-      `uid=${deletionSnapshot.id} is in accountDeletions`,
-    );
-  }
-}
-
-/** Writes below users/{uid} go through this, so a call in flight cannot restore a deleted account. */
-export function runUserTransaction<Result>(
-  uid: string,
-  update: (transaction: Transaction) => Promise<Result>,
-): Promise<Result> {
-  return getFirestore().runTransaction(async transaction => {
-    assertNotDeleted(
-      await transaction.get(getReference(getAccountDeletionPath(uid))),
-    );
-    return update(transaction);
-  });
 }

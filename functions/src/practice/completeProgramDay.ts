@@ -3,7 +3,7 @@ import {clampPracticeDate, type TaskCompletion} from '@sotto/domain/practice';
 
 import {readEntitlement} from '../billing/readEntitlement';
 import type {UserContext} from '../platform/context';
-import {runUserTransaction} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
 import {assertDayOpen, requireEnrollment} from './enrollment';
 import {hadProgramAccess} from './hadProgramAccess';
 import {recordPractice} from './recordPractice';

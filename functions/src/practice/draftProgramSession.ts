@@ -14,7 +14,8 @@ import {DEFAULT_VOICE_ID, stockVoiceIdSchema} from '@sotto/domain/voices';
 
 import {calculateHash} from '../platform/calculateHash';
 import type {UserContext} from '../platform/context';
-import {readDocument, runUserTransaction} from '../platform/documents';
+import {readDocument} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
 import {createDraft} from '../sessions/createDraft';
 import {assertDayOpen, requireEnrollment, writeEnrollment} from './enrollment';
 

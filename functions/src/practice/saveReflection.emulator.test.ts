@@ -11,7 +11,9 @@ import {beforeEach, expect, test} from 'vitest';
 
 import {type AccountOptions, seedAccount} from '../../../dev/seed/seedAccount';
 import {createTestServer} from '../../../dev/testing/server/createTestServer';
+import {seedCallLog} from '../../../dev/testing/server/seedCallLog';
 import {readDocument, readQuery} from '../platform/documents';
+import {getRateLimitPath} from '../platform/userRateLimits';
 
 const REFLECTION: Reflection = {
   id: 'first',
@@ -27,6 +29,7 @@ const server = await createTestServer();
 async function createWriter(options?: AccountOptions) {
   const {uid} = await seedAccount(options);
   return {
+    uid,
     saveReflection: (changes?: Partial<Reflection>) =>
       server.callFunction(uid, saveReflectionContract, {
         ...REFLECTION,
@@ -119,5 +122,14 @@ test('limited mode is refused', async () => {
 
   await expect(writer.saveReflection()).rejects.toMatchObject({
     code: 'membership-required',
+  });
+});
+
+test('the 201st new reflection in a day is refused', async () => {
+  const writer = await createWriter();
+  await seedCallLog(getRateLimitPath(writer.uid, 'reflection'), 200);
+
+  await expect(writer.saveReflection()).rejects.toMatchObject({
+    code: 'rate-limited',
   });
 });

@@ -2,26 +2,25 @@ import type {startProgramContract} from '@sotto/domain/practice';
 import type {ParsedRequest} from '@sotto/domain/schemas';
 import {getLocalDate} from '@sotto/domain/time';
 
-import {requireMembership} from '../billing/requireMembership';
+import {authorizeMemberCall} from '../billing/authorizeMemberCall';
 import type {UserContext} from '../platform/context';
-import {runUserTransaction} from '../platform/documents';
-import {consumeUserRateLimit} from '../platform/userRateLimits';
+import {runUserTransaction} from '../platform/transactions';
 import {screenText} from '../safety/screenText';
 import {assertContentAllowed} from '../sessions/assertContentAllowed';
 import {readEnrollment, writeEnrollment} from './enrollment';
 
 export async function startProgram(
-  {uid, profile, nowMs}: UserContext,
+  context: UserContext,
   {
     enrollmentId,
     focus,
     isConfirmed,
   }: ParsedRequest<typeof startProgramContract>,
 ): Promise<Record<string, never>> {
-  await runUserTransaction(uid, async transaction => {
-    await requireMembership(uid, transaction);
-    await consumeUserRateLimit(transaction, {uid, nowMs}, 'program');
-  });
+  const {uid, profile, nowMs} = context;
+  await runUserTransaction(uid, transaction =>
+    authorizeMemberCall(transaction, context, 'program'),
+  );
 
   const safety = await screenText(focus);
   assertContentAllowed(safety, isConfirmed);

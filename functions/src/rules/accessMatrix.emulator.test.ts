@@ -58,6 +58,7 @@ const MATRIX: MatrixRow[] = [
   ['users/owner/reflections/id', READ, NONE],
   ['users/owner/conversations/id', READ, NONE],
   ['users/owner/conversations/id/messages/id', READ, NONE],
+  ['users/owner/conversationDeletions/id', GET, NONE],
   ['users/owner/capsules/id', READ, NONE],
   ['users/owner/capsuleBodies/delivered', GET, NONE],
   ['users/owner/private/id', NONE, NONE],

@@ -69,6 +69,16 @@ test.each([
   );
 });
 
+test("a deleted conversation's messages are withheld before they are erased", async () => {
+  await seedDocuments({'users/owner/conversationDeletions/id': {}});
+
+  expect(
+    await isAllowed(
+      owner.collection('users/owner/conversations/id/messages').get(),
+    ),
+  ).toBe(false);
+});
+
 test.each(['sessions', 'scripts', 'messages', 'capsuleBodies', 'chunks'])(
   'a collection group query on %s is refused',
   async collectionId => {

@@ -3,11 +3,15 @@ import {describe, expect, test} from 'vitest';
 
 import {seedAccount} from '../../../dev/seed/seedAccount';
 import {createTestServer} from '../../../dev/testing/server/createTestServer';
+import {seedCallLog} from '../../../dev/testing/server/seedCallLog';
 import {
   addTestSession,
   createTestSession,
   seedCloneStatus,
 } from '../../../dev/testing/server/sessionTestSupport';
+import {getRateLimitPath} from '../platform/userRateLimits';
+
+const REFUSED_SCRIPT = [{line: 'I want to kill myself.'}];
 
 const server = await createTestServer();
 
@@ -61,6 +65,32 @@ describe('access', () => {
     await expect(draft.approve()).rejects.toMatchObject({
       code: 'membership-required',
     });
+  });
+
+  test('the membership is checked before the script is screened', async () => {
+    const draft = await createTestSession(server, {}, {status: 'expired'});
+
+    await expect(draft.approve({script: REFUSED_SCRIPT})).rejects.toMatchObject(
+      {
+        code: 'membership-required',
+      },
+    );
+  });
+
+  test('the 121st screening in an hour is refused, and a refused script counts', async () => {
+    const draft = await createTestSession(server);
+    await seedCallLog(getRateLimitPath(draft.uid, 'approval'), 119);
+    await expect(draft.approve({script: REFUSED_SCRIPT})).rejects.toMatchObject(
+      {
+        code: 'content-refused',
+      },
+    );
+
+    await expect(draft.approve({script: REFUSED_SCRIPT})).rejects.toMatchObject(
+      {
+        code: 'rate-limited',
+      },
+    );
   });
 
   test("another account's session is not found", async () => {
@@ -122,7 +152,7 @@ describe('the script', () => {
 
     await expect(
       draft.approve({
-        script: [{line: 'I want to kill myself.'}],
+        script: REFUSED_SCRIPT,
         isConfirmed: true,
       }),
     ).rejects.toMatchObject({code: 'content-refused'});

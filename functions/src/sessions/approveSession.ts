@@ -1,4 +1,5 @@
 import {AppError} from '@sotto/domain/errors';
+import {getStatePath} from '@sotto/domain/paths';
 import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
 import {
   type approveSessionContract,
@@ -8,15 +9,19 @@ import {
 } from '@sotto/domain/sessions';
 import type {Transaction} from 'firebase-admin/firestore';
 
+import {authorizeMemberCall} from '../billing/authorizeMemberCall';
 import {requireMembership} from '../billing/requireMembership';
 import type {UserContext} from '../platform/context';
-import {getReference, runUserTransaction} from '../platform/documents';
+import {getReference} from '../platform/documents';
 import {getJobDeadline} from '../platform/jobDeadline';
+import {runUserTransaction} from '../platform/transactions';
+import {getRateLimitPath} from '../platform/userRateLimits';
 import {screenLines} from '../safety/screenLines';
 import {assertContentAllowed} from './assertContentAllowed';
 import {assertScriptStorable} from './assertScriptStorable';
 import {
   appendPassageIds,
+  getHeardPassagesPath,
   readHeardPassageIds,
   writeHeardPassageIds,
 } from './heardPassages';
@@ -26,7 +31,9 @@ import {
   writeAttemptEntry,
 } from './sessionCredits';
 import {
+  listSessionPaths,
   requireSessionDocuments,
+  type SessionDocuments,
   updateScript,
   updateSession,
 } from './sessionDocuments';
@@ -52,6 +59,45 @@ function assertApprovable(
   }
 }
 
+function isRepeatedRequest(
+  {session, draftScript}: SessionDocuments,
+  {attemptNumber, script}: ApprovalRequest,
+): boolean {
+  return (
+    attemptNumber <= session.attemptNumber &&
+    hasSameLines(script, draftScript.script)
+  );
+}
+
+/** Commits before the screening, which can take seconds. Returns false for a request that has already succeeded. */
+function authorizeApproval(
+  context: UserContext,
+  request: ApprovalRequest,
+): Promise<boolean> {
+  const {uid} = context;
+  const {sessionId} = request;
+  return runUserTransaction(
+    uid,
+    async transaction => {
+      const documents = await requireSessionDocuments(
+        transaction,
+        uid,
+        sessionId,
+      );
+      if (isRepeatedRequest(documents, request)) {
+        return false;
+      }
+      await authorizeMemberCall(transaction, context, 'approval');
+      return true;
+    },
+    [
+      ...listSessionPaths(uid, sessionId),
+      getStatePath(uid, 'entitlement'),
+      getRateLimitPath(uid, 'approval'),
+    ],
+  );
+}
+
 async function startAttempt(
   transaction: Transaction,
   {uid, nowMs}: UserContext,
@@ -63,10 +109,7 @@ async function startAttempt(
     uid,
     sessionId,
   );
-  const isRepeatedRequest =
-    attemptNumber <= session.attemptNumber &&
-    hasSameLines(script, draftScript.script);
-  if (isRepeatedRequest) {
+  if (isRepeatedRequest({session, draftScript}, request)) {
     return;
   }
   assertApprovable(session, request);
@@ -110,11 +153,22 @@ export async function approveSession(
   context: UserContext,
   request: ApprovalRequest,
 ): Promise<CallableResponse<typeof approveSessionContract>> {
+  const {uid} = context;
   assertScriptStorable(request.script);
+  if (!(await authorizeApproval(context, request))) {
+    return {};
+  }
   const safety = await screenLines(request.script.map(({line}) => line));
   assertContentAllowed(safety, request.isConfirmed);
-  await runUserTransaction(context.uid, transaction =>
-    startAttempt(transaction, context, request),
+  await runUserTransaction(
+    uid,
+    transaction => startAttempt(transaction, context, request),
+    [
+      ...listSessionPaths(uid, request.sessionId),
+      getStatePath(uid, 'entitlement'),
+      getStatePath(uid, 'balance'),
+      getHeardPassagesPath(uid),
+    ],
   );
   return {};
 }

@@ -3,7 +3,7 @@ import type {copySessionContract} from '@sotto/domain/sessions';
 
 import {requireMembership} from '../billing/requireMembership';
 import type {UserContext} from '../platform/context';
-import {runUserTransaction} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
 import {consumeUserRateLimit} from '../platform/userRateLimits';
 import {isSessionIdTaken} from './sessionCredits';
 import {

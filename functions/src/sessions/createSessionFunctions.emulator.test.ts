@@ -1,4 +1,4 @@
-import {getPrivatePath, getUserPath} from '@sotto/domain/paths';
+import {getUserPath} from '@sotto/domain/paths';
 import {reportContentContract, type ReportTarget} from '@sotto/domain/reports';
 import {
   copySessionContract,
@@ -19,6 +19,7 @@ import {
   readSessionDocuments,
 } from '../../../dev/testing/server/sessionTestSupport';
 import {getReference} from '../platform/documents';
+import {getRateLimitPath} from '../platform/userRateLimits';
 
 const server = await createTestServer();
 
@@ -139,7 +140,7 @@ describe('copySession', () => {
 
   test('it counts toward the limit of 60 drafts an hour', async () => {
     const {uid, sessionId} = await createTestSession(server);
-    await seedCallLog(getPrivatePath(uid, 'generationRateLimit'), 60);
+    await seedCallLog(getRateLimitPath(uid, 'generation'), 60);
 
     await expect(copySession(uid, sessionId)).rejects.toMatchObject({
       code: 'rate-limited',

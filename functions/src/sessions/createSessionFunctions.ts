@@ -19,6 +19,7 @@ import {createServerContext} from '../platform/context';
 import {
   createCallable,
   createSignedInCallable,
+  createTransactionCallable,
 } from '../platform/createCallable';
 import {createSchedule} from '../platform/createSchedule';
 import type {FunctionMap} from '../platform/FunctionMap';
@@ -60,7 +61,7 @@ export function createSessionFunctions(services: ServerServices): FunctionMap {
       handleAnalyzeIntention,
       TEXT_RUNTIME,
     ),
-    generateScript: createCallable(
+    generateScript: createTransactionCallable(
       services,
       generateScriptContract,
       generateDraft,

@@ -7,11 +7,8 @@ import {
 } from '@sotto/domain/sessions';
 
 import type {UserContext} from '../platform/context';
-import {
-  getReference,
-  readDocument,
-  runUserTransaction,
-} from '../platform/documents';
+import {getReference, readDocument} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
 import {writeAttemptEntry} from './sessionCredits';
 import {readSession} from './sessionDocuments';
 

@@ -1,4 +1,4 @@
-import {getPrivatePath, getUserPath} from '@sotto/domain/paths';
+import {getUserPath} from '@sotto/domain/paths';
 import {
   approveSessionContract,
   deleteSessionContract,
@@ -11,6 +11,7 @@ import type {z} from 'zod';
 
 import {seedAccount} from '../../../dev/seed/seedAccount';
 import {seedSession} from '../../../dev/seed/seedSession';
+import {countTransactionReads} from '../../../dev/testing/server/countTransactionReads';
 import {createTestServer} from '../../../dev/testing/server/createTestServer';
 import {seedCallLog} from '../../../dev/testing/server/seedCallLog';
 import {
@@ -20,6 +21,7 @@ import {
   seedCloneStatus,
 } from '../../../dev/testing/server/sessionTestSupport';
 import {readBalance} from '../credits/ledger';
+import {getRateLimitPath} from '../platform/userRateLimits';
 import type {SessionDocuments} from './sessionDocuments';
 
 type Settings = z.input<typeof draftSettingsSchema>;
@@ -95,6 +97,20 @@ describe('a new draft', () => {
 
     expect(text).toContain('make new friends');
     expect(text).toContain('My voice belongs in every room I enter.');
+  });
+
+  test('it makes one read in its transaction', async () => {
+    const {uid} = await seedAccount();
+
+    const readCount = await countTransactionReads(() =>
+      server.callFunction(uid, generateScriptContract, {
+        kind: 'create',
+        sessionId: 'draft',
+        settings: SETTINGS,
+      }),
+    );
+
+    expect(readCount).toBe(1);
   });
 
   test('it uses the goal completion', async () => {
@@ -225,9 +241,21 @@ describe('refusals', () => {
     });
   });
 
+  test('a refused intention counts toward the rate limit', async () => {
+    const {uid} = await seedAccount();
+    await seedCallLog(getRateLimitPath(uid, 'generation'), 59);
+    await expect(
+      generateDraft(uid, {intention: 'Cure my cancer without chemo.'}),
+    ).rejects.toMatchObject({code: 'content-refused'});
+
+    await expect(generateDraft(uid)).rejects.toMatchObject({
+      code: 'rate-limited',
+    });
+  });
+
   test('the 61st call is rate-limited until the hour has passed', async () => {
     const {uid} = await seedAccount();
-    await seedCallLog(getPrivatePath(uid, 'generationRateLimit'), 59);
+    await seedCallLog(getRateLimitPath(uid, 'generation'), 59);
     await generateDraft(uid, {}, 'sixtieth');
 
     await expect(generateDraft(uid)).rejects.toMatchObject({

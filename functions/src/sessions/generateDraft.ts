@@ -1,13 +1,13 @@
 import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
 import type {generateScriptContract} from '@sotto/domain/writing';
 
-import type {UserContext} from '../platform/context';
+import type {TokenContext} from '../platform/context';
 import {createDraft} from './createDraft';
 import {regenerateDraft} from './regenerateDraft';
 
 /** Handles the `generateScript` callable. */
 export async function generateDraft(
-  context: UserContext,
+  context: TokenContext,
   request: ParsedRequest<typeof generateScriptContract>,
 ): Promise<CallableResponse<typeof generateScriptContract>> {
   if (request.kind === 'create') {

@@ -8,7 +8,7 @@ const MAX_HEARD_PASSAGE_COUNT = 2000;
 
 const heardPassagesSchema = z.object({passageIds: z.array(z.string())});
 
-function getHeardPassagesPath(uid: string): string {
+export function getHeardPassagesPath(uid: string): string {
   return getPrivatePath(uid, 'heardPassages');
 }
 

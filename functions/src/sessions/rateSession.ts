@@ -3,7 +3,7 @@ import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
 import type {rateSessionContract} from '@sotto/domain/sessions';
 
 import type {UserContext} from '../platform/context';
-import {runUserTransaction} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
 import {readSession, updateSession} from './sessionDocuments';
 
 export function rateSession(

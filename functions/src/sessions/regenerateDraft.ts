@@ -2,13 +2,21 @@ import {calculateSessionCost} from '@sotto/domain/credits';
 import {AppError} from '@sotto/domain/errors';
 import {sessionFormatSchema} from '@sotto/domain/scripts';
 import {isLengthAllowed, type Session} from '@sotto/domain/sessions';
+import type {Transaction} from 'firebase-admin/firestore';
 
-import type {UserContext} from '../platform/context';
-import {runUserTransaction} from '../platform/documents';
-import {generateUnlessRefused, startGeneration} from './generation';
+import {authorizeMemberCall} from '../billing/authorizeMemberCall';
+import type {TokenContext} from '../platform/context';
+import {runRefusableTransaction} from '../platform/transactions';
+import {generateScript} from '../scriptGenerator/generateScript';
+import {createContentError} from './assertContentAllowed';
 import {appendPassageIds} from './heardPassages';
 import {
+  type GenerationContext,
+  readGenerationContext,
+} from './readGenerationContext';
+import {
   assertIsDraft,
+  listSessionPaths,
   requireSessionDocuments,
   updateScript,
   updateSession,
@@ -35,47 +43,68 @@ function applyLength(session: Session, lengthMin = session.lengthMin): Session {
   return {...session, lengthMin, creditCost: calculateSessionCost(lengthMin)};
 }
 
+/** A refused intention gives an error for `runRefusableTransaction`. */
+async function replaceScript(
+  transaction: Transaction,
+  context: GenerationContext,
+  request: RegenerationRequest,
+): Promise<AppError | null> {
+  const {uid, accountInputs} = context;
+  const {sessionId, generationId} = request;
+  const {session, draftScript} = await requireSessionDocuments(
+    transaction,
+    uid,
+    sessionId,
+  );
+  assertIsDraft(session);
+  if (draftScript.generationId === generationId) {
+    return null;
+  }
+  const {lengthMin, creditCost} = applyLength(session, request.lengthMin);
+  await authorizeMemberCall(transaction, context, 'generation');
+  const generated = await generateScript({
+    ...accountInputs,
+    // The user has just turned these passages down, so they are chosen last.
+    heardPassageIds: appendPassageIds(
+      accountInputs.heardPassageIds,
+      draftScript.passageIds,
+    ),
+    text: session.intention,
+    goal: draftScript.goal ?? undefined,
+    themeId: session.themeId,
+    format: sessionFormatSchema.parse(session),
+    lengthMin,
+    seed: generationId,
+  });
+  if (generated.verdict === 'refuse') {
+    return createContentError(generated);
+  }
+  const {script, passageIds, isPersonalized} = generated;
+  updateSession(transaction, uid, sessionId, {
+    isPersonalized,
+    lengthMin,
+    creditCost,
+  });
+  updateScript(transaction, uid, sessionId, {
+    script,
+    passageIds,
+    generationId,
+    isEdited: false,
+  });
+  return null;
+}
+
 /** Replaces a draft's script with one seeded by `generationId`. */
-export function regenerateDraft(
-  context: UserContext,
+export async function regenerateDraft(
+  tokenContext: TokenContext,
   request: RegenerationRequest,
 ): Promise<void> {
-  const {uid} = context;
-  const {sessionId, generationId} = request;
-  return runUserTransaction(uid, async transaction => {
-    const [{session, draftScript}, accountInputs] = await Promise.all([
-      requireSessionDocuments(transaction, uid, sessionId),
-      startGeneration(transaction, context),
-    ]);
-    assertIsDraft(session);
-    if (draftScript.generationId === generationId) {
-      return;
-    }
-    const {lengthMin, creditCost} = applyLength(session, request.lengthMin);
-    const {script, passageIds, isPersonalized} = await generateUnlessRefused({
-      ...accountInputs,
-      // The user has just turned these passages down, so they are chosen last.
-      heardPassageIds: appendPassageIds(
-        accountInputs.heardPassageIds,
-        draftScript.passageIds,
-      ),
-      text: session.intention,
-      goal: draftScript.goal ?? undefined,
-      themeId: session.themeId,
-      format: sessionFormatSchema.parse(session),
-      lengthMin,
-      seed: generationId,
-    });
-    updateSession(transaction, uid, sessionId, {
-      isPersonalized,
-      lengthMin,
-      creditCost,
-    });
-    updateScript(transaction, uid, sessionId, {
-      script,
-      passageIds,
-      generationId,
-      isEdited: false,
-    });
+  await runRefusableTransaction(async transaction => {
+    const context = await readGenerationContext(
+      transaction,
+      tokenContext,
+      listSessionPaths(tokenContext.uid, request.sessionId),
+    );
+    return replaceScript(transaction, context, request);
   });
 }

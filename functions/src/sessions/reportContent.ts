@@ -6,13 +6,10 @@ import {getScriptPath, sessionScriptSchema} from '@sotto/domain/sessions';
 import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 
-import {getMessagePath} from '../guide/guideDocuments';
+import {readMessage} from '../guide/storedMessages';
 import type {UserContext} from '../platform/context';
-import {
-  getReference,
-  readDocument,
-  runUserTransaction,
-} from '../platform/documents';
+import {getReference, readDocument} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
 import {consumeUserRateLimit} from '../platform/userRateLimits';
 
 const scriptTextSchema = sessionScriptSchema.transform(({script}) =>
@@ -31,11 +28,7 @@ function readReportedText(
     const scriptPath = getScriptPath(uid, target.sessionId);
     return readDocument(scriptPath, scriptTextSchema, transaction);
   }
-  return readDocument(
-    getMessagePath(uid, target),
-    messageTextSchema,
-    transaction,
-  );
+  return readMessage(uid, target, messageTextSchema, transaction);
 }
 
 /** The report holds a copy of the text, and lies below the user so that account deletion removes it. */

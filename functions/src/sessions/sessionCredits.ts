@@ -7,7 +7,7 @@ import {DAY_MS} from '@sotto/domain/time';
 import {getFirestore, type Transaction} from 'firebase-admin/firestore';
 
 import {readBalance, writeLedgerEntry} from '../credits/ledger';
-import {getReference, readQuery} from '../platform/documents';
+import {hasDocument, readQuery} from '../platform/documents';
 import {getAttemptId, type RenderAttempt} from './render/renderJob';
 
 const MAX_PROGRAM_RENDER_COUNT = 2;
@@ -20,17 +20,22 @@ function getEntryId(reason: AttemptReason, attempt: RenderAttempt): string {
 }
 
 /** A deleted session's id stays taken once it has a debit, because a second debit would need the same entry id. */
+export function listSessionIdPaths(uid: string, sessionId: string): string[] {
+  const debitId = getEntryId('session', {uid, sessionId, attemptNumber: 1});
+  return [getSessionPath(uid, sessionId), getUserPath(uid, 'ledger', debitId)];
+}
+
 export async function isSessionIdTaken(
   transaction: Transaction,
   uid: string,
   sessionId: string,
 ): Promise<boolean> {
-  const debitId = getEntryId('session', {uid, sessionId, attemptNumber: 1});
-  const snapshots = await transaction.getAll(
-    getReference(getSessionPath(uid, sessionId)),
-    getReference(getUserPath(uid, 'ledger', debitId)),
+  const results = await Promise.all(
+    listSessionIdPaths(uid, sessionId).map(path =>
+      hasDocument(path, transaction),
+    ),
   );
-  return snapshots.some(({exists}) => exists);
+  return results.includes(true);
 }
 
 /** Debits or refunds one attempt. It reads and then writes, so call it after the transaction's other reads. */

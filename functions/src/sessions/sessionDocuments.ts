@@ -36,6 +36,10 @@ export function createDraftSession(
   return {...fields, ...DRAFT_STATE, creditCost};
 }
 
+export function listSessionPaths(uid: string, sessionId: string): string[] {
+  return [getSessionPath(uid, sessionId), getScriptPath(uid, sessionId)];
+}
+
 export function readSession(
   transaction: Transaction,
   uid: string,

@@ -6,24 +6,17 @@ import type {
 } from '@sotto/domain/writing';
 
 import type {SignedInContext} from '../platform/context';
-import {runUserTransaction} from '../platform/documents';
-import {consumeUserRateLimit} from '../platform/userRateLimits';
+import {countUserCall} from '../platform/userRateLimits';
 import {screenLines} from '../safety/screenLines';
 import {analyzeIntention} from '../scriptGenerator/analyzeIntention';
 import {draftAffirmations} from '../scriptGenerator/draftAffirmations';
 import {suggestStyle} from '../scriptGenerator/suggestStyle';
 
-function countTextCall(context: SignedInContext): Promise<void> {
-  return runUserTransaction(context.uid, transaction =>
-    consumeUserRateLimit(transaction, context, 'text'),
-  );
-}
-
 export async function handleAnalyzeIntention(
   context: SignedInContext,
   {intention}: ParsedRequest<typeof analyzeIntentionContract>,
 ): Promise<CallableResponse<typeof analyzeIntentionContract>> {
-  await countTextCall(context);
+  await countUserCall(context, 'text');
   const analysis = await analyzeIntention(intention);
   const themes = analysis.themes.map(themeId => ({
     themeId,
@@ -36,7 +29,7 @@ export async function handleDraftAffirmations(
   context: SignedInContext,
   {focus}: ParsedRequest<typeof draftAffirmationsContract>,
 ): Promise<CallableResponse<typeof draftAffirmationsContract>> {
-  await countTextCall(context);
+  await countUserCall(context, 'text');
   return draftAffirmations(focus, `${context.uid}:${context.nowMs}`);
 }
 
@@ -44,6 +37,6 @@ export async function handleScreenTexts(
   context: SignedInContext,
   {texts}: ParsedRequest<typeof screenTextsContract>,
 ): Promise<CallableResponse<typeof screenTextsContract>> {
-  await countTextCall(context);
+  await countUserCall(context, 'text');
   return screenLines(texts);
 }

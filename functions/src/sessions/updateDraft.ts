@@ -2,7 +2,7 @@ import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
 import {hasSameLines, type updateDraftContract} from '@sotto/domain/sessions';
 
 import type {UserContext} from '../platform/context';
-import {runUserTransaction} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
 import {assertScriptStorable} from './assertScriptStorable';
 import {
   assertIsDraft,

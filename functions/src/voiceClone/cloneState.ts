@@ -6,11 +6,8 @@ import {
 } from '@sotto/domain/voiceClone';
 import type {Transaction} from 'firebase-admin/firestore';
 
-import {
-  getReference,
-  readDocument,
-  runUserTransaction,
-} from '../platform/documents';
+import {getReference, readDocument} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
 import type {Submission} from './submission';
 
 export function getCloneStatePath(uid: string): string {

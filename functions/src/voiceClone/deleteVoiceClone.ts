@@ -5,11 +5,8 @@ import {CLONE_VOICE_ID} from '@sotto/domain/voices';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import type {UserContext} from '../platform/context';
-import {
-  getReference,
-  readQuery,
-  runUserTransaction,
-} from '../platform/documents';
+import {getReference, readQuery} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
 import {deleteSession} from '../sessions/deleteSession';
 import {getCloneStatePath, readCloneState} from './cloneState';
 import {closeSubmission} from './closeSubmission';

@@ -7,7 +7,8 @@ import {
 
 import {requireMembership} from '../billing/requireMembership';
 import type {UserContext} from '../platform/context';
-import {getReference, runUserTransaction} from '../platform/documents';
+import {getReference} from '../platform/documents';
+import {runUserTransaction} from '../platform/transactions';
 import {consumeUserRateLimit} from '../platform/userRateLimits';
 import {
   getCloneStatePath,

@@ -3,7 +3,8 @@ import type {EpochMs} from '@sotto/domain/schemas';
 import {getSessionPath, type SessionStatus} from '@sotto/domain/sessions';
 
 import type {ServerContext} from '../../platform/context';
-import {getReference, runUserTransaction} from '../../platform/documents';
+import {getReference} from '../../platform/documents';
+import {runUserTransaction} from '../../platform/transactions';
 import {writeAttemptEntry} from '../sessionCredits';
 import {readSession, updateSession} from '../sessionDocuments';
 import {

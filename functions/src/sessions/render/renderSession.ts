@@ -3,9 +3,10 @@ import {getSessionPath} from '@sotto/domain/sessions';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import type {ServerContext} from '../../platform/context';
-import {getReference, runUserTransaction} from '../../platform/documents';
+import {getReference} from '../../platform/documents';
 import {getJobDeadline} from '../../platform/jobDeadline';
 import {logError} from '../../platform/logError';
+import {runUserTransaction} from '../../platform/transactions';
 import type {RenderResult} from '../../speech/SpeechSynthesizer';
 import {
   readSession,

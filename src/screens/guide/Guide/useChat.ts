@@ -1,21 +1,13 @@
-import {
-  getMessagesPath,
-  type Message,
-  messageSchema,
-} from '@sotto/domain/guide';
-import {orderBy} from 'firebase/firestore';
+import type {Message} from '@sotto/domain/guide';
 import {z} from 'zod';
 
-import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {useCollectionQuery} from '../../../hooks/useCollectionQuery';
-import {type PagedResource, usePagedQuery} from '../../../hooks/usePagedQuery';
+import type {PagedResource} from '../../../hooks/usePagedQuery';
 import {useStoredDraft} from '../../../hooks/useStoredDraft';
+import {useConversationMessages} from './useConversationMessages';
 import type {MessageDelivery} from './useMessageDelivery';
 import {type Outbox, useOutbox} from './useOutbox';
 import {type SpokenReplies, useSpokenReplies} from './useSpokenReplies';
-
-const NEWEST_FIRST = [orderBy('index', 'desc')];
 
 const composerSchema = z.object({text: z.string(), isSpoken: z.boolean()});
 const EMPTY_COMPOSER = {text: '', isSpoken: false};
@@ -41,13 +33,8 @@ export function useChat(
   conversationId: string,
   delivery: MessageDelivery,
 ): ChatState {
-  const {uid} = useAccountScope();
   const navigation = useAppNavigation();
-  const messagesQuery = useCollectionQuery(
-    getMessagesPath(uid, conversationId),
-    NEWEST_FIRST,
-  );
-  const messages = usePagedQuery(messagesQuery, messageSchema);
+  const messages = useConversationMessages(conversationId, delivery);
   const {draft, setDraft} = useStoredDraft(
     'guideComposer',
     composerSchema,
