@@ -33,7 +33,7 @@ export function useConversationMessages(
     useCollectionQuery(getMessagesPath(uid, conversationId), NEWEST_FIRST),
     messageSchema,
   );
-  const [nextId] = useState(createId);
+  const [nextId] = useState(() => createId());
 
   useEffect(() => {
     if (deletion.data) {
