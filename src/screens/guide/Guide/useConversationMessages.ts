@@ -14,14 +14,14 @@ import {useCollectionQuery} from '../../../hooks/useCollectionQuery';
 import {useDocument} from '../../../hooks/useDocument';
 import {type PagedResource, usePagedQuery} from '../../../hooks/usePagedQuery';
 import {createId} from '../../../services/createId';
-import type {LastOutgoingMessage} from './useOutbox';
+import type {MessageDelivery} from './useMessageDelivery';
 
 const NEWEST_FIRST = [orderBy('index', 'desc')];
 
 /** Newest first. When any device deletes the conversation, the screen moves to a new one, with its unsent message. */
 export function useConversationMessages(
   conversationId: string,
-  {draft, setDraft}: LastOutgoingMessage,
+  delivery: MessageDelivery,
 ): PagedResource<Message> {
   const {uid} = useAccountScope();
   const navigation = useAppNavigation();
@@ -36,13 +36,17 @@ export function useConversationMessages(
   const [nextId] = useState(() => createId());
 
   useEffect(() => {
-    if (deletion.data) {
-      if (draft?.conversationId === conversationId) {
-        setDraft({...draft, conversationId: nextId});
-      }
-      navigation.setParams({conversationId: nextId});
+    if (!deletion.data) {
+      return;
     }
-  }, [deletion.data, draft, setDraft, conversationId, nextId, navigation]);
+    const {lastMessage, isAccepted, setLastMessage} = delivery;
+    if (lastMessage?.conversationId === conversationId) {
+      setLastMessage(
+        isAccepted ? null : {...lastMessage, conversationId: nextId},
+      );
+    }
+    navigation.setParams({conversationId: nextId});
+  }, [deletion.data, delivery, conversationId, nextId, navigation]);
 
   // The rules refuse a deleted conversation's messages, which is not a failure to show.
   const errorMessage =
