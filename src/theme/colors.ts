@@ -1,7 +1,7 @@
 export const colors = {
   background: '#1E2746',
   tabBar: '#0C2438',
-  /** Opaque fill for what floats over content: toasts and the mini-player. */
+  /** Opaque fill for what floats over content, such as the mini-player. */
   elevated: '#17284B',
   backdrop: 'rgba(5, 10, 26, 0.64)',
 

@@ -30,7 +30,7 @@ const MESSAGES: Record<
   contention: 'Sotto was busy for a moment. Try again.',
   offline: 'You’re offline. Reconnect and try again.',
   timeout: 'We couldn’t reach Sotto. Check your connection and try again.',
-  internal: 'Something went wrong on our side. Try again.',
+  internal: 'Something went wrong on our side. Give it a moment, then retry.',
 
   'code-incorrect': ({remainingAttemptCount = 0}) =>
     `That code isn’t right. You have ${formatCount(remainingAttemptCount, 'try', 'tries')} left.`,

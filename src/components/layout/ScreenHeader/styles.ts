@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   leading: {minWidth: sizes.touchTarget, flexShrink: 1},
-  title: {flex: 1, minWidth: '35%'},
+  title: {flex: 1, minWidth: '25%'},
   trailing: {
     minWidth: sizes.touchTarget,
     flexDirection: 'row',

@@ -31,9 +31,7 @@ function SiblingSheets({visibleTitle}: {visibleTitle: string}) {
 }
 
 function getShownTitles() {
-  return screen
-    .queryAllByRole('heading')
-    .map(heading => heading.props.children);
+  return screen.queryAllByRole('heading').flatMap(heading => heading.children);
 }
 
 function advanceByExitDuration() {

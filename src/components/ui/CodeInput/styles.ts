@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
   cell: {
     flex: 1,
     justifyContent: 'center',
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.cell,
   },
   // Covers the cells to take focus and paste. iOS sends no touches below 0.01 opacity.

@@ -1,3 +1,4 @@
+import {useIsCompact} from '../../../hooks/useIsCompact';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 
@@ -42,11 +43,12 @@ export function CoverCard({
   const [captionHeight, setCaptionHeight] = useState(0);
   const minHeight = Math.round(captionHeight / MAX_CAPTION_HEIGHT_FRACTION);
   const isLarge = size === 'large';
+  const heightStyle = styles[useIsCompact() && isLarge ? 'regular' : size];
   const overlineText = overline ? (
     <AppText variant="overline">{overline}</AppText>
   ) : null;
   return (
-    <View style={[styles.card, styles[size], style]}>
+    <View style={[styles.card, heightStyle, style]}>
       <OptionalTouchable
         accessibilityLabel={accessibilityLabel}
         role={isSelected === undefined ? 'button' : 'radio'}

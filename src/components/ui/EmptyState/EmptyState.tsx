@@ -13,7 +13,8 @@ const ARTWORK_TO_WINDOW_HEIGHT_RATIOS = {regularText: 0.2, largeText: 0.14};
 interface EmptyStateProps {
   title: string;
   message: string;
-  artwork?: ArtworkSource;
+  /** Null leaves the picture and `icon` out. */
+  artwork?: ArtworkSource | null;
   icon?: IconName;
   action?: ButtonAction;
 }
@@ -32,16 +33,18 @@ export function EmptyState({
   const size = Math.round(useWindowDimensions().height * ratio);
   return (
     <View style={styles.container}>
-      <View style={styles.halo}>
-        <View style={[styles.artwork, {width: size, height: size}]}>
-          <Artwork {...artwork} detail="cover" />
-        </View>
-        {icon && (
-          <View style={styles.icon}>
-            <Icon name={icon} color="textOnPrimary" />
+      {artwork && (
+        <View style={styles.halo}>
+          <View style={[styles.artwork, {width: size, height: size}]}>
+            <Artwork {...artwork} detail="cover" />
           </View>
-        )}
-      </View>
+          {icon && (
+            <View style={styles.icon}>
+              <Icon name={icon} color="textOnPrimary" />
+            </View>
+          )}
+        </View>
+      )}
       <View style={styles.text}>
         <AppText variant="heading" align="center">
           {title}

@@ -23,6 +23,19 @@ const SHAPES = {
     defaultCount: 2,
     element: <View style={[styles.block, styles.cover]} />,
   },
+  smallCard: {
+    defaultCount: 3,
+    element: <View style={[styles.block, styles.cover, styles.smallCover]} />,
+  },
+  chat: {
+    defaultCount: 2,
+    element: (
+      <View style={styles.lines}>
+        <View style={[styles.block, styles.outgoingBubble]} />
+        <View style={[styles.block, styles.incomingBubble]} />
+      </View>
+    ),
+  },
   largeCard: {
     defaultCount: 1,
     element: <View style={[styles.block, styles.cover, styles.largeCover]} />,

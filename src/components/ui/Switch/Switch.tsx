@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
 
 import {Touchable} from '../Touchable';
 import {styles} from './styles';
@@ -31,7 +31,9 @@ export function Switch({
       onPress={() => onValueChange(!value)}
       {...touchableProps}>
       {children}
-      <SwitchTrack isOn={value} />
+      <View style={touchableProps.isDisabled && styles.disabled}>
+        <SwitchTrack isOn={value} />
+      </View>
     </Touchable>
   );
 }

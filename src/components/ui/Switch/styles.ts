@@ -1,11 +1,18 @@
 import {StyleSheet} from 'react-native';
 
-import {colors, radii, sizes, spacing} from '../../../theme';
+import {opacities, colors, radii, sizes, spacing} from '../../../theme';
 
 export const THUMB_TRAVEL = 20;
 
 export const styles = StyleSheet.create({
-  target: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  // The label can say why the switch is disabled, so only the track fades.
+  target: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    opacity: 1,
+  },
+  disabled: {opacity: opacities.disabled},
   track: {
     width: sizes.indicator + THUMB_TRAVEL + 2 * spacing.xxs,
     padding: spacing.xxs,

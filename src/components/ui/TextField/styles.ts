@@ -26,10 +26,15 @@ export function getMultilineStyle(
   minLines: number,
   maxLines: number,
 ): TextStyle {
+  // Padding scrolls with the text. The margin keeps scrolled text off the border.
+  const padding = VERTICAL_PADDING - spacing.xs;
   return {
     lineHeight,
-    minHeight: minLines * lineHeight + 2 * VERTICAL_PADDING,
-    maxHeight: Math.max(minLines, maxLines) * lineHeight + 2 * VERTICAL_PADDING,
+    marginVertical: spacing.xs,
+    paddingTop: padding,
+    paddingBottom: padding,
+    minHeight: minLines * lineHeight + 2 * padding,
+    maxHeight: Math.max(minLines, maxLines) * lineHeight + 2 * padding,
     verticalAlign: 'top',
   };
 }

@@ -17,12 +17,15 @@ export function Toast({
     <View
       role={isError ? 'alert' : 'status'}
       aria-hidden={!isVisible}
-      style={styles.toast}>
+      style={[styles.toast, isError && styles.error]}>
       <Icon
         name={isError ? 'circle-alert' : 'circle-check'}
-        color={isError ? 'error' : 'accent'}
+        color="textOnPrimary"
       />
-      <AppText variant="labelSmall" style={styles.message}>
+      <AppText
+        variant="labelSmall"
+        color="textOnPrimary"
+        style={styles.message}>
         {message}
       </AppText>
     </View>

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-import {colors, radii, sizes, spacing} from '../../../theme';
+import {colors, radii, spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
   toast: {
@@ -13,10 +13,9 @@ export const styles = StyleSheet.create({
     paddingRight: spacing.gutter,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
-    borderWidth: sizes.hairline,
-    borderColor: colors.track,
-    backgroundColor: colors.elevated,
+    backgroundColor: colors.primary,
     boxShadow: `0 4px 24px 4px ${colors.backdrop}`,
   },
+  error: {backgroundColor: colors.error},
   message: {flexShrink: 1},
 });

@@ -22,7 +22,7 @@ function CapsulePlaceholder(resource: Resource<unknown>): ReactElement {
       artwork={WRITING_ARTWORK}
       icon="mail"
       title="No longer here"
-      message="This letter isn’t here. It may have been deleted."
+      message="This letter may have been deleted."
       action={{label: 'Go back', onPress: navigation.goBack}}
     />
   ) : (

@@ -22,6 +22,7 @@ export function SealedCapsule({capsule}: {capsule: Capsule}): ReactElement {
     <CapsuleFrame capsule={capsule}>
       <EnvelopeScene
         isOpen={false}
+        canOpen={false}
         overline="Still sealed"
         title={title}
         message={`It opens on ${formatDelivery(deliverOn)}, wherever you are.`}

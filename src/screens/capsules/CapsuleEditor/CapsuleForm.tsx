@@ -85,7 +85,7 @@ export function CapsuleForm({
       <TextField
         label="Your letter"
         placeholder="What is today like? What are you hoping for? What should you never forget?"
-        hint="Saved on this phone as you write."
+        hint="Saved as you write."
         multiline
         minLines={7}
         maxLines={10}

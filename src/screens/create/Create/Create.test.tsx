@@ -145,7 +145,9 @@ test('going offline disables Continue', async () => {
   await act(async () => services.settings.network.setValue('offline'));
 
   await waitFor(() =>
-    expect(screen.getByRole('button', {name: 'Continue'})).toBeDisabled(),
+    expect(
+      screen.getByRole('button', {name: 'Reconnect to continue'}),
+    ).toBeDisabled(),
   );
 });
 

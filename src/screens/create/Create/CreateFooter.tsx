@@ -1,7 +1,8 @@
+import {ReconnectButton} from '../../../components/features/app/ReconnectButton';
 import {calculateSessionCost} from '@sotto/domain/credits';
 import type {ReactElement} from 'react';
 
-import {AppText, Button, ErrorNotice, Notice} from '../../../components/ui';
+import {AppText, Button, ErrorNotice} from '../../../components/ui';
 import {useMembership} from '../../../hooks/account/useMembership';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {formatCount} from '../../../services/format/formatCount';
@@ -53,17 +54,15 @@ export function CreateFooter({
     },
   }[step];
 
+  if (!isOnline) {
+    return <ReconnectButton label="Reconnect to continue" />;
+  }
+
   return (
     <>
-      {!isOnline && (
-        <Notice
-          icon="cloud-off"
-          message="Creating needs a connection. What you’ve entered is saved."
-        />
-      )}
-      {isOnline && <ErrorNotice message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       {step === 'sound' && <CostCaption lengthMin={form.values.lengthMin} />}
-      <Button {...buttonProps} isDisabled={!isOnline || !form.isLoaded} />
+      <Button {...buttonProps} isDisabled={!form.isLoaded} />
     </>
   );
 }

@@ -25,7 +25,7 @@ interface ScriptSummaryProps {
 function formatEstimate(script: ScriptLine[], session: Session): string {
   const spokenMin = Math.ceil(estimateSpokenDurationSec(script, session) / 60);
   const filling =
-    session.modality === 'subliminal' ? 'on repeat' : 'with pauses between';
+    session.modality === 'subliminal' ? 'on repeat' : 'plus pauses';
   return `About ${spokenMin} min of speech, ${filling}`;
 }
 

@@ -38,8 +38,8 @@ function ChatBody({
     <ScrollArea hasFooter>
       <PendingState
         resource={chat.messages}
-        offlineMessage="The guide needs a connection. Anything you write is kept until you’re back online.">
-        <Skeleton shape="text" />
+        offlineMessage="Anything you write here is kept until you’re back online.">
+        <Skeleton shape="chat" />
       </PendingState>
     </ScrollArea>
   );

@@ -1,3 +1,4 @@
+import {useIsCompact} from '../../../hooks/useIsCompact';
 import {MESSAGES_PER_CREDIT} from '@sotto/domain/credits';
 import type {ReactElement} from 'react';
 
@@ -14,10 +15,15 @@ export function Introduction({
   onSend: (text: string) => void;
 }): ReactElement {
   const {focus} = useProfile();
+  const isCompact = useIsCompact();
   return (
     <ScrollArea hasFooter contentStyle={styles.introduction}>
       <EmptyState
-        artwork={{modality: 'hypnosis', seed: 'guide', scene: 'lake'}}
+        artwork={
+          isCompact
+            ? null
+            : {modality: 'hypnosis', seed: 'guide', scene: 'lake'}
+        }
         icon="message-circle"
         title="What’s on your mind?"
         message="I’m an automated guide. We’ll look at where it began, then find a technique, a mantra or a session."

@@ -1,7 +1,12 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 
-import {AppText, Icon, IconButton} from '../../../components/ui';
+import {
+  useAnnouncement,
+  AppText,
+  Icon,
+  IconButton,
+} from '../../../components/ui';
 import type {Recording} from '../../../hooks/recording/useRecording';
 import {formatDuration} from '../../../services/format/formatDuration';
 import {colors, sizes} from '../../../theme';
@@ -17,12 +22,18 @@ export function RecordingBar({
   isHeld,
 }: RecordingBarProps): ReactElement {
   const {status, elapsedSec, level} = recording;
+  const waitMessage =
+    status === 'starting' ? 'One moment…' : 'Writing it down…';
+  // The microphone would record an earlier announcement.
+  useAnnouncement(
+    status === 'starting' || status === 'recording' ? null : waitMessage,
+  );
   if (status !== 'recording') {
     return (
       <View role="status" style={styles.recordingBar}>
         <ActivityIndicator aria-hidden color={colors.accent} />
         <AppText color="textSecondary" style={styles.fill}>
-          {status === 'starting' ? 'One moment…' : 'Writing it down…'}
+          {waitMessage}
         </AppText>
       </View>
     );

@@ -6,7 +6,12 @@ import {type ReactElement, useState} from 'react';
 import {PendingState} from '../../../components/features/app/PendingState';
 import {DeleteConversationSheet} from '../../../components/features/guide/DeleteConversationSheet';
 import {Screen, ScreenHeader, ScreenList} from '../../../components/layout';
-import {EmptyState, ErrorNotice, IconButton} from '../../../components/ui';
+import {
+  Skeleton,
+  EmptyState,
+  ErrorNotice,
+  IconButton,
+} from '../../../components/ui';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {useCollectionQuery} from '../../../hooks/useCollectionQuery';
 import {usePagedQuery} from '../../../hooks/usePagedQuery';
@@ -45,8 +50,9 @@ export function GuideHistory({
   ) : (
     <PendingState
       resource={conversations}
-      offlineMessage="Your conversations will load when you’re back online."
-    />
+      offlineMessage="Your conversations will load when you’re back online.">
+      <Skeleton shape="smallCard" />
+    </PendingState>
   );
 
   return (

@@ -25,7 +25,7 @@ const INVITATIONS = {
   notStarted: {
     artwork: PROGRAM_ARTWORK,
     overline: 'The 90-day program',
-    title: 'Day one is ready when you are',
+    title: 'Day one is ready',
     subtitle: 'A few minutes a day',
   },
   finished: {

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {MembershipLock} from '../../../components/features/membership/MembershipLock';
 import {EVENING_ARTWORK} from '../../../components/features/practice/practiceArtwork';
 import {
+  Skeleton,
   EmptyState,
   ErrorNotice,
   ErrorState,
@@ -33,7 +34,12 @@ export function ListPlaceholder({pages}: ListStateProps): ReactElement {
     return <ErrorState message={pages.errorMessage} onRetry={pages.retry} />;
   }
   if (pages.data === undefined && isOnline) {
-    return <LoadingState shape="card" onRetry={pages.retry} />;
+    return (
+      <LoadingState onRetry={pages.retry}>
+        <Skeleton shape="card" rowCount={1} />
+        <Skeleton shape="smallCard" rowCount={2} />
+      </LoadingState>
+    );
   }
   return (
     <EmptyState

@@ -1,9 +1,8 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 
-import {PendingState} from '../../../components/features/app/PendingState';
 import {MembershipLock} from '../../../components/features/membership/MembershipLock';
 import {Screen, ScreenHeader} from '../../../components/layout';
-import {EmptyState, Skeleton} from '../../../components/ui';
+import {EmptyState} from '../../../components/ui';
 import {useMembership} from '../../../hooks/account/useMembership';
 import {useLibraryItems} from '../../../hooks/catalog/useCatalogResources';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -22,28 +21,19 @@ function PlainScreen({children}: PropsWithChildren): ReactElement {
 
 function MemberLibraryItem({itemId}: {itemId: string}): ReactElement {
   const navigation = useAppNavigation();
-  const resource = useLibraryItems();
-  const item = resource.data?.find(({id}) => id === itemId);
+  // This screen opens from the library's list, so the items are already stored.
+  const item = useLibraryItems().data?.find(({id}) => id === itemId);
   if (item) {
     return <LibraryItemDetails item={item} />;
   }
   return (
     <PlainScreen>
-      {resource.data ? (
-        <EmptyState
-          icon="library"
-          title="No longer here"
-          message="This session has been taken out of the library."
-          action={{label: 'Go back', onPress: navigation.goBack}}
-        />
-      ) : (
-        <PendingState
-          resource={resource}
-          offlineMessage="Reconnect to open this session.">
-          <Skeleton shape="card" rowCount={1} />
-          <Skeleton shape="text" rowCount={2} />
-        </PendingState>
-      )}
+      <EmptyState
+        icon="library"
+        title="No longer here"
+        message="This session has been taken out of the library."
+        action={{label: 'Go back', onPress: navigation.goBack}}
+      />
     </PlainScreen>
   );
 }

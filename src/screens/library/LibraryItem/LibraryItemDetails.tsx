@@ -1,3 +1,4 @@
+import {useIsCompact} from '../../../hooks/useIsCompact';
 import type {LibraryItem} from '@sotto/domain/catalog';
 import {isSleepFormat, type Modality} from '@sotto/domain/scripts';
 import {VOICE_NAMES} from '@sotto/domain/voices';
@@ -10,7 +11,6 @@ import {AppText, Badge, Button, ErrorNotice} from '../../../components/ui';
 import {useMusicTracks} from '../../../hooks/catalog/useMusicTracks';
 import {useDownload} from '../../../hooks/playback/useDownload';
 import {usePlayback} from '../../../hooks/playback/usePlayback';
-import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {formatItemSummary} from '../../../services/catalog/formatCatalogItem';
@@ -34,7 +34,7 @@ export function LibraryItemDetails({item}: {item: LibraryItem}): ReactElement {
   const isPlayable = useIsOnline() || download.status === 'downloaded';
   const music = useMusicTracks().find(track => track.id === item.musicId);
   const errorMessage = isPlayable ? download.errorMessage : null;
-  const {isCompact} = usePlayerLayout();
+  const isCompact = useIsCompact();
 
   const footer = (
     <>

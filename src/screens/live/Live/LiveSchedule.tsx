@@ -1,3 +1,4 @@
+import {useIsCompact} from '../../../hooks/useIsCompact';
 import {
   findNextOccurrence,
   getLivePhase,
@@ -24,8 +25,13 @@ const PHASE_LABELS = {
 
 export function LiveSchedule({nowMs}: {nowMs: EpochMs}): ReactElement | null {
   const today = getLocalDate(nowMs, useProfile().timezone);
+  // A short screen shows only the first row without scrolling.
+  const isEndedShown = !useIsCompact();
   const occurrences = useLiveOccurrences()
     .filter(occurrence => occurrence.date >= today)
+    .filter(
+      occurrence => isEndedShown || getLivePhase(occurrence, nowMs) !== 'ended',
+    )
     .slice(0, ROW_COUNT);
   const nextOccurrence = findNextOccurrence(occurrences, nowMs);
 

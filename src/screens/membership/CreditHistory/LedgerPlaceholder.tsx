@@ -2,7 +2,7 @@ import type {LedgerEntry} from '@sotto/domain/credits';
 import type {ReactElement} from 'react';
 
 import {PendingState} from '../../../components/features/app/PendingState';
-import {EmptyState} from '../../../components/ui';
+import {Skeleton, EmptyState} from '../../../components/ui';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import type {Resource} from '../../../hooks/useSubscription';
 import {ROUTES} from '../../../navigation/routes';
@@ -32,7 +32,9 @@ export function LedgerPlaceholder({
   return (
     <PendingState
       resource={ledger}
-      offlineMessage="Your history will load when you’re back online."
-    />
+      offlineMessage="Your history will load when you’re back online.">
+      <Skeleton shape="smallCard" rowCount={1} />
+      <Skeleton rowCount={5} />
+    </PendingState>
   );
 }

@@ -1,3 +1,5 @@
+import {useIllustrationHeight} from './useIllustrationHeight';
+import {useIsCompact} from '../../../hooks/useIsCompact';
 import {type ReactElement, useState} from 'react';
 
 import {TappingFigure} from '../../../components/features/player/TappingFigure';
@@ -8,12 +10,12 @@ import type {PlayableItem} from '../../../services/playback/PlayableItem';
 import {PlayerFrame} from './PlayerFrame';
 import {RatingScale} from './RatingScale';
 import {styles} from './styles';
-import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
 import {useRatings} from './useRatings';
 
 export function FirstRatingView({item}: {item: PlayableItem}): ReactElement {
   const {controller} = useAudioServices();
-  const {isCompact, illustrationHeight} = usePlayerLayout();
+  const isCompact = useIsCompact();
+  const illustrationHeight = useIllustrationHeight();
   const [, updateRatings] = useRatings(item);
   const [rating, setRating] = useState<number | null>(null);
 

@@ -7,12 +7,15 @@ import {AppText, IconCaption, Notice} from '../../../components/ui';
 import {useMusicTracks} from '../../../hooks/catalog/useMusicTracks';
 import {useMixSettings} from '../../../hooks/playback/useMixSettings';
 import {usePlaybackState} from '../../../hooks/playback/usePlaybackState';
-import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
 import type {PlayableItem} from '../../../services/playback/PlayableItem';
 import {RepeatButton} from './controls/RepeatButton';
 
-export function ItemDetails({item}: {item: PlayableItem}): ReactElement {
-  const {isCompact} = usePlayerLayout();
+interface ItemDetailsProps {
+  item: PlayableItem;
+  hasTitle: boolean;
+}
+
+export function ItemDetails({item, hasTitle}: ItemDetailsProps): ReactElement {
   const [mixSettings] = useMixSettings();
   const musicId = usePlaybackState(state => state.musicId);
   const musicErrorMessage = usePlaybackState(state => state.musicErrorMessage);
@@ -32,11 +35,11 @@ export function ItemDetails({item}: {item: PlayableItem}): ReactElement {
       )}
       <Row gap="md">
         <Stack gap="xs" flex={1}>
-          <AppText
-            variant={isCompact ? 'subheading' : 'heading'}
-            numberOfLines={2}>
-            {item.title}
-          </AppText>
+          {hasTitle && (
+            <AppText variant="heading" numberOfLines={2}>
+              {item.title}
+            </AppText>
+          )}
           <AppText
             variant="caption"
             color="textSecondary">{`${item.subtitle} · ${musicLabel}`}</AppText>

@@ -1,3 +1,4 @@
+import {useIsCompact} from '../../../hooks/useIsCompact';
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 
@@ -21,11 +22,13 @@ export function NowPlayingView({item}: {item: PlayableItem}): ReactElement {
   const script = scriptResource.data ?? null;
   const [isScriptVisible, setIsScriptVisible] = useState(false);
   const [isSoundSheetVisible, setIsSoundSheetVisible] = useState(false);
+  const isTitleInHeader = useIsCompact();
   const isSubliminal = item.modality === 'subliminal';
 
   return (
     <PlayerFrame
       item={item}
+      title={isTitleInHeader ? item.title : undefined}
       isScrollable={false}
       hasGutter={false}
       headerButton={
@@ -54,7 +57,7 @@ export function NowPlayingView({item}: {item: PlayableItem}): ReactElement {
           ) : (
             <RingCaption script={script} isSubliminal={isSubliminal} />
           )}
-          <ItemDetails item={item} />
+          <ItemDetails item={item} hasTitle={!isTitleInHeader} />
           {isSubliminal && <SubliminalControls />}
         </ScrollArea>
       )}

@@ -8,11 +8,13 @@ import type {PlayableItem} from '../../../services/playback/PlayableItem';
 
 interface PlayerFrameProps extends ComponentProps<typeof Screen> {
   item: PlayableItem;
+  title?: string;
   headerButton?: ReactNode;
 }
 
 export function PlayerFrame({
   item,
+  title = getItemLabel(item),
   headerButton,
   ...screenProps
 }: PlayerFrameProps): ReactElement {
@@ -22,7 +24,7 @@ export function PlayerFrame({
       artwork={getItemArtwork(item)}
       header={
         <ScreenHeader
-          title={getItemLabel(item)}
+          title={title}
           backVariant="collapse"
           trailing={headerButton}
           onBack={navigation.goBack}

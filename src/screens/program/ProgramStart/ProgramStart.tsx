@@ -1,3 +1,4 @@
+import {ReconnectButton} from '../../../components/features/app/ReconnectButton';
 import {getDayDate, PROGRAM_DAY_COUNT} from '@sotto/domain/practice';
 import {FOCUS_LIMITS} from '@sotto/domain/profile';
 import type {LocalDate} from '@sotto/domain/schemas';
@@ -13,7 +14,6 @@ import {
   type Benefit,
   BenefitList,
   Button,
-  Notice,
   TextField,
 } from '../../../components/ui';
 import {useMembership} from '../../../hooks/account/useMembership';
@@ -60,20 +60,17 @@ export function ProgramStart(): ReactElement {
       gap="gutter"
       header={header}
       footer={
-        <Button
-          label="Begin day 1"
-          isLoading={start.isPending}
-          isDisabled={!isOnline}
-          onPress={form.submitForm}
-        />
+        isOnline ? (
+          <Button
+            label="Begin day 1"
+            isLoading={start.isPending}
+            onPress={form.submitForm}
+          />
+        ) : (
+          <ReconnectButton label="Reconnect to begin" />
+        )
       }>
       <AppText variant="title">What would you like to give 90 days to?</AppText>
-      {!isOnline && (
-        <Notice
-          icon="cloud-off"
-          message="Starting needs a connection. Your words are saved."
-        />
-      )}
       <TextField
         label="Your focus"
         hint="One thing, in your own words."
@@ -87,7 +84,7 @@ export function ProgramStart(): ReactElement {
       <BenefitList benefits={listBenefits(today)} />
       <ConfirmSheet
         isVisible={form.isReplacePromptVisible}
-        title="Start over from day 1?"
+        title="Start over?"
         message="Your current program ends here. You keep your streak, your journal and your sessions."
         confirmLabel="Start over"
         isDestructive

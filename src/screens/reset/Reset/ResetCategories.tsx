@@ -1,3 +1,4 @@
+import {useIsCompact} from '../../../hooks/useIsCompact';
 import {
   RESET_CATEGORIES,
   RESET_CATEGORY_LABELS,
@@ -15,7 +16,6 @@ import {
   type IconName,
   Touchable,
 } from '../../../components/ui';
-import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
 import {styles} from './styles';
 
 const CATEGORY_ICONS: Record<ResetCategory, IconName> = {
@@ -38,7 +38,7 @@ export function ResetCategories({
   selectedCategory,
   onSelect,
 }: ResetCategoriesProps): ReactElement {
-  const {isCompact} = usePlayerLayout();
+  const isCompact = useIsCompact();
   const categories = RESET_CATEGORIES.filter(category =>
     clips.some(clip => clip.category === category),
   );

@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {CurrentLine} from '../../../components/features/catalog/CurrentLine';
 import {TimerRing} from '../../../components/features/catalog/TimerRing';
 import {Stack} from '../../../components/layout';
-import {AppText, Notice} from '../../../components/ui';
+import {useAnnouncement, AppText, Notice} from '../../../components/ui';
 import {usePlaybackState} from '../../../hooks/playback/usePlaybackState';
 import {formatDuration} from '../../../services/format/formatDuration';
 import type {PlaybackStatus} from '../../../services/playback/playbackState';
@@ -19,6 +19,7 @@ const STATUS_LABELS: Partial<Record<PlaybackStatus, string>> = {
 function ResetCaption(): ReactElement {
   const isCompleted = usePlaybackState(state => state.status === 'completed');
   const errorMessage = usePlaybackState(state => state.errorMessage);
+  useAnnouncement(isCompleted ? 'Reset complete' : null);
   if (errorMessage) {
     return <Notice variant="error" message={errorMessage} />;
   }

@@ -19,7 +19,7 @@ const CATEGORIES = [
   {field: 'musicBytes', label: 'Music', backgroundColor: colors.highlight},
   {
     field: 'otherBytes',
-    label: 'Library, resets and more',
+    label: 'Library and more',
     backgroundColor: artworkPalettes.subliminal.horizon,
   },
 ] as const;

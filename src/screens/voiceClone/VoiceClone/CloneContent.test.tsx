@@ -152,7 +152,7 @@ describe('sending', () => {
     await act(async () => services.settings.network.setValue('offline'));
 
     expect(
-      screen.getByRole('button', {name: 'Send recordings'}),
+      screen.getByRole('button', {name: 'Reconnect to send'}),
     ).toBeDisabled();
   });
 

@@ -1,3 +1,4 @@
+import {useIsCompact} from '../../../hooks/useIsCompact';
 import {ENROLLMENT_PROMPTS, SPOKEN_CONSENT} from '@sotto/content/voiceClone';
 import {
   type CloneFailure,
@@ -8,7 +9,6 @@ import type {ReactElement} from 'react';
 
 import {Stack} from '../../../components/layout';
 import {AppText, StepProgress, useAnnouncement} from '../../../components/ui';
-import {usePlayerLayout} from '../../../hooks/playback/usePlayerLayout';
 import {CloneScreen} from './CloneScreen';
 import {describeFailure} from './describeFailure';
 import {styles} from './styles';
@@ -28,7 +28,7 @@ export function PromptStep({
   takeUri,
   ...controlProps
 }: PromptStepProps): ReactElement {
-  const {isCompact} = usePlayerLayout();
+  const isCompact = useIsCompact();
   const title = `Passage ${promptIndex + 1} of ${PROMPT_COUNT}`;
   const prompt = ENROLLMENT_PROMPTS[promptIndex];
   const consent = prompt.startsWith(SPOKEN_CONSENT) ? SPOKEN_CONSENT : '';

@@ -1,9 +1,11 @@
+import {SubmitButton} from '../../../components/features/account/SubmitButton';
+import {ReconnectButton} from '../../../components/features/app/ReconnectButton';
 import type {AppError} from '@sotto/domain/errors';
 import type {CloneFailure} from '@sotto/domain/voiceClone';
 import type {ReactElement} from 'react';
 
 import {StatusHero} from '../../../components/features/app/StatusHero';
-import {Button, ErrorNotice, Icon, Notice} from '../../../components/ui';
+import {Button, Icon} from '../../../components/ui';
 import {useAction} from '../../../hooks/useAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {sizes} from '../../../theme';
@@ -50,22 +52,14 @@ export function ReviewStep({
     );
   }
 
+  const sendButton = isOnline ? (
+    <SubmitButton label="Send recordings" action={upload} />
+  ) : (
+    <ReconnectButton label="Reconnect to send" />
+  );
   const footer =
     refusedIndex === null ? (
-      <>
-        {!isOnline && (
-          <Notice
-            icon="cloud-off"
-            message="Your recordings are saved on this phone. Reconnect to send them."
-          />
-        )}
-        {isOnline && <ErrorNotice message={upload.errorMessage} />}
-        <Button
-          label="Send recordings"
-          isDisabled={!isOnline}
-          onPress={() => upload.run()}
-        />
-      </>
+      sendButton
     ) : (
       <Button
         label={`Redo recording ${refusedIndex + 1}`}

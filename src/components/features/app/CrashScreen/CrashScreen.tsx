@@ -9,7 +9,7 @@ export function CrashScreen({resetErrorBoundary}: FallbackProps): ReactElement {
     <Screen>
       <ErrorState
         title="Something went wrong"
-        message="Sotto ran into a problem on this screen. Trying again takes you back to the start."
+        message="Sotto ran into a problem on this screen. What you’ve saved is still there."
         onRetry={resetErrorBoundary}
       />
     </Screen>

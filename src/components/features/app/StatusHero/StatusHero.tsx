@@ -1,7 +1,7 @@
+import {useIsCompact} from '../../../../hooks/useIsCompact';
 import type {ReactElement, ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
-import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
 import {AppText, BreathingRing, useAnnouncement} from '../../../ui';
 import {styles} from './styles';
 
@@ -24,7 +24,7 @@ export function StatusHero({
   children,
 }: StatusHeroProps): ReactElement {
   const {height} = useWindowDimensions();
-  const {isCompact} = usePlayerLayout();
+  const isCompact = useIsCompact();
   useAnnouncement(title);
 
   return (

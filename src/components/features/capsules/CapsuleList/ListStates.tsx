@@ -7,6 +7,7 @@ import {useIsOnline} from '../../../../hooks/useIsOnline';
 import {ROUTES} from '../../../../navigation/routes';
 import {Stack} from '../../../layout';
 import {
+  Skeleton,
   CoverCard,
   EmptyState,
   ErrorNotice,
@@ -30,8 +31,8 @@ export function ListHeader({
       <ErrorNotice message={errorMessage} onRetry={retry} />
       <CoverCard
         artwork={WRITING_ARTWORK}
-        title="Write to your future self"
-        subtitle="Sealed until the day you choose"
+        title="Dear future you"
+        subtitle="Write a letter and seal it"
         onPress={openEditor}
         trailing={
           <IconButton
@@ -60,7 +61,12 @@ export function ListPlaceholder({
     return <ErrorState message={errorMessage} onRetry={retry} />;
   }
   if (!isLoaded && isOnline) {
-    return <LoadingState shape="list" onRetry={retry} />;
+    return (
+      <LoadingState onRetry={retry}>
+        <Skeleton shape="card" rowCount={1} />
+        <Skeleton rowCount={3} />
+      </LoadingState>
+    );
   }
   return (
     <EmptyState

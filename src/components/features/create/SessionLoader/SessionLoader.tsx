@@ -50,7 +50,7 @@ export function SessionLoader({
         <EmptyState
           icon="trash"
           title="This session was deleted"
-          message="Your other sessions are still in My sessions."
+          message="The rest are still in My sessions."
           action={{label: 'Go back', onPress: navigation.goBack}}
         />
       );

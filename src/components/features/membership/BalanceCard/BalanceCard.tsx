@@ -7,7 +7,7 @@ import {useMembershipSummary} from '../../../../hooks/membership/useMembershipSu
 import {formatCount} from '../../../../services/format/formatCount';
 import {sizes} from '../../../../theme';
 import {Row, Stack} from '../../../layout';
-import {AppText, Card, IconCircle} from '../../../ui';
+import {Icon, AppText, Card} from '../../../ui';
 
 function describeNextGrant(
   status: EntitlementStatus,
@@ -32,19 +32,17 @@ export function BalanceCard(): ReactElement {
   const {nextGrantDate} = useMembershipSummary();
   return (
     <Card padding="gutter">
-      <Row accessible gap="lg" align="center">
-        <Stack flex={1} gap="xs">
-          <AppText variant="number">{formatCount(balance, 'credit')}</AppText>
-          <AppText variant="bodySmall" color="textSecondary">
-            {describeNextGrant(status, nextGrantDate)}
-          </AppText>
-        </Stack>
-        <IconCircle
-          icon="sparkles"
-          color="highlight"
-          size={sizes.touchTarget}
-        />
-      </Row>
+      <Stack accessible gap="xs">
+        <Row gap="lg">
+          <Stack flex={1}>
+            <AppText variant="number">{formatCount(balance, 'credit')}</AppText>
+          </Stack>
+          <Icon name="sparkles" color="highlight" size={sizes.iconLarge} />
+        </Row>
+        <AppText variant="bodySmall" color="textSecondary">
+          {describeNextGrant(status, nextGrantDate)}
+        </AppText>
+      </Stack>
     </Card>
   );
 }

@@ -38,10 +38,12 @@ export function MiniPlayer({
   if (!item) {
     return null;
   }
+  const statusLabel = STATUS_LABELS[status] ?? `${remainingMin} min left`;
   return (
     <View style={[styles.container, style]}>
       <Touchable
         accessibilityLabel={`Open the player: ${item.title}`}
+        aria-valuetext={statusLabel}
         style={styles.summary}
         onPress={() => navigation.navigate(ROUTES.PLAYER)}>
         <Thumbnail artwork={getItemArtwork(item)} size={sizes.thumbnailSmall} />
@@ -53,7 +55,7 @@ export function MiniPlayer({
             variant="caption"
             color={status === 'failed' ? 'error' : 'textSecondary'}
             numberOfLines={1}>
-            {STATUS_LABELS[status] ?? `${remainingMin} min left`}
+            {statusLabel}
           </AppText>
         </View>
       </Touchable>

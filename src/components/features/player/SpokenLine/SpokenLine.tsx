@@ -1,3 +1,4 @@
+import {useIsCompact} from '../../../../hooks/useIsCompact';
 import {getCaptionText} from '@sotto/domain/playback';
 import type {ScriptLine} from '@sotto/domain/scripts';
 import type {ReactElement} from 'react';
@@ -10,7 +11,6 @@ import Animated, {
 
 import {AppText} from '../../../ui';
 import {motion, typography} from '../../../../theme';
-import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
 import {styles} from './styles';
 
 interface SpokenLineProps {
@@ -26,7 +26,7 @@ export function SpokenLine({
   rowCount,
   maxLargeCharacterCount,
 }: SpokenLineProps): ReactElement {
-  const {isCompact} = usePlayerLayout();
+  const isCompact = useIsCompact();
   const text = line ? getCaptionText(line) : '';
   const variant = isCompact ? 'bodyLarge' : 'spoken';
   return (

@@ -1,11 +1,13 @@
 import {StyleSheet} from 'react-native';
 
-import {colors, radii, sizes} from '../../../../theme';
+import {colors, radii} from '../../../../theme';
+
+const MARK_SIZE = 28;
 
 export const styles = StyleSheet.create({
   mark: {
-    width: sizes.badge,
-    height: sizes.badge,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -1,3 +1,5 @@
+import {useIllustrationHeight} from '../useIllustrationHeight';
+import {useIsCompact} from '../../../../hooks/useIsCompact';
 import type {SessionScript} from '@sotto/domain/sessions';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
@@ -6,12 +8,11 @@ import {SpokenLine} from '../../../../components/features/player/SpokenLine';
 import {AppText, BreathingRing, Icon} from '../../../../components/ui';
 import {useLineIndex} from '../../../../hooks/playback/useLineIndex';
 import {usePlaybackState} from '../../../../hooks/playback/usePlaybackState';
-import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
 import {sizes} from '../../../../theme';
 import {styles} from './styles';
 
 /** The subliminal controls take the height that a full-size ring needs for its halo. */
-const SUBLIMINAL_RING_SCALE = 0.9;
+const SUBLIMINAL_RING_SCALE = 0.93;
 
 interface RingCaptionProps {
   script: SessionScript | null;
@@ -23,7 +24,8 @@ export function RingCaption({
   script,
   isSubliminal,
 }: RingCaptionProps): ReactElement {
-  const {isCompact, illustrationHeight} = usePlayerLayout();
+  const isCompact = useIsCompact();
+  const illustrationHeight = useIllustrationHeight();
   const isPlaying = usePlaybackState(state => state.status === 'playing');
   const lineIndex = useLineIndex(script);
   const line = script?.script[lineIndex];
@@ -50,13 +52,12 @@ export function RingCaption({
     <View style={styles.container}>
       <View style={styles.ring}>
         <BreathingRing size={illustrationHeight} isActive={isPlaying}>
+          <Icon name="audio-lines" size={sizes.touchTarget} />
           {line?.stage && !isCompact ? (
-            <AppText variant="overline" align="center">
+            <AppText variant="overline" align="center" style={styles.stage}>
               {line.stage}
             </AppText>
-          ) : (
-            <Icon name="audio-lines" size={sizes.iconExtraLarge} />
-          )}
+          ) : null}
         </BreathingRing>
       </View>
       <SpokenLine

@@ -1,3 +1,5 @@
+import {useIllustrationHeight} from '../useIllustrationHeight';
+import {useIsCompact} from '../../../../hooks/useIsCompact';
 import {TAP_POINT_HINTS} from '@sotto/content/tapping';
 import {countRounds} from '@sotto/domain/playback';
 import {type ScriptLine, TAP_POINT_LABELS} from '@sotto/domain/scripts';
@@ -10,14 +12,13 @@ import {Row} from '../../../../components/layout';
 import {AppText, Badge} from '../../../../components/ui';
 import {useLineIndex} from '../../../../hooks/playback/useLineIndex';
 import {usePlaybackState} from '../../../../hooks/playback/usePlaybackState';
-import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
 import {SpokenLine} from '../../../../components/features/player/SpokenLine';
 import {useKeepAwake} from '../../../../hooks/useKeepAwake';
 import {styles} from './styles';
 import {useTappingHaptics} from './useTappingHaptics';
 
 /** The figure has no halo, so it can be taller than the ring. */
-const FIGURE_SCALE = 1.13;
+const FIGURE_SCALE = 1.18;
 
 function getRoundLabel(lines: ScriptLine[], lineIndex: number): string {
   const line: ScriptLine | undefined = lines[lineIndex];
@@ -34,7 +35,8 @@ export function TappingCaption({
 }: {
   script: SessionScript | null;
 }): ReactElement {
-  const {isCompact, illustrationHeight} = usePlayerLayout();
+  const isCompact = useIsCompact();
+  const illustrationHeight = useIllustrationHeight();
   const isPlaying = usePlaybackState(state => state.status === 'playing');
   const lineIndex = useLineIndex(script);
   const line = script?.script[lineIndex];

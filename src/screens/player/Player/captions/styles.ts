@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingTop: spacing.sm,
   },
+  stage: {marginTop: spacing.md},
   haloClearance: {paddingTop: spacing.xxl},
   ring: {flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg},
 });

@@ -1,10 +1,10 @@
+import {useIsCompact} from '../../../../hooks/useIsCompact';
 import type {ReactElement} from 'react';
 
 import {PlayPauseButton} from '../../../../components/features/player/PlayPauseButton';
 import {Row} from '../../../../components/layout';
 import {IconButton} from '../../../../components/ui';
 import {SKIP_INTERVAL_SEC} from '../../../../device/voicePlayer';
-import {usePlayerLayout} from '../../../../hooks/playback/usePlayerLayout';
 import {SkipButton} from './SkipButton';
 import {SleepTimerButton} from './SleepTimerButton';
 
@@ -19,7 +19,7 @@ export function TransportControls({
   isScriptVisible,
   onToggleScript,
 }: TransportControlsProps): ReactElement {
-  const {isCompact} = usePlayerLayout();
+  const isCompact = useIsCompact();
   return (
     <Row justify="space-between" gap="none">
       <SleepTimerButton />
