@@ -1,3 +1,5 @@
+import {fontScaleSetting} from './settings';
+import {applyTextSize} from './applyTextSize';
 import {signInWithCustomToken} from 'firebase/auth';
 import {AppRegistry} from 'react-native';
 
@@ -18,6 +20,8 @@ async function signInFromUrl({firebase}: DeviceServices): Promise<void> {
 async function main(): Promise<void> {
   const services = await createPreviewServices();
   await signInFromUrl(services);
+  applyTextSize(Number(fontScaleSetting.getValue()));
+  fontScaleSetting.onChange(() => window.location.reload());
 
   AppRegistry.registerComponent('Sotto', () => App);
   AppRegistry.runApplication('Sotto', {

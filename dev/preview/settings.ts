@@ -10,6 +10,10 @@ export const networkSetting = createStoredSetting<NetworkState>(
   'online',
 );
 
+export const FONT_SCALES = ['1', '1.3', '2'] as const;
+
+export const fontScaleSetting = createStoredSetting<string>('fontScale', '1');
+
 export const permissionSettings: PermissionSettings = {
   microphone: createStoredSetting<PermissionStatus>(
     'microphone',

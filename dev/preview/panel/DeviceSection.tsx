@@ -1,7 +1,12 @@
 import type {ReactElement} from 'react';
 
 import {NETWORK_STATES} from '../../fakes/createFakeNetwork';
-import {networkSetting, permissionSettings} from '../settings';
+import {
+  FONT_SCALES,
+  fontScaleSetting,
+  networkSetting,
+  permissionSettings,
+} from '../settings';
 import {Section, SettingSelect} from './controls';
 
 const PERMISSION_STATUSES = ['undetermined', 'granted', 'denied'] as const;
@@ -23,6 +28,11 @@ export function DeviceSection(): ReactElement {
         label="Notifications"
         setting={permissionSettings.notifications}
         options={PERMISSION_STATUSES}
+      />
+      <SettingSelect
+        label="Text size"
+        setting={fontScaleSetting}
+        options={FONT_SCALES}
       />
     </Section>
   );
