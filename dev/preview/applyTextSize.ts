@@ -13,6 +13,9 @@ interface TextComponent {
 }
 
 function scaleTextProps(props: TextProps, fontScale: number): TextProps {
+  if (props.allowFontScaling === false) {
+    return props;
+  }
   const scale = Math.min(fontScale, props.maxFontSizeMultiplier ?? fontScale);
   const {fontSize, lineHeight} = StyleSheet.flatten([props.style]);
   const scaledStyle = {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {sizes} from '../../../theme';
+import {getMaxFontScale, sizes} from '../../../theme';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {OptionalTouchable} from '../Touchable';
@@ -13,6 +13,7 @@ interface BadgeProps {
   icon?: IconName;
   accessibilityLabel?: string;
   isHighlighted?: boolean;
+  maxFontScale?: number;
   onPress?: () => void;
 }
 
@@ -21,6 +22,7 @@ export function Badge({
   icon,
   accessibilityLabel = label,
   isHighlighted = false,
+  maxFontScale = getMaxFontScale('labelSmall'),
   onPress,
 }: BadgeProps): ReactElement {
   return (
@@ -42,6 +44,7 @@ export function Badge({
         <AppText
           variant="labelSmall"
           color={isHighlighted ? 'textOnPrimary' : 'text'}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.label}>
           {label}
         </AppText>

@@ -42,8 +42,9 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  // A large label needs the width of the icon.
-  const isIconShown = !useIsLargeText() && !isLoading;
+  // A large label needs the width of the icon and of some padding.
+  const isLargeText = useIsLargeText();
+  const isIconShown = !isLargeText && !isLoading;
   // The label can say why the button is disabled, so it must stay legible.
   const isInset = isDisabled && variant !== 'quiet';
   const color = isInset ? 'textSecondary' : CONTENT_COLORS[variant];
@@ -56,6 +57,7 @@ export function Button({
         styles.button,
         isInset ? styles.inset : styles[variant],
         isSmall && styles.small,
+        isLargeText && styles.largeText,
         isLoading && styles.loading,
         style,
       ]}

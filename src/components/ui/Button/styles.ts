@@ -14,6 +14,7 @@ export const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   small: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg},
+  largeText: {paddingHorizontal: spacing.md, borderRadius: radii.cover},
   loading: {opacity: 1},
   inset: {
     opacity: 1,

@@ -1,3 +1,4 @@
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useIsCompact} from '../../../hooks/useIsCompact';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
@@ -41,6 +42,8 @@ export function CoverCard({
   style,
 }: CoverCardProps): ReactElement {
   const [captionHeight, setCaptionHeight] = useState(0);
+  // Large text can cover the whole picture, so all of it is dimmed.
+  const scrim = useIsLargeText() ? 'full' : 'bottom';
   const minHeight = Math.round(captionHeight / MAX_CAPTION_HEIGHT_FRACTION);
   const isLarge = size === 'large';
   const heightStyle = styles[useIsCompact() && isLarge ? 'regular' : size];
@@ -53,9 +56,9 @@ export function CoverCard({
         accessibilityLabel={accessibilityLabel}
         role={isSelected === undefined ? 'button' : 'radio'}
         aria-checked={isSelected}
-        style={[styles.target, {minHeight}]}
+        style={[styles.target, scrim === 'bottom' && {minHeight}]}
         onPress={onPress}>
-        <Artwork {...artwork} detail="cover" scrim="bottom" />
+        <Artwork {...artwork} detail="cover" scrim={scrim} />
         <View style={styles.header}>{isLarge && overlineText}</View>
         <View
           style={[
@@ -68,7 +71,7 @@ export function CoverCard({
           <AppText
             variant={isLarge ? 'heading' : 'subheading'}
             maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            numberOfLines={3}>
+            numberOfLines={scrim === 'bottom' ? 3 : undefined}>
             {title}
           </AppText>
           {subtitle ? (

@@ -38,12 +38,12 @@ export function ListRow({
   isDisabled,
 }: ListRowProps): ReactElement {
   const color = isDestructive ? 'error' : 'text';
-  const isValueInline = !useIsLargeText();
+  const isLargeText = useIsLargeText();
   const valueText = value ? (
     <AppText
       variant="bodySmall"
       color={valueColor}
-      style={isValueInline && styles.inlineValue}>
+      style={!isLargeText && styles.inlineValue}>
       {value}
     </AppText>
   ) : null;
@@ -54,11 +54,11 @@ export function ListRow({
         isDisabled={isDisabled}
         style={styles.content}
         onPress={onPress}>
-        {icon && <Icon name={icon} color={color} />}
+        {icon && !isLargeText && <Icon name={icon} color={color} />}
         <RowText title={title} titleColor={color} subtitle={subtitle}>
-          {!isValueInline && valueText}
+          {isLargeText && valueText}
         </RowText>
-        {isValueInline && valueText}
+        {!isLargeText && valueText}
         {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
       </OptionalTouchable>
       {trailing}

@@ -49,7 +49,11 @@ export function MediaRow({
         accessibilityLabel={
           accessibilityLabel ?? joinLabels(title, overline, subtitle)
         }
-        style={[styles.content, isCard && styles.cardContent]}
+        style={[
+          styles.content,
+          isCard && styles.cardContent,
+          isCard && !hasPicture && styles.textCardContent,
+        ]}
         onPress={onPress}>
         {hasPicture && artwork && (
           <Thumbnail

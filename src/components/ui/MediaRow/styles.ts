@@ -13,5 +13,6 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   cardContent: {paddingLeft: spacing.md, paddingVertical: spacing.md},
+  textCardContent: {paddingLeft: spacing.lg},
   icon: {width: sizes.thumbnail, alignItems: 'center'},
 });

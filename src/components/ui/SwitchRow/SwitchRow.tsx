@@ -1,3 +1,4 @@
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import type {ReactElement} from 'react';
 
 import {Icon, type IconName} from '../Icon';
@@ -20,13 +21,15 @@ export function SwitchRow({
   icon,
   ...switchProps
 }: SwitchRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Switch
       accessibilityLabel={title}
       accessibilityHint={subtitle}
       style={styles.row}
       {...switchProps}>
-      {icon && <Icon name={icon} />}
+      {icon && !isLargeText && <Icon name={icon} />}
       <RowText title={title} subtitle={subtitle} />
     </Switch>
   );

@@ -30,6 +30,7 @@ function CapsulePlaceholder(resource: Resource<unknown>): ReactElement {
       resource={resource}
       offlineMessage="This letter will load when you’re back online.">
       <Skeleton shape="card" rowCount={1} />
+      <Skeleton shape="text" rowCount={2} />
     </PendingState>
   );
 }

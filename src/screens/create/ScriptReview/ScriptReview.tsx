@@ -1,3 +1,4 @@
+import {Skeleton} from '../../../components/ui';
 import type {ReactElement} from 'react';
 
 import {SessionLoader} from '../../../components/features/create/SessionLoader';
@@ -8,7 +9,15 @@ export function ScriptReview({
   route,
 }: ScreenProps<'ScriptReview'>): ReactElement {
   return (
-    <SessionLoader sessionId={route.params.sessionId} title="Your script">
+    <SessionLoader
+      sessionId={route.params.sessionId}
+      title="Your script"
+      skeleton={
+        <>
+          <Skeleton rowCount={1} />
+          <Skeleton shape="text" />
+        </>
+      }>
       {loadedSession => (
         <ScriptEditor
           key={loadedSession.draftScript.generationId}

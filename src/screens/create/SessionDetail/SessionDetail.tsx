@@ -1,3 +1,4 @@
+import {Skeleton} from '../../../components/ui';
 import type {ReactElement} from 'react';
 
 import {SessionLoader} from '../../../components/features/create/SessionLoader';
@@ -8,7 +9,15 @@ export function SessionDetail({
   route,
 }: ScreenProps<'SessionDetail'>): ReactElement {
   return (
-    <SessionLoader sessionId={route.params.sessionId} title="Your session">
+    <SessionLoader
+      sessionId={route.params.sessionId}
+      title="Your session"
+      skeleton={
+        <>
+          <Skeleton shape="ring" />
+          <Skeleton shape="text" rowCount={2} />
+        </>
+      }>
       {loadedSession => <SessionOverview {...loadedSession} />}
     </SessionLoader>
   );

@@ -1,3 +1,4 @@
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {
   getProposedSessionId,
   type Message,
@@ -30,6 +31,7 @@ export function ProposalCard({
   proposal,
 }: ProposalCardProps): ReactElement | null {
   const navigation = useAppNavigation();
+  const scrim = useIsLargeText() ? 'full' : 'bottom';
   const {id: messageId, proposalStatus = 'replaced', sessionId} = message;
   const {title, modality, lengthMin, voiceId} = proposal;
   const artwork = {modality, seed: getProposedSessionId(messageId)};
@@ -58,7 +60,7 @@ export function ProposalCard({
   return (
     <Card padding="none" gap="none" style={styles.proposal}>
       <View style={styles.proposalCover}>
-        <Artwork {...artwork} detail="cover" scrim="bottom" />
+        <Artwork {...artwork} detail="cover" scrim={scrim} />
         <AppText variant="overline">Proposed session</AppText>
         <AppText variant="subheading">{title}</AppText>
       </View>

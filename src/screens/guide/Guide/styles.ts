@@ -46,11 +46,11 @@ export const styles = StyleSheet.create({
 
   proposal: {overflow: 'hidden'},
   proposalCover: {
-    minHeight: sizes.coverSmall,
-    justifyContent: 'flex-end',
     gap: spacing.xxs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    // Keeps the caption below the bright horizon.
+    paddingTop: sizes.controlLarge,
+    paddingBottom: spacing.md,
     overflow: 'hidden',
   },
   proposalBody: {padding: spacing.lg},

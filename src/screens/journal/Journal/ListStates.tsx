@@ -46,7 +46,11 @@ export function ListPlaceholder({pages}: ListStateProps): ReactElement {
       artwork={EVENING_ARTWORK}
       icon="moon-star"
       title="One question an evening"
-      message="Your answers gather here, to reread whenever you like."
+      message={
+        pages.data
+          ? 'Your answers gather here, to reread whenever you like.'
+          : 'Your answers will load when you’re back online. You can write today’s now.'
+      }
       action={{
         label: 'Write today’s reflection',
         onPress: () => navigation.navigate(ROUTES.REFLECTION),

@@ -1,4 +1,5 @@
-import {useIsCompact} from '../../../hooks/useIsCompact';
+import {View} from 'react-native';
+import {useScrim} from '../../../components/features/app/useScrim';
 import type {LibraryItem} from '@sotto/domain/catalog';
 import {isSleepFormat, type Modality} from '@sotto/domain/scripts';
 import {VOICE_NAMES} from '@sotto/domain/voices';
@@ -34,7 +35,7 @@ export function LibraryItemDetails({item}: {item: LibraryItem}): ReactElement {
   const isPlayable = useIsOnline() || download.status === 'downloaded';
   const music = useMusicTracks().find(track => track.id === item.musicId);
   const errorMessage = isPlayable ? download.errorMessage : null;
-  const isCompact = useIsCompact();
+  const {scrim, onSkyLayout} = useScrim();
 
   const footer = (
     <>
@@ -55,9 +56,8 @@ export function LibraryItemDetails({item}: {item: LibraryItem}): ReactElement {
 
   return (
     <Screen
-      artwork={{modality: item.modality, seed: item.id, showDisc: !isCompact}}
-      // In these cases the text reaches the bright upper half of the artwork.
-      scrim={isCompact || errorMessage ? 'full' : 'hero'}
+      artwork={{modality: item.modality, seed: item.id}}
+      scrim={scrim}
       header={
         <ScreenHeader
           onBack={navigation.goBack}
@@ -66,6 +66,7 @@ export function LibraryItemDetails({item}: {item: LibraryItem}): ReactElement {
       }
       footer={footer}
       contentStyle={styles.content}>
+      <View style={styles.sky} onLayout={onSkyLayout} />
       <Stack gap="sm">
         <AppText variant="overline" color="accent">
           {formatItemSummary(item)}

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
-  content: {justifyContent: 'flex-end', paddingBottom: spacing.sm},
+  content: {paddingBottom: spacing.sm},
+  sky: {flexGrow: 1},
   playButton: {flex: 1},
 });

@@ -1,3 +1,4 @@
+import {useScrim} from '../../../components/features/app/useScrim';
 import type {EntitlementStatus} from '@sotto/domain/entitlement';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
@@ -17,7 +18,6 @@ import {PurchaseControls} from './PurchaseControls';
 import {RenewalTerms} from './RenewalTerms';
 import {styles} from './styles';
 import {usePaywall} from './usePaywall';
-import {useScrim} from './useScrim';
 
 const ARTWORK: ArtworkSource = {
   modality: 'eft',

@@ -5,8 +5,7 @@ import type {ReactElement} from 'react';
 import {getDayArtwork} from '../../../components/features/practice/practiceArtwork';
 import {PracticeComplete} from '../../../components/features/practice/PracticeComplete';
 import {ProgramGate} from '../../../components/features/practice/ProgramGate';
-import {Screen, ScreenHeader} from '../../../components/layout';
-import {ErrorNotice} from '../../../components/ui';
+import {ScreenHeader} from '../../../components/layout';
 import type {ScreenProps} from '../../../navigation/routes';
 import {PacedLines} from './PacedLines';
 import {useAffirmPractice} from './useAffirmPractice';
@@ -27,14 +26,14 @@ function Practice({
     return <PracticeComplete dayNumber={dayNumber} />;
   }
   return (
-    <Screen artwork={getDayArtwork(dayNumber)} header={header}>
-      <PacedLines
-        lines={enrollment.tasks[dayNumber - 1].affirmations}
-        instruction={getLesson(dayNumber).instruction}
-        onFinish={finish.run}
-      />
-      <ErrorNotice message={finish.errorMessage} />
-    </Screen>
+    <PacedLines
+      artwork={getDayArtwork(dayNumber)}
+      header={header}
+      lines={enrollment.tasks[dayNumber - 1].affirmations}
+      instruction={getLesson(dayNumber).instruction}
+      errorMessage={finish.errorMessage}
+      onFinish={finish.run}
+    />
   );
 }
 

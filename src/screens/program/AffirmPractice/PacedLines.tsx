@@ -2,8 +2,10 @@ import type {ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 
-import {Row, Stack} from '../../../components/layout';
+import {Screen, Row} from '../../../components/layout';
 import {
+  ErrorNotice,
+  type ArtworkSource,
   AppText,
   BreathingRing,
   IconButton,
@@ -18,15 +20,20 @@ import {usePacing} from './usePacing';
 const RING_TO_WINDOW_HEIGHT_RATIO = 0.22;
 
 interface PacedLinesProps {
+  artwork: ArtworkSource;
+  header: ReactElement;
   lines: string[];
   instruction: string;
+  errorMessage: string | null;
   onFinish: () => void;
 }
 
 export function PacedLines({
   lines,
   instruction,
+  errorMessage,
   onFinish,
+  ...screenProps
 }: PacedLinesProps): ReactElement {
   const ringSize = Math.round(
     useWindowDimensions().height * RING_TO_WINDOW_HEIGHT_RATIO,
@@ -38,8 +45,34 @@ export function PacedLines({
   const isLastLine = lineIndex === lines.length - 1;
   useKeepAwake(!isPaused);
   useAnnouncement(lines[lineIndex]);
-  return (
+  const footer = (
     <>
+      <ErrorNotice message={errorMessage} />
+      <Row gap="xxl" justify="center">
+        <IconButton
+          icon="chevron-left"
+          accessibilityLabel="Previous line"
+          isDisabled={lineIndex === 0}
+          onPress={() => goToLine(lineIndex - 1)}
+        />
+        <IconButton
+          icon={isPaused ? 'play' : 'pause'}
+          variant="primary"
+          size="large"
+          accessibilityLabel={isPaused ? 'Resume' : 'Pause'}
+          onPress={togglePause}
+        />
+        <IconButton
+          icon={isLastLine ? 'check' : 'chevron-right'}
+          accessibilityLabel={isLastLine ? 'Finish' : 'Next line'}
+          onPress={() => goToLine(lineIndex + 1)}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen {...screenProps} footer={footer}>
       <StepProgress stepNumber={lineIndex + 1} stepCount={lines.length} />
       {/* Remounting restarts the ring on an in-breath. */}
       <Animated.View
@@ -58,31 +91,10 @@ export function PacedLines({
           {lines[lineIndex]}
         </AppText>
       </Animated.View>
-      <Stack gap="lg">
-        <AppText variant="bodySmall" color="textSecondary" align="center">
-          {instruction}
-        </AppText>
-        <Row gap="xxl" justify="center">
-          <IconButton
-            icon="chevron-left"
-            accessibilityLabel="Previous line"
-            isDisabled={lineIndex === 0}
-            onPress={() => goToLine(lineIndex - 1)}
-          />
-          <IconButton
-            icon={isPaused ? 'play' : 'pause'}
-            variant="primary"
-            size="large"
-            accessibilityLabel={isPaused ? 'Resume' : 'Pause'}
-            onPress={togglePause}
-          />
-          <IconButton
-            icon={isLastLine ? 'check' : 'chevron-right'}
-            accessibilityLabel={isLastLine ? 'Finish' : 'Next line'}
-            onPress={() => goToLine(lineIndex + 1)}
-          />
-        </Row>
-      </Stack>
-    </>
+
+      <AppText variant="bodySmall" color="textSecondary" align="center">
+        {instruction}
+      </AppText>
+    </Screen>
   );
 }

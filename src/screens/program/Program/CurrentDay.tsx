@@ -1,3 +1,4 @@
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {getLesson} from '@sotto/content/program';
 import {
   type Enrollment,
@@ -23,6 +24,7 @@ export function CurrentDay({
   enrollment: Enrollment;
 }): ReactElement {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const dayNumber = getDayNumber(enrollment.startDate, useToday());
   const isCompleted = enrollment.completedDays.includes(dayNumber);
   const {title, taskType} = getLesson(dayNumber);
@@ -30,7 +32,7 @@ export function CurrentDay({
     navigation.navigate(ROUTES.PROGRAM_DAY, {dayNumber});
   return (
     <>
-      <Row gap="gutter" style={styles.progress}>
+      <Row gap="gutter" isWrapping={isLargeText} style={styles.progress}>
         <ProgressRing
           progress={dayNumber / PROGRAM_DAY_COUNT}
           accessibilityLabel={`Day ${dayNumber} of ${PROGRAM_DAY_COUNT}`}>
@@ -42,7 +44,9 @@ export function CurrentDay({
             of {PROGRAM_DAY_COUNT}
           </AppText>
         </ProgressRing>
-        <Stack flex={1} gap="xs">
+        <Stack
+          gap="xs"
+          style={isLargeText ? styles.fullWidthFocus : styles.focus}>
           <AppText variant="overline" color="textSecondary">
             Your focus
           </AppText>

@@ -3,6 +3,8 @@ import {StyleSheet} from 'react-native';
 import {colors, radii, sizes, spacing} from '../../../theme';
 
 export const styles = StyleSheet.create({
+  focus: {flex: 1},
+  fullWidthFocus: {width: '100%'},
   progress: {paddingBottom: spacing.xs},
   phaseHeader: {
     flexDirection: 'row',

@@ -12,7 +12,7 @@ import {useAccountScope} from '../../../../hooks/useAccountScope';
 import {useAppNavigation} from '../../../../hooks/useAppNavigation';
 import {useDocument} from '../../../../hooks/useDocument';
 import {Screen, ScreenHeader} from '../../../layout';
-import {EmptyState, Skeleton} from '../../../ui';
+import {EmptyState} from '../../../ui';
 import {PendingState} from '../../app/PendingState';
 
 export interface LoadedSession {
@@ -24,6 +24,7 @@ interface SessionLoaderProps {
   sessionId: string;
   /** The header of the loading, offline, error and deleted states. */
   title: string;
+  skeleton: ReactElement;
   children: (loadedSession: LoadedSession) => ReactElement;
 }
 
@@ -31,6 +32,7 @@ interface SessionLoaderProps {
 export function SessionLoader({
   sessionId,
   title,
+  skeleton,
   children: renderContent,
 }: SessionLoaderProps): ReactElement {
   const {uid} = useAccountScope();
@@ -59,8 +61,7 @@ export function SessionLoader({
       <PendingState
         resource={{errorMessage, retry: retryListeners}}
         offlineMessage="Reconnect to open this session.">
-        <Skeleton shape="list" rowCount={1} />
-        <Skeleton shape="text" />
+        {skeleton}
       </PendingState>
     );
   }

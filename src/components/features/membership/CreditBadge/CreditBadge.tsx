@@ -1,3 +1,4 @@
+import {MAX_CONSTRAINED_FONT_SCALE} from '../../../../theme';
 import type {ReactElement} from 'react';
 
 import {useMembership} from '../../../../hooks/account/useMembership';
@@ -22,6 +23,7 @@ export function CreditBadge({
       icon="sparkles"
       label={isCompact ? balance.toLocaleString('en-US') : fullLabel}
       accessibilityLabel={fullLabel}
+      maxFontScale={isCompact ? MAX_CONSTRAINED_FONT_SCALE : undefined}
       onPress={() => navigation.navigate(ROUTES.MEMBERSHIP)}
     />
   );

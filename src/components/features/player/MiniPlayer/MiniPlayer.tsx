@@ -10,7 +10,7 @@ import type {
   PlaybackState,
   PlaybackStatus,
 } from '../../../../services/playback/playbackState';
-import {sizes} from '../../../../theme';
+import {MAX_CONSTRAINED_FONT_SCALE, sizes} from '../../../../theme';
 import {AppText, IconButton, Thumbnail, Touchable} from '../../../ui';
 import {PlayPauseButton} from '../PlayPauseButton';
 import {MiniProgress} from './MiniProgress';
@@ -48,12 +48,16 @@ export function MiniPlayer({
         onPress={() => navigation.navigate(ROUTES.PLAYER)}>
         <Thumbnail artwork={getItemArtwork(item)} size={sizes.thumbnailSmall} />
         <View style={styles.text}>
-          <AppText variant="labelSmall" numberOfLines={1}>
+          <AppText
+            variant="labelSmall"
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+            numberOfLines={1}>
             {item.title}
           </AppText>
           <AppText
             variant="caption"
             color={status === 'failed' ? 'error' : 'textSecondary'}
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
             numberOfLines={1}>
             {statusLabel}
           </AppText>

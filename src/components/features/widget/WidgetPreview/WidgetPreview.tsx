@@ -1,3 +1,4 @@
+import {MAX_CONSTRAINED_FONT_SCALE} from '../../../../theme';
 import {
   selectVisibleTexts,
   WIDGET_ROTATION_INTERVAL_MS,
@@ -32,6 +33,7 @@ export function WidgetPreview({texts}: {texts: string[]}): ReactElement {
           variant="overline"
           color="accent"
           align="center"
+          maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
           style={styles.title}>
           {WIDGET_TITLE}
         </AppText>
@@ -39,6 +41,7 @@ export function WidgetPreview({texts}: {texts: string[]}): ReactElement {
           <AppText
             variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'body' : 'spoken'}
             align="center"
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
             style={styles.text}>
             {text}
           </AppText>

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {type LayoutChangeEvent, useWindowDimensions} from 'react-native';
 
-import type {ArtworkScrim} from '../../../components/ui';
+import type {ArtworkScrim} from '../../ui';
 
 /** The part of the window, under the header, in which the `hero` scrim leaves the sky bright. */
-const BRIGHT_SKY_HEIGHT_FRACTION = 0.26;
+const BRIGHT_SKY_HEIGHT_FRACTION = 0.28;
 
 interface Scrim {
   scrim: ArtworkScrim;
