@@ -1,3 +1,7 @@
+import {
+  addCapsuleNotification,
+  tapCapsuleNotification,
+} from './capsuleNotification';
 import {seedAccount} from '../../dev/seed/seedAccount';
 import {seedCapsule} from '../../dev/seed/seedCapsule';
 import {seedCapsuleHistory} from '../../dev/seed/seedCapsuleHistory';
@@ -52,6 +56,14 @@ test('waiting and opening', async ({page}) => {
   await captureWithText(page, 'Delete this letter?', 'capsule-delete');
   await pressButton(page, 'Delete');
   await captureWithText(page, 'Letter deleted', 'capsules-deleted');
+});
+
+test('a notification for a deleted capsule', async ({page}) => {
+  await addCapsuleNotification(page);
+  await openNewAccount(page);
+  await openTab(page, 'Home');
+  await tapCapsuleNotification(page);
+  await captureWithText(page, 'No longer here', 'capsule-missing');
 });
 
 test('denied and offline', async ({page}) => {

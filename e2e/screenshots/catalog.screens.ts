@@ -1,3 +1,4 @@
+import {getFirestore} from 'firebase-admin/firestore';
 import type {Page} from '@playwright/test';
 
 import {addCatalogFiles, openLive, setLiveOffset} from '../support/catalog';
@@ -30,12 +31,12 @@ function selectOption(page: Page, name: string) {
   return page.getByRole('radio', {name}).click();
 }
 
-test('catalog: never connected', async ({page}) => {
-  await openNewAccount(page);
-  await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
-  await setDevSetting(page, 'Network', 'offline');
-  await openTab(page, 'Library');
-  await captureWithText(page, 'No connection', 'library-offline');
+// Each test starts on an empty catalog, whatever earlier tests have published.
+test.beforeEach(async () => {
+  const firestore = getFirestore();
+  for (const collectionId of ['libraryItems', 'resetClips', 'liveEvents']) {
+    await firestore.recursiveDelete(firestore.collection(collectionId));
+  }
 });
 
 test('catalog: locked', async ({page}) => {
@@ -140,4 +141,8 @@ test('catalog: Library', async ({page}) => {
   await pressButton(page, 'Play');
   await expectAudioPlaying(page, 'voice', 3);
   await captureScreen(page, 'player-library');
+  await pressButton(page, 'Collapse');
+  await captureWithText(page, 'min left', 'library-item-playing');
+  await getFirestore().doc('libraryItems/the-jar-of-river-water').delete();
+  await captureWithText(page, 'No longer here', 'library-item-missing');
 });

@@ -131,6 +131,9 @@ test('Session Detail', async ({page}) => {
   const {uid} = await openNewAccount(page);
   await writeScript(page, {modality: 'eft', lengthMin: 20});
   await captureScreen(page, 'review-tapping');
+  await setDevSetting(page, 'Network', 'offline');
+  await captureWithText(page, 'Voicing needs a connection', 'review-offline');
+  await setDevSetting(page, 'Network', 'online');
   const session = await getOnlyDocument(uid, 'sessions');
   await session.update({status: 'rendering', renderProgress: 0.62});
   await captureWithText(page, '62%', 'detail-rendering');

@@ -77,14 +77,6 @@ test('trial and grace', async ({page}) => {
 
   await pressDevButton(page, 'Start grace now');
   await captureWithText(page, 'Payment needed', 'membership-grace');
-
-  await setDevSetting(page, 'Network', 'offline');
-  await pressButton(page, 'Credit history');
-  await captureWithText(
-    page,
-    'Your history will load',
-    'credit-history-offline',
-  );
 });
 
 test('active', async ({page}) => {

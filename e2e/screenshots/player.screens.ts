@@ -13,6 +13,9 @@ import {openNewAccount} from '../support/signIn';
 import {expect, test} from '../support/test';
 import {captureScreen} from './captureScreen';
 
+const LONG_TITLE =
+  'Letting the day go when my thoughts keep circling long after the lights are out';
+
 const SESSIONS = {
   hypnosis: {
     title: 'Sleeping through the night',
@@ -78,6 +81,10 @@ test('My Sessions', async ({page}) => {
   await pressButton(page, 'Play session');
   await pressScrubBar(page, 0.4);
   await pressButton(page, 'Collapse');
+  await captureWithText(page, 'min left', 'sessions-script-playing');
+  await pressButton(page, 'Back');
+  await findSessionRow(page, SESSIONS.failed.title).click();
+  await captureWithText(page, 'couldn’t finish this one', 'detail-playing');
   await pressButton(page, 'Back');
   await setDevSetting(page, 'Network', 'offline');
   await pressButton(page, 'Status: Any status');
@@ -93,6 +100,10 @@ test('no sessions', async ({page}) => {
   await openSessions(page, []);
   await expect(findText(page, 'Start with your own words')).toBeVisible();
   await captureScreen(page, 'sessions-empty');
+  await pressButton(page, 'Type: All types');
+  await captureScreen(page, 'sessions-filter');
+  await page.getByRole('radio', {name: 'Hypnosis'}).click();
+  await captureWithText(page, 'Nothing matches', 'sessions-no-results');
 });
 
 test('subliminal Player', async ({page}) => {
@@ -114,6 +125,14 @@ test('guided Player', async ({page}) => {
   await captureScreen(page, 'player-hypnosis');
   await pressButton(page, 'Show script');
   await captureScreen(page, 'player-script');
+});
+
+test('a long title', async ({page}) => {
+  await openSessions(page, [{...SESSIONS.subliminal, title: LONG_TITLE}]);
+  await captureWithText(page, 'Downloaded', 'sessions-long');
+  await findSessionRow(page, LONG_TITLE).click();
+  await seekToLine(page, /^My voice belongs/);
+  await captureScreen(page, 'player-long');
 });
 
 test('tapping Player', async ({page}) => {

@@ -66,6 +66,8 @@ test('not started', async ({page}) => {
   await captureWithText(page, 'Choose your focus', 'program-introduction');
   await pressButton(page, 'Choose your focus');
   await captureWithText(page, 'Begin day 1', 'program-start');
+  await setDevSetting(page, 'Network', 'offline');
+  await captureWithText(page, 'Reconnect to begin', 'program-start-offline');
 });
 
 test('a listen day', async ({page}) => {
@@ -78,7 +80,11 @@ test('a listen day', async ({page}) => {
   await captureWithText(page, 'Hear it to the end', 'programday-ready');
   await pressButton(page, 'Play the session');
   await expectAudioPlaying(page, 'voice');
+  await pressButton(page, 'Collapse');
+  await captureWithText(page, 'min left', 'programday-playing');
+  await pressButton(page, /^Open the player/);
   await playToEnd(page);
+  await captureWithText(page, 'Session complete', 'player-finished');
   await pressButton(page, 'Collapse');
   await captureWithText(page, 'Completed', 'programday-heard');
 });
@@ -100,7 +106,7 @@ test('a new phase with missed days', async ({page}) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Start over with a new focus');
   await pressButton(page, 'Begin day 1');
-  await captureWithText(page, 'Start over from day 1?', 'program-restart');
+  await captureWithText(page, 'Start over?', 'program-restart');
 });
 
 test('day 90', async ({page}) => {
@@ -132,5 +138,5 @@ test('limited mode', async ({page}) => {
   await openTab(page, 'Program');
   await captureWithText(page, 'Ninety days, one focus', 'program-locked');
   await openTab(page, 'Journal');
-  await captureWithText(page, 'opens your journal', 'journal-locked');
+  await captureWithText(page, 'With a membership', 'journal-locked');
 });
