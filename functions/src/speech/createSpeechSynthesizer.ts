@@ -10,13 +10,16 @@ async function loadSynthesizer(
 ): Promise<SpeechSynthesizer> {
   const {createWorkerPool} = await import('./workerPool');
   const {renderScript, speakText} = await import('./render/renderSpeech');
-  const {enrollVoice} = await import('../voiceClone/enrollment/enrollVoice');
   const pool = createWorkerPool(runtimeDirectory);
   return {
     renderScript: (request, onProgress) =>
       renderScript(pool, request, onProgress),
     speakText: (text, voiceId) => speakText(pool, text, voiceId),
-    enrollVoice: recordings => enrollVoice(pool, recordings),
+    async enrollVoice(recordings) {
+      const {enrollVoice} =
+        await import('../voiceClone/enrollment/enrollVoice');
+      return enrollVoice(pool, recordings);
+    },
   };
 }
 

@@ -15,13 +15,7 @@ import {masterSpeech} from './signal/masterSpeech';
 import {REVERB_TAIL_SEC} from './signal/reverb';
 import {SAMPLE_RATE_HZ} from './signal/speechParameters';
 import type {VoiceSelection} from './SpeechSynthesizer';
-import type {Sentence} from './text/sentence';
-
-export interface PreparedLine {
-  sentences: Sentence[];
-  /** At tempo 1. */
-  durationSec: number;
-}
+import type {PhoneReplacements, Sentence} from './text/sentence';
 
 /** The build puts the voice files beside the bundled worker. */
 const VOICE_DIRECTORY = __dirname;
@@ -30,16 +24,27 @@ export async function preloadVoice(voice: VoiceSelection): Promise<void> {
   loadVoice(VOICE_DIRECTORY, voice);
 }
 
-export async function prepareLines(task: {
+export async function pronounceTexts(texts: string[]): Promise<Sentence[][]> {
+  const {pronounceLines} = await import('./text/pronounceLines');
+  return pronounceLines(texts);
+}
+
+export async function resolveTextHeteronyms(
+  texts: string[],
+): Promise<PhoneReplacements> {
+  const {resolveHeteronyms} = await import('./text/heteronyms');
+  return resolveHeteronyms(texts);
+}
+
+/** At tempo 1. */
+export async function measureLineDurationsSec(task: {
   voice: VoiceSelection;
-  texts: string[];
-}): Promise<PreparedLine[]> {
-  const {transcribeLines} = await import('./text/transcribeLines');
+  lines: Sentence[][];
+}): Promise<number[]> {
   const {model} = loadVoice(VOICE_DIRECTORY, task.voice);
-  return transcribeLines(task.texts).map(sentences => ({
-    sentences,
-    durationSec: measureDurationSec(model, createSegments(sentences)),
-  }));
+  return task.lines.map(sentences =>
+    measureDurationSec(model, createSegments(sentences)),
+  );
 }
 
 export async function renderLines(task: {

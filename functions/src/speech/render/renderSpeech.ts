@@ -15,7 +15,7 @@ import type {
   VoiceSelection,
 } from '../SpeechSynthesizer';
 import {splitIntoBatches} from '../splitIntoBatches';
-import type {PreparedLine} from '../worker';
+import {replacePhones, type Sentence} from '../text/sentence';
 import type {WorkerPool} from '../workerPool';
 import {assembleSession, type RenderedLine} from './assembleSession';
 import type {LineDelivery} from './synthesizeLine';
@@ -23,6 +23,7 @@ import {findSpeedUps} from './timeline';
 
 /** Large enough to amortize starting ffmpeg, small enough to keep all threads busy to the end. */
 const BATCH_LINE_COUNT = 6;
+const TRANSCRIPTION_THREAD_COUNT = 2;
 const CONVERSATION_TEMPO = 1.08;
 
 function assertRenderable({script, format, durationSec}: RenderRequest): void {
@@ -43,19 +44,36 @@ function assertRenderable({script, format, durationSec}: RenderRequest): void {
   }
 }
 
-/** One thread loads the dictionaries and transcribes, while the others start and load the voice. */
+/** The dictionary and the tagger each take a quarter of a second to load, so they get a thread each. */
+async function transcribeInParallel(
+  pool: WorkerPool,
+  texts: string[],
+): Promise<Sentence[][]> {
+  const [lines, replacements] = await Promise.all([
+    pool.runTask('pronounceTexts', texts),
+    pool.runTask('resolveTextHeteronyms', texts),
+  ]);
+  return replacePhones(lines, replacements);
+}
+
+/** The threads that do not transcribe start and load the voice meanwhile. */
 async function prepareScript(
   pool: WorkerPool,
   {script, voice}: RenderRequest,
-): Promise<PreparedLine[]> {
+): Promise<Sentence[][]> {
   const batchCount = Math.ceil(script.length / BATCH_LINE_COUNT);
-  const [preparedLines] = await Promise.all([
-    pool.runTask('prepareLines', {voice, texts: script.map(({line}) => line)}),
-    ...Array.from({length: Math.min(pool.threadCount, batchCount) - 1}, () =>
+  const idleThreadCount =
+    Math.min(pool.threadCount, batchCount) - TRANSCRIPTION_THREAD_COUNT;
+  const [lines] = await Promise.all([
+    transcribeInParallel(
+      pool,
+      script.map(({line}) => line),
+    ),
+    ...Array.from({length: idleThreadCount}, () =>
       pool.runTask('preloadVoice', voice),
     ),
   ]);
-  return preparedLines;
+  return lines;
 }
 
 async function renderInBatches(
@@ -94,9 +112,13 @@ export async function renderScript(
   assertRenderable(request);
   const {script, format, voice, durationSec} = request;
   const tempos = getLineTempos(script, format);
-  const preparedLines = await prepareScript(pool, request);
-  const speechDurationsSec = preparedLines.map(
-    (line, index) => line.durationSec / tempos[index],
+  const transcripts = await prepareScript(pool, request);
+  const lineDurationsSec = await pool.runTask('measureLineDurationsSec', {
+    voice,
+    lines: transcripts,
+  });
+  const speechDurationsSec = lineDurationsSec.map(
+    (lineSec, index) => lineSec / tempos[index],
   );
   const speedUps = findSpeedUps(
     script,
@@ -104,7 +126,7 @@ export async function renderScript(
     estimateLineDurationsSec(script, format),
     durationSec,
   );
-  const deliveries = preparedLines.map(({sentences}, index) => ({
+  const deliveries = transcripts.map((sentences, index) => ({
     sentences,
     tempo: tempos[index],
     speedUp: speedUps[index],
@@ -121,10 +143,7 @@ export async function speakText(
   voiceId: StockVoiceId,
 ): Promise<SpeechAudio> {
   const voice: VoiceSelection = {kind: 'stock', voiceId};
-  const [{sentences}] = await pool.runTask('prepareLines', {
-    voice,
-    texts: [text],
-  });
+  const [sentences] = await transcribeInParallel(pool, [text]);
   if (sentences.length === 0) {
     throw new AppError('line-unspeakable', 'Parameter text has no words');
   }

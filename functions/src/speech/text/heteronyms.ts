@@ -3,6 +3,10 @@ import {
   PART_OF_SPEECH_CONTEXTS,
 } from '@sotto/content/pronunciation';
 import type {Heteronym} from '@sotto/content/pronunciation';
+
+import {normalizeText} from './normalizeText';
+import type {PhoneReplacements} from './sentence';
+import {splitSentences} from './splitSentences';
 import nlp from 'compromise/two';
 
 const TARGET_TAG = 'Heteronym';
@@ -40,7 +44,7 @@ function isUsedAsVerb(
 }
 
 /** `words` is one phrase in lower case. Returns undefined when `words[wordIndex]` is no heteronym. */
-export function resolveHeteronym(
+function resolveHeteronym(
   words: string[],
   wordIndex: number,
 ): string[] | undefined {
@@ -50,4 +54,13 @@ export function resolveHeteronym(
   }
   const isVerb = isUsedAsVerb(words, wordIndex, heteronym);
   return (isVerb ? heteronym.verb : heteronym.other).split(' ');
+}
+
+/** One item for each word of `lines`: the phones of a heteronym, or undefined for any other word. */
+export function resolveHeteronyms(lines: string[]): PhoneReplacements {
+  return lines
+    .flatMap(line => splitSentences(normalizeText(line)))
+    .flatMap(({phrases}) => phrases)
+    .map(({words}) => words.map(word => word.toLowerCase()))
+    .flatMap(words => words.map((_, index) => resolveHeteronym(words, index)));
 }

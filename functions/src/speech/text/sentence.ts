@@ -22,6 +22,20 @@ export function listWords<WordType>(
   return sentences.flatMap(({phrases}) => phrases.flatMap(({words}) => words));
 }
 
+/** Indexed by word, across all lines. */
+export type PhoneReplacements = (string[] | undefined)[];
+
+/** In place. Returns `lines`. */
+export function replacePhones(
+  lines: Sentence[][],
+  replacements: PhoneReplacements,
+): Sentence[][] {
+  lines.flatMap(listWords).forEach((word, index) => {
+    word.phones = replacements[index] ?? word.phones;
+  });
+  return lines;
+}
+
 export function isVowel(phone: string): boolean {
   return /^[AEIOU]/.test(phone);
 }
