@@ -1,5 +1,6 @@
 import {predictProbabilities} from '../../functions/src/text/linearClassifier';
 import {fitClassifier} from './fitClassifier';
+import type {FitOptions} from './fitOptions';
 import type {TrainingRow} from './readTrainingRows';
 
 export const FOLD_COUNT = 5;
@@ -13,12 +14,12 @@ export interface Prediction {
 /** Predicts each row with a classifier that was fitted without the row's fold. */
 export function crossValidate(
   rows: readonly TrainingRow[],
-  l2Penalty: number,
+  options: FitOptions,
 ): Prediction[] {
   const classifiers = Array.from({length: FOLD_COUNT}, (_, foldIndex) =>
     fitClassifier(
       rows.filter((_row, index) => index % FOLD_COUNT !== foldIndex),
-      l2Penalty,
+      options,
     ),
   );
   return rows.map((row, index) => ({

@@ -1,87 +1,107 @@
 import type {Classifier, ClassWeights} from '@sotto/content/classifiers';
 
+import type {FitOptions} from './fitOptions';
 import type {TrainingRow} from './readTrainingRows';
 import {solveLogisticRegression} from './solveLogisticRegression';
 import type {SparseRow} from './solveLogisticRegression';
 
-const MIN_STEM_ROW_COUNT = 2;
-const MIN_STORED_STEM_WEIGHT = 0.05;
+/** Most bigrams occur in one row only, and would multiply the file size. */
+const MIN_BIGRAM_ROW_COUNT = 2;
 
-function listFrequentStems(rows: readonly TrainingRow[]): string[] {
+/** By stem. Column 0 is the bias, the embedding's columns follow, and the stems' come last. */
+type StemColumns = Map<string, {column: number; scale: number}>;
+
+function createStemColumns(
+  rows: readonly TrainingRow[],
+  {minStemRowCount, idfScale}: FitOptions,
+): StemColumns {
   const rowCounts = new Map<string, number>();
   for (const stem of rows.flatMap(({features}) => features.stems)) {
     rowCounts.set(stem, (rowCounts.get(stem) ?? 0) + 1);
   }
-  return [...rowCounts]
-    .filter(([, rowCount]) => rowCount >= MIN_STEM_ROW_COUNT)
-    .map(([stem]) => stem)
-    .sort();
+  const frequentStems = [...rowCounts].filter(
+    ([stem, rowCount]) =>
+      rowCount >= (stem.includes(' ') ? MIN_BIGRAM_ROW_COUNT : minStemRowCount),
+  );
+  const firstColumn = 1 + rows[0].features.embedding.length;
+  return new Map(
+    frequentStems.map(([stem, rowCount], index) => {
+      const scale =
+        idfScale === null ? 1 : idfScale * Math.log(rows.length / rowCount);
+      return [stem, {column: firstColumn + index, scale}];
+    }),
+  );
 }
 
-/**
- * Column 0 is the bias. The embedding's columns follow, then one column for each stem.
- * Every label gets the same total weight, whatever its row count.
- */
-function createSparseRows(
-  rows: readonly TrainingRow[],
-  labels: string[],
-  stems: string[],
-): SparseRow[] {
-  const stemIndexes = new Map(stems.map((stem, index) => [stem, index]));
-  return labels.flatMap((label, labelIndex) => {
-    const labelRows = rows.filter(row => row.label === label);
-    return labelRows.map(({features}) => {
-      const denseValues = [1, ...features.embedding];
-      const stemColumns = features.stems
-        .flatMap(stem => stemIndexes.get(stem) ?? [])
-        .map(stemIndex => denseValues.length + stemIndex);
-      const stemValues = stemColumns.map(() => features.stemValue);
-      return {
-        columns: new Int32Array([...denseValues.keys(), ...stemColumns]),
-        values: new Float64Array([...denseValues, ...stemValues]),
-        labelIndex,
-        weight: 1 / (labelRows.length * labels.length),
-      };
-    });
-  });
+function createSparseVector(
+  {features}: TrainingRow,
+  stemColumns: StemColumns,
+): Pick<SparseRow, 'columns' | 'values'> {
+  const denseValues = [1, ...features.embedding];
+  const entries = features.stems.flatMap(stem => stemColumns.get(stem) ?? []);
+  return {
+    columns: new Int32Array([
+      ...denseValues.keys(),
+      ...entries.map(({column}) => column),
+    ]),
+    values: new Float64Array([
+      ...denseValues,
+      ...entries.map(({scale}) => scale * features.stemValue),
+    ]),
+  };
 }
 
+function roundWeight(weight: number): number {
+  return Number(weight.toFixed(2));
+}
+
+/** A stored stem weight includes the stem's scale, so prediction needs no document frequencies. */
 function createClassWeights(
   vector: Float64Array,
-  stems: string[],
+  stemColumns: StemColumns,
+  {minStoredStemWeight}: FitOptions,
 ): ClassWeights {
-  const [bias, ...values] = Array.from(vector, value =>
-    Number(value.toFixed(2)),
-  );
-  const embeddingSize = values.length - stems.length;
-  return {
-    bias,
-    embeddingWeights: values.slice(0, embeddingSize),
-    stemWeights: Object.fromEntries(
-      stems
-        .map((stem, index) => [stem, values[embeddingSize + index]] as const)
-        .filter(([, weight]) => Math.abs(weight) >= MIN_STORED_STEM_WEIGHT),
-    ),
-  };
+  const denseWeights = vector.subarray(0, vector.length - stemColumns.size);
+  const [bias, ...embeddingWeights] = Array.from(denseWeights, roundWeight);
+  const stemWeights = [...stemColumns]
+    .map(
+      ([stem, {column, scale}]) =>
+        [stem, roundWeight(vector[column] * scale)] as const,
+    )
+    .filter(([, weight]) => Math.abs(weight) >= minStoredStemWeight)
+    .sort(([first], [second]) => (first < second ? -1 : 1));
+  return {bias, embeddingWeights, stemWeights: Object.fromEntries(stemWeights)};
 }
 
 /** Fits a multinomial logistic regression. Deterministic. */
 export function fitClassifier(
   rows: readonly TrainingRow[],
-  l2Penalty: number,
+  options: FitOptions,
 ): Classifier<string> {
   const labels = [...new Set(rows.map(({label}) => label))].sort();
-  const stems = listFrequentStems(rows);
-  const columnCount = 1 + rows[0].features.embedding.length + stems.length;
-  const weights = solveLogisticRegression(
-    createSparseRows(rows, labels, stems),
+  const stemColumns = createStemColumns(rows, options);
+  const sparseRows = labels.flatMap((label, labelIndex) => {
+    const labelRows = rows.filter(row => row.label === label);
+    const weight =
+      options.weighting === 'label'
+        ? 1 / (labelRows.length * labels.length)
+        : 1 / rows.length;
+    return labelRows.map(row => ({
+      ...createSparseVector(row, stemColumns),
+      labelIndex,
+      weight,
+    }));
+  });
+  const columnCount = 1 + rows[0].features.embedding.length + stemColumns.size;
+  const vectors = solveLogisticRegression(
+    sparseRows,
     {labelCount: labels.length, columnCount},
-    l2Penalty,
+    options.l2Penalty,
   );
   return Object.fromEntries(
     labels.map((label, index) => [
       label,
-      createClassWeights(weights[index], stems),
+      createClassWeights(vectors[index], stemColumns, options),
     ]),
   );
 }

@@ -7,19 +7,12 @@ import {format, resolveConfig} from 'prettier';
 
 import {crossValidate, FOLD_COUNT} from './crossValidate';
 import {fitClassifier} from './fitClassifier';
+import {FIT_OPTIONS} from './fitOptions';
 import {printPredictions} from './printPredictions';
 import {CLASSIFIER_NAMES, readTrainingSet} from './readTrainingSet';
 import type {ClassifierName} from './readTrainingSet';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../content/classifiers');
-
-/** A lower penalty gives sharper probabilities, so review a classifier's thresholds with it. */
-const L2_PENALTIES: Record<ClassifierName, number> = {
-  themes: 0.0003,
-  replies: 0.0003,
-  safety: 0.0003,
-  goals: 0.0003,
-};
 
 async function writeClassifier(
   name: ClassifierName,
@@ -38,10 +31,10 @@ async function trainClassifiers(
   for (const name of names) {
     const rows = await readTrainingSet(name);
     if (options.crossValidate) {
-      printPredictions(crossValidate(rows, L2_PENALTIES[name]));
+      printPredictions(crossValidate(rows, FIT_OPTIONS[name]));
       console.log(`${name}: cross-validated on ${rows.length} rows`);
     } else {
-      await writeClassifier(name, fitClassifier(rows, L2_PENALTIES[name]));
+      await writeClassifier(name, fitClassifier(rows, FIT_OPTIONS[name]));
       console.log(`${name}: trained on ${rows.length} rows`);
     }
   }

@@ -18,13 +18,29 @@ export const loadClassifiers = createLoader(
   () => import('@sotto/content/classifiers'),
 );
 
+function calculateStemValue(stems: readonly string[]): number {
+  return STEM_VECTOR_LENGTH / Math.sqrt(Math.max(1, stems.length));
+}
+
 export function createFeatures(
   cleanedText: string,
   embedding: number[],
 ): TextFeatures {
   const stems = [...new Set(splitWords(cleanedText).map(getStem))];
-  const stemValue = STEM_VECTOR_LENGTH / Math.sqrt(Math.max(1, stems.length));
-  return {embedding, stems, stemValue};
+  return {embedding, stems, stemValue: calculateStemValue(stems)};
+}
+
+/** Adds each pair of adjacent stems, joined by a space, which tells "broke up" from "broke down". */
+export function addBigrams(
+  features: TextFeatures,
+  cleanedText: string,
+): TextFeatures {
+  const sequence = splitWords(cleanedText).map(getStem);
+  const bigrams = sequence
+    .slice(1)
+    .map((stem, index) => `${sequence[index]} ${stem}`);
+  const stems = [...features.stems, ...new Set(bigrams)];
+  return {...features, stems, stemValue: calculateStemValue(stems)};
 }
 
 export async function extractFeatures(

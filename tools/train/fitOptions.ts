@@ -1,0 +1,30 @@
+import type {ClassifierName} from './readTrainingSet';
+
+export interface FitOptions {
+  /** A lower penalty gives sharper probabilities, so review the classifier's thresholds with it. */
+  l2Penalty: number;
+  /** What gets an equal share of the loss: each label, whatever its row count, or each row. */
+  weighting: 'label' | 'row';
+  /** Scales each stem by this times its inverse document frequency, so that rare words count most. */
+  idfScale: number | null;
+  minStemRowCount: number;
+  /** Smaller stem weights are dropped, which bounds the file size. */
+  minStoredStemWeight: number;
+}
+
+const DEFAULT_OPTIONS: FitOptions = {
+  l2Penalty: 0.0003,
+  weighting: 'label',
+  idfScale: null,
+  minStemRowCount: 2,
+  minStoredStemWeight: 0.05,
+};
+
+export const FIT_OPTIONS: Record<ClassifierName, FitOptions> = {
+  themes: DEFAULT_OPTIONS,
+
+  replies: DEFAULT_OPTIONS,
+
+  safety: DEFAULT_OPTIONS,
+  goals: DEFAULT_OPTIONS,
+};
