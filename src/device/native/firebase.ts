@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {type FirebaseOptions, initializeApp} from 'firebase/app';
 import {getReactNativePersistence, initializeAuth} from 'firebase/auth';
-import {getFirestore} from 'firebase/firestore';
+import {getFirestore, setLogLevel} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 
 import type {FirebaseHandles} from '../firebase';
@@ -9,6 +9,8 @@ import type {FirebaseHandles} from '../firebase';
 export function createNativeFirebase(
   options: FirebaseOptions,
 ): FirebaseHandles {
+  // Firestore's warning about a failed query includes its filters, which can hold a session title.
+  setLogLevel('error');
   const app = initializeApp(options);
   const auth = initializeAuth(app, {
     persistence: getReactNativePersistence(AsyncStorage),

@@ -19,6 +19,7 @@ export const sessionSummarySchema = sessionSchema.pick({
   createdAt: true,
 });
 export type SessionSummary = z.infer<typeof sessionSummarySchema>;
+export type SessionTitle = Pick<SessionSummary, 'id' | 'title'>;
 
 const parsedSummarySchema = sessionSummarySchema.extend({
   createdAt: z.number(),

@@ -7,6 +7,7 @@ import {shallowEqual} from 'react-redux';
 
 import {
   type SessionSummary,
+  type SessionTitle,
   summarizeSession,
 } from '../../services/sessions/sessionSummary';
 
@@ -62,9 +63,7 @@ export const sessionsSlice = createSlice({
     /** No listener covers a saved session beyond the newest page. */
     renameSavedSession(
       state,
-      {
-        payload: {id, title},
-      }: PayloadAction<Pick<SessionSummary, 'id' | 'title'>>,
+      {payload: {id, title}}: PayloadAction<SessionTitle>,
     ) {
       if (id in state.savedSessions) {
         state.savedSessions[id].title = title;

@@ -1,6 +1,6 @@
 import {useAutomaticDownloads} from '../../../../hooks/sessions/useAutomaticDownloads';
-import {useDeletedSessionCleanup} from '../../../../hooks/sessions/useDeletedSessionCleanup';
 import {useRatingSync} from '../../../../hooks/sessions/useRatingSync';
+import {useSavedSessionSync} from '../../../../hooks/sessions/useSavedSessionSync';
 import {useSessionPages} from '../../../../hooks/sessions/useSessionPages';
 import {useStoreSync} from '../../../../hooks/useStoreSync';
 import {NO_FILTER} from '../../../../services/sessions/sessionQueries';
@@ -12,7 +12,7 @@ export function SessionSync(): null {
     sessionsSlice.actions.setRecentSessions,
   );
   useAutomaticDownloads();
-  useDeletedSessionCleanup();
+  useSavedSessionSync();
   useRatingSync();
   return null;
 }

@@ -1,10 +1,11 @@
 import {useCallback} from 'react';
 import {shallowEqual} from 'react-redux';
 
-import {findDeletedIds} from '../../services/sessions/sessionQueries';
+import {fetchCurrentTitles} from '../../services/sessions/fetchCurrentTitles';
 import type {SessionSummary} from '../../services/sessions/sessionSummary';
 import type {RootState} from '../../store/createAccountStore';
-import {useAppSelector} from '../../store/typedHooks';
+import {sessionsSlice} from '../../store/player/sessionsSlice';
+import {useAppDispatch, useAppSelector} from '../../store/typedHooks';
 import {useAccountScope} from '../useAccountScope';
 import {useForegroundEffect} from '../useForegroundEffect';
 import {useIsOnline} from '../useIsOnline';
@@ -18,9 +19,10 @@ function selectUnlistedSessions({
   );
 }
 
-/** A saved session that is missing from the newest page is either older, or was deleted elsewhere. */
-export function useDeletedSessionCleanup(): void {
+/** Applies another device's renames and deletions to the saved sessions that no listener covers. */
+export function useSavedSessionSync(): void {
   const scope = useAccountScope();
+  const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const {removeFromDevice} = useSessionStorage();
   const sessions = useAppSelector(selectUnlistedSessions, shallowEqual);
@@ -30,15 +32,17 @@ export function useDeletedSessionCleanup(): void {
       if (!isOnline) {
         return;
       }
-      const deletedIds = await findDeletedIds(
-        scope,
-        sessions.map(({id}) => id),
-      );
-      await Promise.all(
-        sessions
-          .filter(({id}) => deletedIds.includes(id))
-          .map(removeFromDevice),
-      );
-    }, [scope, isOnline, sessions, removeFromDevice]),
+      const titles = await fetchCurrentTitles(scope, sessions);
+      for (const session of sessions) {
+        const title = titles.get(session.id);
+        if (title === undefined) {
+          await removeFromDevice(session);
+        } else if (title !== session.title) {
+          dispatch(
+            sessionsSlice.actions.renameSavedSession({id: session.id, title}),
+          );
+        }
+      }
+    }, [scope, dispatch, isOnline, sessions, removeFromDevice]),
   );
 }
