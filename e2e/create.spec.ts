@@ -11,16 +11,12 @@ import {
   writeScript,
 } from './support/createSession';
 import {pressDevButton} from './support/devPanel';
-import {findText, pressButton} from './support/locators';
+import {findButton, findText, pressButton} from './support/locators';
 import {expectAudioPlaying} from './support/player';
 import {openNewAccount} from './support/signIn';
 import {expect, test} from './support/test';
 
 const MIN_RECOGNIZED_SHARE = 0.7;
-
-function findBalance(page: Page, credits: number) {
-  return page.getByRole('button', {name: `${credits} credits`, exact: true});
-}
 
 /** Resolves with the first session audio that the app downloads. */
 async function waitForSessionAudio(page: Page) {
@@ -45,7 +41,7 @@ test('acceptance 3: an approved 20-minute meditation costs 4 credits, renders an
   await approveScript(page);
 
   await expect(findText(page, 'Voicing your script')).toBeVisible();
-  await expect(findBalance(page, 26)).toBeVisible();
+  await expect(findButton(page, '26 credits')).toBeVisible();
   await waitUntilReady(page);
   await pressButton(page, 'Play session');
   await expectAudioPlaying(page, 'voice');
@@ -106,11 +102,11 @@ test('acceptance 6: a failed render restores the balance, and Retry debits again
 
   await expect(findText(page, 'We couldn’t finish this one')).toBeVisible();
   await expect(findText(page, '4 credits returned')).toBeVisible();
-  await expect(findBalance(page, 30)).toBeVisible();
+  await expect(findButton(page, '30 credits')).toBeVisible();
 
   await pressDevButton(page, 'Stop failing renders');
   await pressButton(page, 'Retry · 4 credits');
 
   await waitUntilReady(page);
-  await expect(findBalance(page, 26)).toBeVisible();
+  await expect(findButton(page, '26 credits')).toBeVisible();
 });

@@ -1,8 +1,6 @@
-import {getUserPath} from '@sotto/domain/paths';
-import {getFirestore} from 'firebase-admin/firestore';
-
 import {SAMPLE_TRANSCRIPT} from '../dev/fakes/createFakeTranscriber';
 import {readBalance} from '../functions/src/credits/ledger';
+import {readRows} from './support/accountData';
 import {approveScript, waitUntilReady} from './support/createSession';
 import {
   findComposer,
@@ -14,11 +12,6 @@ import {
 import {findText, pressButton} from './support/locators';
 import {expectAudioPlaying} from './support/player';
 import {expect, test} from './support/test';
-
-async function countRows(uid: string, collectionId: string) {
-  return (await getFirestore().collection(getUserPath(uid, collectionId)).get())
-    .size;
-}
 
 test('acceptance 7: declining a proposal creates no session and spends no credits', async ({
   page,
@@ -34,7 +27,7 @@ test('acceptance 7: declining a proposal creates no session and spends no credit
 
   await expect(findText(page, 'Declined')).toBeVisible();
   await expect(page.getByRole('button', {name: '30 credits'})).toBeVisible();
-  expect(await countRows(uid, 'sessions')).toBe(0);
+  expect(await readRows(uid, 'sessions')).toHaveLength(0);
   expect(await readBalance(uid)).toBe(30);
 });
 
@@ -86,7 +79,7 @@ test('a mantra can be saved as an affirmation', async ({page}) => {
 
   await pressButton(page, 'Save as an affirmation');
 
-  await expect.poll(() => countRows(uid, 'affirmations')).toBe(4);
+  await expect.poll(() => readRows(uid, 'affirmations')).toHaveLength(4);
 });
 
 test('a conversation can be reopened from the history and deleted', async ({
@@ -102,7 +95,7 @@ test('a conversation can be reopened from the history and deleted', async ({
   await pressButton(page, 'Delete for good');
 
   await expect(findText(page, 'Conversation deleted')).toBeVisible();
-  expect(await countRows(uid, 'conversations')).toBe(0);
+  expect(await readRows(uid, 'conversations')).toHaveLength(0);
 });
 
 test('a message after a deletion starts a new conversation', async ({page}) => {

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {pressDevButton, setDevSetting} from './support/devPanel';
-import {findText, pressButton} from './support/locators';
+import {findButton, findText, pressButton} from './support/locators';
 import {openMembership, seedLedger} from './support/membership';
 import {openNewAccount} from './support/signIn';
 import {expect, test} from './support/test';
@@ -10,10 +10,6 @@ async function openPaywall(page: Page, outcome = 'success') {
   await openNewAccount(page, {status: 'none'});
   await setDevSetting(page, 'Store outcome', outcome);
   await pressButton(page, 'See membership');
-}
-
-function findButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true});
 }
 
 test('a purchase restored on a second account is refused', async ({page}) => {

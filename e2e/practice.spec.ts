@@ -1,26 +1,19 @@
-import {getEveningPrompt} from '@sotto/content/eveningPrompts';
-import {getStatePath} from '@sotto/domain/paths';
-import {
-  getReflectionsPath,
-  reflectionSchema,
-  streakSchema,
-} from '@sotto/domain/practice';
-import {addDays, getEpochMs, getLocalDate} from '@sotto/domain/time';
 import type {Page} from '@playwright/test';
-import {getFirestore} from 'firebase-admin/firestore';
+import {getEveningPrompt} from '@sotto/content/eveningPrompts';
+import {addDays, getEpochMs, getLocalDate} from '@sotto/domain/time';
 
 import {updateServerSettings} from '../dev/functions/serverSettings';
-import {readDocument, readQuery} from '../functions/src/platform/documents';
+import {readRows} from './support/accountData';
 import {setDevSetting} from './support/devPanel';
 import {findText, openTab, pressButton} from './support/locators';
-import {saveAnswer} from './support/practice';
+import {readStreak, saveAnswer} from './support/practice';
 import {openNewAccount} from './support/signIn';
 import {expect, test} from './support/test';
 
 const FIRST_DATE = getLocalDate(Date.now(), 'UTC');
 
 /** Runs no schedule, and returns once Home shows the new date's prompt. */
-async function goToEvening(page: Page, dayIndex: number) {
+async function setClockToEvening(page: Page, dayIndex: number) {
   const date = addDays(FIRST_DATE, dayIndex);
   await updateServerSettings({
     clockOffsetMs: getEpochMs(date, '21:00', 'UTC') - Date.now(),
@@ -34,23 +27,19 @@ async function writeEveningReflection(page: Page, answer: string) {
   await pressButton(page, 'Done');
 }
 
-function readStreak(uid: string) {
-  return readDocument(getStatePath(uid, 'streak'), streakSchema);
-}
-
 test('acceptance 10: a streak of 3 shows 0 after a skipped day', async ({
   page,
 }) => {
   const {uid} = await openNewAccount(page, {status: 'active'});
   for (const dayIndex of [1, 2, 3]) {
-    await goToEvening(page, dayIndex);
+    await setClockToEvening(page, dayIndex);
     await writeEveningReflection(page, 'I asked my question.');
   }
   await expect.poll(() => readStreak(uid)).toMatchObject({current: 3});
-  await goToEvening(page, 4);
+  await setClockToEvening(page, 4);
   await expect(findText(page, '3-day streak')).toBeVisible();
 
-  await goToEvening(page, 5);
+  await setClockToEvening(page, 5);
 
   await pressButton(page, 'Start a streak');
   await expect(page.getByLabel('Best streak: 3')).toBeVisible();
@@ -72,12 +61,7 @@ test('a reflection written offline survives a restart and syncs once', async ({
 
   await expect(findText(page, 'Waiting to sync')).toBeHidden();
   await expect(findText(page, answer)).toBeVisible();
-  expect(
-    await readQuery(
-      getFirestore().collection(getReflectionsPath(uid)),
-      reflectionSchema,
-    ),
-  ).toMatchObject([{answer}]);
+  expect(await readRows(uid, 'reflections')).toMatchObject([{answer}]);
   expect(await readStreak(uid)).toMatchObject({current: 1});
 });
 

@@ -1,31 +1,17 @@
 import {readFile} from 'node:fs/promises';
 
 import type {Page} from '@playwright/test';
-import {getUserPath} from '@sotto/domain/paths';
-import {getFirestore} from 'firebase-admin/firestore';
 
 import {seedCapsule} from '../dev/seed/seedCapsule';
 import {SAMPLE_SCRIPTS} from '../dev/seed/sampleScripts';
 import {seedSession} from '../dev/seed/seedSession';
-import {getReference} from '../functions/src/platform/documents';
+import {readAffirmationTexts, readProfileField} from './support/accountData';
 import {addGuideHistory} from './support/guide';
-import {pressButton} from './support/locators';
+import {findTextbox, pressButton} from './support/locators';
 import {seedLedger} from './support/membership';
 import {openNewAccount} from './support/signIn';
-import {findTextbox, SAMPLE_FOCUS} from './support/signUp';
+import {SAMPLE_FOCUS} from './support/signUp';
 import {expect, test} from './support/test';
-
-async function readProfileField(uid: string, fieldName: string) {
-  return (await getReference(getUserPath(uid)).get()).get(fieldName);
-}
-
-async function readAffirmationTexts(uid: string) {
-  const {docs} = await getFirestore()
-    .collection(getUserPath(uid, 'affirmations'))
-    .orderBy('order')
-    .get();
-  return docs.map(snapshot => snapshot.get('text'));
-}
 
 async function exportData(page: Page) {
   await pressButton(page, 'Settings');

@@ -6,9 +6,9 @@ import {PROVIDER_EMAIL} from '../dev/fakes/providerIdentity';
 import {seedAccount} from '../dev/seed/seedAccount';
 import {getReference} from '../functions/src/platform/documents';
 import {operateDevPanel, setDevSetting} from './support/devPanel';
-import {findText, pressButton} from './support/locators';
+import {findText, findTextbox, pressButton} from './support/locators';
+import {signOut} from './support/signIn';
 import {
-  findTextbox,
   getBirthDate,
   openSignIn,
   requestMailedCode,
@@ -81,12 +81,9 @@ test('an email code reaches the account that Google sign-in created', async ({
 }) => {
   await openSignIn(page);
   await pressButton(page, 'Continue with Google');
-  await pressButton(page, 'Sign out');
+  await findTextbox(page, 'Your focus').waitFor();
   const [googleUser] = await findProviderUsers();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', {name: 'Sign out'})
-    .click();
+  await signOut(page);
 
   await submitBirthDate(page);
   const code = await requestMailedCode(page, PROVIDER_EMAIL);

@@ -4,10 +4,9 @@ import {getFirestore} from 'firebase-admin/firestore';
 
 import {seedAuthUser} from '../../dev/seed/seedAccount';
 import {setDevSetting} from '../support/devPanel';
-import {findText, pressButton} from '../support/locators';
+import {findText, findTextbox, pressButton} from '../support/locators';
 import {openAppAs, openNewAccount} from '../support/signIn';
 import {
-  findTextbox,
   openSignIn,
   requestMailedCode,
   submitBirthDate,

@@ -4,10 +4,11 @@ export async function operateDevPanel(
   page: Page,
   operate: (panel: Locator) => Promise<unknown>,
 ) {
+  // An open sheet covers the toggle, so it gets the event directly.
   const toggle = page.getByLabel('Dev panel');
-  await toggle.click();
+  await toggle.dispatchEvent('click');
   await operate(page.locator('#dev-panel'));
-  await toggle.click();
+  await toggle.dispatchEvent('click');
 }
 
 export function setDevSetting(page: Page, label: string, value: string) {

@@ -1,7 +1,11 @@
 import type {Page} from '@playwright/test';
 
+export function findButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', {name, exact: true});
+}
+
 export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).click();
+  return findButton(page, name).click();
 }
 
 export function openTab(page: Page, name: string) {
@@ -15,4 +19,8 @@ export function findText(page: Page, text: string | RegExp) {
     .and(page.locator(':not([aria-hidden="true"] *)'))
     .filter({visible: true})
     .first();
+}
+
+export function findTextbox(page: Page, name: string) {
+  return page.getByRole('textbox', {name, exact: true});
 }

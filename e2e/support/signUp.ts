@@ -6,17 +6,13 @@ import {addYears, getLocalDate} from '@sotto/domain/time';
 import {callDevAction} from '../../dev/fakes/callDevAction';
 import type {Mail} from '../../functions/src/mail/Mailer';
 import {LAUNCHER_URL} from './launcher';
-import {findText, pressButton} from './locators';
+import {findText, findTextbox, pressButton} from './locators';
 
 export const SAMPLE_FOCUS =
   'I want to speak up in meetings without second-guessing myself.';
 
 export function getBirthDate(ageYears: number) {
   return addYears(getLocalDate(Date.now(), 'UTC'), -ageYears);
-}
-
-export function findTextbox(page: Page, name: string) {
-  return page.getByRole('textbox', {name, exact: true});
 }
 
 export async function submitBirthDate(page: Page, ageYears = 30) {
@@ -33,13 +29,19 @@ export async function openSignIn(page: Page) {
   await submitBirthDate(page);
 }
 
-/** Returns the code that the local SMTP server received. */
+/** The codes that the local SMTP server received for `email`, newest first. */
+export async function readMailedCodes(email: string) {
+  const mails = await callDevAction<Mail[]>(LAUNCHER_URL, 'getMails');
+  return mails
+    .filter(({to}) => to === email)
+    .map(({subject}) => subject.slice(0, 6));
+}
+
 export async function requestMailedCode(page: Page, email: string) {
   await findTextbox(page, 'Email address').fill(email);
   await pressButton(page, 'Email me a code');
   await expect(findText(page, 'Check your email')).toBeVisible();
-  const mails = await callDevAction<Mail[]>(LAUNCHER_URL, 'getMails');
-  return mails.filter(({to}) => to === email)[0].subject.slice(0, 6);
+  return (await readMailedCodes(email))[0];
 }
 
 export async function submitFocus(page: Page, focus = SAMPLE_FOCUS) {
