@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {AgeRefusal} from '../../../components/features/account/AgeRefusal';
 import {BirthDateForm} from '../../../components/features/account/BirthDateForm';
+import {useScrim} from '../../../components/features/app/useScrim';
 import {Screen, Stack} from '../../../components/layout';
 import {
   AppText,
@@ -15,7 +16,6 @@ import {useAgeGate} from '../../../hooks/account/useAgeGate';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {ROUTES} from '../../../navigation/routes';
 import {sizes} from '../../../theme';
-import {useScrim} from '../../membership/Paywall/useScrim';
 import {styles} from './styles';
 
 const ARTWORK: ArtworkSource = {
