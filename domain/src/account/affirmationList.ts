@@ -11,6 +11,17 @@ export function isWidgetFull(affirmations: Affirmation[]): boolean {
   return countWidgetAffirmations(affirmations) >= MAX_WIDGET_AFFIRMATION_COUNT;
 }
 
+/** Two devices can flag more than the widget holds between them. Only the first rows keep their flag. */
+export function limitWidgetFlags(affirmations: Affirmation[]): Affirmation[] {
+  const widgetRows = affirmations
+    .filter(({showInWidget}) => showInWidget)
+    .slice(0, MAX_WIDGET_AFFIRMATION_COUNT);
+  return affirmations.map(row => ({
+    ...row,
+    showInWidget: widgetRows.includes(row),
+  }));
+}
+
 /** The row that follows `affirmations`. It is flagged for the widget unless the widget is full. */
 export function createAffirmation(
   affirmations: Affirmation[],

@@ -1,4 +1,5 @@
-import {type Affirmation, MAX_WIDGET_AFFIRMATION_COUNT} from '../profile';
+import {limitWidgetFlags} from '../account';
+import type {Affirmation} from '../profile';
 import type {EpochMs} from '../schemas';
 import {MINUTE_MS} from '../time';
 
@@ -8,11 +9,9 @@ export const WIDGET_URL = 'sotto://affirmations';
 /** The shortest update period that Android allows a widget. */
 export const WIDGET_ROTATION_INTERVAL_MS = 30 * MINUTE_MS;
 
-/** Two devices can flag more than the limit between them, so the limit is applied here too. */
 export function selectWidgetTexts(affirmations: Affirmation[]): string[] {
-  return affirmations
+  return limitWidgetFlags(affirmations)
     .filter(({showInWidget}) => showInWidget)
-    .slice(0, MAX_WIDGET_AFFIRMATION_COUNT)
     .map(({text}) => text);
 }
 

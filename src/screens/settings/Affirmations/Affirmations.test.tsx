@@ -10,11 +10,11 @@ import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
 import {accountSlice} from '../../../store/account/accountSlice';
 import {Affirmations} from './Affirmations';
 
-function renderAffirmations(rowCount: number) {
+function renderAffirmations(rowCount: number, flaggedCount = 5) {
   const affirmations = Array.from({length: rowCount}, (_, order) => ({
     id: `row-${order}`,
     text: `Line ${order + 1}`,
-    showInWidget: order < 5,
+    showInWidget: order < flaggedCount,
     order,
   }));
   return renderRoute('Affirmations', Affirmations, {
@@ -41,6 +41,20 @@ test('a list of 50 takes no more', async () => {
   await renderAffirmations(50);
 
   expect(screen.queryByText('Add an affirmation')).toBeNull();
+});
+
+test('a sixth flag from another device shows as off', async () => {
+  await renderAffirmations(6, 6);
+
+  expect(
+    screen.getByRole('switch', {name: 'Show on widget: Line 6'}),
+  ).not.toBeChecked();
+});
+
+test('a list that two devices took to 52 says how many to delete', async () => {
+  await renderAffirmations(52);
+
+  expect(screen.getByText(/Delete 3 to add another/)).toBeOnTheScreen();
 });
 
 test('an affirmation of 141 characters is refused', async () => {

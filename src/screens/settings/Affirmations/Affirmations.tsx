@@ -26,12 +26,14 @@ export function Affirmations(): ReactElement {
     onPress: () => setIsReordering(!isReordering),
   };
 
+  // Two devices can exceed the limit between them.
+  const excessCount = affirmations.length - MAX_AFFIRMATION_COUNT;
   const footer =
-    affirmations.length < MAX_AFFIRMATION_COUNT ? (
+    excessCount < 0 ? (
       <Button label="Add an affirmation" icon="plus" onPress={list.addRow} />
     ) : (
       <Notice
-        message={`You can keep ${MAX_AFFIRMATION_COUNT} affirmations. Delete one to add another.`}
+        message={`You can keep ${MAX_AFFIRMATION_COUNT} affirmations. Delete ${excessCount === 0 ? 'one' : excessCount + 1} to add another.`}
       />
     );
   const rows = affirmations.map((affirmation, index) => (

@@ -1,6 +1,7 @@
 import {
   createAffirmation,
   isWidgetFull,
+  limitWidgetFlags,
   moveAffirmation,
 } from '@sotto/domain/account';
 import {
@@ -37,7 +38,9 @@ interface AffirmationList {
 export function useAffirmations(): AffirmationList {
   const scope = useAccountScope();
   const {showErrorToast} = useToast();
-  const affirmations = useAppSelector(state => state.account.affirmations);
+  const affirmations = limitWidgetFlags(
+    useAppSelector(state => state.account.affirmations),
+  );
   const [editor, setEditor] = useState<EditorState | null>(null);
 
   // The listener shows a pending write at once, and reverts it if the server refuses it.
