@@ -1,22 +1,22 @@
 import {readFile} from 'node:fs/promises';
 
-import type {Page} from '@playwright/test';
+import type {Page, Route} from '@playwright/test';
 
 import {seedCapsule} from '../dev/seed/seedCapsule';
 import {SAMPLE_SCRIPTS} from '../dev/seed/sampleScripts';
 import {seedSession} from '../dev/seed/seedSession';
 import {readAffirmationTexts, readProfileField} from './support/accountData';
 import {addGuideHistory} from './support/guide';
-import {findTextbox, pressButton} from './support/locators';
+import {findText, findTextbox, pressButton} from './support/locators';
 import {seedLedger} from './support/membership';
 import {openNewAccount} from './support/signIn';
 import {SAMPLE_FOCUS} from './support/signUp';
 import {expect, test} from './support/test';
 
-async function exportData(page: Page) {
+async function exportData(page: Page, rowName = /^Export my data/) {
   await pressButton(page, 'Settings');
   const downloadPromise = page.waitForEvent('download');
-  await pressButton(page, /^Export my data/);
+  await pressButton(page, rowName);
   return JSON.parse(
     await readFile(await (await downloadPromise).path(), 'utf8'),
   );
@@ -75,7 +75,7 @@ test('the export holds what the user wrote, across pages', async ({page}) => {
   await addGuideHistory(uid);
   await seedLedger(
     uid,
-    Array(51).fill({delta: 1, reason: 'grant', refId: null}),
+    Array(501).fill({delta: 1, reason: 'grant', refId: null}),
   );
 
   const accountData = await exportData(page);
@@ -90,7 +90,28 @@ test('the export holds what the user wrote, across pages', async ({page}) => {
     {text: 'I can’t switch off at night'},
     {role: 'guide'},
   ]);
-  expect(accountData.ledger).toHaveLength(51);
+  expect(accountData.ledger).toHaveLength(501);
+});
+
+test('an export that ends after the user has left waits in Settings', async ({
+  page,
+}) => {
+  const {uid} = await openNewAccount(page);
+  await seedCapsule(uid, {status: 'delivered'});
+  const keyRequest = new Promise<Route>(resolve =>
+    page.route('**/getCapsuleKey', resolve),
+  );
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Export my data/);
+  await pressButton(page, 'Back');
+
+  await (await keyRequest).continue();
+
+  await expect(
+    findText(page, 'Your export is ready in Settings'),
+  ).toBeVisible();
+  const {capsules} = await exportData(page, /^Your export is ready(?! in)/);
+  expect(capsules).toHaveLength(1);
 });
 
 test('the export has the body of a delivered capsule but not of a sealed one', async ({

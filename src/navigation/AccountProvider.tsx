@@ -7,6 +7,7 @@ import {
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 
+import {DataExportProvider} from '../components/features/account/DataExportProvider';
 import {PlaybackProvider} from '../components/features/player/PlaybackProvider';
 import {AccountScopeContext} from '../hooks/useAccountScope';
 import {useDeviceServices} from '../hooks/useDeviceServices';
@@ -30,7 +31,9 @@ export function AccountProvider({
     <AccountScopeContext value={scope}>
       <Provider store={store}>
         <PersistGate persistor={persistor}>
-          <PlaybackProvider>{children}</PlaybackProvider>
+          <PlaybackProvider>
+            <DataExportProvider>{children}</DataExportProvider>
+          </PlaybackProvider>
         </PersistGate>
       </Provider>
     </AccountScopeContext>

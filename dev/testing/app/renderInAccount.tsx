@@ -11,6 +11,7 @@ import type {ReactElement} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Provider} from 'react-redux';
 
+import {DataExportProvider} from '../../../src/components/features/account/DataExportProvider';
 import {PlaybackProvider} from '../../../src/components/features/player/PlaybackProvider';
 import {ToastProvider} from '../../../src/components/ui';
 import {AccountScopeContext} from '../../../src/hooks/useAccountScope';
@@ -79,11 +80,13 @@ export async function renderInAccount(
           <GestureHandlerRootView>
             <ToastProvider>
               <PlaybackProvider>
-                <NavigationContainer
-                  ref={navigation}
-                  initialState={options.initialState}>
-                  {element}
-                </NavigationContainer>
+                <DataExportProvider>
+                  <NavigationContainer
+                    ref={navigation}
+                    initialState={options.initialState}>
+                    {element}
+                  </NavigationContainer>
+                </DataExportProvider>
               </PlaybackProvider>
             </ToastProvider>
           </GestureHandlerRootView>

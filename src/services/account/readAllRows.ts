@@ -1,4 +1,5 @@
 import {getUserPath} from '@sotto/domain/paths';
+import {MINUTE_MS} from '@sotto/domain/time';
 import {
   collection,
   getDocsFromServer,
@@ -12,8 +13,12 @@ import {
 import type {AccountScope} from '../AccountScope';
 import {sendRequest} from '../server/sendRequest';
 
-// A page of the longest scripts must arrive within the request timeout.
-const PAGE_ROW_COUNT = 50;
+const PAGE_ROW_COUNT = 500;
+/** For the collections whose rows hold a whole script. */
+const SCRIPT_PAGE_ROW_COUNT = 100;
+const SCRIPT_COLLECTION_IDS = ['scripts', 'reports'];
+/** Longer than usual, because the pages of all collections share one connection. */
+const PAGE_TIMEOUT_MS = MINUTE_MS;
 
 export interface ExportedRow extends Record<string, unknown> {
   id: string;
@@ -34,11 +39,17 @@ function getCreationMs({createdAt}: ExportedRow): number {
 /** Reads every field of every document in one of the user's collections, oldest first. */
 export async function readAllRows(
   scope: AccountScope,
-  ...segments: string[]
+  collectionPath: string,
 ): Promise<ExportedRow[]> {
+  const pageRowCount = SCRIPT_COLLECTION_IDS.includes(collectionPath)
+    ? SCRIPT_PAGE_ROW_COUNT
+    : PAGE_ROW_COUNT;
   const firstPageQuery = query(
-    collection(scope.firebase.firestore, getUserPath(scope.uid, ...segments)),
-    limit(PAGE_ROW_COUNT),
+    collection(
+      scope.firebase.firestore,
+      getUserPath(scope.uid, collectionPath),
+    ),
+    limit(pageRowCount),
   );
   const snapshots: QueryDocumentSnapshot[] = [];
   let hasNextPage = true;
@@ -47,9 +58,13 @@ export async function readAllRows(
     const pageQuery = cursor
       ? query(firstPageQuery, startAfter(cursor))
       : firstPageQuery;
-    const page = await sendRequest(scope, () => getDocsFromServer(pageQuery));
+    const page = await sendRequest(
+      scope,
+      () => getDocsFromServer(pageQuery),
+      PAGE_TIMEOUT_MS,
+    );
     snapshots.push(...page.docs);
-    hasNextPage = page.size === PAGE_ROW_COUNT;
+    hasNextPage = page.size === pageRowCount;
   }
   return snapshots
     .map(convertToRow)

@@ -2,11 +2,11 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
 import {VOICE_CALIBRATIONS, type VoiceCalibration} from '@sotto/content/voices';
+import {splitIntoBatches} from '@sotto/domain/lists';
 import type {StockVoiceId} from '@sotto/domain/voices';
 
 import {calculateBandResponse} from '../signal/periodSynthesizer';
 import {BAND_COUNT, CEPSTRUM_LENGTH} from '../signal/speechParameters';
-import {splitIntoBatches} from '../splitIntoBatches';
 import {findLeafIndexes, parseDecisionTrees} from './decisionTrees';
 
 export const STATE_COUNT = 5;

@@ -1,4 +1,5 @@
 import {AppError} from '@sotto/domain/errors';
+import {splitIntoBatches} from '@sotto/domain/lists';
 import {
   estimateLineDurationsSec,
   estimateMinimumDurationSec,
@@ -14,7 +15,6 @@ import type {
   SpeechAudio,
   VoiceSelection,
 } from '../SpeechSynthesizer';
-import {splitIntoBatches} from '../splitIntoBatches';
 import {replacePhones, type Sentence} from '../text/sentence';
 import type {WorkerPool} from '../workerPool';
 import {assembleSession, type RenderedLine} from './assembleSession';

@@ -1,8 +1,8 @@
 import {readFileSync} from 'node:fs';
 
 import {File, OpenFile, WASI} from '@bjorn3/browser_wasi_shim';
+import {splitIntoBatches} from '@sotto/domain/lists';
 
-import {splitIntoBatches} from '../splitIntoBatches';
 import {isVowel} from './sentence';
 
 /** Each run instantiates 20 MB of WebAssembly, so words are predicted in batches. */

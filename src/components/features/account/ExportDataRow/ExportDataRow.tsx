@@ -1,34 +1,41 @@
 import type {ReactElement} from 'react';
 
+import {useDataExport} from '../../../../hooks/account/useDataExport';
 import {useProfile} from '../../../../hooks/account/useProfile';
-import {useAccountScope} from '../../../../hooks/useAccountScope';
-import {useAction} from '../../../../hooks/useAction';
+import {useAppNavigation} from '../../../../hooks/useAppNavigation';
 import {useIsOnline} from '../../../../hooks/useIsOnline';
-import {useToast} from '../../../../hooks/useToast';
-import {exportAccountData} from '../../../../services/account/exportAccountData';
-import {getErrorMessage} from '../../../../services/errors/getErrorMessage';
 import {ListRow} from '../../../ui';
 
 export function ExportDataRow(): ReactElement {
-  const scope = useAccountScope();
+  const navigation = useAppNavigation();
   const profile = useProfile();
   const isOnline = useIsOnline();
-  const {showErrorToast} = useToast();
-  const exportData = useAction(() =>
-    exportAccountData(scope, profile).catch(error =>
-      showErrorToast(getErrorMessage(error)),
-    ),
-  );
+  const {status, startExport, shareReadyFile} = useDataExport();
+  const propsByStatus = {
+    idle: {
+      title: 'Export my data',
+      subtitle: isOnline
+        ? 'All you wrote, except sealed letters'
+        : 'Needs a connection',
+      isDisabled: !isOnline,
+    },
+    preparing: {
+      title: 'Preparing your file…',
+      subtitle: 'Carry on. We’ll say when it’s ready',
+      isDisabled: true,
+    },
+    ready: {
+      title: 'Your export is ready',
+      subtitle: 'Tap to save or share it',
+      onPress: shareReadyFile,
+    },
+  };
   return (
     <ListRow
       icon="download"
-      title={exportData.isPending ? 'Preparing your file…' : 'Export my data'}
-      subtitle={
-        isOnline ? 'All you wrote, except sealed letters' : 'Needs a connection'
-      }
       hasChevron={false}
-      isDisabled={!isOnline || exportData.isPending}
-      onPress={exportData.run}
+      onPress={() => startExport(profile, navigation.isFocused)}
+      {...propsByStatus[status]}
     />
   );
 }

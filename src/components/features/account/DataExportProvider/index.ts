@@ -1,0 +1,1 @@
+export {DataExportProvider} from './DataExportProvider';
