@@ -1,7 +1,8 @@
 import type {AppError} from '@sotto/domain/errors';
 import {getAccountDeletionPath, getUserPath} from '@sotto/domain/paths';
 import type {CallableContract} from '@sotto/domain/schemas';
-import {describe, expect, test} from 'vitest';
+import * as logger from 'firebase-functions/logger';
+import {describe, expect, test, vi} from 'vitest';
 
 import {seedAccount} from '../../dev/seed/seedAccount';
 import {seedSession} from '../../dev/seed/seedSession';
@@ -27,7 +28,12 @@ const UNUSUAL_TEXT = 'I want ../../a/b ($& [\\ \0 \uD83C';
 const MARKER = 'confidential';
 const OVERSIZED_TEXT = MARKER.repeat(300_000);
 
+vi.mock('firebase-functions/logger');
+
 const server = await createTestServer();
+const failingServer = await createTestServer({
+  clock: {getNow: () => Promise.reject(new Error(MARKER))},
+});
 const member = await seedAccount();
 const minor = await seedAccount();
 await getReference(getUserPath(minor.uid)).update({birthDate: '2999-01-01'});
@@ -117,6 +123,17 @@ describe.each(VALID_REQUESTS)('$name', ({name, contract, request}) => {
       });
     });
   }
+
+  test('text that a failure quotes reaches neither the log nor the response', async () => {
+    const writeLog = vi.mocked(logger.write).mockClear();
+
+    const error = await failingServer
+      .callFunction(member.uid, contract, request)
+      .catch(String);
+
+    expect(writeLog).toHaveBeenCalledOnce();
+    expect(JSON.stringify([error, writeLog.mock.calls])).not.toContain(MARKER);
+  });
 
   test('a body or a field of the wrong type is invalid', async () => {
     const bodies = [

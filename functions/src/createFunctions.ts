@@ -9,8 +9,10 @@ import {createLiveFunctions} from './live/createLiveFunctions';
 import type {FunctionMap} from './platform/FunctionMap';
 import type {ServerServices} from './platform/ServerServices';
 import {createPracticeFunctions} from './practice/createPracticeFunctions';
+import {createReportFunctions} from './reports/createReportFunctions';
 import {createSessionFunctions} from './sessions/createSessionFunctions';
 import {createVoiceCloneFunctions} from './voiceClone/createVoiceCloneFunctions';
+import {createWritingFunctions} from './writing/createWritingFunctions';
 
 export function createFunctions(services: ServerServices): FunctionMap {
   return {
@@ -23,7 +25,9 @@ export function createFunctions(services: ServerServices): FunctionMap {
     ...createGuideFunctions(services),
     ...createLiveFunctions(services),
     ...createPracticeFunctions(services),
+    ...createReportFunctions(services),
     ...createSessionFunctions(services),
     ...createVoiceCloneFunctions(services),
+    ...createWritingFunctions(services),
   };
 }

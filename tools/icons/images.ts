@@ -4,7 +4,7 @@ import path from 'node:path';
 import {colors} from '../../src/theme/colors';
 import {PROJECT_ROOT} from '../projectRoot';
 
-export interface ImageDefinition {
+interface ImageDefinition {
   /** Relative to the project root. */
   outputPath: string;
   widthPx: number;

@@ -1,4 +1,4 @@
-// Rewrites content/voices/calibration.json. Run with `npx tsx tools/voices/calibrateVoices.ts`.
+// Rewrites content/voices/calibration.json. Run with `npm run calibrate-voices`.
 import {readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 

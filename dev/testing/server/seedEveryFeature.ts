@@ -1,4 +1,5 @@
 import {requestCodeContract} from '@sotto/domain/auth';
+import {deleteConversationContract} from '@sotto/domain/guide';
 import {getPresencePath} from '@sotto/domain/live';
 import {registerPushDeviceContract} from '@sotto/domain/notifications';
 import {getUserPath} from '@sotto/domain/paths';
@@ -11,7 +12,11 @@ import {seedGuideHistory} from '../../seed/seedGuideHistory';
 import {seedPracticeHistory} from '../../seed/seedPracticeHistory';
 import {createTestClone} from './createTestClone';
 import type {TestServer} from './createTestServer';
-import {addTestSession, FAKE_RENDER_RESULT} from './sessionTestSupport';
+import {
+  addTestSession,
+  FAKE_RENDER_RESULT,
+  listDocumentIds,
+} from './sessionTestSupport';
 
 /** Creates a member who has data in every feature. A new feature adds its data here. */
 export async function seedEveryFeature(server: TestServer) {
@@ -34,6 +39,10 @@ export async function seedEveryFeature(server: TestServer) {
     scheduledCapsuleIds: [],
   });
   await seedGuideHistory(uid);
+  const [conversationId] = await listDocumentIds(
+    getUserPath(uid, 'conversations'),
+  );
+  await server.callFunction(uid, deleteConversationContract, {conversationId});
   await getReference(getUserPath(uid, 'favourites', 'item-1')).set({
     createdAt: new Date(),
   });

@@ -9,6 +9,7 @@ import * as practice from '@sotto/domain/practice';
 import {reportContentContract} from '@sotto/domain/reports';
 import type {CallableContract, CallableRequest} from '@sotto/domain/schemas';
 import * as sessions from '@sotto/domain/sessions';
+import {getLocalDate} from '@sotto/domain/time';
 import * as voiceClone from '@sotto/domain/voiceClone';
 import * as writing from '@sotto/domain/writing';
 
@@ -18,7 +19,7 @@ export const SESSION_ID = 'session';
 const sessionId = SESSION_ID;
 const text = 'I want to speak up in meetings.';
 const email = 'ada@sotto.example';
-const date = '2027-03-10';
+const date = getLocalDate(Date.now(), 'UTC');
 const script = [{line: text, stage: 'Opening', userPhrases: ['speak up']}];
 const messageKey = {conversationId: 'conversation', messageId: 'message'};
 const programDay = {enrollmentId: 'enrollment', dayNumber: 1};

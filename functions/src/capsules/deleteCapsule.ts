@@ -1,4 +1,9 @@
-import {getCapsuleBodyPath, getCapsulePath} from '@sotto/domain/capsules';
+import {
+  type deleteCapsuleContract,
+  getCapsuleBodyPath,
+  getCapsulePath,
+} from '@sotto/domain/capsules';
+import type {CallableResponse} from '@sotto/domain/schemas';
 
 import type {UserContext} from '../platform/context';
 import {getReference} from '../platform/documents';
@@ -7,7 +12,7 @@ import {runUserTransaction} from '../platform/transactions';
 export async function deleteCapsule(
   {uid}: UserContext,
   {capsuleId}: {capsuleId: string},
-): Promise<Record<string, never>> {
+): Promise<CallableResponse<typeof deleteCapsuleContract>> {
   await runUserTransaction(uid, async transaction => {
     transaction.delete(getReference(getCapsulePath(uid, capsuleId)));
     transaction.delete(getReference(getCapsuleBodyPath(uid, capsuleId)));

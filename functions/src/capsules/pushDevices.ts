@@ -1,6 +1,11 @@
 import {createCapsuleNotification} from '@sotto/content/notifications';
-import {type PushDevice, pushDeviceSchema} from '@sotto/domain/notifications';
+import {
+  type PushDevice,
+  pushDeviceSchema,
+  type registerPushDeviceContract,
+} from '@sotto/domain/notifications';
 import {getPrivatePath} from '@sotto/domain/paths';
+import type {CallableResponse} from '@sotto/domain/schemas';
 import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 
@@ -33,7 +38,7 @@ async function readPushDevices(
 export async function registerPushDevice(
   {uid}: UserContext,
   device: PushDevice,
-): Promise<Record<string, never>> {
+): Promise<CallableResponse<typeof registerPushDeviceContract>> {
   await runUserTransaction(uid, async transaction => {
     const devices = await readPushDevices(uid, transaction);
     const otherDevices = devices.filter(({token}) => token !== device.token);

@@ -11,6 +11,8 @@ import {type StoredDialogue, writeDialogue} from './storedDialogue';
 
 const MAX_TITLE_LENGTH = 80;
 
+type TurnContext = Pick<UserContext, 'uid' | 'nowMs'>;
+
 interface CompletedTurn {
   stored: StoredDialogue;
   result: TurnResult;
@@ -34,10 +36,29 @@ function getTitleFields({stored, result, userMessage}: CompletedTurn): {
     : {};
 }
 
+function writeConversation(
+  transaction: Transaction,
+  {uid, nowMs}: TurnContext,
+  turn: CompletedTurn,
+): void {
+  const {conversationId, state} = turn.result.dialogue;
+  const updatedAt = new Date(nowMs);
+  transaction.set(
+    getReference(getConversationPath(uid, conversationId)),
+    {
+      ...getTitleFields(turn),
+      ...(turn.stored.messageCount === 0 && {createdAt: updatedAt}),
+      themeId: findNameableTheme(state.topic),
+      updatedAt,
+    },
+    {merge: true},
+  );
+}
+
 /** Writes the messages, the conversation's row and the dialogue. Returns the id of the reply. */
 export function writeTurn(
   transaction: Transaction,
-  {uid, nowMs}: Pick<UserContext, 'uid' | 'nowMs'>,
+  {uid, nowMs}: TurnContext,
   turn: CompletedTurn,
 ): string {
   const {stored, userMessage} = turn;
@@ -46,7 +67,6 @@ export function writeTurn(
   const messages = getReference(
     getConversationPath(uid, conversationId),
   ).collection('messages');
-  const createdAt = new Date(nowMs);
   const replyId = randomUUID();
   const replyIndex = stored.messageCount + (userMessage ? 1 : 0);
   const openProposalId = reply.proposal
@@ -59,7 +79,7 @@ export function writeTurn(
       role: 'user',
       text: userMessage.text,
       replyId,
-      createdAt,
+      createdAt: new Date(nowMs),
     });
   }
   transaction.create(messages.doc(replyId), {
@@ -78,16 +98,7 @@ export function writeTurn(
       proposalStatus: reply.proposal ? 'replaced' : 'declined',
     });
   }
-  transaction.set(
-    getReference(getConversationPath(uid, conversationId)),
-    {
-      ...getTitleFields(turn),
-      ...(stored.messageCount === 0 && {createdAt}),
-      themeId: findNameableTheme(state.topic),
-      updatedAt: createdAt,
-    },
-    {merge: true},
-  );
+  writeConversation(transaction, {uid, nowMs}, turn);
   writeDialogue(transaction, uid, {
     dialogue,
     messageCount: replyIndex + 1,

@@ -1,5 +1,10 @@
 import {AppError} from '@sotto/domain/errors';
-import {clampPracticeDate, type TaskCompletion} from '@sotto/domain/practice';
+import {
+  clampPracticeDate,
+  type completeProgramDayContract,
+  type TaskCompletion,
+} from '@sotto/domain/practice';
+import type {CallableResponse} from '@sotto/domain/schemas';
 
 import {readEntitlement} from '../billing/readEntitlement';
 import type {UserContext} from '../platform/context';
@@ -11,7 +16,7 @@ import {recordPractice} from './recordPractice';
 export async function completeProgramDay(
   context: UserContext,
   {date: deviceDate, programDay}: TaskCompletion,
-): Promise<Record<string, never>> {
+): Promise<CallableResponse<typeof completeProgramDayContract>> {
   const {uid, profile, nowMs} = context;
   const date = clampPracticeDate(deviceDate, nowMs, profile.timezone);
   await runUserTransaction(uid, async transaction => {

@@ -4,7 +4,9 @@ import {
   getReflectionsPath,
   type Reflection,
   reflectionSchema,
+  type saveReflectionContract,
 } from '@sotto/domain/practice';
+import type {CallableResponse} from '@sotto/domain/schemas';
 
 import {assertJournalAccess} from '../billing/assertJournalAccess';
 import {readEntitlement} from '../billing/readEntitlement';
@@ -22,7 +24,7 @@ import {recordPractice} from './recordPractice';
 export async function saveReflection(
   context: UserContext,
   {id, ...reflection}: Reflection,
-): Promise<Record<string, never>> {
+): Promise<CallableResponse<typeof saveReflectionContract>> {
   const {uid, profile, nowMs} = context;
   const {answer, editedAtMs, programDay} = reflection;
   const path = `${getReflectionsPath(uid)}/${id}`;

@@ -1,5 +1,5 @@
 import type {startProgramContract} from '@sotto/domain/practice';
-import type {ParsedRequest} from '@sotto/domain/schemas';
+import type {CallableResponse, ParsedRequest} from '@sotto/domain/schemas';
 import {getLocalDate} from '@sotto/domain/time';
 
 import {authorizeMemberCall} from '../billing/authorizeMemberCall';
@@ -16,7 +16,7 @@ export async function startProgram(
     focus,
     isConfirmed,
   }: ParsedRequest<typeof startProgramContract>,
-): Promise<Record<string, never>> {
+): Promise<CallableResponse<typeof startProgramContract>> {
   const {uid, profile, nowMs} = context;
   await runUserTransaction(uid, transaction =>
     authorizeMemberCall(transaction, context, 'program'),

@@ -18,6 +18,9 @@ import {
   PROFILE,
   SESSION,
 } from '../../../dev/testing/rules/validDocuments';
+import {createTestServer} from '../../../dev/testing/server/createTestServer';
+import {findDocumentsContaining} from '../../../dev/testing/server/findDocumentsContaining';
+import {seedEveryFeature} from '../../../dev/testing/server/seedEveryFeature';
 
 type Operation = 'get' | 'list' | 'create' | 'update' | 'delete';
 type MatrixRow = [
@@ -63,6 +66,7 @@ const MATRIX: MatrixRow[] = [
   ['users/owner/capsuleBodies/delivered', GET, NONE],
   ['users/owner/private/id', NONE, NONE],
   ['users/owner/renderJobs/id', NONE, NONE],
+  ['users/owner/sessionDeletionJobs/id', NONE, NONE],
   ['users/owner/enrollmentJobs/id', NONE, NONE],
   ['users/owner/cloneSubmissions/id', NONE, NONE],
   ['users/owner/reports/id', READ, NONE],
@@ -152,15 +156,26 @@ describe.each(MATRIX)('%s', (path, owner, otherUser, fields) => {
 });
 
 describe('coverage', () => {
-  function listMissingCollections(rulesSource: string) {
+  function listMissingCollections(names: string[]) {
     const covered = MATRIX.map(([path]) => getCollectionName(path));
-    return listRuleCollections(rulesSource).filter(
-      name => !covered.includes(name),
-    );
+    return names.filter(name => !covered.includes(name));
   }
 
   test('the matrix has every collection that firestore.rules names', () => {
-    expect(listMissingCollections(RULES_SOURCE)).toEqual([]);
+    expect(listMissingCollections(listRuleCollections(RULES_SOURCE))).toEqual(
+      [],
+    );
+  });
+
+  test('the matrix has every collection that the features store data in', async () => {
+    await seedEveryFeature(await createTestServer());
+
+    const storedPaths = await findDocumentsContaining('');
+
+    const releasePaths = storedPaths.filter(path => !path.startsWith('dev'));
+    expect(listMissingCollections(releasePaths.map(getCollectionName))).toEqual(
+      [],
+    );
   });
 
   test('a collection that only the rules name is reported', () => {
@@ -169,7 +184,9 @@ describe('coverage', () => {
       'match /notes/',
     );
 
-    expect(listMissingCollections(changedRules)).toEqual(['users/notes']);
+    expect(listMissingCollections(listRuleCollections(changedRules))).toEqual([
+      'users/notes',
+    ]);
   });
 
   test('no recursive wildcard opens collections that the rules do not name', () => {

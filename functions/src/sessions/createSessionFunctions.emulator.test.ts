@@ -1,5 +1,4 @@
 import {getUserPath} from '@sotto/domain/paths';
-import {reportContentContract, type ReportTarget} from '@sotto/domain/reports';
 import {
   copySessionContract,
   deleteSessionContract,
@@ -8,7 +7,6 @@ import {
 } from '@sotto/domain/sessions';
 import {describe, expect, test} from 'vitest';
 
-import {seedAccount} from '../../../dev/seed/seedAccount';
 import type {SessionSeed} from '../../../dev/seed/seedSession';
 import {createTestServer} from '../../../dev/testing/server/createTestServer';
 import {seedCallLog} from '../../../dev/testing/server/seedCallLog';
@@ -18,7 +16,6 @@ import {
   listDocumentIds,
   readSessionDocuments,
 } from '../../../dev/testing/server/sessionTestSupport';
-import {getReference} from '../platform/documents';
 import {getRateLimitPath} from '../platform/userRateLimits';
 
 const server = await createTestServer();
@@ -224,56 +221,5 @@ describe('deleteSession', () => {
     await server.callFunction(uid, deleteSessionContract, {sessionId});
 
     expect(await readBalance()).toBe(30);
-  });
-});
-
-describe('reportContent', () => {
-  async function sendReport(uid: string, target: ReportTarget) {
-    await server.callFunction(uid, reportContentContract, {
-      reportId: 'report',
-      target,
-      reason: 'harmful',
-      comment: '',
-    });
-    const report = await getReference(
-      getUserPath(uid, 'reports', 'report'),
-    ).get();
-    return report.data();
-  }
-
-  test("it copies a script's text into a report below the user", async () => {
-    const {uid, sessionId, script} = await createTestSession(server);
-
-    const report = await sendReport(uid, {kind: 'script', sessionId});
-
-    expect(report).toMatchObject({
-      reason: 'harmful',
-      text: expect.stringContaining(script[0].line),
-    });
-  });
-
-  test("it copies a guide message's text", async () => {
-    const {uid} = await seedAccount();
-    const text = 'When did you first notice it?';
-    await getReference(
-      getUserPath(uid, 'conversations', 'first', 'messages', 'reply'),
-    ).set({text});
-
-    const report = await sendReport(uid, {
-      kind: 'guideMessage',
-      conversationId: 'first',
-      messageId: 'reply',
-    });
-
-    expect(report).toMatchObject({text});
-  });
-
-  test("it cannot read another account's script", async () => {
-    const {uid} = await seedAccount();
-    const {sessionId} = await createTestSession(server);
-
-    await expect(
-      sendReport(uid, {kind: 'script', sessionId}),
-    ).rejects.toMatchObject({code: 'not-found'});
   });
 });

@@ -1,5 +1,4 @@
 import {getUserPath} from '@sotto/domain/paths';
-import {reportContentContract} from '@sotto/domain/reports';
 import {
   approveSessionContract,
   copySessionContract,
@@ -7,23 +6,21 @@ import {
   rateSessionContract,
   updateDraftContract,
 } from '@sotto/domain/sessions';
-import {
-  analyzeIntentionContract,
-  draftAffirmationsContract,
-  generateScriptContract,
-  screenTextsContract,
-} from '@sotto/domain/writing';
+import {generateScriptContract} from '@sotto/domain/writing';
 import {onDocumentCreated} from 'firebase-functions/v2/firestore';
 
 import {createServerContext} from '../platform/context';
 import {
   createCallable,
-  createSignedInCallable,
   createTransactionCallable,
 } from '../platform/createCallable';
 import {createSchedule} from '../platform/createSchedule';
 import type {FunctionMap} from '../platform/FunctionMap';
-import {SPEECH_RUNTIME, TEXT_RUNTIME} from '../platform/runtimeOptions';
+import {
+  BACKGROUND_RUNTIME,
+  SPEECH_RUNTIME,
+  TEXT_RUNTIME,
+} from '../platform/runtimeOptions';
 import type {ServerServices} from '../platform/ServerServices';
 import {approveSession} from './approveSession';
 import {copySession} from './copySession';
@@ -33,34 +30,16 @@ import {rateSession} from './rateSession';
 import {closeDeadRenders} from './render/closeDeadRenders';
 import {RENDER_JOB_COLLECTION, renderAttemptSchema} from './render/renderJob';
 import {renderSession} from './render/renderSession';
-import {reportContent} from './reportContent';
 import {
-  handleAnalyzeIntention,
-  handleDraftAffirmations,
-  handleScreenTexts,
-} from './textHandlers';
+  finishSessionDeletions,
+  getSessionDeletionJobPath,
+  runSessionDeletionJob,
+  sessionDeletionJobSchema,
+} from './sessionDeletionJobs';
 import {updateDraft} from './updateDraft';
 
 export function createSessionFunctions(services: ServerServices): FunctionMap {
   return {
-    draftAffirmations: createSignedInCallable(
-      services,
-      draftAffirmationsContract,
-      handleDraftAffirmations,
-      TEXT_RUNTIME,
-    ),
-    screenTexts: createSignedInCallable(
-      services,
-      screenTextsContract,
-      handleScreenTexts,
-      TEXT_RUNTIME,
-    ),
-    analyzeIntention: createCallable(
-      services,
-      analyzeIntentionContract,
-      handleAnalyzeIntention,
-      TEXT_RUNTIME,
-    ),
     generateScript: createTransactionCallable(
       services,
       generateScriptContract,
@@ -81,11 +60,6 @@ export function createSessionFunctions(services: ServerServices): FunctionMap {
       deleteSessionContract,
       deleteSession,
     ),
-    reportContent: createCallable(
-      services,
-      reportContentContract,
-      reportContent,
-    ),
     renderSession: onDocumentCreated(
       {
         ...SPEECH_RUNTIME,
@@ -101,6 +75,22 @@ export function createSessionFunctions(services: ServerServices): FunctionMap {
       services,
       'every 2 minutes',
       closeDeadRenders,
+    ),
+    runSessionDeletionJob: onDocumentCreated(
+      {
+        ...BACKGROUND_RUNTIME,
+        document: getSessionDeletionJobPath('{uid}', '{jobId}'),
+      },
+      async event =>
+        runSessionDeletionJob(
+          await createServerContext(services),
+          sessionDeletionJobSchema.parse(event.data?.data()),
+        ),
+    ),
+    finishSessionDeletions: createSchedule(
+      services,
+      'every 10 minutes',
+      finishSessionDeletions,
     ),
   };
 }

@@ -6,7 +6,7 @@ import {
   sessionSchema,
 } from '@sotto/domain/sessions';
 
-import type {UserContext} from '../platform/context';
+import type {ServerContext} from '../platform/context';
 import {getReference, readDocument} from '../platform/documents';
 import {runUserTransaction} from '../platform/transactions';
 import {writeAttemptEntry} from './sessionCredits';
@@ -14,7 +14,7 @@ import {readSession} from './sessionDocuments';
 
 /** A session that is rendering is refunded. Its job stays, to remove the audio that it may still save. */
 export async function deleteSession(
-  {uid, nowMs, services}: UserContext,
+  {uid, nowMs, services}: ServerContext & {uid: string},
   {sessionId}: ParsedRequest<typeof deleteSessionContract>,
 ): Promise<CallableResponse<typeof deleteSessionContract>> {
   const sessionPath = getSessionPath(uid, sessionId);

@@ -1,3 +1,4 @@
+import {createLoader} from '../text/createLoader';
 import type {SpeechSynthesizer} from './SpeechSynthesizer';
 
 interface SpeechSynthesizerOptions {
@@ -16,8 +17,7 @@ async function loadSynthesizer(
       renderScript(pool, request, onProgress),
     speakText: (text, voiceId) => speakText(pool, text, voiceId),
     async enrollVoice(recordings) {
-      const {enrollVoice} =
-        await import('../voiceClone/enrollment/enrollVoice');
+      const {enrollVoice} = await import('./enrollment/enrollVoice');
       return enrollVoice(pool, recordings);
     },
   };
@@ -27,9 +27,7 @@ async function loadSynthesizer(
 export function createSpeechSynthesizer({
   runtimeDirectory,
 }: SpeechSynthesizerOptions): SpeechSynthesizer {
-  let synthesizer: Promise<SpeechSynthesizer> | undefined;
-  const getSynthesizer = (): Promise<SpeechSynthesizer> =>
-    (synthesizer ??= loadSynthesizer(runtimeDirectory));
+  const getSynthesizer = createLoader(() => loadSynthesizer(runtimeDirectory));
 
   return {
     renderScript: async (request, onProgress) =>

@@ -2,10 +2,10 @@
 // Dictionaries and the recognizer load on demand, so threads that only synthesize stay small.
 import type {StockVoiceId} from '@sotto/domain/voices';
 
-import type {AlignedSegment} from '../voiceClone/enrollment/alignSpeech';
-import type {RecordingAnalysis} from '../voiceClone/enrollment/analyzeRecording';
-import type {FittedProfile} from '../voiceClone/enrollment/fitProfile';
 import {encodeClips} from './encoding/aacClips';
+import type {AlignedSegment} from './enrollment/alignSpeech';
+import type {RecordingAnalysis} from './enrollment/analyzeRecording';
+import type {FittedProfile} from './enrollment/fitProfile';
 import {measureDurationSec} from './model/generateParameters';
 import {createSegments} from './model/segments';
 import type {RenderedLine} from './render/assembleSession';
@@ -67,8 +67,7 @@ export async function analyzeEnrollmentRecording(task: {
   recording: Uint8Array;
   promptIndex: number;
 }): Promise<RecordingAnalysis> {
-  const {analyzeRecording} =
-    await import('../voiceClone/enrollment/analyzeRecording');
+  const {analyzeRecording} = await import('./enrollment/analyzeRecording');
   return analyzeRecording(task.recording, task.promptIndex);
 }
 
@@ -76,6 +75,6 @@ export async function fitCloneProfile(task: {
   baseVoiceId: StockVoiceId;
   segments: AlignedSegment[];
 }): Promise<FittedProfile> {
-  const {fitProfile} = await import('../voiceClone/enrollment/fitProfile');
+  const {fitProfile} = await import('./enrollment/fitProfile');
   return fitProfile(VOICE_DIRECTORY, task.baseVoiceId, task.segments);
 }

@@ -14,6 +14,8 @@ import {
   FAKE_RENDER_RESULT,
   listDocumentIds,
 } from '../../../dev/testing/server/sessionTestSupport';
+import {JOB_TIMEOUT_MS} from '../platform/jobDeadline';
+import {finishSessionDeletions} from '../sessions/sessionDeletionJobs';
 
 const CLONE_SESSION = {
   modality: 'subliminal',
@@ -40,6 +42,12 @@ function listSessionIds(uid: string) {
   return listDocumentIds(getUserPath(uid, 'sessions'));
 }
 
+/** No trigger fires on the test server, so the schedule runs them. */
+async function runDeletionJobs() {
+  await server.advanceClock(JOB_TIMEOUT_MS + 1000);
+  await finishSessionDeletions(await server.createContext());
+}
+
 test('deletion purges the samples, the profile and the status', async () => {
   const clone = await createReadyClone();
 
@@ -54,11 +62,21 @@ test('deletion needs neither a membership nor a clone', async () => {
   await expect(createTestClone(server, uid).deleteClone()).resolves.toEqual({});
 });
 
+test('the call leaves the sessions to a job', async () => {
+  const clone = await createReadyClone();
+  const {sessionId} = await addReadyCloneSession(clone.uid);
+
+  await clone.deleteClone();
+
+  expect(await listSessionIds(clone.uid)).toEqual([sessionId]);
+});
+
 test('by default, a session in the cloned voice is deleted with its audio', async () => {
   const clone = await createReadyClone();
   await addReadyCloneSession(clone.uid);
 
   await clone.deleteClone();
+  await runDeletionJobs();
 
   expect(await listSessionIds(clone.uid)).toEqual([]);
 });
@@ -68,6 +86,7 @@ test('shouldDeleteSessions=false keeps that session and its audio', async () => 
   const session = await addReadyCloneSession(clone.uid);
 
   await clone.deleteClone(false);
+  await runDeletionJobs();
 
   expect((await session.readSession()).status).toBe('ready');
   expect(await session.listFileIds()).toHaveLength(1);
@@ -79,6 +98,7 @@ test('drafts and sessions in other voices stay', async () => {
   await seedSession(clone.uid, {id: 'stock', status: 'rendering'});
 
   await clone.deleteClone();
+  await runDeletionJobs();
 
   expect(await listSessionIds(clone.uid)).toEqual(['draft', 'stock']);
 });
@@ -89,6 +109,7 @@ test('a session that is rendering in the cloned voice is refunded', async () => 
   await session.approve();
 
   await clone.deleteClone();
+  await runDeletionJobs();
 
   expect(await session.readBalance()).toBe(30);
 });

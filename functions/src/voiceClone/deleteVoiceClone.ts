@@ -7,7 +7,7 @@ import {getFirestore} from 'firebase-admin/firestore';
 import type {UserContext} from '../platform/context';
 import {getReference, readQuery} from '../platform/documents';
 import {runUserTransaction} from '../platform/transactions';
-import {deleteSession} from '../sessions/deleteSession';
+import {queueSessionDeletions} from '../sessions/sessionDeletionJobs';
 import {getCloneStatePath, readCloneState} from './cloneState';
 import {closeSubmission} from './closeSubmission';
 import {
@@ -16,33 +16,24 @@ import {
   submissionSchema,
 } from './submission';
 
-const SESSION_PAGE_SIZE = 20;
-
 /** Drafts and failed sessions hold no audio, so they stay. */
-async function deleteCloneSessions(context: UserContext): Promise<void> {
+async function listCloneSessionIds(uid: string): Promise<string[]> {
   const {docs} = await getFirestore()
-    .collection(getUserPath(context.uid, 'sessions'))
+    .collection(getUserPath(uid, 'sessions'))
     .where('voiceId', '==', CLONE_VOICE_ID)
     .where('status', 'in', ['rendering', 'ready'])
-    .limit(SESSION_PAGE_SIZE)
+    .select()
     .get();
-  await Promise.all(
-    docs.map(({id}) => deleteSession(context, {sessionId: id})),
-  );
-  if (docs.length === SESSION_PAGE_SIZE) {
-    await deleteCloneSessions(context);
-  }
+  return docs.map(({id}) => id);
 }
 
-/** Needs no membership. The sessions go first, so an interrupted call leaves a clone to delete again. */
+/** Needs no membership. */
 export async function deleteVoiceClone(
   context: UserContext,
   {shouldDeleteSessions}: ParsedRequest<typeof deleteVoiceCloneContract>,
 ): Promise<CallableResponse<typeof deleteVoiceCloneContract>> {
   const {uid, nowMs} = context;
-  if (shouldDeleteSessions) {
-    await deleteCloneSessions(context);
-  }
+  const sessionIds = shouldDeleteSessions ? await listCloneSessionIds(uid) : [];
   await runUserTransaction(uid, async transaction => {
     const state = await readCloneState(uid, transaction);
     if (state?.enrollment) {
@@ -51,6 +42,9 @@ export async function deleteVoiceClone(
     }
     transaction.delete(getReference(getCloneStatePath(uid)));
     transaction.delete(getReference(getPrivatePath(uid, 'voiceProfile')));
+    if (sessionIds.length > 0) {
+      queueSessionDeletions(transaction, context, sessionIds);
+    }
   });
   const submissions = await readQuery(
     getFirestore().collection(getUserPath(uid, SUBMISSION_COLLECTION)),

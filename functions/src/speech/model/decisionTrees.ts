@@ -2,7 +2,7 @@
 type TreeNode = number | {questionIndex: number; no: TreeNode; yes: TreeNode};
 
 /** One decision tree for each HMM state, over a shared list of questions. */
-export interface DecisionTrees {
+interface DecisionTrees {
   roots: TreeNode[];
   questionCount: number;
   /** For each label field, such as "-dh+", the questions that it answers with yes. */

@@ -11,7 +11,7 @@ import type {Segment} from './segments';
 import {generateTrajectory} from './trajectory';
 import {STATE_COUNT, VOICED_WEIGHT_INDEX, type VoiceModel} from './voiceModel';
 
-export interface TimedSegment extends Segment {
+interface TimedSegment extends Segment {
   startFrame: number;
   /** Exclusive. */
   endFrame: number;

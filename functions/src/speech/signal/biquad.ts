@@ -6,7 +6,7 @@ const DENORMAL_OFFSET = 1e-20;
 
 type Coefficients = [number, number, number];
 
-export interface Biquad {
+interface Biquad {
   numerator: Coefficients;
   denominator: Coefficients;
 }

@@ -1,7 +1,7 @@
-import {generateParameters} from '../../speech/model/generateParameters';
-import type {Voice} from '../../speech/render/voice';
-import {FRAME_RATE_HZ, getCepstrum} from '../../speech/signal/speechParameters';
-import {renderWaveform} from '../../speech/signal/vocoder';
+import {generateParameters} from '../model/generateParameters';
+import type {Voice} from '../render/voice';
+import {FRAME_RATE_HZ, getCepstrum} from '../signal/speechParameters';
+import {renderWaveform} from '../signal/vocoder';
 import type {AlignedSegment, SpeakerFrame} from './alignSpeech';
 import {measureCepstrum} from './analyzeFrame';
 

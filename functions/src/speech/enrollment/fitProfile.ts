@@ -1,9 +1,9 @@
 import type {StockVoiceId} from '@sotto/domain/voices';
 import {Matrix, solve} from 'ml-matrix';
 
-import {loadVoiceModel} from '../../speech/model/voiceModel';
-import type {CloneProfile} from '../../speech/render/cloneProfile';
-import {measurePitchRange} from '../../speech/signal/statistics';
+import {loadVoiceModel} from '../model/voiceModel';
+import type {CloneProfile} from '../render/cloneProfile';
+import {measurePitchRange} from '../signal/statistics';
 import type {AlignedSegment} from './alignSpeech';
 import {pairFrames, type FramePair} from './pairFrames';
 

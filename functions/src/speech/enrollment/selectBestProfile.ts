@@ -1,4 +1,4 @@
-import type {CloneProfile} from '../../speech/render/cloneProfile';
+import type {CloneProfile} from '../render/cloneProfile';
 import type {FittedProfile} from './fitProfile';
 
 export function selectBestProfile(candidates: FittedProfile[]): CloneProfile {

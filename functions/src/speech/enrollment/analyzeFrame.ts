@@ -1,12 +1,9 @@
 import FFT from 'fft.js';
 import {PitchDetector} from 'pitchy';
 
-import {convertMelPositionToHz} from '../../speech/signal/melSpectrum';
-import {
-  CEPSTRUM_LENGTH,
-  SAMPLE_RATE_HZ,
-} from '../../speech/signal/speechParameters';
-import {calculateDotProduct, clampValue} from '../../speech/signal/statistics';
+import {convertMelPositionToHz} from '../signal/melSpectrum';
+import {CEPSTRUM_LENGTH, SAMPLE_RATE_HZ} from '../signal/speechParameters';
+import {calculateDotProduct, clampValue} from '../signal/statistics';
 
 const PITCH_WINDOW_SIZE = 1024;
 const MIN_PITCH_CLARITY = 0.8;

@@ -3,13 +3,10 @@ import {beforeAll, describe, expect, test} from 'vitest';
 
 import {scoreSpokenText} from '../../../../dev/testing/recognizeSpeech';
 import {createLocalSpeechSynthesizer} from '../../../../tools/build/buildSpeechRuntime';
-import {runFfmpeg} from '../../speech/encoding/ffmpeg';
-import {decodeRecording} from '../../speech/recognition/decodeRecording';
-import {measurePitchRange} from '../../speech/signal/statistics';
-import type {
-  RenderResult,
-  SpeechSynthesizer,
-} from '../../speech/SpeechSynthesizer';
+import {runFfmpeg} from '../encoding/ffmpeg';
+import {decodeRecording} from '../recognition/decodeRecording';
+import {measurePitchRange} from '../signal/statistics';
+import type {RenderResult, SpeechSynthesizer} from '../SpeechSynthesizer';
 import {measurePitchHz} from './analyzeFrame';
 import {analyzeRecording} from './analyzeRecording';
 

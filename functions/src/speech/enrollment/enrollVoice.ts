@@ -1,8 +1,8 @@
 import {ENROLLMENT_PROMPTS} from '@sotto/content/voiceClone';
 import {STOCK_VOICE_IDS} from '@sotto/domain/voices';
 
-import type {EnrollmentResult} from '../../speech/SpeechSynthesizer';
-import type {WorkerPool} from '../../speech/workerPool';
+import type {EnrollmentResult} from '../SpeechSynthesizer';
+import type {WorkerPool} from '../workerPool';
 import type {AlignedSegment} from './alignSpeech';
 import {selectBestProfile} from './selectBestProfile';
 

@@ -1,13 +1,9 @@
-import {
-  createSegments,
-  PAUSE_PHONE,
-  type Segment,
-} from '../../speech/model/segments';
+import {createSegments, PAUSE_PHONE, type Segment} from '../model/segments';
 import type {
   RecognizedPhone,
   RecognizedWord,
-} from '../../speech/recognition/recognizeWords';
-import {listWords, type Sentence} from '../../speech/text/sentence';
+} from '../recognition/recognizeWords';
+import {listWords, type Sentence} from '../text/sentence';
 import {measureCepstrum, measurePitchHz} from './analyzeFrame';
 
 export interface SpeakerFrame {

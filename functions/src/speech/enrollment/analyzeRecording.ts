@@ -6,18 +6,18 @@ import {
 } from '@sotto/content/voiceClone';
 import {MAX_RECORDING_BYTE_COUNT} from '@sotto/domain/voiceClone';
 
-import {isInvalidInputError} from '../../speech/encoding/ffmpeg';
-import {decodeRecording} from '../../speech/recognition/decodeRecording';
+import {isInvalidInputError} from '../encoding/ffmpeg';
+import {decodeRecording} from '../recognition/decodeRecording';
 import {
   calculateRecognizedShare,
   recognizeWords,
   type RecognizedWord,
-} from '../../speech/recognition/recognizeWords';
-import {measureLoudnessLufs} from '../../speech/signal/loudness';
-import {SAMPLE_RATE_HZ} from '../../speech/signal/speechParameters';
-import type {EnrollmentFailure} from '../../speech/SpeechSynthesizer';
-import {listWords} from '../../speech/text/sentence';
-import {transcribeLines} from '../../speech/text/transcribeLines';
+} from '../recognition/recognizeWords';
+import {measureLoudnessLufs} from '../signal/loudness';
+import {SAMPLE_RATE_HZ} from '../signal/speechParameters';
+import type {EnrollmentFailure} from '../SpeechSynthesizer';
+import {listWords} from '../text/sentence';
+import {transcribeLines} from '../text/transcribeLines';
 import {alignSpeech, type AlignedSegment} from './alignSpeech';
 
 export type RecordingAnalysis =
