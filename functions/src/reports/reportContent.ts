@@ -8,7 +8,7 @@ import {z} from 'zod';
 
 import {readMessage} from '../guide/storedMessages';
 import type {UserContext} from '../platform/context';
-import {getReference, readDocument} from '../platform/documents';
+import {getReference, hasDocument, readDocument} from '../platform/documents';
 import {runUserTransaction} from '../platform/transactions';
 import {consumeUserRateLimit} from '../platform/userRateLimits';
 
@@ -36,7 +36,11 @@ export function reportContent(
   {uid, nowMs}: UserContext,
   {reportId, ...report}: ParsedRequest<typeof reportContentContract>,
 ): Promise<CallableResponse<typeof reportContentContract>> {
+  const reportPath = getUserPath(uid, 'reports', reportId);
   return runUserTransaction(uid, async transaction => {
+    if (await hasDocument(reportPath, transaction)) {
+      return {};
+    }
     const text = await readReportedText(transaction, uid, report.target);
     if (text === null) {
       throw new AppError(
@@ -45,7 +49,7 @@ export function reportContent(
       );
     }
     await consumeUserRateLimit(transaction, {uid, nowMs}, 'report');
-    transaction.set(getReference(getUserPath(uid, 'reports', reportId)), {
+    transaction.create(getReference(reportPath), {
       ...report,
       text,
       createdAt: new Date(nowMs),
