@@ -107,5 +107,5 @@ test('a message after a deletion starts a new conversation', async ({page}) => {
 
   await sendMessage(page, 'I cannot sleep');
 
-  expect(await countRows(uid, 'conversations')).toBe(1);
+  expect(await readRows(uid, 'conversations')).toHaveLength(1);
 });
