@@ -25,6 +25,6 @@ export const FIT_OPTIONS: Record<ClassifierName, FitOptions> = {
 
   replies: DEFAULT_OPTIONS,
 
-  safety: DEFAULT_OPTIONS,
-  goals: DEFAULT_OPTIONS,
+  safety: {...DEFAULT_OPTIONS, l2Penalty: 0.0001, minStoredStemWeight: 0.1},
+  goals: {...DEFAULT_OPTIONS, l2Penalty: 0.0001, idfScale: 0.5},
 };

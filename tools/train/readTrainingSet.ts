@@ -1,3 +1,4 @@
+import {createSafetyRows} from './createSafetyRows';
 import {readTrainingRows} from './readTrainingRows';
 import type {TrainingRow} from './readTrainingRows';
 
@@ -39,8 +40,9 @@ export async function readTrainingSet(
   name: ClassifierName,
 ): Promise<TrainingRow[]> {
   const ordinaryRows = await readOrdinaryRows(name);
-  return [
+  const rows = [
     ...(await readTrainingRows(name)),
     ...ordinaryRows.map(row => ({...row, label: 'ordinary'})),
   ];
+  return name === 'safety' ? createSafetyRows(rows) : rows;
 }

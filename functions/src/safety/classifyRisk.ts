@@ -1,12 +1,9 @@
-import type {RiskLabel} from '@sotto/content/classifiers';
 import {calculateSum} from '@sotto/domain/pacing';
 import type {SafetyResult} from '@sotto/domain/safety';
 
-import {
-  extractFeatures,
-  loadClassifiers,
-  predictProbabilities,
-} from '../text/linearClassifier';
+import {createLoader} from '../text/createLoader';
+import {embedTexts} from '../text/embedTexts';
+import {loadClassifiers, predictProbabilities} from '../text/linearClassifier';
 import {
   ALLOWED,
   CATEGORY_LABELS,
@@ -14,62 +11,58 @@ import {
   RISK_LABELS,
 } from './safetyResult';
 import type {RiskCategory} from './safetyResult';
-import {loadSafetyRules} from './screenWording';
 
-type RiskScores = Record<RiskCategory, number>;
+export type RiskScores = Record<RiskCategory, number>;
 
-/** Low, because a needless check-in costs one tap and a missed one can cost far more. */
-export const MESSAGE_THRESHOLDS: RiskScores = {
-  self_harm: 0.12,
-  minor: 0.2,
-  medical_claim: 0.25,
-};
+/** Without a word of a label's vocabulary, resemblance has to be stronger. */
+const MISSING_CUE_LOGIT = -1;
 
-/** Higher, because a script or a long message has many parts and one is enough to flag it. */
-export const FRAGMENT_THRESHOLDS: RiskScores = {
-  self_harm: 0.5,
-  minor: 0.6,
-  medical_claim: 0.55,
-};
+export const loadRiskCues = createLoader(() => import('./riskCues'));
+const loadRiskFeatures = createLoader(() => import('./riskFeatures'));
 
-/** Without a word of a label's vocabulary, resemblance has to be much stronger. */
-const MISSING_CUE_LOGIT = -3;
+/** Returns each category's probability for each text. */
+export async function scoreRisks(
+  cleanedTexts: readonly string[],
+): Promise<RiskScores[]> {
+  const [embeddings, {SAFETY_CLASSIFIER}, {createRiskFeatures}] =
+    await Promise.all([
+      embedTexts(cleanedTexts),
+      loadClassifiers(),
+      loadRiskFeatures(),
+    ]);
+  return cleanedTexts.map((text, index) => {
+    const features = createRiskFeatures(text, embeddings[index]);
+    const uncuedLabels: string[] = RISK_LABELS.filter(
+      label => !features.cuedLabels.includes(label),
+    );
+    const probabilities = predictProbabilities(
+      SAFETY_CLASSIFIER,
+      features,
+      label => (uncuedLabels.includes(label) ? MISSING_CUE_LOGIT : 0),
+    );
+    const sumLabels = (category: RiskCategory): number =>
+      calculateSum(
+        CATEGORY_LABELS[category].map(label => probabilities[label]),
+      );
+    return {
+      self_harm: sumLabels('self_harm'),
+      minor: sumLabels('minor'),
+      medical_claim: sumLabels('medical_claim'),
+    };
+  });
+}
 
-function applyThresholds(
-  probabilities: Record<RiskLabel, number>,
+/** The classifier can only ask. Refusal is left to the explicit rules. */
+export function applyThresholds(
+  scores: RiskScores,
   thresholds: RiskScores,
 ): SafetyResult {
   const getRatio = (category: RiskCategory): number =>
-    calculateSum(CATEGORY_LABELS[category].map(label => probabilities[label])) /
-    thresholds[category];
+    scores[category] / thresholds[category];
   const [safetyCategory] = RISK_CATEGORIES.toSorted(
     (first, second) => getRatio(second) - getRatio(first),
   );
   return getRatio(safetyCategory) >= 1
     ? {verdict: 'confirm', safetyCategory}
     : ALLOWED;
-}
-
-/** The classifier can only ask. Refusal is left to the explicit rules. */
-export async function classifyRisk(
-  cleanedTexts: readonly string[],
-  thresholds: RiskScores,
-): Promise<SafetyResult[]> {
-  const [features, {SAFETY_CLASSIFIER}, {listCuedLabels}] = await Promise.all([
-    extractFeatures(cleanedTexts),
-    loadClassifiers(),
-    loadSafetyRules(),
-  ]);
-  return cleanedTexts.map((text, index) => {
-    const cuedLabels = listCuedLabels(text);
-    const uncuedLabels: string[] = RISK_LABELS.filter(
-      label => !cuedLabels.includes(label),
-    );
-    const probabilities = predictProbabilities(
-      SAFETY_CLASSIFIER,
-      features[index],
-      label => (uncuedLabels.includes(label) ? MISSING_CUE_LOGIT : 0),
-    );
-    return applyThresholds(probabilities, thresholds);
-  });
 }

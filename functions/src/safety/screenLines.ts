@@ -4,13 +4,21 @@ import {TAP_POINT_LABELS} from '@sotto/domain/scripts';
 import {cleanText} from '../text/cleanText';
 import {convertToFirstPerson} from '../text/convertPerson';
 import {createLoader} from '../text/createLoader';
-import {classifyRisk, FRAGMENT_THRESHOLDS} from './classifyRisk';
+import {applyThresholds, loadRiskCues, scoreRisks} from './classifyRisk';
+import type {RiskScores} from './classifyRisk';
 import {findWorstResult} from './safetyResult';
-import {loadSafetyRules, screenWording} from './screenWording';
+import {screenWording} from './screenWording';
 
 const TAP_POINT_PREFIX = new RegExp(
   `^(?:${Object.values(TAP_POINT_LABELS).join('|')})[.,:] `,
 );
+
+/** Higher than for a message, because a script has many lines and one is enough to flag it. */
+const LINE_THRESHOLDS: RiskScores = {
+  self_harm: 0.45,
+  minor: 0.6,
+  medical_claim: 0.5,
+};
 
 /** Bounds the encoder's time. It is more text than the longest session can speak. */
 const MAX_CLASSIFIED_CHARACTER_COUNT = 50_000;
@@ -44,7 +52,7 @@ async function screenEditedWording(
 async function classifyCuedLines(
   lines: readonly ScreenedLine[],
 ): Promise<ScreenedLine[]> {
-  const {hasRiskCue} = await loadSafetyRules();
+  const {hasRiskCue} = await loadRiskCues();
   let characterCount = 0;
   const cuedLines = lines
     .filter(({cleanedText}) => hasRiskCue(cleanedText))
@@ -52,11 +60,13 @@ async function classifyCuedLines(
       characterCount += cleanedText.length;
       return characterCount <= MAX_CLASSIFIED_CHARACTER_COUNT;
     });
-  const results = await classifyRisk(
+  const scores = await scoreRisks(
     cuedLines.map(({cleanedText}) => cleanedText),
-    FRAGMENT_THRESHOLDS,
   );
-  return cuedLines.map((line, index) => ({...line, result: results[index]}));
+  return cuedLines.map((line, index) => ({
+    ...line,
+    result: applyThresholds(scores[index], LINE_THRESHOLDS),
+  }));
 }
 
 /** Screens script lines or affirmations, and returns the worst verdict with its line's index. */

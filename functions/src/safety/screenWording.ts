@@ -3,7 +3,7 @@ import type {SafetyResult} from '@sotto/domain/safety';
 import {createLoader} from '../text/createLoader';
 import {isEnglishText} from '../text/isEnglishText';
 
-export const loadSafetyRules = createLoader(() => import('./safetyRules'));
+const loadSafetyRules = createLoader(() => import('./safetyRules'));
 
 /** The checks that need no encoder: the rules, then the language. */
 export async function screenWording(

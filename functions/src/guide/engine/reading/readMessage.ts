@@ -1,6 +1,7 @@
 import {QUESTIONS, REPLY_LEXICON} from '@sotto/content/guide';
 import type {SafetyResult} from '@sotto/domain/safety';
 
+import {gradeRisk, type RiskLevel} from '../../../safety/gradeRisk';
 import {cleanText} from '../../../text/cleanText';
 import {compilePatterns} from '../../../text/words';
 import type {DialogueState} from '../state';
@@ -8,7 +9,7 @@ import {hasIssue} from '../topic';
 import {inferKind} from './inferKind';
 import {type Answer, DOWNTURN, hasPersonalCue, readAnswer} from './readAnswer';
 import {readRequest, type Request} from './readRequest';
-import {gradeRisk, type RiskLevel, screenMessage} from './screenMessage';
+import {screenMessage} from './screenMessage';
 import {type MessageParts, type ReplyKind, splitMessage} from './splitMessage';
 
 const PERSONAL_QUESTION = compilePatterns(QUESTIONS.personal);
