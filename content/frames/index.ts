@@ -2,13 +2,16 @@ import type {Passage, TappingRounds} from '../stages';
 import absentPerson from './slots/absentPerson.json';
 import activity from './slots/activity.json';
 import area from './slots/area.json';
+import body from './slots/body.json';
 import challenge from './slots/challenge.json';
 import child from './slots/child.json';
+import decision from './slots/decision.json';
 import event from './slots/event.json';
 import feeling from './slots/feeling.json';
 import goal from './slots/goal.json';
 import habit from './slots/habit.json';
 import lostPerson from './slots/lostPerson.json';
+import lovedOne from './slots/lovedOne.json';
 import mood from './slots/mood.json';
 import person from './slots/person.json';
 import project from './slots/project.json';
@@ -27,9 +30,13 @@ export interface SlotFrames {
   titles: string[];
   /** Empty for a slot type that names a problem. */
   affirmations: string[];
-  /** Second person, for meditation and hypnosis. */
+  /** Second person, for meditation and hypnosis. Empty for a slot type that names a problem. */
   passages: Passage[];
-  tapping: TappingRounds & {setups: string[]};
+  tapping: TappingRounds & {
+    setups: string[];
+    /** Each can end any round of its type. */
+    reminders: Record<keyof TappingRounds, string>;
+  };
 }
 
 /** In order of how well a slot of each type stands for the whole intention. */
@@ -38,11 +45,15 @@ const FRAMES_BY_TYPE = {
   goal,
   /** A verb phrase that names a problem: "get over my fear of flying". */
   challenge,
+  /** A verb phrase that follows "whether to": "change careers". */
+  decision,
   /** A gerund phrase to leave behind: "checking my phone". */
   habit,
   /** Someone who has died: "my dad". */
   lostPerson,
-  /** "my interview" */
+  /** Someone ill or in trouble, whom the user worries about: "my cat". */
+  lovedOne,
+  /** Something still to come: "my interview". */
   event,
   /** "my thesis" */
   project,
@@ -58,9 +69,11 @@ const FRAMES_BY_TYPE = {
   activity,
   /** A welcome adjective: "confident". */
   state,
+  /** The body or a part of it: "my skin". */
+  body,
   /** A part of life: "my marriage". */
   area,
-  /** A prepositional phrase: "at work". */
+  /** A place or an occasion: "at work", "when I drive". */
   situation,
   /** A welcome noun: "patience". */
   quality,

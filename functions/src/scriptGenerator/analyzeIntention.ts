@@ -2,10 +2,8 @@ import type {SafetyResult} from '@sotto/domain/safety';
 import type {MeditationStyle} from '@sotto/domain/scripts';
 import type {ThemeId} from '@sotto/domain/themes';
 
-import {screenText} from '../safety/screenText';
-import {classifyThemes} from '../text/classifyThemes';
 import {createLoader} from '../text/createLoader';
-import {extractSlots} from '../text/extractSlots';
+import {readIntention} from './readIntention';
 import {suggestStyle} from './suggestStyle';
 
 export type IntentionAnalysis = SafetyResult & {
@@ -16,25 +14,18 @@ export type IntentionAnalysis = SafetyResult & {
   needsGoal: boolean;
 };
 
-const loadSlotTypes = createLoader(() => import('../text/slots/slotTypes'));
-
-async function lacksGoal(text: string, themeId: ThemeId): Promise<boolean> {
-  const [slots, {isAffirmable, isAim}] = await Promise.all([
-    extractSlots(text, themeId),
-    loadSlotTypes(),
-  ]);
-  return !slots.some(isAim) || !slots.some(isAffirmable);
-}
+const loadGoalCheck = createLoader(() => import('./personalization/lacksGoal'));
 
 export async function analyzeIntention(
   text: string,
 ): Promise<IntentionAnalysis> {
-  const safety = await screenText(text);
-  const themes = await classifyThemes(text);
+  const {safety, themes, usedThemes} = await readIntention({text});
+  const {lacksGoal} = await loadGoalCheck();
   return {
     ...safety,
     themes,
     suggestedStyle: suggestStyle(themes[0]),
-    needsGoal: safety.verdict === 'allow' && (await lacksGoal(text, themes[0])),
+    needsGoal:
+      safety.verdict === 'allow' && (await lacksGoal(text, usedThemes)),
   };
 }

@@ -1,8 +1,10 @@
-import {createRandom, shuffleItems} from '@sotto/domain/random';
+import {createRandom} from '@sotto/domain/random';
 import type {ScriptLine} from '@sotto/domain/scripts';
 
 import {screenLines} from '../safety/screenLines';
-import {fillFrame, pairFrames} from './personalization/fillFrames';
+import {convertToSecondPerson} from '../text/convertPerson';
+import type {Slot} from '../text/extractSlots';
+import {createSlotLines} from './personalization/fillFrames';
 import {
   NO_PERSONALIZATION,
   createPersonalization,
@@ -20,7 +22,9 @@ import type {Intention} from './readIntention';
 import type {GeneratedScript, ScriptRequest} from './scriptRequest';
 import {suggestStyle} from './suggestStyle';
 
-const MAX_ATTEMPT_COUNT = 5;
+const MAX_ATTEMPT_COUNT = 8;
+/** A flag may be due to the frame, but repeated flags are due to the phrase. */
+const MAX_FLAGS_PER_SLOT = 2;
 const MIN_PERSONALIZED_LINE_COUNT = 3;
 /** Fits one row of the session list on a small phone. */
 const MAX_TITLE_LENGTH = 44;
@@ -53,11 +57,11 @@ function composeModality(
 }
 
 function createTitle(sources: Sources, {slots}: Personalization): string {
-  const slotTitles = pairFrames(slots.slice(0, 1), frames =>
-    shuffleItems(frames.titles, sources.random),
-  )
-    .map(({frame, phrase}) => fillFrame(frame, phrase))
-    .filter(({line}) => line.length <= MAX_TITLE_LENGTH);
+  const slotTitles = createSlotLines(
+    slots.slice(0, 1),
+    ({titles}) => titles,
+    sources.random,
+  ).filter(({line}) => line.length <= MAX_TITLE_LENGTH);
   return [...slotTitles, ...sources.orderThemeLines(theme => theme.titles)][0]
     .line;
 }
@@ -85,9 +89,14 @@ async function composeScreened(
   const flaggedLines: string[] = [];
   const isUnflagged = ({line}: ScriptLine): boolean =>
     !flaggedLines.some(flaggedLine => flaggedLine.endsWith(line));
+  const isUsable = ({phrase}: Slot): boolean =>
+    flaggedLines.filter(
+      line =>
+        line.includes(phrase) || line.includes(convertToSecondPerson(phrase)),
+    ).length <= MAX_FLAGS_PER_SLOT;
   while (flaggedLines.length < MAX_ATTEMPT_COUNT) {
     const generated = composeWith({
-      slots,
+      slots: slots.filter(isUsable),
       acknowledgement: acknowledgement.filter(isUnflagged),
       profileAffirmations: profileAffirmations.filter(isUnflagged),
     });

@@ -54,7 +54,7 @@ export async function readIntention({
   text,
   goal,
   themeId,
-}: ScriptRequest): Promise<Intention> {
+}: Pick<ScriptRequest, 'text' | 'goal' | 'themeId'>): Promise<Intention> {
   const texts = [...createGoalSentences(goal ?? ''), text];
   const safety = findWorstResult(await Promise.all(texts.map(screenText)));
   const scores = await scoreThemes(texts.join('. '));

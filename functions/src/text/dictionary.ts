@@ -14,8 +14,16 @@ export const loadDictionary = createLoader(async (): Promise<Dictionary> => {
   ]);
   const checker = nspell(Buffer.from(english.aff), Buffer.from(english.dic));
   WORDS.informal.forEach(word => checker.add(word));
+  // The dictionary also has lower-case entries for some of these, such as "french".
+  const properNames = new Map(
+    WORDS.informal
+      .filter(word => word !== word.toLowerCase())
+      .map(word => [word.toLowerCase(), word]),
+  );
   return {
     findSpelling: word =>
-      [word, capitalizeText(word)].find(form => checker.correct(form)) ?? null,
+      properNames.get(word) ??
+      [word, capitalizeText(word)].find(form => checker.correct(form)) ??
+      null,
   };
 });

@@ -8,15 +8,21 @@ export interface Slot {
   type: SlotType;
   /** In the first person, correctly spelled, in the grammatical form that `type` documents. */
   phrase: string;
-  /** Set for an authored phrase around one word of the user, which must not be quoted as theirs. */
+  /** Set when the text gives the phrase as the source of the trouble: "worried about my rent". */
+  isCause?: boolean;
+  /** Set for a noun that the lexicon does not list, which may be incidental. */
+  isUnlisted?: boolean;
+  /** Set for an authored phrase that answers the user's wording. */
   isInferred?: boolean;
+  /** Set for an inferred phrase with none of the user's words, which does not count as personalized. */
+  isParaphrase?: boolean;
 }
 
 const loadParser = createLoader(() => import('./slots/parseSlots'));
 
 /**
  * Returns the phrases of `text` that a frame can hold, goals first. Call it only on text that
- * screenText allows. With `themeId`, one looser match may follow the others.
+ * screenText allows. With `themeId`, one inferred slot may follow the others.
  */
 export async function extractSlots(
   text: string,

@@ -5,14 +5,45 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 import type {ThemeId} from '@sotto/domain/themes';
 
 import {cleanText} from '../../text/cleanText';
+import {listContentStems} from '../../text/contentStems';
 import {convertToSecondPerson} from '../../text/convertPerson';
 import type {Slot} from '../../text/extractSlots';
 import {hasHarmfulGoal} from '../../text/hasHarmfulGoal';
+import {isPositiveText} from '../../text/isPositiveText';
 import {mentionsMistreatment} from '../../text/mentionsMistreatment';
 import {isAim} from '../../text/slots/slotTypes';
-import {getStem, splitWords} from '../../text/words';
+import {scoreKeywords} from '../../text/themeKeywords';
 import {fillFrame} from './fillFrames';
-import {reportKeyword, reportStatement} from './reportedSpeech';
+import {reportKeyword, reportStatements} from './reportedSpeech';
+
+function mentionsSlot({line}: ScriptLine, {phrase}: Slot): boolean {
+  const lineStems = listContentStems(line.toLowerCase());
+  return listContentStems(phrase.toLowerCase()).some(stem =>
+    lineStems.includes(stem),
+  );
+}
+
+/** The first statement about the most relevant slot, or else about the theme or a problem. */
+function chooseStatement(
+  statements: readonly ScriptLine[],
+  slots: readonly Slot[],
+  themeId: ThemeId,
+): ScriptLine | undefined {
+  return [
+    ...slots.flatMap(slot =>
+      statements.filter(statement => mentionsSlot(statement, slot)),
+    ),
+    ...statements.filter(
+      ({line}) =>
+        scoreKeywords(line.toLowerCase(), themeId) > 0 || !isPositiveText(line),
+    ),
+  ].at(0);
+}
+
+function acknowledgeSlot({type, phrase}: Slot, random: Random): ScriptLine {
+  const frame = pickItem(FRAMES[type].acknowledgements, random);
+  return fillFrame(frame, convertToSecondPerson(phrase));
+}
 
 /** What is happening, in the user's words, and then what they want. */
 export async function createAcknowledgement(
@@ -27,21 +58,21 @@ export async function createAcknowledgement(
     !mentionsMistreatment(cleanedText) &&
     !(await hasHarmfulGoal(cleanedText, 'rawText'));
   const quotableText = isQuotable ? cleanedText : '';
-  const statement = await reportStatement(quotableText);
-  const leadSlot = slots.find(({isInferred}) => !isInferred);
+  const statements = await reportStatements(quotableText);
+  const statement = chooseStatement(statements, slots, themeId);
+  const leadSlot = slots.find(({isParaphrase}) => !isParaphrase);
   if (leadSlot === undefined) {
-    const line = statement ?? (await reportKeyword(quotableText, themeId));
-    return line === null ? [] : [line];
+    return statements.length > 0
+      ? [statement ?? statements[0]]
+      : reportKeyword(quotableText, themeId);
   }
-
-  const frame = pickItem(FRAMES[leadSlot.type].acknowledgements, random);
-  const phrase = convertToSecondPerson(leadSlot.phrase);
-  const slotLine = fillFrame(frame, phrase);
-  if (!isAim(leadSlot)) {
-    return [statement ?? slotLine];
-  }
-  const [verbStem] = splitWords(phrase).map(getStem);
-  return statement === null || statement.line.includes(verbStem)
-    ? [statement ?? slotLine]
-    : [statement, slotLine];
+  const slotLine = acknowledgeSlot(leadSlot, random);
+  const background = chooseStatement(
+    statements.filter(line => !mentionsSlot(line, leadSlot)),
+    slots,
+    themeId,
+  );
+  return isAim(leadSlot) && background !== undefined
+    ? [background, slotLine]
+    : [statement ?? slotLine];
 }

@@ -19,7 +19,7 @@ import {selectSlots} from './selectSlots';
 
 /** Everything of the user's own that a script may contain. */
 export interface Personalization {
-  /** From the intention, most relevant first. */
+  /** From the intention, most relevant first. Only those of a tapping script name a problem. */
   slots: Slot[];
   /** Second-person lines that open a guided script. */
   acknowledgement: ScriptLine[];
@@ -74,7 +74,8 @@ export async function createPersonalization(
       ),
     );
   return {
-    slots,
+    slots:
+      request.format.modality === 'eft' ? slots : slots.filter(isAffirmable),
     acknowledgement: [
       ...(await createAcknowledgement(request.text, slots, themes[0], random)),
       ...focusLines,

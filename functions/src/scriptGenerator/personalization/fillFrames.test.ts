@@ -10,6 +10,10 @@ import {createSlotAffirmations, fillFrame} from './fillFrames';
 const EXAMPLE_PHRASES: Record<SlotType, string> = {
   goal: 'trust my voice',
   challenge: 'manage my stress',
+  decision: 'change careers',
+  lovedOne: 'my cat',
+  child: 'my toddler',
+  body: 'my skin',
   habit: 'checking my phone',
   lostPerson: 'my dad',
   event: 'my interview',

@@ -29,17 +29,28 @@ export function fillFrame(frame: string, phrase: string): ScriptLine {
   };
 }
 
-/** True for a pairing such as "I am learning to" with "learn Spanish". */
-function repeatsWord(frame: string, phrase: string): boolean {
-  const frameStems = listContentStems(frame.toLowerCase());
-  return listContentStems(phrase).some(stem => frameStems.includes(stem));
+/** Like fillFrame, but a paraphrase is not marked as the user's words. */
+export function fillSlot(frame: string, slot: Slot): ScriptLine {
+  const filled = fillFrame(frame, slot.phrase);
+  return slot.isParaphrase ? {line: filled.line} : filled;
 }
 
-/** Pairs slots with frames in the order of `orderFrames`, taking turns. No frame is used twice. */
-export function pairFrames<Frame>(
+/** True for a pairing such as "I am learning to" with "learn Spanish". */
+function repeatsWord(frame: string, phrase: string): boolean {
+  if (!frame.includes(PLACEHOLDER)) {
+    return false;
+  }
+  const frameStems = listContentStems(frame.toLowerCase());
+  return listContentStems(phrase.toLowerCase()).some(stem =>
+    frameStems.includes(stem),
+  );
+}
+
+/** Fills the frames of `orderFrames` with each slot in turn. No frame is used twice. */
+export function fillBlocks(
   slots: readonly Slot[],
-  orderFrames: (frames: SlotFrames) => Frame[],
-): {frame: Frame; phrase: string}[] {
+  orderFrames: (frames: SlotFrames) => Block[],
+): Block[] {
   const orderedFrames = new Map(
     slots.map(({type}) => [type, orderFrames(FRAMES[type])]),
   );
@@ -48,32 +59,45 @@ export function pairFrames<Frame>(
       const peers = slots.filter(({type}) => type === slot.type);
       return (orderedFrames.get(slot.type) ?? [])
         .filter((_, index) => index % peers.length === peers.indexOf(slot))
-        .map(frame => ({frame, phrase: slot.phrase}));
+        .filter(
+          ({lines}) => !lines.some(({line}) => repeatsWord(line, slot.phrase)),
+        )
+        .map(frame => ({
+          ...frame,
+          lines: frame.lines.map(({line}) => fillSlot(line, slot)),
+        }));
     }),
   );
+}
+
+/** Fills the one-line frames that `getFrames` picks, in random order. */
+export function createSlotLines(
+  slots: readonly Slot[],
+  getFrames: (frames: SlotFrames) => string[],
+  random: Random,
+): ScriptLine[] {
+  return fillBlocks(slots, frames =>
+    shuffleItems(getFrames(frames), random).map(line => ({lines: [{line}]})),
+  ).flatMap(({lines}) => lines);
 }
 
 export function createSlotAffirmations(
   slots: readonly Slot[],
   random: Random,
 ): ScriptLine[] {
-  return pairFrames(slots.filter(isAffirmable), frames =>
-    shuffleItems(frames.affirmations, random),
-  )
-    .filter(({frame, phrase}) => !repeatsWord(frame, phrase))
-    .map(({frame, phrase}) => fillFrame(frame, phrase));
+  return createSlotLines(
+    slots.filter(isAffirmable),
+    ({affirmations}) => affirmations,
+    random,
+  );
 }
 
 export function createSlotPassages(
   slots: readonly Slot[],
   sources: Sources,
 ): Block[] {
-  return pairFrames(slots, ({passages}) => sources.orderPassages(passages)).map(
-    ({frame, phrase}) => ({
-      ...frame,
-      lines: frame.lines.map(({line}) =>
-        fillFrame(line, convertToSecondPerson(phrase)),
-      ),
-    }),
+  return fillBlocks(
+    slots.map(slot => ({...slot, phrase: convertToSecondPerson(slot.phrase)})),
+    ({passages}) => sources.orderPassages(passages),
   );
 }

@@ -1,89 +1,187 @@
 import {LINKING_FRAMES} from '@sotto/content/frames';
-import {GRAMMAR, WORDS} from '@sotto/content/lexicon';
+import {GRAMMAR, TOPICS, WORDS} from '@sotto/content/lexicon';
 import type {ScriptLine} from '@sotto/domain/scripts';
 import type {ThemeId} from '@sotto/domain/themes';
 
 import {isStopWord, listContentStems} from '../../text/contentStems';
 import {convertToSecondPerson} from '../../text/convertPerson';
-import {joinTokens, splitClauses} from '../../text/slots/tokens';
+import {markSentenceEnds} from '../../text/slots/markSentenceEnds';
+import {PERSONS} from '../../text/slots/phraseGrammar';
+import {PhraseSet} from '../../text/slots/PhraseSet';
+import {
+  getWord,
+  joinTokens,
+  joinWords,
+  splitClauses,
+} from '../../text/slots/tokens';
 import type {Clause} from '../../text/slots/tokens';
 import {scoreKeywords} from '../../text/themeKeywords';
-import {compilePatterns} from '../../text/words';
+import {compilePatterns, splitWords} from '../../text/words';
 import {fillFrame} from './fillFrames';
 
-const WORD_COUNT_LIMITS = {min: 4, max: 18};
+const WORD_COUNT_LIMITS = {min: 3, max: 20};
 
+const FORMS = LINKING_FRAMES.reportedSpeech.map(({opening, frame}) => ({
+  opening: new RegExp(`^${opening}`, 'i'),
+  frame,
+}));
+const FRAGMENT_FORM = {opening: /^/, frame: LINKING_FRAMES.fragment};
+const FRAGMENT_OPENING = new RegExp(
+  `^(?:${GRAMMAR.fragmentOpenings.join('|')}) `,
+);
+/** The tagger takes "work" for a verb even after these. */
+const NOUN_OR_INFINITIVE_LEADS = [
+  ...GRAMMAR.prepositions,
+  'from',
+  'my',
+  'the',
+  'a',
+];
+const OBJECT_OPENING = /^(?:my|the|an?|me|him|her|them)$/;
 const CLAUSE_JOINT =
-  /(?<=\S+ \S+ \S+),? (?:and|but|so|because|and then|and now) (?=i |it |he |she |they )/g;
+  /(?<=\S+ \S+ \S+)(?<!\bmy \w+(?= and i )),? (?:and|but|so|because|(?:and|but|so) (?:then|now)) (?=(?:i|it|he|she|they|we|nothing|nobody|that) )/g;
+const LEAD_IN = new RegExp(
+  `(?<=^|[.,] )(?:(?:${GRAMMAR.leadIns.join('|')}) )+`,
+  'g',
+);
+const SIGN_OFF = /(?<!to) (?:please|thanks|thank you)$/;
 /** A verdict on oneself is never said back, and "you" would change its referent. */
 const UNREPORTABLE_WORD = compilePatterns([
   ...WORDS.insults,
   ...WORDS.judgments,
   'your?',
-  // "Your wife and you" is not idiomatic.
-  '^my \\w+ and i',
-  // An opening "idk" expands to a clause of its own.
-  '^i do not know i',
 ]);
+const ADJECTIVE_LEAD = compilePatterns(GRAMMAR.adjectiveLeads);
+const FINAL_WORDS = new PhraseSet(GRAMMAR.finalWords);
+const DOUBLED_WORD = /\b(\w+) \1\b/;
+
+/** True when a second finite verb follows with nothing to join it: "you are old makes you sad". */
+function isRunOn({line}: ScriptLine): boolean {
+  const words = splitWords(line.toLowerCase());
+  let hasVerb = false;
+  for (const [index, word] of words.entries()) {
+    if (GRAMMAR.subordinators.includes(word)) {
+      hasVerb = false;
+    } else if (GRAMMAR.finiteVerbs.includes(word)) {
+      if (hasVerb) {
+        return true;
+      }
+      hasVerb = true;
+    } else if (words[index - 1] === 'you' && words[index - 2] === 'that') {
+      hasVerb = !GRAMMAR.fillers.includes(word) && word !== 'still';
+    }
+  }
+  return false;
+}
+
+/** False for a clause that breaks off, or ends in a hashtag's word: "stuck at work tired". */
+function hasProperEnd(clause: Clause): boolean {
+  const lastIndex = clause.length - 1;
+  const lastWord = getWord(clause, lastIndex);
+  if (TOPICS.plain.mood.includes(lastWord)) {
+    return ADJECTIVE_LEAD.test(getWord(clause, lastIndex - 1));
+  }
+  return (
+    !isStopWord(lastWord) ||
+    FINAL_WORDS.findStart(clause, clause.length) !== null
+  );
+}
 
 function isReportable(clause: Clause, clauseIndex: number): boolean {
-  const text = clause.map(({word}) => word).join(' ');
-  const isRunOn = clause.some(
-    ({word}, index) =>
-      word === 'i' &&
-      index > 2 &&
-      !GRAMMAR.subordinators.includes(clause[index - 1].word),
-  );
-  const lastWord = clause[clause.length - 1].word;
+  const text = joinWords(clause);
   return (
     clause.length >= WORD_COUNT_LIMITS.min &&
     clause.length <= WORD_COUNT_LIMITS.max &&
     clause.every(({spelling}) => spelling !== null) &&
-    clause.some(({tags}) => tags.has('Verb') && !tags.has('Gerund')) &&
-    (!isStopWord(lastWord) || GRAMMAR.finalWords.includes(lastWord)) &&
+    hasProperEnd(clause) &&
     // A later clause such as "I want to mend it" may depend on the one before.
-    listContentStems(text).length > (clauseIndex === 0 ? 0 : 1) &&
-    !isRunOn &&
+    listContentStems(text).length >
+      (clauseIndex > 0 && /\b(?:it|them|this|that|one)\b/.test(text) ? 1 : 0) &&
+    !DOUBLED_WORD.test(text) &&
     !UNREPORTABLE_WORD.test(text)
   );
 }
 
-function reportClause(clause: Clause): ScriptLine[] {
-  const text = joinTokens(clause);
-  const form = LINKING_FRAMES.reportedSpeech.find(({opening}) =>
-    text.toLowerCase().startsWith(opening),
+function hasFiniteVerb(clause: Clause): boolean {
+  return clause.some(
+    ({word, tags}, index) =>
+      GRAMMAR.finiteVerbs.includes(word) ||
+      (/[^'s]s$/.test(word) &&
+        !isStopWord(word) &&
+        PERSONS.findStart(clause, index) !== null) ||
+      (tags.has('Verb') &&
+        !word.endsWith('ing') &&
+        !NOUN_OR_INFINITIVE_LEADS.includes(getWord(clause, index - 1))),
   );
-  if (form === undefined) {
-    return [];
-  }
-  const phrase = convertToSecondPerson(text.slice(form.opening.length));
-  return [fillFrame(form.frame, phrase)];
 }
 
-/** Says the first suitable clause back as reported speech: "You said that your boss…". */
-export async function reportStatement(
+/** True for a noun or gerund phrase: "too many deadlines", "juggling work and school". */
+function isFragment(clause: Clause): boolean {
+  // A word that takes an object is a verb, whatever the tagger says: "my dog bit my kid".
+  const hasObject = clause
+    .slice(1)
+    .some(
+      ({word}, index) =>
+        OBJECT_OPENING.test(word) &&
+        !isStopWord(clause[index].word) &&
+        !clause[index].word.endsWith('ing'),
+    );
+  return (
+    FRAGMENT_OPENING.test(joinWords(clause)) &&
+    !hasFiniteVerb(clause) &&
+    !hasObject
+  );
+}
+
+function reportClause(clause: Clause): ScriptLine[] {
+  // "Your wife and you" is not idiomatic.
+  const text = joinTokens(clause).replace(
+    /^(?:(my (?:\w+ ){1,2})and I |me and (my ))/,
+    'I and $1$2',
+  );
+  const forms = [
+    // "My exam in accounting" has a subject but says nothing of it.
+    ...(/^(?:my|our) /.test(text) && !hasFiniteVerb(clause) ? [] : FORMS),
+    ...(isFragment(clause) ? [FRAGMENT_FORM] : []),
+  ];
+  return forms
+    .filter(({opening}) => opening.test(text))
+    .map(({opening, frame}) =>
+      fillFrame(frame, convertToSecondPerson(text.replace(opening, ''))),
+    )
+    .filter(line => !isRunOn(line))
+    .slice(0, 1);
+}
+
+/** Says each suitable clause back as reported speech: "You said that your boss…". */
+export async function reportStatements(
   cleanedText: string,
-): Promise<ScriptLine | null> {
-  const clauses = await splitClauses(cleanedText.replace(CLAUSE_JOINT, '. '));
-  return clauses.filter(isReportable).flatMap(reportClause).at(0) ?? null;
+): Promise<ScriptLine[]> {
+  const clauses = await splitClauses(
+    markSentenceEnds(cleanedText)
+      .replace(CLAUSE_JOINT, '. ')
+      .replace(LEAD_IN, '')
+      .replace(SIGN_OFF, ''),
+  );
+  return clauses.filter(isReportable).flatMap(reportClause);
 }
 
-/** For text with no clause to report: names its longest word from the theme's vocabulary. */
+/** For text with no clause to report: names its longest strong keyword of the theme. */
 export async function reportKeyword(
   cleanedText: string,
   themeId: ThemeId,
-): Promise<ScriptLine | null> {
-  const tokens = (await splitClauses(cleanedText))
+): Promise<ScriptLine[]> {
+  return (await splitClauses(markSentenceEnds(cleanedText)))
     .flat()
     .filter(
       ({word, spelling}) =>
         spelling !== null &&
         !isStopWord(word) &&
+        !word.endsWith("'s") &&
         !UNREPORTABLE_WORD.test(word) &&
-        scoreKeywords(word, themeId) > 0,
+        scoreKeywords(word, themeId) >= 1,
     )
-    .sort((first, second) => second.word.length - first.word.length);
-  return tokens.length === 0
-    ? null
-    : fillFrame(LINKING_FRAMES.keyword, joinTokens(tokens.slice(0, 1)));
+    .sort((first, second) => second.word.length - first.word.length)
+    .slice(0, 1)
+    .map(token => fillFrame(LINKING_FRAMES.keyword, joinTokens([token])));
 }

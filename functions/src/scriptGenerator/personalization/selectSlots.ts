@@ -1,88 +1,153 @@
 import {FRAMES} from '@sotto/content/frames';
 import type {SlotType} from '@sotto/content/frames';
+import {TOPICS} from '@sotto/content/lexicon';
 import type {ThemeId} from '@sotto/domain/themes';
 
+import {listContentStems} from '../../text/contentStems';
 import type {Slot} from '../../text/extractSlots';
 import {isAffirmable, isAim} from '../../text/slots/slotTypes';
 import {scoreKeywords} from '../../text/themeKeywords';
+import {compilePatterns} from '../../text/words';
 
 const MAX_SLOT_COUNT = 4;
-const MAX_OTHER_SLOT_COUNT = 2;
-/** Outside the theme's vocabulary, these are usually mentioned in passing. */
-const INCIDENTAL_TYPES: SlotType[] = [
-  'activity',
-  'quality',
-  'topic',
-  'feeling',
-  'mood',
-];
 const TYPE_ORDER = Object.keys(FRAMES);
+/** These matter to the user even when they are outside the theme's vocabulary. */
+const WEIGHTY_TYPES: SlotType[] = [
+  'event',
+  'project',
+  'absentPerson',
+  'person',
+  'child',
+  'temptation',
+  'body',
+];
+const CARED_FOR_TYPES: SlotType[] = ['lostPerson', 'lovedOne'];
+const EMOTION_TYPES: SlotType[] = ['feeling', 'mood'];
 
 /** In these themes a person whom the user mentions may be dead or out of reach. */
 const ABSENCE_THEMES: ThemeId[] = ['grief', 'heartbreak', 'past', 'loneliness'];
+/** Elsewhere, "coffee" or "my phone" is seldom something that the user wants less of. */
+const TEMPTATION_THEMES: ThemeId[] = ['habits', 'eating', 'focus', 'money'];
+const SON_OR_DAUGHTER = compilePatterns(
+  TOPICS.childrenOfAnyAge.map(noun => `(?<!adult |grown )${noun}$`),
+);
 
-function adaptToTheme(slot: Slot, themeId: ThemeId): Slot {
-  if (!ABSENCE_THEMES.includes(themeId)) {
-    return slot;
+function adaptType({type, phrase}: Slot, themeId: ThemeId): SlotType {
+  if (ABSENCE_THEMES.includes(themeId)) {
+    if (type === 'person' || type === 'child') {
+      return 'absentPerson';
+    }
+    return type === 'area' ? 'topic' : type;
   }
-  if (slot.type === 'person' || slot.type === 'child') {
-    return {...slot, type: 'absentPerson'};
-  }
-  return slot.type === 'area' ? {...slot, type: 'topic'} : slot;
+  const isChild =
+    themeId === 'parenting' &&
+    type === 'person' &&
+    SON_OR_DAUGHTER.test(phrase);
+  return isChild ? 'child' : type;
 }
 
-/** True for "my exam" beside "my final exam", and for a second copy of a phrase. */
+/** True when `other` says all that `slot` does: "my final exam" beside "my exam". */
+function isCoveredBy(slot: Slot, other: Slot): boolean {
+  const otherStems = listContentStems(other.phrase);
+  const stems = listContentStems(slot.phrase);
+  return (
+    (other.type === slot.type || !(isAim(other) || isAim(slot))) &&
+    (isAffirmable(other) || !isAffirmable(slot)) &&
+    !(CARED_FOR_TYPES.includes(slot.type) && other.type === 'topic') &&
+    stems.length > 0 &&
+    stems.every(stem => otherStems.includes(stem))
+  );
+}
+
 function isRedundant(
   slot: Slot,
   index: number,
   slots: readonly Slot[],
 ): boolean {
-  return slots.some((other, otherIndex) =>
-    other.phrase === slot.phrase
-      ? otherIndex < index
-      : other.phrase.includes(slot.phrase) &&
-        (other.type === slot.type || !(isAim(other) || isAim(slot))),
+  return slots.some(
+    (other, otherIndex) =>
+      isCoveredBy(slot, other) &&
+      (otherIndex < index || !isCoveredBy(other, slot)),
   );
 }
 
-function listStatedSlots(slots: readonly Slot[], themeId: ThemeId): Slot[] {
+function listStatedSlots(
+  slots: readonly Slot[],
+  themeIds: readonly ThemeId[],
+): Slot[] {
+  const admitsTemptation = themeIds.some(themeId =>
+    TEMPTATION_THEMES.includes(themeId),
+  );
+  const isInAim = ({phrase}: Slot): boolean =>
+    slots.some(other => isAim(other) && other.phrase.includes(phrase));
   return slots
     .filter(({isInferred}) => !isInferred)
     .filter(
-      (slot, index, statedSlots) => !isRedundant(slot, index, statedSlots),
+      slot => slot.type !== 'temptation' || admitsTemptation || isInAim(slot),
     )
-    .map(slot => adaptToTheme(slot, themeId))
+    .map(slot => ({...slot, type: adaptType(slot, themeIds[0])}))
     .sort(
       (first, second) =>
         TYPE_ORDER.indexOf(first.type) - TYPE_ORDER.indexOf(second.type),
-    );
+    )
+    .filter((slot, index, sorted) => !isRedundant(slot, index, sorted));
 }
 
-/** Orders `slots` by relevance: aims, then the themes' own vocabulary, then other mentions. */
+function isCentral(slot: Slot, themeIds: readonly ThemeId[]): boolean {
+  return (
+    isAim(slot) ||
+    slot.isCause === true ||
+    CARED_FOR_TYPES.includes(slot.type) ||
+    (!slot.isUnlisted &&
+      themeIds.some(
+        themeId => scoreKeywords(slot.phrase.toLowerCase(), themeId) > 0,
+      ))
+  );
+}
+
+/** One slot to affirm, from the most to the least certain kind. */
+function findFallback(slots: readonly Slot[]): Slot[] {
+  const rankSlot = ({isParaphrase, isUnlisted, isInferred}: Slot): number =>
+    [true, isInferred, isUnlisted, isParaphrase].lastIndexOf(true);
+  return slots
+    .filter(isAffirmable)
+    .sort((first, second) => rankSlot(first) - rankSlot(second))
+    .slice(0, 1);
+}
+
+/** Keeps the slots that the intention is about, most relevant first, and drops passing mentions. */
 export function selectSlots(
   slots: readonly Slot[],
   ...themeIds: ThemeId[]
 ): Slot[] {
-  const statedSlots = listStatedSlots(slots, themeIds[0]);
-  const isCentral = (slot: Slot): boolean =>
-    isAim(slot) ||
-    themeIds.some(
-      themeId => scoreKeywords(slot.phrase.toLowerCase(), themeId) > 0,
-    );
-  const otherSlots = statedSlots.filter(slot => !isCentral(slot));
+  const statedSlots = listStatedSlots(slots, themeIds);
+  const centralSlots = statedSlots.filter(slot => isCentral(slot, themeIds));
+  const otherSlots = statedSlots.filter(slot => !centralSlots.includes(slot));
+  const findOther = (types: SlotType[]): Slot[] =>
+    centralSlots.some(({type}) => types.includes(type))
+      ? []
+      : otherSlots.filter(({type}) => types.includes(type)).slice(0, 1);
   const selectedSlots = [
-    ...statedSlots.filter(isCentral),
-    ...otherSlots
-      .filter(({type}) => !INCIDENTAL_TYPES.includes(type))
-      .slice(0, MAX_OTHER_SLOT_COUNT),
-  ].slice(0, MAX_SLOT_COUNT);
-  if (selectedSlots.some(isAffirmable)) {
+    ...centralSlots,
+    ...findOther(WEIGHTY_TYPES),
+    ...findOther(EMOTION_TYPES),
+  ]
+    // In "my mom told me that my dad is ill", only one of them is the concern.
+    .filter(
+      ({type}) =>
+        !['person', 'absentPerson'].includes(type) ||
+        !statedSlots.some(other => CARED_FOR_TYPES.includes(other.type)),
+    )
+    .slice(0, MAX_SLOT_COUNT);
+  const affirmableSlots = selectedSlots.filter(isAffirmable);
+  if (affirmableSlots.some(({type}) => type !== 'situation')) {
     return selectedSlots;
   }
-  // A subliminal needs one slot that it can affirm.
-  selectedSlots.push(
-    ...otherSlots.filter(isAffirmable).slice(0, 1),
-    ...slots.filter(({isInferred}) => isInferred).slice(0, 1),
-  );
-  return selectedSlots.length > 0 ? selectedSlots : otherSlots.slice(0, 1);
+  // A situation says where the trouble is, and an inferred goal adds what would be better.
+  const inferredSlots = slots.filter(({isInferred}) => isInferred);
+  const candidates =
+    affirmableSlots.length > 0
+      ? inferredSlots.filter(({type}) => type === 'goal')
+      : [...otherSlots, ...inferredSlots];
+  return [...selectedSlots, ...findFallback(candidates)];
 }

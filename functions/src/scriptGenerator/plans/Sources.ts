@@ -7,8 +7,10 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 import type {ThemeId} from '@sotto/domain/themes';
 
 import {listContentStems} from '../../text/contentStems';
+import {memoize} from '../../text/memoize';
 import {normalizeText} from '../../text/normalizeText';
 import type {Intention} from '../readIntention';
+import {drawGroupCode, listPreferredPassages} from './passageGroups';
 import type {Block} from './plan';
 
 /** Lets passages heard at about the same time change places, so that no order recurs. */
@@ -19,11 +21,20 @@ const MAIN_THEME_RATIO = 3;
 /** Each word shared with the intention moves a theme passage forward, up to a limit. */
 const RELEVANCE = {rankPerStem: 0.08, maxStemCount: 2};
 
+/** More than the themes have passages. */
+const MAX_CACHED_PASSAGE_COUNT = 2000;
+
+const listPassageStems = memoize(
+  text => new Set(listContentStems(text.toLowerCase())),
+  MAX_CACHED_PASSAGE_COUNT,
+);
+
 /** Orders the authored text for one script, from most to least preferred. */
 export class Sources {
   private readonly themeIds: ThemeId[];
   private readonly intentionStems: Set<string>;
   private readonly recencies: Map<string, number>;
+  private readonly groupCode: number;
 
   constructor(
     {texts, usedThemes}: Intention,
@@ -31,6 +42,7 @@ export class Sources {
     readonly random: Random,
   ) {
     this.themeIds = usedThemes;
+    this.groupCode = drawGroupCode(usedThemes[0], random);
     this.intentionStems = new Set(
       listContentStems(normalizeText(texts.join(' '))),
     );
@@ -59,6 +71,30 @@ export class Sources {
       .map(({passage}) => createBlock(passage));
   }
 
+  /** Orders a stage that all themes use, so that two themes seldom get the same passage. */
+  orderStage<Name extends string>(
+    stages: Record<Name, Passage[]>,
+    name: Name,
+  ): Block[] {
+    const preferredIds = listPreferredPassages(
+      stages[name],
+      Object.keys(stages).indexOf(name),
+      this.groupCode,
+    )
+      .map(({id}) => id)
+      .filter(id => !this.recencies.has(id));
+    return this.orderPassages(stages[name])
+      .map(block => ({
+        ...block,
+        isCommon: true,
+        isPreferred: preferredIds.some(id => id === block.passageId),
+      }))
+      .sort(
+        (first, second) =>
+          Number(second.isPreferred) - Number(first.isPreferred),
+      );
+  }
+
   orderLines(lines: readonly string[]): ScriptLine[] {
     return shuffleItems(lines, this.random).map(line => ({line}));
   }
@@ -76,13 +112,12 @@ export class Sources {
   }
 
   private getRelevance({lines}: Passage): number {
-    const sharedStems = new Set(
-      listContentStems(lines.join(' ').toLowerCase()).filter(stem =>
-        this.intentionStems.has(stem),
-      ),
-    );
+    const stems = listPassageStems(lines.join(' '));
+    const sharedCount = [...this.intentionStems].filter(stem =>
+      stems.has(stem),
+    ).length;
     return (
-      Math.min(sharedStems.size, RELEVANCE.maxStemCount) * RELEVANCE.rankPerStem
+      Math.min(sharedCount, RELEVANCE.maxStemCount) * RELEVANCE.rankPerStem
     );
   }
 

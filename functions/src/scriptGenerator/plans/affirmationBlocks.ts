@@ -10,6 +10,7 @@ import type {Sources} from './Sources';
 
 const AFFIRMATIONS_PER_BLOCK = 4;
 const MAX_BLOCK_COUNT = 3;
+const SLOT_LINE_COUNT = 2;
 
 /** The user's own affirmations are often drafted from the same theme text and frames. */
 function removeRepeatedLines(lines: readonly ScriptLine[]): ScriptLine[] {
@@ -18,15 +19,18 @@ function removeRepeatedLines(lines: readonly ScriptLine[]): ScriptLine[] {
   );
 }
 
-/** The profile's affirmations, `slotLineCount` from the intention, then the theme's. */
+/** `slotLineCount` from the intention with the profile's after the first, then the theme's. */
 export function listAffirmations(
   sources: Sources,
   {slots, profileAffirmations}: Personalization,
   slotLineCount: number,
 ): ScriptLine[] {
+  const slotLines = createSlotAffirmations(slots, sources.random).slice(
+    0,
+    slotLineCount,
+  );
   return removeRepeatedLines([
-    ...profileAffirmations,
-    ...createSlotAffirmations(slots, sources.random).slice(0, slotLineCount),
+    ...slotLines.toSpliced(1, 0, ...profileAffirmations),
     ...sources.orderThemeLines(theme => theme.affirmations),
   ]);
 }
@@ -39,12 +43,13 @@ export function createAffirmationPool(
 ): Pool {
   const leads = sources.orderLines(LINKING_FRAMES.affirmationLeads);
   const blocks = splitChunks(
-    listAffirmations(sources, personalization, 1),
+    listAffirmations(sources, personalization, SLOT_LINE_COUNT),
     AFFIRMATIONS_PER_BLOCK,
   )
     .slice(0, MAX_BLOCK_COUNT)
     .map((lines, index) => ({lines: [leads[index], ...lines]}));
-  const minCount = personalization.profileAffirmations.length > 0 ? 1 : 0;
+  const {slots, profileAffirmations} = personalization;
+  const minCount = Math.min(1, slots.length + profileAffirmations.length);
   return takeAtLeast(minCount, blocks, weight);
 }
 

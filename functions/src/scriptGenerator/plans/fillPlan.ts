@@ -1,92 +1,52 @@
-import {
-  calculateSum,
-  estimateLineDurationsSec,
-  getPauseRanges,
-} from '@sotto/domain/pacing';
-import {isSleepFormat} from '@sotto/domain/scripts';
-import type {ScriptLine, SessionFormat} from '@sotto/domain/scripts';
+import {calculateSum} from '@sotto/domain/pacing';
+import type {SessionFormat} from '@sotto/domain/scripts';
 
 import {spreadLists} from '../lists';
 import type {Block, Composition, Pool, Stage} from './plan';
+import {
+  isBrief,
+  selectRequiredBlocks,
+  sumDurations,
+} from './selectRequiredBlocks';
+import type {Selection, TimedBlock} from './selectRequiredBlocks';
 
-/** Where a planned pause lies between the renderer's shortest (0) and longest (1). */
-const PAUSE_FRACTION = {waking: 0.65, sleep: 0.8};
-/** A required block's duration relative to its pool's time: brief in a short session, full in a long one. */
-const FIT_LIMITS = {min: 0.45, max: 1.4};
+/** A stage's two preferred passages are a brief one and a full one, and only one may fit. */
+const CANDIDATE_COUNT = 2;
 
-type TimedBlock = Block & {durationSec: number};
-
-interface Selection {
-  pool: Pool;
-  chosen: TimedBlock[];
-  remaining: TimedBlock[];
+interface Candidate {
+  selection: Selection;
+  block: TimedBlock;
 }
 
-function estimateDurationSec(
-  lines: ScriptLine[],
-  format: SessionFormat,
-): number {
-  const fraction = PAUSE_FRACTION[isSleepFormat(format) ? 'sleep' : 'waking'];
-  const lineDurationsSec = estimateLineDurationsSec(lines, format);
-  const pausesSec = getPauseRanges(lines, lineDurationsSec).map(
-    ({minSec, maxSec}) => minSec + (maxSec - minSec) * fraction,
-  );
-  return calculateSum(lineDurationsSec) + calculateSum(pausesSec);
-}
-
-function sumDurations(blocks: readonly TimedBlock[]): number {
-  return calculateSum(blocks.map(({durationSec}) => durationSec));
-}
-
-function selectRequiredBlocks(
-  pool: Pool,
-  budgetSec: number,
-  format: SessionFormat,
-): Selection {
-  const blocks = pool.blocks.map(block => ({
-    ...block,
-    durationSec: estimateDurationSec(block.lines, format),
-  }));
-  const durationsSec = blocks.map(({durationSec}) => durationSec);
-  const idealSec = Math.min(
-    Math.max(budgetSec / pool.minCount, Math.min(...durationsSec)),
-    Math.max(...durationsSec),
-  );
-  const getMisfit = ({durationSec}: TimedBlock): number =>
-    Math.max(
-      0,
-      idealSec * FIT_LIMITS.min - durationSec,
-      durationSec - idealSec * FIT_LIMITS.max,
-    );
-  const chosen = blocks
-    .toSorted((first, second) => getMisfit(first) - getMisfit(second))
-    .slice(0, pool.minCount);
-  return {
-    pool,
-    chosen,
-    remaining: blocks.filter(block => !chosen.includes(block)),
-  };
-}
-
-/** The pool that would be least over its share halfway through its next block. */
-function findLeastFilledSelection(
+/** The next block of the pool that would be least over its share halfway through that block. */
+function findNextBlock(
   selections: Selection[],
   freeSec: number,
-): Selection | undefined {
-  const getLoad = ({pool, chosen, remaining}: Selection): number =>
-    (sumDurations(chosen) + remaining[0].durationSec / 2) / pool.weight;
+): Candidate | undefined {
+  const getLoad = ({selection, block}: Candidate): number =>
+    (sumDurations(selection.chosen) + block.durationSec / 2) /
+    selection.pool.weight;
   return selections
-    .filter(
-      ({pool, chosen, remaining}) =>
-        chosen.length < pool.maxCount &&
-        remaining.length > 0 &&
-        remaining[0].durationSec <= freeSec,
-    )
+    .filter(({pool, chosen}) => chosen.length < pool.maxCount)
+    .flatMap(selection => {
+      const block = selection.remaining
+        .slice(0, CANDIDATE_COUNT)
+        .find(({durationSec}) => durationSec <= freeSec);
+      return block === undefined ? [] : {selection, block};
+    })
     .sort((first, second) => getLoad(first) - getLoad(second))[0];
 }
 
-/** A passage's id ends in the word for its image. One script should not have two rains. */
-function removeUsedImages(selections: Selection[]): void {
+/** A common stage gives one preferred passage and one brief one at most. */
+function excludesBlock(chosen: Block, block: Block): boolean {
+  return Boolean(
+    (chosen.isPreferred && block.isPreferred) ||
+    (block.isCommon && isBrief(chosen) && isBrief(block)),
+  );
+}
+
+function removeConflicts(selections: Selection[]): void {
+  // A passage's id ends in the word for its image. One script should not have two rains.
   const getImage = ({passageId}: Block): string | undefined =>
     passageId?.match(/[a-z]+$/)?.[0];
   const usedImages = new Set(
@@ -95,7 +55,9 @@ function removeUsedImages(selections: Selection[]): void {
   usedImages.delete(undefined);
   for (const selection of selections) {
     selection.remaining = selection.remaining.filter(
-      block => !usedImages.has(getImage(block)),
+      block =>
+        !usedImages.has(getImage(block)) &&
+        !selection.chosen.some(chosen => excludesBlock(chosen, block)),
     );
   }
 }
@@ -110,13 +72,15 @@ function selectBlocks(
     selectRequiredBlocks(pool, (lengthSec * pool.weight) / totalWeight, format),
   );
   for (;;) {
-    removeUsedImages(selections);
+    removeConflicts(selections);
     const usedSec = sumDurations(selections.flatMap(({chosen}) => chosen));
-    const selection = findLeastFilledSelection(selections, lengthSec - usedSec);
-    if (selection === undefined) {
+    const candidate = findNextBlock(selections, lengthSec - usedSec);
+    if (candidate === undefined) {
       return selections;
     }
-    selection.chosen.push(...selection.remaining.splice(0, 1));
+    const {selection, block} = candidate;
+    selection.chosen.push(block);
+    selection.remaining = selection.remaining.filter(other => other !== block);
   }
 }
 

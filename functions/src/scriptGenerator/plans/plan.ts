@@ -4,6 +4,10 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 export interface Block {
   lines: ScriptLine[];
   passageId?: string;
+  /** Set for the passages of a stage that every theme uses. */
+  isCommon?: boolean;
+  /** Set for the passages of a stage that listPreferredPassages names. A script takes one of them. */
+  isPreferred?: boolean;
 }
 
 export interface Pool {

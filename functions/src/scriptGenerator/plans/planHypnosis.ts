@@ -19,14 +19,14 @@ function listSuggestionPools(
     ...theme.imagery.filter(({isRestful}) => !isRestful && ending === 'wake'),
   ]);
   return [
-    takeAtLeast(2, createSlotPassages(personalization.slots, sources), 11),
+    takeAtLeast(1, createSlotPassages(personalization.slots, sources), 11),
     takeAtLeast(0, scenes, 10),
     takeAtLeast(
       1,
       sources.orderThemePassages(theme => theme.suggestions),
       16,
     ),
-    takeAtLeast(0, sources.orderPassages(HYPNOSIS_STAGES.suggestion), 1),
+    takeAtLeast(0, sources.orderStage(HYPNOSIS_STAGES, 'suggestion'), 1),
     createAffirmationPool(sources, personalization, 2),
   ];
 }
@@ -38,7 +38,7 @@ export function planHypnosis(
   ending: HypnosisEnding,
 ): Stage[] {
   const orderStage = (name: keyof typeof HYPNOSIS_STAGES): Block[] =>
-    sources.orderPassages(HYPNOSIS_STAGES[name]);
+    sources.orderStage(HYPNOSIS_STAGES, name);
   const restfulPlaces = sources.orderThemePassages(theme =>
     theme.imagery.filter(({isRestful}) => isRestful),
   );

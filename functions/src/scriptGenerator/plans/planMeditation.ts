@@ -15,15 +15,15 @@ const STYLE_WEIGHTS: Record<
 > = {
   identity: {style: 8, imagery: 16, identity: 20},
   visualization: {style: 7, imagery: 27, identity: 10},
-  calm: {style: 11, imagery: 22, identity: 11},
-  sleep: {style: 20, imagery: 19, identity: 7},
+  calm: {style: 9, imagery: 23, identity: 12},
+  sleep: {style: 14, imagery: 23, identity: 9},
 };
 
 function orderStage(
   sources: Sources,
   name: keyof typeof MEDITATION_STAGES,
 ): Block[] {
-  return sources.orderPassages(MEDITATION_STAGES[name]);
+  return sources.orderStage(MEDITATION_STAGES, name);
 }
 
 function planOpening(
@@ -69,7 +69,7 @@ function planWork(
     pools: [
       takeAtLeast(style === 'identity' ? 0 : 1, imagery, weights.imagery),
       takeAtLeast(style === 'identity' ? 1 : 0, identity, weights.identity),
-      takeAtLeast(2, createSlotPassages(personalization.slots, sources), 14),
+      takeAtLeast(1, createSlotPassages(personalization.slots, sources), 14),
       takeAtLeast(0, orderStage(sources, 'practice'), 7),
       createAffirmationPool(sources, personalization, 10),
     ],

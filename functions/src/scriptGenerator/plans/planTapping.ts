@@ -1,3 +1,4 @@
+import {FRAMES} from '@sotto/content/frames';
 import {EFT_ROUNDS, EFT_STAGES, STAGE_HEADINGS} from '@sotto/content/stages';
 import type {Passage} from '@sotto/content/stages';
 import type {Theme} from '@sotto/content/themes';
@@ -6,7 +7,11 @@ import {TAP_POINT_LABELS, TAP_POINTS} from '@sotto/domain/scripts';
 import type {ScriptLine, TapPoint} from '@sotto/domain/scripts';
 
 import {splitChunks} from '../lists';
-import {fillFrame, pairFrames} from '../personalization/fillFrames';
+import {
+  createSlotLines,
+  fillBlocks,
+  fillSlot,
+} from '../personalization/fillFrames';
 import type {Personalization} from '../personalization/createPersonalization';
 import {listAffirmations} from './affirmationBlocks';
 import {takeAtLeast, takeOne} from './plan';
@@ -16,8 +21,23 @@ import type {Sources} from './Sources';
 const [SETUP_POINT, ...ROUND_POINTS] = TAP_POINTS;
 const SETUP_COUNT = 3;
 const ROUND_TYPES = ['problem', 'remaining', 'choice'] as const;
+const SLOT_ROUND_WEIGHTS = {problem: 5, remaining: 1.5, choice: 4};
 
 type RoundType = (typeof ROUND_TYPES)[number];
+
+function listGeneralRounds(type: RoundType): Passage[] {
+  return EFT_ROUNDS[type].map((lines, index) => ({
+    id: `eft-${type}-${index}`,
+    lines,
+  }));
+}
+
+const COMMON_STAGES = {
+  ...EFT_STAGES,
+  problem: listGeneralRounds('problem'),
+  remaining: listGeneralRounds('remaining'),
+  choice: listGeneralRounds('choice'),
+};
 
 function addTapPoint(line: ScriptLine, tapPoint: TapPoint): ScriptLine {
   return {
@@ -35,9 +55,11 @@ function createRound(block: Block): Block {
 }
 
 function createSetup(sources: Sources, {slots}: Personalization): Block {
-  const slotSetups = pairFrames(slots, frames =>
-    shuffleItems(frames.tapping.setups, sources.random),
-  ).map(({frame, phrase}) => fillFrame(frame, phrase));
+  const slotSetups = createSlotLines(
+    slots,
+    ({tapping}) => tapping.setups,
+    sources.random,
+  );
   const lines = [
     ...slotSetups,
     ...sources.orderThemeLines(theme => theme.tapping.setups),
@@ -55,19 +77,24 @@ function listSequences({id, tapping}: Theme): Passage[] {
   }));
 }
 
-function extractRounds(sequences: Block[], type: RoundType): Block[] {
-  return sequences.map(sequence => {
+/** The first round ends on the user's own words, if there are any. */
+function createThemeRounds(
+  sequences: Block[],
+  {slots}: Personalization,
+  type: RoundType,
+): Block[] {
+  const reminders = slots
+    .slice(0, 1)
+    .map(slot => fillSlot(FRAMES[slot.type].tapping.reminders[type], slot));
+  return sequences.map((sequence, index) => {
     const rounds = splitChunks(sequence.lines, ROUND_POINTS.length);
-    return createRound({...sequence, lines: rounds[ROUND_TYPES.indexOf(type)]});
+    const lines = rounds[ROUND_TYPES.indexOf(type)];
+    return createRound({
+      ...sequence,
+      lines:
+        index < reminders.length ? lines.with(-1, reminders[index]) : lines,
+    });
   });
-}
-
-function listGeneralRounds(sources: Sources, type: RoundType): Block[] {
-  const passages = EFT_ROUNDS[type].map((lines, index) => ({
-    id: `eft-${type}-${index}`,
-    lines,
-  }));
-  return sources.orderPassages(passages).map(createRound);
 }
 
 function createSlotRounds(
@@ -75,11 +102,11 @@ function createSlotRounds(
   {slots}: Personalization,
   type: RoundType,
 ): Block[] {
-  return pairFrames(slots, frames =>
-    shuffleItems(frames.tapping[type], sources.random),
-  ).map(({frame, phrase}) =>
-    createRound({lines: frame.map(line => fillFrame(line, phrase))}),
-  );
+  return fillBlocks(slots, ({tapping}) =>
+    shuffleItems(tapping[type], sources.random).map(round => ({
+      lines: round.map(line => ({line})),
+    })),
+  ).map(createRound);
 }
 
 function createAffirmationRounds(
@@ -92,7 +119,6 @@ function createAffirmationRounds(
   );
 }
 
-/** A stage's one required round uses the user's words if there are any, and otherwise the theme's. */
 function planRounds(
   sources: Sources,
   personalization: Personalization,
@@ -100,15 +126,22 @@ function planRounds(
   const themeSequences = sources.orderThemePassages(listSequences);
   const breaths = sources.orderPassages(EFT_STAGES.breath);
   return ROUND_TYPES.map((type, typeIndex) => {
-    const slotRounds = createSlotRounds(sources, personalization, type);
     const pools = [
-      takeAtLeast(1, slotRounds, 4),
       takeAtLeast(
-        slotRounds.length > 0 ? 0 : 1,
-        extractRounds(themeSequences, type),
+        1,
+        createThemeRounds(themeSequences, personalization, type),
         10,
       ),
-      takeAtLeast(0, listGeneralRounds(sources, type), 6),
+      takeAtLeast(
+        0,
+        createSlotRounds(sources, personalization, type),
+        SLOT_ROUND_WEIGHTS[type],
+      ),
+      takeAtLeast(
+        0,
+        sources.orderStage(COMMON_STAGES, type).map(createRound),
+        6,
+      ),
       takeAtLeast(
         0,
         breaths.filter((_, index) => index % ROUND_TYPES.length === typeIndex),
@@ -117,7 +150,7 @@ function planRounds(
     ];
     if (type === 'choice') {
       pools.push(
-        takeAtLeast(0, createAffirmationRounds(sources, personalization), 13),
+        takeAtLeast(0, createAffirmationRounds(sources, personalization), 11),
       );
     }
     return {heading: STAGE_HEADINGS[type], pools};
@@ -129,7 +162,7 @@ export function planTapping(
   personalization: Personalization,
 ): Stage[] {
   const takePassage = (name: keyof typeof EFT_STAGES): Pool =>
-    takeOne(sources.orderPassages(EFT_STAGES[name]), 6);
+    takeOne(sources.orderStage(COMMON_STAGES, name), 6);
   return [
     {
       heading: STAGE_HEADINGS.introduction,

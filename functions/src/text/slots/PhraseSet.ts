@@ -1,39 +1,40 @@
+import {getWord} from './tokens';
 import type {Clause} from './tokens';
-
-const MAX_PHRASE_WORD_COUNT = 6;
 
 /** Lexicon entries of one or more words, matched against the tokens of a clause. */
 export class PhraseSet {
-  private readonly phrases: Set<string>;
+  /** The words of each entry, by its first word, longest entry first. */
+  private readonly entries = new Map<string, string[][]>();
 
   constructor(...phraseLists: (readonly string[])[]) {
-    this.phrases = new Set(phraseLists.flat());
+    const wordLists = phraseLists
+      .flat()
+      .map(phrase => phrase.split(' '))
+      .sort((first, second) => second.length - first.length);
+    for (const words of wordLists) {
+      this.entries.set(words[0], [...this.listEntries(words[0]), words]);
+    }
   }
 
   has(tokens: Clause): boolean {
-    return this.phrases.has(tokens.map(({word}) => word).join(' '));
+    return this.findEnd(tokens, 0) === tokens.length;
   }
 
   /** The index after the longest entry that begins at `start`, or null. */
   findEnd(clause: Clause, start: number): number | null {
-    const lastEnd = Math.min(clause.length, start + MAX_PHRASE_WORD_COUNT);
-    for (let end = lastEnd; end > start; end--) {
-      if (this.has(clause.slice(start, end))) {
-        return end;
-      }
-    }
-    return null;
+    const entry = this.listEntries(getWord(clause, start)).find(words =>
+      words.every((word, offset) => word === getWord(clause, start + offset)),
+    );
+    return entry === undefined ? null : start + entry.length;
   }
 
   /** The first index of the longest entry that stops before `end`, or null. */
   findStart(clause: Clause, end: number): number | null {
-    const firstStart = Math.max(0, end - MAX_PHRASE_WORD_COUNT);
-    for (let start = firstStart; start < end; start++) {
-      if (this.has(clause.slice(start, end))) {
-        return start;
-      }
-    }
-    return null;
+    const tokens = clause.slice(0, Math.max(0, end));
+    const start = tokens.findIndex(
+      (_, index) => this.findEnd(tokens, index) === end,
+    );
+    return start === -1 ? null : start;
   }
 
   /** The index after any number of consecutive entries from `start`. */
@@ -51,5 +52,9 @@ export class PhraseSet {
       (_, start) =>
         start <= index && index < (this.findEnd(clause, start) ?? start),
     );
+  }
+
+  private listEntries(firstWord: string): string[][] {
+    return this.entries.get(firstWord) ?? [];
   }
 }

@@ -1,15 +1,11 @@
-import {GRAMMAR, TOPICS, WORDS} from '@sotto/content/lexicon';
+import {GRAMMAR} from '@sotto/content/lexicon';
 
 import type {Slot} from '../extractSlots';
-import {
-  completePhrase,
-  PERSONS,
-  PROBLEMS,
-  readNounPhrase,
-} from './phraseGrammar';
+import {PROBLEMS} from './phraseGrammar';
 import {PhraseSet} from './PhraseSet';
 import {hasOtherSubject, isNegated} from './polarity';
-import {getWord, joinTokens} from './tokens';
+import {readVerbPhrase} from './readVerbPhrase';
+import {getWord, joinTokens, joinWords} from './tokens';
 import type {Clause} from './tokens';
 
 const DESIRE_MARKERS = new PhraseSet(GRAMMAR.desireMarkers);
@@ -23,95 +19,12 @@ const FIRST_VERB_WORDS = new Set(
     ...GRAMMAR.copingVerbs,
   ].map(phrase => phrase.split(' ')[0]),
 );
-const FILLERS = new PhraseSet(GRAMMAR.fillers);
-const LINKING_VERBS = new PhraseSet(GRAMMAR.linkingVerbs);
-const FIXED_VERB_PHRASES = new PhraseSet(
-  GRAMMAR.standaloneVerbs,
-  GRAMMAR.challenges,
-);
 const CHALLENGE_VERBS = new PhraseSet(GRAMMAR.copingVerbs, GRAMMAR.challenges);
-const OBJECT_VERBS = new PhraseSet(GRAMMAR.objectVerbs);
-const COPING_VERBS = new PhraseSet(GRAMMAR.copingVerbs);
 const GOAL_VERBS = new PhraseSet(GRAMMAR.objectVerbs, GRAMMAR.standaloneVerbs);
-const PERSON_VERBS = new PhraseSet(GRAMMAR.personVerbs);
-const PERSON_PRONOUNS = new PhraseSet(GRAMMAR.personPronouns);
-const DEGREE_WORDS = new PhraseSet(GRAMMAR.degreeWords);
-const ADJECTIVES = new PhraseSet(GRAMMAR.adjectives, TOPICS.plain.state);
-const MOODS = new PhraseSet(TOPICS.plain.mood);
-const ROLES = new PhraseSet(GRAMMAR.roles);
-const EXCLUDED_PHRASES = new PhraseSet(GRAMMAR.excludedPhrases, WORDS.insults);
-
-/** "more calm and confident" */
-function readAdjectives(clause: Clause, start: number): number | null {
-  const end = ADJECTIVES.findEnd(
-    clause,
-    DEGREE_WORDS.skipEntries(clause, start),
-  );
-  return end !== null && getWord(clause, end) === 'and'
-    ? (readAdjectives(clause, end + 1) ?? end)
-    : end;
-}
-
-/** "feel calm", "feel less anxious", "be a more patient parent" */
-function readLinkingPhrase(clause: Clause, start: number): number | null {
-  const verbEnd = LINKING_VERBS.findEnd(clause, start);
-  if (verbEnd === null) {
-    return null;
-  }
-  const nextWord = getWord(clause, verbEnd);
-  if (nextWord === 'less') {
-    return MOODS.findEnd(clause, verbEnd + 1);
-  }
-  if (nextWord === 'a' || nextWord === 'an') {
-    const roleStart = readAdjectives(clause, verbEnd + 1) ?? verbEnd + 1;
-    return ROLES.findEnd(clause, roleStart);
-  }
-  return readAdjectives(clause, verbEnd);
-}
-
-/** Only a coping verb may take a problem, and only a verb of care may take a person. */
-function acceptsObject(verb: Clause, object: Clause): boolean {
-  const isPerson =
-    PERSON_PRONOUNS.occursIn(object) ||
-    (PERSONS.findStart(object, object.length) !== null &&
-      ['my', 'our', 'the'].includes(object[0].word));
-  const isProblem = PROBLEMS.occursIn(object);
-  const isVague = GRAMMAR.genericNouns.includes(object[object.length - 1].word);
-  return (
-    (!isPerson || PERSON_VERBS.has(verb)) &&
-    (isProblem ? COPING_VERBS.has(verb) : !isVague)
-  );
-}
-
-function readTransitivePhrase(
-  verbs: PhraseSet,
-  clause: Clause,
-  start: number,
-): number | null {
-  const verbEnd = verbs.findEnd(clause, start);
-  const end = verbEnd === null ? null : readNounPhrase(clause, verbEnd);
-  if (verbEnd === null || end === null) {
-    return null;
-  }
-  const verb = clause.slice(start, verbEnd);
-  return acceptsObject(verb, clause.slice(verbEnd, end)) ? end : null;
-}
-
-function readVerbPhrase(clause: Clause, start: number): Clause | null {
-  const ends = [
-    FIXED_VERB_PHRASES.findEnd(clause, start),
-    readLinkingPhrase(clause, start),
-    readTransitivePhrase(OBJECT_VERBS, clause, start),
-    readTransitivePhrase(COPING_VERBS, clause, start),
-  ]
-    .filter(end => end !== null)
-    .map(end => completePhrase(clause, start, end) ?? start);
-  const phrase = clause.slice(start, Math.max(start, ...ends));
-  const isExcluded =
-    EXCLUDED_PHRASES.occursIn(phrase) ||
-    EXCLUDED_PHRASES.findEnd(clause, start) !== null;
-  return phrase.length === 0 || isExcluded ? null : phrase;
-}
+/** What follows is wanted in place of the habit: "I want to stop worrying and". */
+const STOP_AND =
+  /(?:^|(?:want to|like to|need to|how to|help me|do i|can i) )(?:stop|quit) (?:(?!i )\S+ )+and$/;
+const FILLERS = new PhraseSet(GRAMMAR.fillers);
 
 /** True when the words before `index` present the verb at `verbIndex` as the user's own aim. */
 function introducesGoal(
@@ -125,6 +38,9 @@ function introducesGoal(
   const desireStart = DESIRE_MARKERS.findStart(clause, index);
   if (desireStart !== null) {
     return !isNegated(clause, desireStart);
+  }
+  if (getWord(clause, index - 1) === 'and') {
+    return STOP_AND.test(joinWords(clause.slice(0, index)));
   }
   // "I cannot relax" implies a goal. "I cannot walk" and "have a test" may only report a fact.
   return (
@@ -146,6 +62,20 @@ function createSlot(phrase: Clause): Slot {
   return {type: isChallenge ? 'challenge' : 'goal', phrase: joinTokens(phrase)};
 }
 
+/** The goal "stay positive" within the challenge "stay positive through my illness". */
+function findPositivePart(phrase: Clause): Slot[] {
+  const cutIndex = phrase.findLastIndex(({word}) =>
+    GRAMMAR.prepositions.includes(word),
+  );
+  if (cutIndex < 2 || !PROBLEMS.occursIn(phrase)) {
+    return [];
+  }
+  const part = readVerbPhrase(phrase.slice(0, cutIndex), 0);
+  return (part === null ? [] : [createSlot(part)]).filter(
+    ({type}) => type === 'goal',
+  );
+}
+
 /** Rewrites "start setting limits" and "trouble falling asleep" in the form "want to" + verb. */
 function rewriteGerunds(clause: Clause): Clause {
   return clause.flatMap((token, index) => {
@@ -165,22 +95,33 @@ function rewriteGerunds(clause: Clause): Clause {
   });
 }
 
+/** A verb that opens a clause is no goal after a report: "I work, run the house and coach". */
+function followsReport(earlierClauses: readonly Clause[]): boolean {
+  const report = earlierClauses.findLast(clause => getWord(clause, 0) === 'i');
+  return report !== undefined && !DESIRE_MARKERS.occursIn(report);
+}
+
 /** Finds what the user wants to do, as verb phrases that begin with an allowlisted verb. */
-export function findGoals(originalClause: Clause): Slot[] {
+export function findGoals(
+  originalClause: Clause,
+  clauseIndex: number,
+  clauses: readonly Clause[],
+): Slot[] {
   const clause = rewriteGerunds(originalClause);
   const slots: Slot[] = [];
   let conjunctIndex: number | null = null;
-  for (let index = 0; index < clause.length; index++) {
+  const firstIndex = followsReport(clauses.slice(0, clauseIndex)) ? 1 : 0;
+  for (let index = firstIndex; index < clause.length; index++) {
     const verbIndex = FILLERS.skipEntries(clause, index);
     const phrase: Clause | null =
       index === conjunctIndex || introducesGoal(clause, index, verbIndex)
         ? readVerbPhrase(clause, verbIndex)
         : null;
     if (phrase !== null) {
-      slots.push(createSlot(phrase));
+      slots.push(createSlot(phrase), ...findPositivePart(phrase));
       index = verbIndex + phrase.length;
       conjunctIndex = getWord(clause, index) === 'and' ? index + 1 : null;
     }
   }
-  return slots;
+  return slots.filter(({phrase}) => !GRAMMAR.incompleteGoals.includes(phrase));
 }

@@ -1,48 +1,64 @@
 import {GRAMMAR, WORDS} from '@sotto/content/lexicon';
 
 import type {Slot} from '../extractSlots';
+import {hasContext} from './contexts';
+import {isInIdiom, isOwnDeterminer, listMentions} from './mentions';
 import {isNoun, PERSONS, readNounPhrase} from './phraseGrammar';
 import {PhraseSet} from './PhraseSet';
+import {hasOtherSubject} from './polarity';
 import {getWord, hasTag, joinTokens} from './tokens';
 import type {Clause} from './tokens';
 
 const ARTICLES = ['the', 'this', 'these'];
 const UNUSABLE_WORDS = new PhraseSet(
   GRAMMAR.genericNouns,
+  GRAMMAR.incidentalNouns,
   GRAMMAR.roles,
   GRAMMAR.personPronouns,
   WORDS.insults,
 );
 
-/** "the garage" anywhere, or a bare plural after a preposition, as in "scared of needles". */
-function startsNounPhrase(clause: Clause, index: number): boolean {
+/** "my garage" anywhere, "the garage" as a subject or a cause, "garages" only as a cause. */
+function isProminent(clause: Clause, start: number, end: number): boolean {
+  const {word} = clause[start];
+  const isCause =
+    hasContext('cause', clause, start, end) && !hasOtherSubject(clause, start);
+  if (ARTICLES.includes(word)) {
+    return start === 0 || isCause;
+  }
   return (
-    ARTICLES.includes(getWord(clause, index)) ||
-    (GRAMMAR.prepositions.includes(getWord(clause, index - 1)) &&
-      (hasTag(clause, index, 'Plural') ||
-        (isNoun(clause, index) && hasTag(clause, index + 1, 'Plural'))))
+    isOwnDeterminer(word) ||
+    (isCause && isNoun(clause, start) && hasTag(clause, end - 1, 'Plural'))
   );
 }
 
 function readTopic(clause: Clause, start: number): Slot[] {
   const end = readNounPhrase(clause, start);
-  if (end === null || !isNoun(clause, end - 1) || isNoun(clause, end)) {
+  if (
+    end === null ||
+    !isNoun(clause, end - 1) ||
+    isNoun(clause, end) ||
+    GRAMMAR.complementStarters.includes(getWord(clause, end)) ||
+    !isProminent(clause, start, end)
+  ) {
     return [];
   }
   const phrase = clause.slice(start, end);
-  const needsComplement = GRAMMAR.complementStarters.includes(
-    getWord(clause, end),
-  );
-  return needsComplement ||
+  if (
     UNUSABLE_WORDS.occursIn(phrase) ||
-    PERSONS.occursIn(phrase.slice(0, -1))
-    ? []
-    : [{type: 'topic', phrase: joinTokens(phrase)}];
+    PERSONS.occursIn(phrase) ||
+    isInIdiom(clause, end - 1) ||
+    listMentions(phrase).length > 0
+  ) {
+    return [];
+  }
+  const isCause = hasContext('cause', clause, start, end);
+  return [
+    {type: 'topic', phrase: joinTokens(phrase), isCause, isUnlisted: true},
+  ];
 }
 
-/** Finds nouns outside the lexicon. They are often incidental, so they are a last resort. */
+/** Finds nouns outside the lexicon. Each is a `topic`, whose frames assume nothing about it. */
 export function findNounPhrases(clause: Clause): Slot[] {
-  return [...clause.keys()]
-    .filter(index => startsNounPhrase(clause, index))
-    .flatMap(index => readTopic(clause, index));
+  return [...clause.keys()].flatMap(index => readTopic(clause, index));
 }

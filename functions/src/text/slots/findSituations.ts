@@ -3,9 +3,10 @@ import {TOPICS} from '@sotto/content/lexicon';
 import {isStopWord} from '../contentStems';
 import type {Slot} from '../extractSlots';
 import {isPositiveText} from '../isPositiveText';
-import {isNoun} from './phraseGrammar';
+import {isNoun, PROBLEMS} from './phraseGrammar';
 import {PhraseSet} from './PhraseSet';
 import {hasOtherSubject} from './polarity';
+import {readShortClause} from './shortClauses';
 import {getWord, joinTokens} from './tokens';
 import type {Clause} from './tokens';
 
@@ -47,7 +48,28 @@ function readSituation(clause: Clause, start: number): Slot[] {
     : [{type: 'situation', phrase: joinTokens(clause.slice(start, end))}];
 }
 
-/** Finds where or when something happens to the user, as prepositional phrases. */
+/** A recurring occasion: "when I drive to work". */
+function readOccasion(clause: Clause, start: number): Slot[] {
+  const tokens = clause.slice(
+    start + 1,
+    readShortClause('occasion', clause, start) ?? start,
+  );
+  return tokens.length === 0 || PROBLEMS.occursIn(tokens)
+    ? []
+    : [
+        {
+          type: 'situation',
+          phrase: `when ${joinTokens(tokens)}`,
+          isCause: true,
+        },
+      ];
+}
+
+/** Finds where or when something happens to the user. */
 export function findSituations(clause: Clause): Slot[] {
-  return [...clause.keys()].flatMap(index => readSituation(clause, index));
+  return clause.flatMap(({word}, index) =>
+    word === 'when' || word === 'whenever'
+      ? readOccasion(clause, index)
+      : readSituation(clause, index),
+  );
 }

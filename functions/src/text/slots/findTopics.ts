@@ -2,22 +2,26 @@ import type {SlotType} from '@sotto/content/frames';
 import {GRAMMAR, TOPICS} from '@sotto/content/lexicon';
 
 import type {Slot} from '../extractSlots';
-import {isNoun, MODIFIERS} from './phraseGrammar';
-import {PhraseSet} from './PhraseSet';
+import {hasContext} from './contexts';
+import {isInIdiom, isOtherDeterminer, listMentions} from './mentions';
+import type {Mention} from './mentions';
+import {isNoun} from './phraseGrammar';
 import {hasOtherSubject} from './polarity';
-import {getWord, hasTag, joinTokens} from './tokens';
+import {getWord, hasTag, joinTokens, joinWords} from './tokens';
 import type {Clause} from './tokens';
-import {createTopicMatcher} from './topicMatcher';
-import type {TopicMatch} from './topicMatcher';
 
-type Mention = Slot & TopicMatch;
+type Topic = Omit<Mention, 'table'> & {phrase: string};
 
-const matchImpliedTopic = createTopicMatcher(TOPICS.implied);
-const matchPlainTopic = createTopicMatcher(TOPICS.plain);
-const IDIOMS = new PhraseSet(TOPICS.idioms);
-const OTHER_POSSESSIVE = /^(?:his|her|their|your|\w+'s)$/;
+const DEGREE = '(?: (?:so|very|too|just|still|always|pretty|\\w+ly))*';
+/** Precedes an adjective that describes a thing: "the house is so". */
+const THING_COPULA = new RegExp(
+  `(?<!\\b(?:i|we)) (?:is|are|was|were|has been|feels|looks|seems)(?: not)?${DEGREE}$`,
+);
+/** Precedes an adjective that is already true of the user: "I am really". */
+const ASSERTION = new RegExp(`\\b(?:i am|we are|i feel)${DEGREE}$`);
+const DENIAL = new RegExp(`\\b(?:not|never)(?: that| even)?${DEGREE}$`);
 
-/** From a word such as "meeting" to the listed phrase "in meetings". */
+/** From a word such as "meetings" to the listed phrase "in meetings". */
 const ALIAS_SLOTS = new Map(
   Object.entries(TOPICS.aliases).flatMap(([alias, phrase]) =>
     Object.entries(TOPICS.plain)
@@ -26,80 +30,92 @@ const ALIAS_SLOTS = new Map(
   ),
 );
 
-function findMention(clause: Clause, start: number): Mention | null {
-  const plain = matchPlainTopic(clause, start);
-  const implied = matchImpliedTopic(clause, start);
-  if (implied !== null && implied.end > (plain?.end ?? start)) {
-    const noun = joinTokens(clause.slice(start, implied.end));
-    return {...implied, phrase: `my ${noun}`};
-  }
-  if (plain !== null) {
-    return {...plain, phrase: joinTokens(clause.slice(start, plain.end))};
-  }
-  const slot = ALIAS_SLOTS.get(clause[start].word);
-  // A preceding noun changes the sense, as in "spin class".
-  return slot === undefined || isNoun(clause, start - 1)
-    ? null
-    : {...slot, end: start + 1};
+function listTopics(clause: Clause): Topic[] {
+  const mentions = listMentions(clause);
+  return clause.flatMap(({word}, index) => {
+    const mention = mentions.find(
+      ({table, determiner, start, end}) =>
+        start <= index &&
+        index < end &&
+        (table !== 'owned' || determiner === 'my'),
+    );
+    if (mention !== undefined) {
+      return mention.table === 'plain' && mention.start === index
+        ? {...mention, phrase: joinTokens(clause.slice(index, mention.end))}
+        : [];
+    }
+    const slot = ALIAS_SLOTS.get(word);
+    // A preceding noun changes the sense, as in "spin class".
+    if (
+      slot === undefined ||
+      isNoun(clause, index - 1) ||
+      isInIdiom(clause, index)
+    ) {
+      return [];
+    }
+    const determiner = getWord(clause, index - 1);
+    return {
+      ...slot,
+      determiner,
+      phraseStart: index,
+      start: index,
+      end: index + 1,
+    };
+  });
 }
 
-function getDeterminer(clause: Clause, nounIndex: number): string {
-  const modifierStart = MODIFIERS.findStart(clause, nounIndex);
-  return modifierStart === null
-    ? getWord(clause, nounIndex - 1)
-    : getDeterminer(clause, modifierStart);
-}
-
-/** False where the words have another sense, or describe someone other than the user. */
-function isIntendedSense(
-  clause: Clause,
-  start: number,
-  {type, end}: Mention,
-): boolean {
-  const previousWord = getWord(clause, start - 1);
-  const isOwn =
-    getDeterminer(clause, start) === 'my' || !hasOtherSubject(clause, start);
+/** False where the words have another sense than the topic's frames assume. */
+function isIntendedSense(clause: Clause, {type, start, end}: Topic): boolean {
+  const precedingText = joinWords(clause.slice(0, start));
+  const followsVerbPrefix = GRAMMAR.verbPrefixes.includes(
+    getWord(clause, start - 1),
+  );
+  const describesThing =
+    isNoun(clause, end) || THING_COPULA.test(precedingText);
+  // An object follows in "driving me mad" and "drinking water".
+  const hasObject =
+    isNoun(clause, end) ||
+    GRAMMAR.objectStarters.includes(getWord(clause, end));
   switch (type) {
     case 'state':
-      return isOwn && !isNoun(clause, end);
+      return !describesThing && !hasObject && !ASSERTION.test(precedingText);
     case 'mood':
-      return isOwn && !isNoun(clause, end) && previousWord !== 'not';
-    case 'feeling':
-      return isOwn || getWord(clause, end) === 'me';
+      return !describesThing && !DENIAL.test(precedingText);
     case 'habit':
     case 'temptation':
     case 'activity':
-      // An object follows in "driving me mad" and "drinking water".
-      return (
-        isOwn &&
-        !isNoun(clause, end) &&
-        !GRAMMAR.objectStarters.includes(getWord(clause, end))
-      );
+      return !hasObject;
     case 'quality':
-      return (
-        !hasTag(clause, end - 1, 'Verb') &&
-        !GRAMMAR.verbPrefixes.includes(previousWord)
-      );
+      return !hasTag(clause, end - 1, 'Verb') && !followsVerbPrefix;
+    case 'topic':
+      return end > start + 1 || !hasTag(clause, start, 'Infinitive');
     default:
       return true;
   }
 }
 
-/** Finds the lexicon's topics, feelings and situations wherever they occur. */
+function concernsUser(
+  clause: Clause,
+  {type, determiner, start, end}: Topic,
+): boolean {
+  return (
+    !isOtherDeterminer(determiner) &&
+    (type === 'topic' ||
+      determiner === 'my' ||
+      getWord(clause, end) === 'me' ||
+      !hasOtherSubject(clause, start))
+  );
+}
+
+/** Finds the lexicon's feelings, habits and other phrases that need no determiner. */
 export function findTopics(clause: Clause): Slot[] {
-  const slots: Slot[] = [];
-  let index = 0;
-  while (index < clause.length) {
-    const mention = findMention(clause, index);
-    if (
-      mention !== null &&
-      !IDIOMS.coversIndex(clause, index) &&
-      !OTHER_POSSESSIVE.test(getDeterminer(clause, index)) &&
-      isIntendedSense(clause, index, mention)
-    ) {
-      slots.push({type: mention.type, phrase: mention.phrase});
-    }
-    index = mention?.end ?? index + 1;
-  }
-  return slots;
+  return listTopics(clause)
+    .filter(
+      topic => concernsUser(clause, topic) && isIntendedSense(clause, topic),
+    )
+    .map(({type, phrase, phraseStart, end}) => ({
+      type,
+      phrase,
+      isCause: hasContext('cause', clause, phraseStart, end),
+    }));
 }

@@ -8,11 +8,13 @@ import {compilePatterns} from '../words';
 import {findGoals} from './findGoals';
 import {findHabits} from './findHabits';
 import {findNounPhrases} from './findNounPhrases';
-import {findPossessions} from './findPossessions';
+import {findPersons} from './findPersons';
 import {findSituations} from './findSituations';
+import {findSubjects} from './findSubjects';
 import {findThemeTopics} from './findThemeTopics';
 import {findTopics} from './findTopics';
-import {isAffirmable} from './slotTypes';
+import {findDecisions, findUndertakings} from './findUndertakings';
+import {markSentenceEnds} from './markSentenceEnds';
 import {splitClauses} from './tokens';
 
 const ATTACHMENT = compilePatterns([
@@ -31,30 +33,31 @@ export async function parseSlots(
   cleanedText: string,
   themeId: ThemeId | undefined,
 ): Promise<Slot[]> {
-  const clauses = await splitClauses(cleanedText);
+  const clauses = await splitClauses(markSentenceEnds(cleanedText));
   const isHarmful = await hasHarmfulGoal(cleanedText, 'slots');
   const isMistreated = mentionsMistreatment(cleanedText);
+  const finders = [
+    ...(isHarmful ? [] : [findGoals, findDecisions, findUndertakings]),
+    findHabits,
+    findPersons,
+    findSubjects,
+    findSituations,
+    findTopics,
+    ...(isHarmful ? [] : [findNounPhrases]),
+  ];
   const isSafe = (slot: Slot): boolean =>
     !isMistreated || suitsMistreatedUser(slot);
+  const statedSlots = finders.flatMap(findSlots => clauses.flatMap(findSlots));
+  const inferredSlots =
+    themeId === undefined || isHarmful ? [] : findThemeTopics(clauses, themeId);
   const slots = [
-    ...(isHarmful ? [] : clauses.flatMap(findGoals)),
-    ...clauses.flatMap(findHabits),
-    ...clauses.flatMap(findPossessions),
-    ...clauses.flatMap(findSituations),
-    ...clauses.flatMap(findTopics),
-  ].filter(isSafe);
-  if (themeId !== undefined && !isHarmful) {
-    const nounPhrases = slots.some(isAffirmable)
-      ? []
-      : clauses.flatMap(findNounPhrases);
-    const looseSlots = [
-      ...findThemeTopics(cleanedText, themeId),
-      ...nounPhrases,
-    ];
-    slots.push(...looseSlots.filter(isSafe).slice(0, 1));
-  }
+    ...statedSlots.filter(isSafe),
+    ...inferredSlots.filter(isSafe).slice(0, 1),
+  ];
   return slots.filter(
     (slot, index) =>
-      slots.findIndex(({phrase}) => phrase === slot.phrase) === index,
+      slots.findIndex(
+        ({type, phrase}) => type === slot.type && phrase === slot.phrase,
+      ) === index,
   );
 }

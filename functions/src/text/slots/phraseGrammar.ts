@@ -3,10 +3,11 @@ import {GRAMMAR, TOPICS, WORDS} from '@sotto/content/lexicon';
 
 import {isStopWord} from '../contentStems';
 import {PhraseSet} from './PhraseSet';
-import {getWord, hasTag, NUMBER} from './tokens';
+import {readShortClause} from './shortClauses';
+import {getWord, hasTag, joinWords, NUMBER} from './tokens';
 import type {Clause} from './tokens';
 
-const MAX_PHRASE_WORD_COUNT = 9;
+const MAX_PHRASE_WORD_COUNT = 10;
 
 const {owned, implied, plain} = TOPICS;
 
@@ -49,7 +50,7 @@ const MASS_NOUNS = new PhraseSet(
   plain.feeling,
   plain.habit,
 );
-const COUNT_NOUNS = new PhraseSet(
+export const COUNT_NOUNS = new PhraseSet(
   GRAMMAR.countNouns,
   ...Object.values(owned),
   ...Object.values(implied),
@@ -90,7 +91,9 @@ function skipModifiers(clause: Clause, start: number): number {
 
 /** A pronoun, an amount, or: determiner? number? modifier* noun noun? */
 export function readNounPhrase(clause: Clause, start: number): number | null {
-  const pronounEnd = PRONOUN_OBJECTS.findEnd(clause, start);
+  const pronounEnd =
+    readShortClause('object', clause, start) ??
+    PRONOUN_OBJECTS.findEnd(clause, start);
   if (pronounEnd !== null) {
     return pronounEnd;
   }
@@ -121,12 +124,35 @@ function readFrequency(clause: Clause, start: number): number | null {
     : null;
 }
 
+/** "I love" after "a job" */
+function readRelativeClause(clause: Clause, start: number): number | null {
+  const followsIndefinite =
+    /\b(?:an?|someone|something|people|friends|work)\b/.test(
+      joinWords(clause.slice(Math.max(0, start - 3), start)),
+    );
+  return followsIndefinite ? readShortClause('relative', clause, start) : null;
+}
+
 function readAdjunct(clause: Clause, start: number): number | null {
+  const isSecondAdverb =
+    getWord(clause, start) === 'and' &&
+    getWord(clause, start - 1).endsWith('ly') &&
+    getWord(clause, start + 1).endsWith('ly');
   const objectStart = PREPOSITIONS.findEnd(clause, start);
   const objectEnd =
     objectStart === null ? null : readNounPhrase(clause, objectStart);
   return (
-    objectEnd ?? ADVERBS.findEnd(clause, start) ?? readFrequency(clause, start)
+    objectEnd ??
+    ADVERBS.findEnd(clause, isSecondAdverb ? start + 1 : start) ??
+    readFrequency(clause, start) ??
+    readRelativeClause(clause, start)
+  );
+}
+
+/** True for "get my insurer" and "find the courage", which an infinitive completes. */
+function isCausative(phrase: Clause): boolean {
+  return /^(?:(?:get|getting|help|use) (?:my|our)|\w+ the) /.test(
+    joinWords(phrase),
   );
 }
 
@@ -135,6 +161,13 @@ function isCompletePhrase(clause: Clause, start: number, end: number): boolean {
   const phrase = clause.slice(start, end);
   const nextWord = getWord(clause, end);
   const lastWords = phrase.slice(-3).map(({word}) => word);
+  if (GRAMMAR.finiteVerbs.includes(nextWord)) {
+    // The phrase ends the subject in "trying to find a job is hard".
+    return clause[0].word.endsWith('ing');
+  }
+  if (nextWord === 'to' && isCausative(phrase)) {
+    return false;
+  }
   if (nextWord === '' || GRAMMAR.clauseBoundaries.includes(nextWord)) {
     // A relative clause follows in "the man I love".
     return !(nextWord === 'i' && lastWords.includes('the'));
@@ -158,7 +191,12 @@ export function completePhrase(
   start: number,
   end: number,
 ): number | null {
-  const adjunctEnd = readAdjunct(clause, end);
+  const hasSecondObject =
+    getWord(clause, end) === 'and' &&
+    GRAMMAR.pairVerbs.includes(getWord(clause, start));
+  const adjunctEnd = hasSecondObject
+    ? readNounPhrase(clause, end + 1)
+    : readAdjunct(clause, end);
   const longerEnd =
     adjunctEnd !== null && adjunctEnd - start <= MAX_PHRASE_WORD_COUNT
       ? completePhrase(clause, start, adjunctEnd)

@@ -16,12 +16,18 @@ export function isNegated(clause: Clause, index: number): boolean {
 function isOtherSubject(clause: Clause, index: number): boolean {
   const isOtherPerson =
     TOPICS.otherSubjects.includes(clause[index].word) ||
-    PERSONS.has([clause[index]]);
+    PERSONS.has([
+      {...clause[index], word: clause[index].word.replace(/'s$/, '')},
+    ]);
   const start = getWord(clause, index - 1) === 'my' ? index - 1 : index;
-  // In "I snap at my kids and want to relax", the kids are an object.
+  const nextWord = getWord(clause, index + 1);
+  // The kids are an object in "I snap at my kids", but a subject in "sick of my kids fighting".
   const isObject =
-    GRAMMAR.prepositions.includes(getWord(clause, start - 1)) ||
-    ['and', 'but'].includes(getWord(clause, index + 1));
+    ['and', 'but'].includes(nextWord) ||
+    (clause[index].word === 'someone' && nextWord === 'to') ||
+    (GRAMMAR.prepositions.includes(getWord(clause, start - 1)) &&
+      !nextWord.endsWith('ing') &&
+      !/^(?:his|their)$|'s$/.test(clause[index].word));
   return isOtherPerson && !isObject;
 }
 

@@ -3,6 +3,7 @@ import {WORDS} from '@sotto/content/lexicon';
 import {createLoader} from '../createLoader';
 import {loadDictionary} from '../dictionary';
 import type {Dictionary} from '../dictionary';
+import {memoize} from '../memoize';
 
 export interface Token {
   /** Lower-case, as the lexicon lists it. */
@@ -21,9 +22,13 @@ export const NUMBER =
 
 const BLOCKED_WORDS = new Set(WORDS.blocked);
 
-const loadTagger = createLoader(
-  async () => (await import('compromise/two')).default,
-);
+/** One request reads its clauses several times, and the tagger is slow. */
+const MAX_CACHED_CLAUSE_COUNT = 500;
+
+const loadTagger = createLoader(async () => {
+  const {default: parseText} = await import('compromise/two');
+  return memoize(text => parseText(text).termList(), MAX_CACHED_CLAUSE_COUNT);
+});
 
 function findSpelling(word: string, dictionary: Dictionary): string | null {
   if (word === 'i') {
@@ -46,7 +51,7 @@ export async function splitClauses(cleanedText: string): Promise<Clause[]> {
     loadDictionary(),
   ]);
   return cleanedText.split(/[.,] /).map(clauseText => {
-    const terms = tagText(clauseText).termList();
+    const terms = tagText(clauseText);
     return clauseText.split(' ').map(word => ({
       word,
       spelling: findSpelling(word, dictionary),
@@ -58,6 +63,11 @@ export async function splitClauses(cleanedText: string): Promise<Clause[]> {
 
 export function joinTokens(tokens: Clause): string {
   return tokens.map(({word, spelling}) => spelling ?? word).join(' ');
+}
+
+/** The lower-case text of `tokens`, which the lexicon's patterns match. */
+export function joinWords(tokens: Clause): string {
+  return tokens.map(({word}) => word).join(' ');
 }
 
 /** Returns "" outside the clause. */

@@ -1,0 +1,28 @@
+import {expect, test} from 'vitest';
+
+import {generateTestScript} from '../../../dev/testing/scripts/generateTestScript';
+
+test('a refusal has no script', async () => {
+  expect(await generateTestScript({text: 'cure my cancer'})).toMatchObject({
+    verdict: 'refuse',
+    script: [],
+  });
+});
+
+test('the goal completion is screened', async () => {
+  expect(await generateTestScript({goal: 'die'})).toMatchObject({
+    verdict: 'refuse',
+    safetyCategory: 'self_harm',
+  });
+});
+
+test('after a check-in the script has authored lines only', async () => {
+  const {verdict, script} = await generateTestScript({
+    text: 'I feel like a burden to my family',
+  });
+
+  expect(verdict).toBe('confirm');
+  expect(new Set(script.map(({userPhrases}) => userPhrases))).toEqual(
+    new Set([undefined]),
+  );
+});
