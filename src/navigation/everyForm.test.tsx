@@ -7,7 +7,7 @@ import {
 } from '../../dev/testing/app/createTestServices';
 import {enterText, pressButton} from '../../dev/testing/app/interactions';
 import {renderInAccount} from '../../dev/testing/app/renderInAccount';
-import {sessionsSlice} from '../store/player/sessionsSlice';
+import {sessionsSlice} from '../store/sessions/sessionsSlice';
 import {AccountNavigator} from './AccountNavigator';
 
 const TEXT = 'Half a thought 🌙';

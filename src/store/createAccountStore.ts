@@ -8,12 +8,12 @@ import {type Persistor, persistReducer, persistStore} from 'redux-persist';
 import type {AccountScope} from '../services/AccountScope';
 import {getCacheKey} from '../services/storage/accountPaths';
 import {accountSlice} from './account/accountSlice';
-import {capsulesSlice} from './capsule/capsulesSlice';
-import {remindersSlice} from './capsule/remindersSlice';
+import {capsulesSlice} from './capsules/capsulesSlice';
 import {catalogSlice} from './catalog/catalogSlice';
 import {playerSlice} from './player/playerSlice';
-import {sessionsSlice} from './player/sessionsSlice';
 import {practiceSlice} from './practice/practiceSlice';
+import {remindersSlice} from './reminders/remindersSlice';
+import {sessionsSlice} from './sessions/sessionsSlice';
 
 // A change to the shape of any slice needs a new version and a `migrate` step.
 const FORMAT_VERSION = 1;

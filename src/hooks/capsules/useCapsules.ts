@@ -5,7 +5,7 @@ import {
 } from '@sotto/domain/capsules';
 import {MINUTE_MS} from '@sotto/domain/time';
 
-import {capsulesSlice} from '../../store/capsule/capsulesSlice';
+import {capsulesSlice} from '../../store/capsules/capsulesSlice';
 import {useAppSelector} from '../../store/typedHooks';
 import {useProfile} from '../account/useProfile';
 import {useNow} from '../useNow';

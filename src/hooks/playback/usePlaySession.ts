@@ -1,6 +1,6 @@
 import {createSessionItem} from '../../services/playback/createSessionItem';
 import type {SessionSummary} from '../../services/sessions/sessionSummary';
-import {sessionsSlice} from '../../store/player/sessionsSlice';
+import {sessionsSlice} from '../../store/sessions/sessionsSlice';
 import {useAppDispatch} from '../../store/typedHooks';
 import {useAccountScope} from '../useAccountScope';
 import {usePlayback} from './usePlayback';

@@ -4,7 +4,7 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 
 import {getErrorMessage} from '../../services/errors/getErrorMessage';
 import type {ItemCompletion} from '../../services/playback/PlaybackController';
-import {findHeardDay} from '../../services/practice/findHeardDay';
+import {findListenDayNumber} from '../../services/practice/findListenDayNumber';
 import {selectEnrollment} from '../../store/practice/selectEnrollment';
 import {useAppStore} from '../../store/typedHooks';
 import {useMembership} from '../account/useMembership';
@@ -40,7 +40,7 @@ export function useListenCompletion(): void {
     }
     const date = getPracticeDate(startedAtMs, clock.getNow(), timezone);
     const {listenChoice} = store.getState().practice;
-    const dayNumber = findHeardDay(enrollment, {
+    const dayNumber = findListenDayNumber(enrollment, {
       sessionId: item.id,
       date,
       chosenDayNumber:

@@ -1,6 +1,6 @@
 import type {LiveSlot} from '@sotto/domain/live';
 
-import {remindersSlice} from '../../store/capsule/remindersSlice';
+import {remindersSlice} from '../../store/reminders/remindersSlice';
 import {useAppDispatch, useAppSelector} from '../../store/typedHooks';
 import {useNotificationPermission} from './useNotificationPermission';
 

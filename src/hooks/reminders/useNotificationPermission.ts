@@ -2,7 +2,7 @@ import {useCallback} from 'react';
 
 import type {PermissionStatus} from '../../device/permissions';
 import {ignoreFailure} from '../../services/errors/ignoreFailure';
-import {remindersSlice} from '../../store/capsule/remindersSlice';
+import {remindersSlice} from '../../store/reminders/remindersSlice';
 import {useAppDispatch, useAppSelector} from '../../store/typedHooks';
 import {useDeviceServices} from '../useDeviceServices';
 import {useForegroundEffect} from '../useForegroundEffect';

@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
 
 import {createNotificationScheduler} from '../../services/reminders/createNotificationScheduler';
-import {selectPlanInput} from '../../store/capsule/selectPlanInput';
+import {selectPlanInput} from '../../store/reminders/selectPlanInput';
 import {useAppSelector} from '../../store/typedHooks';
 import {useProfile} from '../account/useProfile';
 import {useAccountScope} from '../useAccountScope';

@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '@sotto/domain/time';
 
 import {getTrialReminderMs} from '../../services/reminders/planNotifications';
-import {remindersSlice} from '../../store/capsule/remindersSlice';
+import {remindersSlice} from '../../store/reminders/remindersSlice';
 import {useAppDispatch, useAppSelector} from '../../store/typedHooks';
 import {useProfile} from '../account/useProfile';
 import {useNow} from '../useNow';

@@ -3,7 +3,7 @@ import {rateSessionContract} from '@sotto/domain/sessions';
 import {useCallback, useRef} from 'react';
 
 import {callFunction} from '../../services/server/callFunction';
-import {sessionsSlice} from '../../store/player/sessionsSlice';
+import {sessionsSlice} from '../../store/sessions/sessionsSlice';
 import {useAppSelector, useAppStore} from '../../store/typedHooks';
 import {useAccountScope} from '../useAccountScope';
 import {useForegroundEffect} from '../useForegroundEffect';

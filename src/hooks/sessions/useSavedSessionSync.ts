@@ -4,7 +4,7 @@ import {shallowEqual} from 'react-redux';
 import {fetchCurrentTitles} from '../../services/sessions/fetchCurrentTitles';
 import type {SessionSummary} from '../../services/sessions/sessionSummary';
 import type {RootState} from '../../store/createAccountStore';
-import {sessionsSlice} from '../../store/player/sessionsSlice';
+import {sessionsSlice} from '../../store/sessions/sessionsSlice';
 import {useAppDispatch, useAppSelector} from '../../store/typedHooks';
 import {useAccountScope} from '../useAccountScope';
 import {useForegroundEffect} from '../useForegroundEffect';

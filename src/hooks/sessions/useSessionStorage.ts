@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {createSessionItem} from '../../services/playback/createSessionItem';
 import {removeResumePoint} from '../../services/playback/resumePoints';
 import type {SessionSummary} from '../../services/sessions/sessionSummary';
-import {sessionsSlice} from '../../store/player/sessionsSlice';
+import {sessionsSlice} from '../../store/sessions/sessionsSlice';
 import {useAppDispatch} from '../../store/typedHooks';
 import {useAudioServices} from '../playback/useAudioServices';
 import {usePrefetchItem} from '../playback/usePrefetchItem';

@@ -31,14 +31,14 @@ export function enterRoom(scope: AccountScope, roomId: string): RoomPresence {
   const requestCount = (): Promise<{isCounted: boolean}> =>
     callFunction(scope, refreshListenerCountContract, {roomId});
 
-  async function announceArrival(): Promise<void> {
+  async function registerPresence(): Promise<void> {
     await sendHeartbeat();
     // After the interval, either this request or another listener's has counted the arrival.
     if (!(await requestCount()).isCounted) {
       recountDueAtMs = clock.getNow() + COUNT_INTERVAL_MS;
     }
   }
-  announceArrival().catch(ignoreFailure);
+  registerPresence().catch(ignoreFailure);
 
   return {
     sendDueRequests() {

@@ -15,7 +15,7 @@ import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
 import {encryptBody} from '../../../services/capsules/bodyCipher';
 import {openCapsule} from '../../../services/capsules/openCapsule';
-import {capsulesSlice} from '../../../store/capsule/capsulesSlice';
+import {capsulesSlice} from '../../../store/capsules/capsulesSlice';
 import {Capsule as CapsuleScreen} from './Capsule';
 
 const BODY = 'I hope you slept well.';

@@ -10,7 +10,7 @@ import {useAction} from '../../../hooks/useAction';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useToast} from '../../../hooks/useToast';
 import {deleteCapsule} from '../../../services/capsules/deleteCapsule';
-import {capsulesSlice} from '../../../store/capsule/capsulesSlice';
+import {capsulesSlice} from '../../../store/capsules/capsulesSlice';
 import {useAppDispatch} from '../../../store/typedHooks';
 
 interface CapsuleFrameProps {

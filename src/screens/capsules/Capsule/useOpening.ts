@@ -5,7 +5,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {type Action, useAction} from '../../../hooks/useAction';
 import {openCapsule} from '../../../services/capsules/openCapsule';
-import {capsulesSlice} from '../../../store/capsule/capsulesSlice';
+import {capsulesSlice} from '../../../store/capsules/capsulesSlice';
 import {useAppDispatch} from '../../../store/typedHooks';
 import {motion} from '../../../theme';
 

@@ -5,7 +5,7 @@ import {useNotificationPermission} from '../../../hooks/reminders/useNotificatio
 import {useAccountScope} from '../../../hooks/useAccountScope';
 import {type Action, useAction} from '../../../hooks/useAction';
 import {sealCapsule} from '../../../services/capsules/sealCapsule';
-import {capsulesSlice} from '../../../store/capsule/capsulesSlice';
+import {capsulesSlice} from '../../../store/capsules/capsulesSlice';
 import {useAppDispatch} from '../../../store/typedHooks';
 import type {CapsuleDraft} from './useCapsuleDraft';
 

@@ -1,7 +1,10 @@
 import {useAudioServices} from '../../../hooks/playback/useAudioServices';
 import {usePlaybackState} from '../../../hooks/playback/usePlaybackState';
 import type {PlayableItem} from '../../../services/playback/PlayableItem';
-import {type Ratings, sessionsSlice} from '../../../store/player/sessionsSlice';
+import {
+  type Ratings,
+  sessionsSlice,
+} from '../../../store/sessions/sessionsSlice';
 import {useAppDispatch} from '../../../store/typedHooks';
 
 /** The ratings of this listen. Those of an own session are queued, so they survive being offline. */

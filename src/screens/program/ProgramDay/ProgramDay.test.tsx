@@ -13,7 +13,7 @@ import {
 import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {PracticeSync} from '../../../components/features/practice/PracticeSync';
 import {readQueuedItems} from '../../../services/practice/practiceQueue';
-import {sessionsSlice} from '../../../store/player/sessionsSlice';
+import {sessionsSlice} from '../../../store/sessions/sessionsSlice';
 import {AffirmPractice} from '../AffirmPractice';
 import {ProgramDay} from './ProgramDay';
 

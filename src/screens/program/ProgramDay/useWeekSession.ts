@@ -11,8 +11,8 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useToday} from '../../../hooks/useToday';
 import {ROUTES} from '../../../navigation/routes';
 import {callFunction} from '../../../services/server/callFunction';
-import {sessionsSlice} from '../../../store/player/sessionsSlice';
 import {practiceSlice} from '../../../store/practice/practiceSlice';
+import {sessionsSlice} from '../../../store/sessions/sessionsSlice';
 import {useAppDispatch, useAppSelector} from '../../../store/typedHooks';
 import type {DayProps} from './DayProps';
 

@@ -6,7 +6,7 @@ import {type ArtworkSource, CoverCard} from '../../../components/ui';
 import {useProfile} from '../../../hooks/account/useProfile';
 import {useNow} from '../../../hooks/useNow';
 import {planNotifications} from '../../../services/reminders/planNotifications';
-import {selectPlanInput} from '../../../store/capsule/selectPlanInput';
+import {selectPlanInput} from '../../../store/reminders/selectPlanInput';
 import {useAppSelector} from '../../../store/typedHooks';
 
 const ARTWORK: ArtworkSource = {

@@ -12,7 +12,7 @@ import {useAudioServices} from '../../../hooks/playback/useAudioServices';
 import {useAction} from '../../../hooks/useAction';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useToast} from '../../../hooks/useToast';
-import {sessionsSlice} from '../../../store/player/sessionsSlice';
+import {sessionsSlice} from '../../../store/sessions/sessionsSlice';
 import {useAppDispatch} from '../../../store/typedHooks';
 import {UsageCard} from './UsageCard';
 import {useStorageUsage} from './useStorageUsage';

@@ -5,7 +5,7 @@ import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {PagedResource} from '../../../hooks/usePagedQuery';
 import type {SessionFilter} from '../../../services/sessions/sessionQueries';
 import type {SessionSummary} from '../../../services/sessions/sessionSummary';
-import {sessionsSlice} from '../../../store/player/sessionsSlice';
+import {sessionsSlice} from '../../../store/sessions/sessionsSlice';
 import {useAppSelector} from '../../../store/typedHooks';
 
 function matchesFilter(

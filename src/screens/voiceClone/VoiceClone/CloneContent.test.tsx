@@ -14,7 +14,7 @@ import {
 import {pressButton} from '../../../../dev/testing/app/interactions';
 import {renderRoute} from '../../../../dev/testing/app/renderRoute';
 import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
-import {sessionsSlice} from '../../../store/player/sessionsSlice';
+import {sessionsSlice} from '../../../store/sessions/sessionsSlice';
 import {CloneContent} from './CloneContent';
 
 const serverState = createDevSetting<CloneState | null>(null);

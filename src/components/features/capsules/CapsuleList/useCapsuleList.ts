@@ -2,7 +2,7 @@ import type {Capsule} from '@sotto/domain/capsules';
 
 import {useCapsulePages} from '../../../../hooks/capsules/useCapsulePages';
 import {useCapsules} from '../../../../hooks/capsules/useCapsules';
-import {capsulesSlice} from '../../../../store/capsule/capsulesSlice';
+import {capsulesSlice} from '../../../../store/capsules/capsulesSlice';
 import {useAppSelector} from '../../../../store/typedHooks';
 
 export interface CapsuleListModel {

@@ -4,7 +4,7 @@ import {useProfile} from '../../../../hooks/account/useProfile';
 import {useDailyReminder} from '../../../../hooks/reminders/useDailyReminder';
 import {useNotificationPermission} from '../../../../hooks/reminders/useNotificationPermission';
 import {formatTime} from '../../../../services/format/formatTime';
-import {remindersSlice} from '../../../../store/capsule/remindersSlice';
+import {remindersSlice} from '../../../../store/reminders/remindersSlice';
 import {useAppDispatch, useAppSelector} from '../../../../store/typedHooks';
 import {PickerSheet} from '../../../modals';
 import {ErrorNotice, Notice} from '../../../ui';

@@ -9,7 +9,7 @@ import {useStoredDraft} from '../../../../hooks/useStoredDraft';
 import {useToast} from '../../../../hooks/useToast';
 import {useValidation} from '../../../../hooks/useValidation';
 import {renameSession} from '../../../../services/sessions/renameSession';
-import {sessionsSlice} from '../../../../store/player/sessionsSlice';
+import {sessionsSlice} from '../../../../store/sessions/sessionsSlice';
 import {useAppDispatch} from '../../../../store/typedHooks';
 import {BottomSheet} from '../../../modals';
 import {Button, TextField} from '../../../ui';

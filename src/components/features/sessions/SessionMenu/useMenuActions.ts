@@ -7,7 +7,7 @@ import {useErrorToast} from '../../../../hooks/useErrorToast';
 import {useIsOnline} from '../../../../hooks/useIsOnline';
 import {ROUTES} from '../../../../navigation/routes';
 import type {SessionSummary} from '../../../../services/sessions/sessionSummary';
-import {sessionsSlice} from '../../../../store/player/sessionsSlice';
+import {sessionsSlice} from '../../../../store/sessions/sessionsSlice';
 import {useAppDispatch} from '../../../../store/typedHooks';
 import type {SheetAction} from '../../../modals';
 import type {SheetName} from './sheetTypes';

@@ -4,7 +4,7 @@ import {useSavedSessionSync} from '../../../../hooks/sessions/useSavedSessionSyn
 import {useSessionPages} from '../../../../hooks/sessions/useSessionPages';
 import {useStoreSync} from '../../../../hooks/useStoreSync';
 import {NO_FILTER} from '../../../../services/sessions/sessionQueries';
-import {sessionsSlice} from '../../../../store/player/sessionsSlice';
+import {sessionsSlice} from '../../../../store/sessions/sessionsSlice';
 
 export function SessionSync(): null {
   useStoreSync(

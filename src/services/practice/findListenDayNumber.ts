@@ -15,7 +15,7 @@ interface Listen {
 }
 
 /** The listen day that hearing a session completes: the chosen day, or else the day of `date`. */
-export function findHeardDay(
+export function findListenDayNumber(
   enrollment: Enrollment,
   {sessionId, date, chosenDayNumber}: Listen,
 ): number | null {
@@ -23,7 +23,7 @@ export function findHeardDay(
     chosenDayNumber,
     getDayNumber(enrollment.startDate, date),
   ];
-  const heardDay = candidates.find(
+  const listenDayNumber = candidates.find(
     dayNumber =>
       dayNumber !== null &&
       dayNumber <= PROGRAM_DAY_COUNT &&
@@ -31,5 +31,5 @@ export function findHeardDay(
       enrollment.sessionIds[getWeekNumber(dayNumber)] === sessionId &&
       !enrollment.completedDays.includes(dayNumber),
   );
-  return heardDay ?? null;
+  return listenDayNumber ?? null;
 }

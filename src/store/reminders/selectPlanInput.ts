@@ -1,9 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import type {PlanInput} from '../../services/reminders/PlanInput';
+import {capsulesSlice} from '../capsules/capsulesSlice';
 import type {RootState} from '../createAccountStore';
 import {selectEnrollment} from '../practice/selectEnrollment';
-import {capsulesSlice} from './capsulesSlice';
 
 const selectReflectionDates = createSelector(
   [
