@@ -91,6 +91,16 @@ test('a finished edit survives a restart', async () => {
   expect(await screen.findByText(EDITED_TEXT)).toBeOnTheScreen();
 });
 
+test('Approve takes the position of Done only after a double tap has passed', async () => {
+  await renderEditor();
+  await pressButton(/^Line 1:/);
+
+  await pressButton('Done');
+
+  expect(screen.queryByText(/^Approve/)).toBeNull();
+  expect(await screen.findByText(/^Approve/)).toBeOnTheScreen();
+});
+
 test('a half-typed line survives a restart', async () => {
   const {services} = await renderEditor();
   await typeInSecondLine('I have all');
@@ -174,7 +184,7 @@ test('an unspeakable line disables Approve', async () => {
   await editSecondLine('🌙');
 
   expect(
-    screen.getByRole('button', {name: 'Approve · 4 credits'}),
+    await screen.findByRole('button', {name: 'Approve · 4 credits'}),
   ).toBeDisabled();
 });
 

@@ -5,6 +5,7 @@ import {SafetyModal} from '../../../components/features/safety/SafetyModal';
 import {Screen, ScreenHeader, Stack} from '../../../components/layout';
 import {IconButton, Skeleton} from '../../../components/ui';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useDoubleTapGuard} from '../../../hooks/useDoubleTapGuard';
 import {getSafetyResult} from '../../../services/safety/getSafetyResult';
 import {ApprovalFooter} from './ApprovalFooter';
 import {EditingFooter} from './EditingFooter';
@@ -20,6 +21,8 @@ export function ScriptEditor(loadedSession: LoadedSession): ReactElement {
   const review = useScriptReview(loadedSession);
   const {edits, approval, regeneration, voiceChange} = review;
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  // Approve, which spends credits, takes the position of Done.
+  const isEditingFooterVisible = useDoubleTapGuard(edits.lineEdit !== null);
   const flaggedLineIndex = approval.error?.details.lineIndex ?? 0;
 
   function openSheet(name: SheetName): void {
@@ -64,7 +67,7 @@ export function ScriptEditor(loadedSession: LoadedSession): ReactElement {
       onOpenOptions={() => openSheet('options')}
     />
   );
-  const footer = edits.lineEdit ? (
+  const footer = isEditingFooterVisible ? (
     <EditingFooter edits={edits} />
   ) : (
     <ApprovalFooter creditCost={session.creditCost} review={review} />

@@ -4,6 +4,7 @@ import {type ReactElement, useState} from 'react';
 
 import {Row} from '../../../components/layout';
 import {IconButton, Notice, TextField} from '../../../components/ui';
+import {useDoubleTapGuard} from '../../../hooks/useDoubleTapGuard';
 import {useOpenSettings} from '../../../hooks/useOpenSettings';
 import {RecordingBar} from './RecordingBar';
 import {styles} from './styles';
@@ -31,6 +32,7 @@ export function Composer({
   const dictation = useDictation(onTranscript);
   const [isHeld, setIsHeld] = useState(false);
   const hasText = text.trim() !== '';
+  const isSendVisible = useDoubleTapGuard(hasText);
   const lengthError = hasText
     ? getValidationMessage(messageTextSchema, text)
     : null;
@@ -72,13 +74,13 @@ export function Composer({
         ) : (
           <RecordingBar recording={dictation} isHeld={isHeld} />
         )}
-        {hasText ? (
+        {isSendVisible ? (
           <IconButton
             icon="arrow-up"
             accessibilityLabel="Send"
             variant="primary"
             size="large"
-            isDisabled={!canSend || lengthError !== null}
+            isDisabled={!canSend || !hasText || lengthError !== null}
             onPress={onSend}
           />
         ) : (

@@ -56,3 +56,13 @@ test('another conversation’s failed message returns to the composer', async ()
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(FIRST_TEXT);
 });
+
+test('Talk takes the position of Send only after a double tap has passed', async () => {
+  await renderRoute('Guide', Guide);
+  await enterText('Message', FIRST_TEXT);
+
+  await pressButton('Send');
+
+  expect(screen.queryByRole('button', {name: 'Talk'})).toBeNull();
+  expect(await screen.findByRole('button', {name: 'Talk'})).toBeOnTheScreen();
+});
