@@ -44,7 +44,7 @@ async function closeAppAndClearStorage(page: Page) {
   expect((await page.context().storageState()).origins).toEqual([]);
 }
 
-test('acceptance 9: a capsule sealed for tomorrow notifies at 09:00 and becomes readable', async ({
+test('acceptance 9: a capsule sealed for tomorrow notifies at 09:00 and becomes readable @exclusive', async ({
   page,
 }) => {
   await openNewAccount(page);
@@ -63,7 +63,7 @@ test('acceptance 9: a capsule sealed for tomorrow notifies at 09:00 and becomes 
   await expectNotifications(page, []);
 });
 
-test('10,000 characters with emoji open whole after local storage is wiped', async ({
+test('10,000 characters with emoji open whole after local storage is wiped @exclusive', async ({
   page,
 }) => {
   const body = 'Dear 🌙\né好🎉'.repeat(1000);
@@ -79,7 +79,7 @@ test('10,000 characters with emoji open whole after local storage is wiped', asy
   expect(await findText(page, 'Dear 🌙').textContent()).toBe(body);
 });
 
-test('with notifications denied, the capsule appears on Home', async ({
+test('with notifications denied, the capsule appears on Home @exclusive', async ({
   page,
 }) => {
   await openNewAccount(page);
@@ -93,7 +93,7 @@ test('with notifications denied, the capsule appears on Home', async ({
   await expectNotifications(page, []);
 });
 
-test('a capsule sealed on another phone arrives as a server push', async ({
+test('a capsule sealed on another phone arrives as a server push @exclusive', async ({
   page,
 }) => {
   const {uid} = await openNewAccount(page);
@@ -123,7 +123,7 @@ test('opening the app in a new zone moves delivery to 09:00 there', async ({
     .toBe(Date.parse(`${deliverOn}T09:00Z`));
 });
 
-test('a reflection reminder arrives at the chosen time and opens the reflection', async ({
+test('a reflection reminder arrives at the chosen time and opens the reflection @exclusive', async ({
   page,
 }) => {
   await openNewAccount(page, {status: 'active'});

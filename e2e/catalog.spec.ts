@@ -42,7 +42,7 @@ function readTrackStartMs(page: Page) {
     .evaluate(audio => Date.now() - Reflect.get(audio, 'currentTime') * 1000);
 }
 
-test('two listeners who join at different times hear the same moment and both count 2', async ({
+test('two listeners who join at different times hear the same moment and both count 2 @exclusive', async ({
   page,
   browser,
 }) => {
@@ -66,7 +66,7 @@ test('two listeners who join at different times hear the same moment and both co
   await latePage.close();
 });
 
-test('a limited user plays a reset and a live session, but cannot download a library file', async ({
+test('a limited user plays a reset and a live session, but cannot download a library file @exclusive', async ({
   page,
 }) => {
   await setLiveOffset('morning', 60);
@@ -90,7 +90,9 @@ test('a limited user plays a reset and a live session, but cannot download a lib
   expect(await response.json()).toMatchObject({code: 'membership-required'});
 });
 
-test('the dev panel jumps to the next live session', async ({page}) => {
+test('the dev panel jumps to the next live session @exclusive', async ({
+  page,
+}) => {
   await setLiveOffset('morning', 3600);
   await openNewAccount(page);
   await openLive(page);
@@ -102,7 +104,7 @@ test('the dev panel jumps to the next live session', async ({page}) => {
   ).toBeVisible();
 });
 
-test('a member downloads a favourite and plays it after an offline start', async ({
+test('a member downloads a favourite and plays it after an offline start @exclusive', async ({
   page,
 }) => {
   await openNewAccount(page);
@@ -122,7 +124,9 @@ test('a member downloads a favourite and plays it after an offline start', async
   await expectAudioPlaying(page, 'voice');
 });
 
-test('a row typed in the console appears in the Library', async ({page}) => {
+test('a row typed in the console appears in the Library @exclusive', async ({
+  page,
+}) => {
   const row = getReference('libraryItems/typed-in-the-console');
   await row.set({
     title: 'A minute of rest',
@@ -136,7 +140,7 @@ test('a row typed in the console appears in the Library', async ({page}) => {
   await expect(findText(page, 'A minute of rest')).toBeVisible();
 });
 
-test('acceptance 12: an expired member gets the Paywall in the Library and can still play their own session', async ({
+test('acceptance 12: an expired member gets the Paywall in the Library and can still play their own session @exclusive', async ({
   page,
 }) => {
   const {uid} = await seedAccount({status: 'expired'});

@@ -91,7 +91,7 @@ test('acceptance 5: a 30-minute hypnosis cannot be approved with 2 credits', asy
   ).toBeVisible();
 });
 
-test('acceptance 6: a failed render restores the balance, and Retry debits again', async ({
+test('acceptance 6: a failed render restores the balance, and Retry debits again @exclusive', async ({
   page,
 }) => {
   await openNewAccount(page, {balance: 30});

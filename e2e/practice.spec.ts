@@ -27,7 +27,7 @@ async function writeEveningReflection(page: Page, answer: string) {
   await pressButton(page, 'Done');
 }
 
-test('acceptance 10: a streak of 3 shows 0 after a skipped day', async ({
+test('acceptance 10: a streak of 3 shows 0 after a skipped day @exclusive', async ({
   page,
 }) => {
   const {uid} = await openNewAccount(page, {status: 'active'});

@@ -13,14 +13,13 @@ import {
   writeSessionDocuments,
 } from '../../functions/src/sessions/sessionDocuments';
 import {readVoiceSelection} from '../../functions/src/sessions/sessionVoice';
-import type {SpeechSynthesizer} from '../../functions/src/speech/SpeechSynthesizer';
-import {createLocalSpeechSynthesizer} from '../../tools/build/buildSpeechRuntime';
 import {getDevNow} from '../functions/createDevServices';
+import {createCachedSynthesizer} from './catalog/createCachedSynthesizer';
 import {SAMPLE_INTENTION, SAMPLE_SCRIPTS} from './sampleScripts';
 
 export type SessionSeed = Partial<Session> & {script?: ScriptLine[]};
 
-let synthesizerPromise: Promise<SpeechSynthesizer> | undefined;
+let synthesizer: ReturnType<typeof createCachedSynthesizer> | undefined;
 
 async function createDocuments({
   modality = 'meditation',
@@ -62,8 +61,7 @@ async function addAudio(
   uid: string,
   {session, draftScript}: SessionDocuments,
 ): Promise<SessionDocuments> {
-  synthesizerPromise ??= createLocalSpeechSynthesizer();
-  const synthesizer = await synthesizerPromise;
+  synthesizer ??= createCachedSynthesizer();
   const {audio, durationSec, timing} = await synthesizer.renderScript({
     format: session,
     script: draftScript.script,
