@@ -7,7 +7,7 @@ const FREE_BYTES = 2 ** 32;
 type DownloadOutcome =
   'success' | 'interrupted' | 'corrupt' | 'disk-full' | 'no-response';
 
-export interface FakeFiles extends Files {
+interface FakeFiles extends Files {
   /** File contents by path. */
   contents: Map<string, string>;
   documentsDirectory: string;

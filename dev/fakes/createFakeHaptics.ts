@@ -1,6 +1,6 @@
 import type {HapticKind, Haptics} from '../../src/device/haptics';
 
-export interface FakeHaptics extends Haptics {
+interface FakeHaptics extends Haptics {
   playedKinds: HapticKind[];
 }
 

@@ -3,7 +3,7 @@ import type {Recorder, RecordingProgress} from '../../src/device/recorder';
 
 const SPEECH_LEVEL_DB = -20;
 
-export interface FakeRecorder extends Recorder {
+interface FakeRecorder extends Recorder {
   isRecording: boolean;
   outcome: 'success' | 'start-failure' | 'stop-failure';
   /** What the next recording's file contains. */

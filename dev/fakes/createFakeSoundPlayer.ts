@@ -1,6 +1,6 @@
 import type {SoundPlayer} from '../../src/device/soundPlayer';
 
-export interface FakeSound {
+interface FakeSound {
   uri: string;
   gain: number;
   positionSec: number;
@@ -8,7 +8,7 @@ export interface FakeSound {
   emitEnded(): void;
 }
 
-export interface FakeSoundPlayer extends SoundPlayer {
+interface FakeSoundPlayer extends SoundPlayer {
   /** In the order in which they started. */
   playingSounds: FakeSound[];
 }

@@ -7,7 +7,7 @@ import type {
   VoiceTrack,
 } from '../../src/device/voicePlayer';
 
-export interface FakeVoicePlayer extends VoicePlayer {
+interface FakeVoicePlayer extends VoicePlayer {
   /** A test emits what the system would. */
   events: Emitter<VoiceEvents>;
   /** Null until the playback category is set. A test clears it to imitate a recording. */

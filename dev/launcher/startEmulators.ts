@@ -14,7 +14,7 @@ import {writeCliSettings, writeEmulatorConfig} from './emulatorConfig';
 import {getIsolationEnvironment} from './emulatorEnvironment';
 import {findProgram} from './findProgram';
 
-export interface EmulatorOptions {
+interface EmulatorOptions {
   ports: Ports;
   emulatorNames: string[];
   /** Imported at the start and exported at the end. Without it, no data is kept. */
@@ -29,7 +29,7 @@ export interface Emulators {
 }
 
 export function assertEmulatorPrerequisites(): void {
-  findProgram('Java 11 or later', ['java']);
+  findProgram('Java 17 or later', ['java']);
   findProgram('The Firebase CLI 14 or later', ['firebase']);
 }
 

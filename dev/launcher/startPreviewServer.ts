@@ -11,7 +11,7 @@ import {createDevActionRouter} from './createDevActionRouter';
 const PREVIEW_DIRECTORY = path.join(PROJECT_ROOT, 'dev', 'preview');
 const BUNDLE_PATH = '/dev/preview/main.bundle?platform=web&dev=true';
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   /** Makes GET /ready succeed, which the browser tests wait for. */
   markReady(): void;

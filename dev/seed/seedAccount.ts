@@ -23,7 +23,7 @@ export interface AccountOptions {
   timezone?: string;
 }
 
-export interface SeededAccount {
+interface SeededAccount {
   uid: string;
   email: string;
 }

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 
+import {ACCOUNTS_DIRECTORY} from '../../../src/services/storage/accountPaths';
 import {signInAsTestLogin} from '../../fakes/signInAsTestLogin';
 import {TEST_LOGIN_LABELS} from '../../seed/testLoginLabels';
 import {LAUNCHER_URL} from '../settings';
@@ -7,6 +8,7 @@ import {ActionButton, Section, type SectionProps} from './controls';
 
 export function LoginSection({services}: SectionProps): ReactElement {
   async function clearDevice(): Promise<void> {
+    await services.files.removePath(ACCOUNTS_DIRECTORY);
     localStorage.clear();
     window.parent.location.reload();
   }

@@ -1,3 +1,4 @@
+import {splitIntoBatches} from '@sotto/domain/lists';
 import {
   and,
   documentId,
@@ -55,12 +56,7 @@ export async function fetchCurrentTitles(
   sessions: SessionTitle[],
 ): Promise<Map<string, string>> {
   const currentSessions: SessionTitle[] = [];
-  for (
-    let index = 0;
-    index < sessions.length;
-    index += MAX_BATCH_SESSION_COUNT
-  ) {
-    const batch = sessions.slice(index, index + MAX_BATCH_SESSION_COUNT);
+  for (const batch of splitIntoBatches(sessions, MAX_BATCH_SESSION_COUNT)) {
     currentSessions.push(...(await fetchBatch(scope, batch)));
   }
   return new Map(currentSessions.map(({id, title}) => [id, title]));

@@ -1,3 +1,5 @@
+export const ACCOUNTS_DIRECTORY = 'accounts';
+
 const CACHE_KEY_PATTERN = /^account:([^:]+):cache:/;
 
 /** A sign-out by the user removes every key that starts with `getAccountKey(uid, '')`. */
@@ -16,5 +18,5 @@ export function parseCacheKeyUid(key: string): string | null {
 }
 
 export function getAccountDirectory(uid: string): string {
-  return `accounts/${uid}`;
+  return `${ACCOUNTS_DIRECTORY}/${uid}`;
 }
