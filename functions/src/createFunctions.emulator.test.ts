@@ -28,6 +28,8 @@ const UNUSUAL_TEXT = 'I want ../../a/b ($& [\\ \0 \uD83C';
 const MARKER = 'confidential';
 const OVERSIZED_TEXT = MARKER.repeat(300_000);
 
+// An earlier test file can have loaded the functions with the real logger.
+vi.hoisted(() => vi.resetModules());
 vi.mock('firebase-functions/logger');
 
 const server = await createTestServer();

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
-import {afterEach} from 'vitest';
+import {deleteApp, getApp} from 'firebase-admin/app';
+import {afterAll, afterEach} from 'vitest';
 
 import {initializeDevApp} from '../../functions/initializeDevApp';
 import {updateServerSettings} from '../../functions/serverSettings';
@@ -15,3 +16,5 @@ process.env.GCLOUD_PROJECT = `demo-${randomUUID().slice(0, 8)}`;
 initializeDevApp(process.env.GCLOUD_PROJECT);
 
 afterEach(() => updateServerSettings(DEFAULT_SERVER_SETTINGS));
+// With --no-isolate, the next test file runs in this process and initializes its own app.
+afterAll(() => deleteApp(getApp()));

@@ -32,13 +32,15 @@ export function createTextSchema(limits: Limits): z.ZodString {
     limits.min === 1
       ? 'Write something here first.'
       : `Write at least ${limits.min} characters.`;
-  const tooLongMessage = `Keep this to ${limits.max.toLocaleString('en-US')} characters or fewer.`;
+  // Deferred, because the first toLocaleString loads locale data, which would slow every cold start.
+  const getTooLongMessage = (): string =>
+    `Keep this to ${limits.max.toLocaleString('en-US')} characters or fewer.`;
   return z
     .string()
     .trim()
     .overwrite(replaceLoneSurrogates)
     .refine(text => fitsLength(text, limits.max), {
-      error: tooLongMessage,
+      error: getTooLongMessage,
       abort: true,
     })
     .refine(text => countCharacters(text) >= limits.min, tooShortMessage);

@@ -9,7 +9,7 @@ import {
 } from '@sotto/domain/sessions';
 import fc from 'fast-check';
 import {getFirestore} from 'firebase-admin/firestore';
-import {assert, expect, test, vi} from 'vitest';
+import {assert, expect, test} from 'vitest';
 
 import {listPeriods} from '../../../dev/billing/fakeSubscription';
 import {updateServerSettings} from '../../../dev/functions/serverSettings';
@@ -27,9 +27,6 @@ import {releaseReceipts} from '../billing/releaseReceipts';
 import {readQuery} from '../platform/documents';
 import {renderSession} from '../sessions/render/renderSession';
 import {readBalance} from './ledger';
-
-// Each forced render failure would print a stack trace.
-vi.mock('firebase-functions/logger');
 
 const server = await createTestServer();
 
