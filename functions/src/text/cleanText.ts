@@ -42,6 +42,7 @@ function correctWord(
 ): string {
   const knownForm = [
     word,
+    word.replace(/in$/, 'ing'),
     word.replace(/(.)\1{2,}/g, '$1$1'),
     word.replace(/(.)\1{2,}/g, '$1'),
     word.replace(/[0134](?=[a-z])/g, digit => DIGIT_LETTERS[digit]),
@@ -54,8 +55,9 @@ function correctWord(
 }
 
 /**
- * Normalizes `text` and repairs stretched words ("sooo"), digits typed for letters, and typos
- * with exactly one neighbor in the lexicon. A general spelling corrector would invent meaning.
+ * Normalizes `text` and repairs stretched words ("sooo"), a dropped "g", digits typed for
+ * letters, and typos with exactly one neighbor in the lexicon. A general spelling corrector
+ * would invent meaning.
  */
 export async function cleanText(text: string): Promise<string> {
   const [dictionary, vocabulary] = await Promise.all([

@@ -1,11 +1,14 @@
-import {SHORTHAND} from '@sotto/content/shorthand';
+import {SHORTHAND, SHORTHAND_PATTERNS} from '@sotto/content/shorthand';
 import {foldLatinText} from '@sotto/domain/pacing';
 
-const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
+const REPLACEMENTS: [RegExp, string][] = [
   [/https?:\/\/\S+/g, ' '],
+  [/(?<=\bi )(?:[❤♥]|<3)/g, 'love'],
   // List markers, then emoticons.
   [/^[ \t]*(?:\d{1,2}[.)]|[-*•])\s/gm, ''],
   [/(?<!\w)[:;]-?[()/dp](?!\w)|<3/g, ' '],
+  // Hashtags after a sentence are not part of it.
+  [/(?<!\b(?:so|am|is|i'm|im|and|my|the|a|of|very|too|to|feel|feeling)) (?=#[a-z]\w*(?: #|\s*$))/g, '. '],
   [/\s[&+]\s|&/g, ' and '],
   [/[\n\r;!?]+|:(?!\d)|\.{2,}/g, '. '],
   [/[—–()]|\s-+\s|-{2,}/g, ', '],
@@ -13,6 +16,8 @@ const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
   // Quotation marks, as opposed to apostrophes inside a word.
   [/(?<![\p{L}\p{N}])'|'(?![\p{L}\p{N}])/gu, ''],
   [/\s+/g, ' '],
+  [/^ | $/g, ''],
+  ...SHORTHAND_PATTERNS.map(({pattern, replacement}): [RegExp, string] => [new RegExp(pattern, 'g'), replacement]),
 ];
 
 const SHORTHAND_PATTERN = new RegExp(
@@ -30,7 +35,7 @@ const PUNCTUATION_RUN = / ?(?:(?<!\d)[.,]|[.,](?!\d))[., ]*/g;
  * shorthand. Clauses are separated by ". " or ", ", and nothing follows the last one.
  */
 export function normalizeText(text: string): string {
-  return SYMBOL_REPLACEMENTS.reduce(
+  return REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     foldLatinText(text).toLowerCase(),
   )

@@ -67,10 +67,8 @@ export async function createAcknowledgement(
       : reportKeyword(quotableText, themeId);
   }
   const slotLine = acknowledgeSlot(leadSlot, random);
-  const background = chooseStatement(
-    statements.filter(line => !mentionsSlot(line, leadSlot)),
-    slots,
-    themeId,
+  const background = [statements[0], statement].find(
+    line => line !== undefined && !mentionsSlot(line, leadSlot),
   );
   return isAim(leadSlot) && background !== undefined
     ? [background, slotLine]

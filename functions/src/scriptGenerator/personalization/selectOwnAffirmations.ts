@@ -13,7 +13,7 @@ import {capitalizeText} from '../../text/words';
 import type {Intention} from '../readIntention';
 import {isRelatedText} from './isRelatedText';
 
-/** Each candidate costs one run of the encoder. */
+/** Bounds the encoder's time. */
 const MAX_CANDIDATE_COUNT = 10;
 const MAX_SELECTED_COUNT = 3;
 /** Leaves room for a tapping point's name. */
@@ -47,19 +47,16 @@ export async function selectOwnAffirmations(
   const candidates = shuffleItems(affirmations, random)
     .filter(text => text.length <= MAX_LENGTH && isSpeakableText(text))
     .slice(0, MAX_CANDIDATE_COUNT);
-  const sentences = new Set<string>();
-  for (const candidate of candidates) {
-    const sentence = await formatSentence(candidate);
-    if (
-      sentence !== null &&
-      isAffirmingSentence(sentence) &&
-      (await isSuitable(sentence, intention))
-    ) {
-      sentences.add(sentence);
-    }
-    if (sentences.size === MAX_SELECTED_COUNT) {
-      break;
-    }
+  const formatted = await Promise.all(candidates.map(formatSentence));
+  const sentences = [...new Set(formatted)]
+    .filter(sentence => sentence !== null)
+    .filter(isAffirmingSentence);
+  const selected: string[] = [];
+  while (selected.length < MAX_SELECTED_COUNT && sentences.length > 0) {
+    // Concurrent checks share one run of the encoder.
+    const batch = sentences.splice(0, MAX_SELECTED_COUNT - selected.length);
+    const results = await Promise.all(batch.map(sentence => isSuitable(sentence, intention)));
+    selected.push(...batch.filter((_, index) => results[index]));
   }
-  return [...sentences].map(text => ({line: `${text}.`, userPhrases: [text]}));
+  return selected.map(text => ({line: `${text}.`, userPhrases: [text]}));
 }

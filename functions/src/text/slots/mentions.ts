@@ -29,6 +29,7 @@ export interface Mention {
 const MAX_MODIFIER_COUNT = 4;
 const DETERMINER =
   /^(?:my|our|his|her|their|your|the|this|these|that|an?|another|no|\w+'s)$/;
+const TIME_POSSESSIVE = /^(?:\w*day|tomorrow|tonight|week|month|year)'s$/;
 const IDIOMS = new PhraseSet(TOPICS.idioms);
 const KEPT_MODIFIERS = new PhraseSet(
   GRAMMAR.keptModifiers,
@@ -96,7 +97,8 @@ function readMention(clause: Clause, start: number): Mention | null {
     return null;
   }
   const determinerIndex = findDeterminerIndex(clause, start);
-  const determiner = getWord(clause, determinerIndex ?? -1);
+  // "Tomorrow's exam" is nobody else's.
+  const determiner = getWord(clause, determinerIndex ?? -1).replace(TIME_POSSESSIVE, 'the');
   const [match] = (
     isOwnDeterminer(determiner) ? matches.reverse() : matches
   ).sort((first, second) => second.end - first.end);
