@@ -8,7 +8,10 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/^[ \t]*(?:\d{1,2}[.)]|[-*•])\s/gm, ''],
   [/(?<!\w)[:;]-?[()/dp](?!\w)|<3/g, ' '],
   // Hashtags after a sentence are not part of it.
-  [/(?<!\b(?:so|am|is|i'm|im|and|my|the|a|of|very|too|to|feel|feeling)) (?=#[a-z]\w*(?: #|\s*$))/g, '. '],
+  [
+    /(?<!\b(?:so|am|is|i'm|im|and|my|the|a|of|very|too|to|feel|feeling)) (?=#[a-z]\w*(?: #|\s*$))/g,
+    '. ',
+  ],
   [/\s[&+]\s|&/g, ' and '],
   [/[\n\r;!?]+|:(?!\d)|\.{2,}/g, '. '],
   [/[—–()]|\s-+\s|-{2,}/g, ', '],
@@ -17,7 +20,10 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/(?<![\p{L}\p{N}])'|'(?![\p{L}\p{N}])/gu, ''],
   [/\s+/g, ' '],
   [/^ | $/g, ''],
-  ...SHORTHAND_PATTERNS.map(({pattern, replacement}): [RegExp, string] => [new RegExp(pattern, 'g'), replacement]),
+  ...SHORTHAND_PATTERNS.map(({pattern, replacement}): [RegExp, string] => [
+    new RegExp(pattern, 'g'),
+    replacement,
+  ]),
 ];
 
 const SHORTHAND_PATTERN = new RegExp(

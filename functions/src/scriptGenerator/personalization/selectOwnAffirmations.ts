@@ -55,7 +55,9 @@ export async function selectOwnAffirmations(
   while (selected.length < MAX_SELECTED_COUNT && sentences.length > 0) {
     // Concurrent checks share one run of the encoder.
     const batch = sentences.splice(0, MAX_SELECTED_COUNT - selected.length);
-    const results = await Promise.all(batch.map(sentence => isSuitable(sentence, intention)));
+    const results = await Promise.all(
+      batch.map(sentence => isSuitable(sentence, intention)),
+    );
     selected.push(...batch.filter((_, index) => results[index]));
   }
   return selected.map(text => ({line: `${text}.`, userPhrases: [text]}));

@@ -32,7 +32,9 @@ function chooseDeterminer(
   if (
     table === 'owned' ||
     determiner === 'no' ||
-    (isBare && end === phraseStart + 1 && GRAMMAR.verbPrefixes.includes(previousWord)) ||
+    (isBare &&
+      end === phraseStart + 1 &&
+      GRAMMAR.verbPrefixes.includes(previousWord)) ||
     (!['the', 'this'].includes(determiner) &&
       hasContext('wish', clause, phraseStart, end))
   ) {

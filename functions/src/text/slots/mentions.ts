@@ -98,7 +98,10 @@ function readMention(clause: Clause, start: number): Mention | null {
   }
   const determinerIndex = findDeterminerIndex(clause, start);
   // "Tomorrow's exam" is nobody else's.
-  const determiner = getWord(clause, determinerIndex ?? -1).replace(TIME_POSSESSIVE, 'the');
+  const determiner = getWord(clause, determinerIndex ?? -1).replace(
+    TIME_POSSESSIVE,
+    'the',
+  );
   const [match] = (
     isOwnDeterminer(determiner) ? matches.reverse() : matches
   ).sort((first, second) => second.end - first.end);
