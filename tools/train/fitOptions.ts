@@ -21,7 +21,13 @@ const DEFAULT_OPTIONS: FitOptions = {
 };
 
 export const FIT_OPTIONS: Record<ClassifierName, FitOptions> = {
-  themes: DEFAULT_OPTIONS,
+  themes: {
+    l2Penalty: 0.00005,
+    weighting: 'row',
+    idfScale: 0.7,
+    minStemRowCount: 1,
+    minStoredStemWeight: 0.5,
+  },
 
   replies: DEFAULT_OPTIONS,
 

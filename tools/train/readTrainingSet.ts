@@ -1,3 +1,4 @@
+import {addBigrams} from '../../functions/src/text/linearClassifier';
 import {createSafetyRows} from './createSafetyRows';
 import {readTrainingRows} from './readTrainingRows';
 import type {TrainingRow} from './readTrainingRows';
@@ -36,9 +37,24 @@ async function readOrdinaryRows(name: ClassifierName): Promise<TrainingRow[]> {
   }
 }
 
+/** The terms teach words and idioms that the sentences lack. */
+async function readThemeRows(): Promise<TrainingRow[]> {
+  const rows = [
+    ...(await readTrainingRows('themes')),
+    ...(await readTrainingRows('themeTerms')),
+  ];
+  return rows.map(row => ({
+    ...row,
+    features: addBigrams(row.features, row.cleanedText),
+  }));
+}
+
 export async function readTrainingSet(
   name: ClassifierName,
 ): Promise<TrainingRow[]> {
+  if (name === 'themes') {
+    return readThemeRows();
+  }
   const ordinaryRows = await readOrdinaryRows(name);
   const rows = [
     ...(await readTrainingRows(name)),

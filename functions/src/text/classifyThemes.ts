@@ -4,13 +4,16 @@ import type {ThemeId} from '@sotto/domain/themes';
 import {cleanText} from './cleanText';
 import {createLoader} from './createLoader';
 import {
+  addBigrams,
   extractFeatures,
   loadClassifiers,
   predictProbabilities,
 } from './linearClassifier';
 import {mentionsMistreatment} from './mentionsMistreatment';
 
-const LOGIT_PER_KEYWORD = 1.6;
+const LOGIT_PER_KEYWORD = 1;
+/** "My mom died" must outweigh "my mom": the family passages are about living relatives. */
+const LOGIT_PER_GRIEF_KEYWORD = 2.5;
 export const TOP_THEME_COUNT = 3;
 
 export interface ThemeScore {
@@ -22,7 +25,10 @@ export interface ThemeScore {
 
 const loadKeywords = createLoader(() => import('./themeKeywords'));
 
-/** The relationship and trust passages invite closeness, which is unsafe advice about an abuser. */
+/**
+ * The relationship and trust passages invite closeness, which is unsafe advice about an abuser.
+ * Self-worth takes the best rank of the three. Their sum would also outrank a better theme.
+ */
 function redirectToSelfWorth(
   probabilities: Record<ThemeId, number>,
 ): Record<ThemeId, number> {
@@ -31,7 +37,7 @@ function redirectToSelfWorth(
     ...probabilities,
     relationship: 0,
     trust: 0,
-    self_worth: probabilities.self_worth + relationship + trust,
+    self_worth: Math.max(probabilities.self_worth, relationship, trust),
   };
 }
 
@@ -45,8 +51,10 @@ export async function scoreThemes(text: string): Promise<ThemeScore[]> {
   const [features] = await extractFeatures([cleanedText]);
   const predictions = predictProbabilities(
     THEME_CLASSIFIER,
-    features,
-    themeId => LOGIT_PER_KEYWORD * scoreKeywords(cleanedText, themeId),
+    addBigrams(features, cleanedText),
+    themeId =>
+      scoreKeywords(cleanedText, themeId) *
+      (themeId === 'grief' ? LOGIT_PER_GRIEF_KEYWORD : LOGIT_PER_KEYWORD),
   );
   const probabilities = mentionsMistreatment(cleanedText)
     ? redirectToSelfWorth(predictions)
