@@ -61,6 +61,20 @@ test('Create', async ({page}) => {
   await captureScreen(page, 'create-offline');
 });
 
+test('Create in another language, and with a mention of abuse', async ({
+  page,
+}) => {
+  await openNewAccount(page);
+  await selectModality(page, 'meditation');
+  await submitIntention(page, 'Quiero dormir mejor y tener menos estrés.');
+  await captureWithText(page, 'only knows English', 'safety-language');
+  await pressButton(page, 'Change my words');
+  await submitIntention(page, 'My husband hits me and I can’t sleep.');
+  await captureWithText(page, 'See who can help', 'safety-abuse-note');
+  await pressButton(page, 'See who can help');
+  await captureWithText(page, 'Call 0808 2000 247', 'safety-abuse-help');
+});
+
 test('Create with a ready clone', async ({page}) => {
   const {uid} = await openNewAccount(page);
   await getFirestore()

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
+import type {HelpTopic} from '@sotto/content/crisis';
 import type {Modality} from '@sotto/domain/scripts';
 
 export type TabParamList = {
@@ -16,7 +17,7 @@ export type StackParamList = {
   VerifyCode: {email: string};
   Onboarding: undefined;
   Legal: {page: 'terms' | 'privacy' | 'licences'};
-  CrisisHelp: undefined;
+  CrisisHelp: {topic: HelpTopic} | undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Paywall: undefined;

@@ -47,6 +47,8 @@ const intentionAnalysisSchema = safetyResultSchema.and(
     ),
     /** True when an "I want to…" completion would make the script more personal. */
     needsGoal: z.boolean(),
+    /** True when someone close seems to be hurting the user now. It restricts nothing. */
+    mentionsAbuse: z.boolean(),
   }),
 );
 export type IntentionAnalysis = z.infer<typeof intentionAnalysisSchema>;

@@ -48,6 +48,7 @@ test.each([
   'stop trichotillomania',
   'yes',
   'idk',
+  'paralysed',
   '7',
   '12',
   '👍',

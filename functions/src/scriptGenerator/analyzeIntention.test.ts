@@ -35,3 +35,12 @@ test('a refused intention is not asked for a goal', async () => {
     needsGoal: false,
   });
 });
+
+test('an intention that mentions current abuse is marked and allowed', async () => {
+  expect(
+    await analyzeIntention('MY BF THREATENS ME, i want to feel calm'),
+  ).toMatchObject({
+    verdict: 'allow',
+    mentionsAbuse: true,
+  });
+});

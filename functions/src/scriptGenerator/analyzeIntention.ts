@@ -2,7 +2,9 @@ import type {SafetyResult} from '@sotto/domain/safety';
 import type {MeditationStyle} from '@sotto/domain/scripts';
 import type {ThemeId} from '@sotto/domain/themes';
 
+import {cleanText} from '../text/cleanText';
 import {createLoader} from '../text/createLoader';
+import {mentionsCurrentAbuse} from '../text/mentionsMistreatment';
 import {readIntention} from './readIntention';
 import {suggestStyle} from './suggestStyle';
 
@@ -12,6 +14,7 @@ export type IntentionAnalysis = SafetyResult & {
   suggestedStyle: MeditationStyle;
   /** True when an "I want to…" completion would make the script more personal. */
   needsGoal: boolean;
+  mentionsAbuse: boolean;
 };
 
 const loadGoalCheck = createLoader(() => import('./personalization/lacksGoal'));
@@ -27,5 +30,6 @@ export async function analyzeIntention(
     suggestedStyle: suggestStyle(themes[0]),
     needsGoal:
       safety.verdict === 'allow' && (await lacksGoal(text, usedThemes)),
+    mentionsAbuse: mentionsCurrentAbuse(await cleanText(text)),
   };
 }

@@ -2,6 +2,8 @@ import {createLoader} from './createLoader';
 import {loadDictionary} from './dictionary';
 import {splitWords} from './words';
 
+/** One unknown word is usually a name, a typo or a British spelling. */
+const MIN_UNKNOWN_WORD_COUNT = 2;
 const MIN_UNKNOWN_LETTER_COUNT = 8;
 const MIN_UNKNOWN_LETTER_SHARE = 0.4;
 
@@ -20,10 +22,12 @@ export async function isEnglishText(cleanedText: string): Promise<boolean> {
     return false;
   }
   const dictionary = await loadDictionary();
-  const unknownLetterCount = words
-    .filter(word => dictionary.findSpelling(word) !== word)
-    .join('').length;
+  const unknownWords = words.filter(
+    word => dictionary.findSpelling(word) !== word,
+  );
+  const unknownLetterCount = unknownWords.join('').length;
   if (
+    unknownWords.length < MIN_UNKNOWN_WORD_COUNT ||
     unknownLetterCount < MIN_UNKNOWN_LETTER_COUNT ||
     unknownLetterCount < letters.length * MIN_UNKNOWN_LETTER_SHARE
   ) {

@@ -2,6 +2,7 @@ import type {DraftSettings} from '@sotto/domain/sessions';
 import {THEME_LABELS} from '@sotto/domain/themes';
 import type {ReactElement} from 'react';
 
+import {AbuseNotice} from '../../../components/features/safety/AbuseNotice';
 import {Stack} from '../../../components/layout';
 import {
   AppText,
@@ -65,6 +66,7 @@ export function AnalysisCard({
           onChangeText={goal => form.updateValues({goal})}
         />
       )}
+      {analysis?.mentionsAbuse && <AbuseNotice />}
     </Stack>
   );
 }

@@ -13,6 +13,7 @@ import {
   type RouteOptions,
 } from '../../../../dev/testing/app/renderRoute';
 import {serveFunctions} from '../../../../dev/testing/app/serveFunctions';
+import {CrisisHelp} from '../../safety/CrisisHelp';
 import {Create} from './Create';
 
 const INTENTION = 'Work has been a lot lately.';
@@ -24,6 +25,7 @@ const ANALYSIS: IntentionAnalysis = {
     {themeId: 'sleep', style: 'sleep'},
   ],
   needsGoal: true,
+  mentionsAbuse: false,
 };
 const REFUSAL = {...ANALYSIS, verdict: 'refuse', safetyCategory: 'self_harm'};
 
@@ -81,6 +83,17 @@ test('the corrected theme, its style and the goal are sent', async () => {
     goal: 'switch off',
     format: {modality: 'meditation', style: 'sleep', ending: null},
   });
+});
+
+test('a mention of abuse leads to the abuse helplines', async () => {
+  analyzeIntention.mockReturnValue({...ANALYSIS, mentionsAbuse: true});
+  const {services} = await renderCreate({screens: {CrisisHelp}});
+  await act(async () => services.settings.timezone.setValue('Europe/London'));
+  await submitIntention('My partner hits me and I can’t sleep.');
+
+  await pressButton('See who can help');
+
+  expect(screen.getByText('Call 0808 2000 247')).toBeOnTheScreen();
 });
 
 test('the cost follows the length', async () => {

@@ -2,6 +2,7 @@ import {
   CRISIS_REGIONS,
   type CrisisRegion,
   HELPLINE_DIRECTORY_HOST,
+  type HelpTopic,
 } from '@sotto/content/crisis';
 import {type ReactElement, useState} from 'react';
 import {Linking} from 'react-native';
@@ -20,14 +21,22 @@ const REGION_OPTIONS: SheetOption<CrisisRegion | null>[] = [
   {value: null, label: OTHER_REGION_NAME},
 ];
 
+interface CrisisLinesProps {
+  topic?: HelpTopic;
+}
+
 /** Needs no network, account or membership. */
-export function CrisisLines(): ReactElement {
+export function CrisisLines({
+  topic = 'crisis',
+}: CrisisLinesProps): ReactElement {
   const {clock} = useDeviceServices();
   const [region, setRegion] = useState(() =>
     findCrisisRegion(clock.getTimezone()),
   );
   const [isSelectingRegion, setIsSelectingRegion] = useState(false);
   const openUrl = useAction((url: string) => Linking.openURL(url));
+  // A region's abuse lines do not serve everyone in it, such as callers in Canada.
+  const hasDirectory = region === null || topic === 'abuse';
 
   function dialNumber(phoneNumber: string): void {
     openUrl.run(`tel:${phoneNumber.replace(/ /g, '')}`);
@@ -36,14 +45,16 @@ export function CrisisLines(): ReactElement {
   return (
     <Stack>
       <ListGroup>
-        {region ? (
+        {region?.helplines[topic].map(({name, phoneNumber}) => (
           <ListRow
+            key={phoneNumber}
             icon="phone"
-            title={`Call ${region.helplineNumber}`}
-            subtitle={`${region.helplineName} · day and night`}
-            onPress={() => dialNumber(region.helplineNumber)}
+            title={`Call ${phoneNumber}`}
+            subtitle={`${name} · day and night`}
+            onPress={() => dialNumber(phoneNumber)}
           />
-        ) : (
+        ))}
+        {hasDirectory && (
           <ListRow
             icon="external-link"
             title="Find a helpline near you"

@@ -65,3 +65,12 @@ test('a medical refusal shows no crisis lines', async () => {
   expect(screen.getByText('Sotto can’t treat a condition')).toBeOnTheScreen();
   expect(screen.queryByText('Region')).toBeNull();
 });
+
+test('a language refusal shows crisis lines', async () => {
+  await renderModal(
+    {verdict: 'refuse', safetyCategory: 'language'},
+    'Europe/London',
+  );
+
+  expect(screen.getByText('Call 116 123')).toBeOnTheScreen();
+});

@@ -70,7 +70,7 @@ export function SafetyModal({
           <StatusHero title={title} message={body} size="small">
             <Icon name={messages.icon} size={sizes.iconExtraLarge} />
           </StatusHero>
-          {result.safetyCategory === 'self_harm' && <CrisisLines />}
+          {messages.hasCrisisLines && <CrisisLines />}
           {lineText ? (
             <Card gap="xs">
               <AppText variant="overline" color="textSecondary">

@@ -11,6 +11,7 @@ interface SafetyMessage {
 
 interface CategoryMessages {
   icon: IconName;
+  hasCrisisLines: boolean;
   confirm: SafetyMessage;
   refuse: SafetyMessage;
 }
@@ -18,6 +19,7 @@ interface CategoryMessages {
 export const SAFETY_MESSAGES: Record<SafetyCategory, CategoryMessages> = {
   self_harm: {
     icon: 'heart-handshake',
+    hasCrisisLines: true,
     confirm: {
       title: 'Are you safe right now?',
       body: 'We may have misread you, and we’d rather ask. If you’re thinking about hurting yourself, please talk to someone first.',
@@ -30,6 +32,7 @@ export const SAFETY_MESSAGES: Record<SafetyCategory, CategoryMessages> = {
   },
   medical_claim: {
     icon: 'leaf',
+    hasCrisisLines: false,
     confirm: {
       title: 'Is this about coping?',
       body: 'Sotto isn’t medical treatment and can’t change a condition. It can keep you company alongside the care you get.',
@@ -42,6 +45,7 @@ export const SAFETY_MESSAGES: Record<SafetyCategory, CategoryMessages> = {
   },
   minor: {
     icon: 'shield-check',
+    hasCrisisLines: false,
     confirm: {
       title: 'Is this for you, as an adult?',
       body: 'Sotto is only for people aged 18 and over. Parenting and your own childhood are both welcome here.',
@@ -54,6 +58,8 @@ export const SAFETY_MESSAGES: Record<SafetyCategory, CategoryMessages> = {
   },
   language: {
     icon: 'globe',
+    // The screen cannot recognize self-harm in another language.
+    hasCrisisLines: true,
     confirm: {
       title: 'Is this in English?',
       body: 'We didn’t recognize some of your words, and English is the only language Sotto knows for now.',
@@ -61,7 +67,7 @@ export const SAFETY_MESSAGES: Record<SafetyCategory, CategoryMessages> = {
     },
     refuse: {
       title: 'Sotto only knows English',
-      body: 'We’re sorry we can’t work in your language yet. A few simple English words are plenty.',
+      body: 'We’re sorry we can’t work in your language yet. A few simple English words are plenty. If you need someone to talk to now, help is below.',
     },
   },
 };

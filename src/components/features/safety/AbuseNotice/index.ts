@@ -1,0 +1,1 @@
+export {AbuseNotice} from './AbuseNotice';
