@@ -18,11 +18,11 @@ export function ExportDataRow(): ReactElement {
         ? 'All you wrote, except sealed letters'
         : 'Needs a connection',
       isDisabled: !isOnline,
+      onPress: () => startExport(profile, navigation.isFocused),
     },
     preparing: {
       title: 'Preparing your file…',
       subtitle: 'Carry on. We’ll say when it’s ready',
-      isDisabled: true,
     },
     ready: {
       title: 'Your export is ready',
@@ -31,11 +31,6 @@ export function ExportDataRow(): ReactElement {
     },
   };
   return (
-    <ListRow
-      icon="download"
-      hasChevron={false}
-      onPress={() => startExport(profile, navigation.isFocused)}
-      {...propsByStatus[status]}
-    />
+    <ListRow icon="download" hasChevron={false} {...propsByStatus[status]} />
   );
 }
