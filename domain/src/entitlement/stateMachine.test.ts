@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 
 import {DAY_MS, HOUR_MS} from '../time';
-import {getNextCheckTime, getNextEntitlement} from './stateMachine';
+import {getNextCheckMs, getNextEntitlement} from './stateMachine';
 import type {StoreSubscription} from './storeSubscription';
 
 const END_MS = Date.parse('2027-03-10T12:00:00Z');
@@ -83,7 +83,7 @@ test.each([
   ['after the store stops retrying, never', {}, 60 * DAY_MS, null],
   ['after a cancelled period, never', {isCancelled: true}, 0, null],
 ])('the next check is, %s', (_, options, offsetMs, expected) => {
-  expect(getNextCheckTime(createSubscription(options), END_MS + offsetMs)).toBe(
+  expect(getNextCheckMs(createSubscription(options), END_MS + offsetMs)).toBe(
     expected,
   );
 });

@@ -60,7 +60,7 @@ export function getNextEntitlement(
 }
 
 /** When to ask the store again. Null when only a new purchase can change the status. */
-export function getNextCheckTime(
+export function getNextCheckMs(
   subscription: StoreSubscription,
   nowMs: EpochMs,
 ): EpochMs | null {

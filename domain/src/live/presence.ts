@@ -9,10 +9,10 @@ export const PRESENCE_TIMEOUT_MS = 75 * SECOND_MS;
 /** A room is counted at most once in this time, which bounds each listener's reads. */
 export const COUNT_INTERVAL_MS = 5 * SECOND_MS;
 
-export const PRESENCE_COLLECTION_ID = 'livePresence';
+export const PRESENCE_COLLECTION = 'livePresence';
 
 export function getPresencePath(uid: string): string {
-  return `${PRESENCE_COLLECTION_ID}/${uid}`;
+  return `${PRESENCE_COLLECTION}/${uid}`;
 }
 
 export function getListenerCountPath(roomId: string): string {

@@ -1,7 +1,7 @@
 import {listUngrantedPeriodKeys} from '@sotto/domain/credits';
 import {
   type EntitlementStatus,
-  getNextCheckTime,
+  getNextCheckMs,
   getNextEntitlement,
   MEMBERSHIP_PRODUCT_ID,
   type Receipt,
@@ -74,7 +74,7 @@ async function recordSubscription(
   );
   await grantCredits(transaction, {uid, transactionHash, periodKeys, nowMs});
 
-  const nextCheckMs = getNextCheckTime(subscription, nowMs);
+  const nextCheckMs = getNextCheckMs(subscription, nowMs);
   transaction.set(getReference(recordPath), {
     uid,
     receipt,

@@ -2,7 +2,7 @@
 import {
   COUNT_INTERVAL_MS,
   getListenerCountPath,
-  PRESENCE_COLLECTION_ID,
+  PRESENCE_COLLECTION,
   PRESENCE_TIMEOUT_MS,
 } from '@sotto/domain/live';
 import {
@@ -16,7 +16,7 @@ import {getReference} from '../platform/documents';
 import {forEachDocument} from '../platform/forEachDocument';
 
 /** One document `{countedAtMs}` for each occupied room. Listeners do not watch it, so a claim costs them no read. */
-const ROOM_COLLECTION_ID = 'liveRooms';
+const ROOM_COLLECTION = 'liveRooms';
 
 const CONFLICT_CODES = [
   GrpcStatus.ALREADY_EXISTS,
@@ -53,7 +53,7 @@ function getOldestSeenAt(readTime: Timestamp): Date {
 
 async function writeListenerCount(room: DocumentSnapshot): Promise<number> {
   const aggregate = await getFirestore()
-    .collection(PRESENCE_COLLECTION_ID)
+    .collection(PRESENCE_COLLECTION)
     .where('roomId', '==', room.id)
     .where('seenAt', '>=', getOldestSeenAt(room.readTime))
     .count()
@@ -68,7 +68,7 @@ async function writeListenerCount(room: DocumentSnapshot): Promise<number> {
 
 /** Returns false when the room was already counted within COUNT_INTERVAL_MS. */
 export async function refreshListenerCount(roomId: string): Promise<boolean> {
-  const room = await getReference(`${ROOM_COLLECTION_ID}/${roomId}`).get();
+  const room = await getReference(`${ROOM_COLLECTION}/${roomId}`).get();
   const isClaimed = await claimCount(room);
   if (isClaimed) {
     await writeListenerCount(room);
@@ -91,10 +91,10 @@ async function recountRoom(room: DocumentSnapshot): Promise<void> {
 
 /** Drops listeners who stopped sending heartbeats, and removes empty rooms. */
 export async function dropStaleListeners(): Promise<void> {
-  const rooms = getFirestore().collection(ROOM_COLLECTION_ID);
+  const rooms = getFirestore().collection(ROOM_COLLECTION);
   await forEachDocument(rooms, recountRoom);
 
-  const presence = getFirestore().collection(PRESENCE_COLLECTION_ID);
+  const presence = getFirestore().collection(PRESENCE_COLLECTION);
   const {readTime} = await presence.limit(1).get();
   await forEachDocument(
     presence.where('seenAt', '<', getOldestSeenAt(readTime)),

@@ -4,6 +4,7 @@ import {DECOY_WORDS} from '@sotto/content/pronunciation';
 import {createRandom, pickNumber} from '@sotto/domain/random';
 import type {Decoder, Segment} from 'soundswallower';
 
+import {createLoader} from '../../text/createLoader';
 import {convertDbToGain, measurePower} from '../signal/levels';
 import {SAMPLE_RATE_HZ} from '../signal/speechParameters';
 import {removeStress, type Word} from '../text/sentence';
@@ -30,7 +31,7 @@ const NOISE_FLOOR_DB = -30;
 const FILLER_WORD = /^[^a-z]/;
 
 /** Decoding is synchronous, so concurrent callers in a thread can share one decoder. */
-let sharedDecoder: Promise<Decoder> | undefined;
+const loadDecoder = createLoader(createDecoder);
 
 async function createDecoder(): Promise<Decoder> {
   // The package is an ES module that locates its WebAssembly file through import.meta.
@@ -108,7 +109,7 @@ export async function recognizeWords(
   expectedWords: Word[],
   competingPhrases: string[] = [],
 ): Promise<(RecognizedWord | null)[]> {
-  const decoder = await (sharedDecoder ??= createDecoder());
+  const decoder = await loadDecoder();
   addUnknownWords(decoder, expectedWords);
   const expectedTexts = expectedWords.map(({text}) => text);
   const grammar = createGrammar(expectedTexts, competingPhrases);
