@@ -23,10 +23,10 @@ const requestedPhones = PHONES.filter(
   phone => requestedWidths?.includes(phone.width) ?? true,
 );
 
-/** Runs in the page. Resolves once no text or picture has moved for `intervalMs`. */
+/** Runs in the page. Resolves once no text has moved for `intervalMs`. */
 async function waitForStableLayout(intervalMs: number) {
   function readLayout() {
-    const elements = [...document.querySelectorAll('[dir], svg')];
+    const elements = [...document.querySelectorAll('[dir]')];
     return JSON.stringify(
       elements.map(element => element.getBoundingClientRect()),
     );

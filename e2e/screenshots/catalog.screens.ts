@@ -1,3 +1,4 @@
+import {getStatePath} from '@sotto/domain/paths';
 import {getFirestore} from 'firebase-admin/firestore';
 import type {Page} from '@playwright/test';
 
@@ -106,7 +107,7 @@ test('catalog: Live', async ({page}) => {
 
 test('catalog: Library', async ({page}) => {
   test.slow(true, 'The first run renders every item.');
-  await openNewAccount(page);
+  const {uid} = await openNewAccount(page);
   await openTab(page, 'Library');
   await captureWithText(page, 'Nothing here yet', 'library-empty');
   // One request for all of them could outlast the timeout of fetch.
@@ -134,6 +135,14 @@ test('catalog: Library', async ({page}) => {
   await setDevSetting(page, 'Network', 'offline');
   await captureWithText(page, 'Not downloaded', 'library-item-offline');
   await setDevSetting(page, 'Network', 'online');
+  await page.route(/downloadAudio/, route => route.abort());
+  await pressButton(page, 'Download');
+  await captureWithText(
+    page,
+    'was interrupted',
+    'library-item-download-failed',
+  );
+  await page.unrouteAll();
   await pressButton(page, 'Download');
   await pressButton(page, 'Remove download');
   await captureWithText(page, 'Remove this download?', 'library-item-remove');
@@ -145,4 +154,6 @@ test('catalog: Library', async ({page}) => {
   await captureWithText(page, 'min left', 'library-item-playing');
   await getFirestore().doc('libraryItems/the-jar-of-river-water').delete();
   await captureWithText(page, 'No longer here', 'library-item-missing');
+  await getFirestore().doc(getStatePath(uid, 'entitlement')).delete();
+  await captureWithText(page, 'Open the full library', 'library-item-locked');
 });

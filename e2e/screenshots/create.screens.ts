@@ -1,3 +1,4 @@
+import {addSession} from '../support/addSession';
 import type {Page} from '@playwright/test';
 import {getStatePath, getUserPath} from '@sotto/domain/paths';
 import {getFirestore} from 'firebase-admin/firestore';
@@ -12,8 +13,8 @@ import {
   writeScript,
 } from '../support/createSession';
 import {setDevSetting} from '../support/devPanel';
-import {findText, pressButton} from '../support/locators';
-import {expectAudioPlaying} from '../support/player';
+import {openTab, findText, pressButton} from '../support/locators';
+import {findSessionRow, expectAudioPlaying} from '../support/player';
 import {openNewAccount} from '../support/signIn';
 import {expect, test} from '../support/test';
 import {captureScreen, captureWithText} from './captureScreen';
@@ -88,9 +89,14 @@ test('Create with a ready clone', async ({page}) => {
 });
 
 test('Create without a membership', async ({page}) => {
-  await openNewAccount(page, {status: 'expired'});
+  const {uid} = await openNewAccount(page, {status: 'expired'});
   await pressButton(page, 'Create');
   await captureScreen(page, 'create-locked');
+  await pressButton(page, 'Close');
+  const {title} = await addSession(uid, {});
+  await openTab(page, 'Sessions');
+  await findSessionRow(page, title).click();
+  await captureWithText(page, 'part of the membership', 'review-locked');
 });
 
 test('Script Review', async ({page}) => {

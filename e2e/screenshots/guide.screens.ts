@@ -13,7 +13,7 @@ import {
 } from '../support/guide';
 import {findText, pressButton} from '../support/locators';
 import {expect, test} from '../support/test';
-import {captureScreen} from './captureScreen';
+import {captureWithText, captureScreen} from './captureScreen';
 
 async function captureConversation(page: Page, title: string, name: string) {
   await selectMenuItem(page, 'Past conversations');
@@ -32,7 +32,7 @@ test('guide conversations', async ({page}) => {
   await expect(findText(page, 'Start a conversation')).toBeVisible();
   await captureScreen(page, 'guide-history-empty');
   await addGuideHistory(uid);
-  await captureScreen(page, 'guide-history');
+  await captureWithText(page, 'I stay quiet', 'guide-history');
   await pressButton(page, 'Back');
 
   await captureConversation(page, 'switch off at night', 'guide-technique');
@@ -58,7 +58,7 @@ test('guide composer', async ({page}) => {
   await expect(findComposer(page)).toHaveValue('');
   await setDevSetting(page, 'Microphone', 'denied');
   await pressButton(page, 'Talk');
-  await captureScreen(page, 'guide-microphone-denied');
+  await captureWithText(page, 'Open settings', 'guide-microphone-denied');
   await findComposer(page).fill('There is so much to say. '.repeat(81));
   await captureScreen(page, 'guide-too-long');
   await findComposer(page).fill('I feel stuck');

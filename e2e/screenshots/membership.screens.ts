@@ -61,6 +61,13 @@ test('paywall', async ({page}) => {
   await captureWithText(page, 'Reconnect to subscribe', 'paywall-offline');
 });
 
+test('a slow store', async ({page}) => {
+  await page.route(/getFakeStoreState/, () => {});
+  await openNewAccount(page, {status: 'none'});
+  await pressButton(page, 'See membership');
+  await captureWithText(page, 'Monthly', 'paywall-loading');
+});
+
 test('expired', async ({page}) => {
   await openNewAccount(page, {status: 'expired'});
   await openMembership(page);

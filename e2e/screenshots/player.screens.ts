@@ -127,6 +127,12 @@ test('guided Player', async ({page}) => {
   await captureScreen(page, 'player-script');
 });
 
+test('a slow download', async ({page}) => {
+  await page.route(/downloadAudio/, () => {});
+  await openPlayer(page, SESSIONS.meditation);
+  await captureWithText(page, 'Downloading', 'player-downloading');
+});
+
 test('a long title', async ({page}) => {
   await openSessions(page, [{...SESSIONS.subliminal, title: LONG_TITLE}]);
   await captureWithText(page, 'Downloaded', 'sessions-long');
