@@ -50,11 +50,8 @@ function readTexts() {
 /** Runs in the page. Returns the WCAG 2 contrast of each text with the pixels behind its letters. */
 async function measureContrasts({texts, images, outlierFraction}) {
   async function decodeImage(base64: string) {
-    const bitmap = await createImageBitmap(
-      new Blob([
-        Uint8Array.from(atob(base64), character => character.charCodeAt(0)),
-      ]),
-    );
+    const response = await fetch(`data:image/png;base64,${base64}`);
+    const bitmap = await createImageBitmap(await response.blob());
     const context = new OffscreenCanvas(bitmap.width, bitmap.height).getContext(
       '2d',
       {willReadFrequently: true},

@@ -40,7 +40,7 @@ textarea {
 }
 
 /* On a phone, the line break strategies of AppText avoid a last line of one word. */
-body {
+[dir]:not(textarea) {
   text-wrap-style: pretty;
 }
 

@@ -10,8 +10,9 @@ import {type Action, useAction} from '../useAction';
 import {useAppNavigation} from '../useAppNavigation';
 import {useIsOnline} from '../useIsOnline';
 
-export interface ApprovalBlocker {
+interface ApprovalBlocker {
   message: string;
+  icon: 'cloud-off' | 'lock' | 'sparkles';
   action?: {label: string; onPress: () => void};
 }
 
@@ -25,10 +26,14 @@ function useApprovalBlocker(creditCost: number): ApprovalBlocker | null {
   const {hasAccess, balance} = useMembership();
   const isOnline = useIsOnline();
   if (!isOnline) {
-    return {message: 'Voicing needs a connection. Your script is saved.'};
+    return {
+      icon: 'cloud-off',
+      message: 'Voicing needs a connection. Your script is saved.',
+    };
   }
   if (!hasAccess) {
     return {
+      icon: 'lock',
       message: 'Voicing a session is part of the membership.',
       action: {
         label: 'See membership',
@@ -38,6 +43,7 @@ function useApprovalBlocker(creditCost: number): ApprovalBlocker | null {
   }
   if (balance < creditCost) {
     return {
+      icon: 'sparkles',
       message: `This session costs ${formatCount(creditCost, 'credit')}, and you have ${balance}. It stays in My sessions until you have more.`,
     };
   }

@@ -19,7 +19,7 @@ export const styles = StyleSheet.create({
   inset: {
     opacity: 1,
     borderWidth: sizes.hairline,
-    borderColor: colors.divider,
+    borderColor: colors.track,
     backgroundColor: colors.inset,
   },
   label: {flexShrink: 1},

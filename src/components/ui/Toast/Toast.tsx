@@ -1,3 +1,4 @@
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {ToastConfigParams} from 'react-native-toast-message';
@@ -11,13 +12,14 @@ export function Toast({
   type,
   isVisible,
 }: ToastConfigParams<unknown>): ReactElement {
+  const insets = useSafeAreaInsets();
   const isError = type === 'error';
   // The library keeps a dismissed toast mounted off screen.
   return (
     <View
       role={isError ? 'alert' : 'status'}
       aria-hidden={!isVisible}
-      style={[styles.toast, isError && styles.error]}>
+      style={[styles.toast, isError && styles.error, {marginTop: insets.top}]}>
       <Icon
         name={isError ? 'circle-alert' : 'circle-check'}
         color="textOnPrimary"

@@ -1,6 +1,5 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ToastMessage, {type ToastConfig} from 'react-native-toast-message';
 
 import {motion, spacing} from '../../../theme';
@@ -12,14 +11,13 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastProvider({children}: PropsWithChildren): ReactElement {
-  const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : motion.sheetMs;
   return (
     <>
       {children}
       <ToastMessage
         config={TOAST_CONFIG}
-        topOffset={insets.top + spacing.sm}
+        topOffset={spacing.md}
         animationConfig={{type: 'timing', duration}}
       />
     </>

@@ -25,7 +25,7 @@ export function SealedCapsule({capsule}: {capsule: Capsule}): ReactElement {
         canOpen={false}
         overline="Still sealed"
         title={title}
-        message={`It opens on ${formatDelivery(deliverOn)}, wherever you are.`}
+        message={`Wherever you are, it opens on ${formatDelivery(deliverOn)}.`}
       />
       <Card>
         <Row gap="sm" justify="space-between" isWrapping>

@@ -1,9 +1,8 @@
-import type {ReactElement} from 'react';
+import type {ComponentProps, ReactElement} from 'react';
 
 import {Row} from '../../../components/layout';
 import {AppText, Button, Notice, useAnnouncement} from '../../../components/ui';
 import {useMembership} from '../../../hooks/account/useMembership';
-import type {ApprovalBlocker} from '../../../hooks/create/useApproval';
 import {formatCreditCost} from '../../../services/create/formatSession';
 import {formatCount} from '../../../services/format/formatCount';
 import {getSafetyResult} from '../../../services/safety/getSafetyResult';
@@ -19,10 +18,11 @@ function findBlocker({
   problem,
   edits,
   approval,
-}: ScriptReviewState): ApprovalBlocker | null {
+}: ScriptReviewState): ComponentProps<typeof Notice> | null {
   const lineIndex = problem?.lineIndex;
   if (problem && lineIndex !== undefined) {
     return {
+      variant: 'error',
       message: problem.message,
       action: {
         label: `Go to line ${lineIndex + 1}`,
@@ -30,7 +30,9 @@ function findBlocker({
       },
     };
   }
-  return problem ?? approval.blocker;
+  return problem
+    ? {variant: 'error', message: problem.message}
+    : approval.blocker;
 }
 
 export function ApprovalFooter({
@@ -71,7 +73,7 @@ export function ApprovalFooter({
         </Row>
       )}
       {message && !approval.isPending ? (
-        <Notice variant="error" message={message} action={blocker?.action} />
+        <Notice {...(blocker ?? {variant: 'error', message})} />
       ) : (
         <AppText variant="caption" color="textSecondary" align="center">
           {approval.isPending

@@ -10,7 +10,7 @@ import {
   OptionSheet,
   type SheetAction,
 } from '../../../components/modals';
-import {Notice} from '../../../components/ui';
+import {AppText, Notice} from '../../../components/ui';
 import {listLengthOptions} from '../../../services/create/lengthOptions';
 import {formatCount} from '../../../services/format/formatCount';
 import type {ScriptReviewState} from './useScriptReview';
@@ -102,7 +102,9 @@ export function ReviewSheets({
             message="We’ll write a new script to fit, and your edits will be lost."
           />
         ) : (
-          <Notice message="We’ll write a new script to fit, for free." />
+          <AppText color="textSecondary">
+            We’ll write a new script to fit, for free.
+          </AppText>
         )}
       </OptionSheet>
       <VoiceSheet

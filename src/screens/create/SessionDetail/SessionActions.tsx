@@ -14,11 +14,7 @@ function RetryButton({session, draftScript}: LoadedSession): ReactElement {
   return (
     <>
       {message && !approval.isPending && (
-        <Notice
-          variant="error"
-          message={message}
-          action={approval.blocker?.action}
-        />
+        <Notice {...(approval.blocker ?? {variant: 'error', message})} />
       )}
       <Button
         label={`Retry · ${formatCreditCost(session.creditCost)}`}

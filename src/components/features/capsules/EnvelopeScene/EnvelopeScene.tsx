@@ -29,7 +29,7 @@ export function EnvelopeScene({
       justify="center"
       style={[styles.scene, canOpen && styles.flapClearance]}>
       <Envelope {...envelopeProps} />
-      <Stack gap="sm">
+      <Stack gap="sm" style={styles.text}>
         <AppText variant="overline" color="accent" align="center">
           {overline}
         </AppText>

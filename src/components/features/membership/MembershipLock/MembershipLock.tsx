@@ -18,7 +18,7 @@ export function MembershipLock({feature}: MembershipLockProps): ReactElement {
   const {benefits, ...coverProps} = LOCKED_FEATURES[feature];
 
   return (
-    <Stack gap={isCompact ? 'md' : 'xl'} style={styles.fill}>
+    <Stack gap={isCompact ? 'lg' : 'xl'} style={styles.fill}>
       <CoverCard
         {...coverProps}
         overline="With a membership"

@@ -27,7 +27,7 @@ export function PromptCard({
 }: PromptCardProps): ReactElement {
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="gutter">
         <IconCircle icon="bell" />
         <RowText title={title} subtitle={message} />
       </Row>

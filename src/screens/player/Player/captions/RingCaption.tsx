@@ -49,7 +49,7 @@ export function RingCaption({
     );
   }
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isCompact && styles.titleClearance]}>
       <View style={styles.ring}>
         <BreathingRing size={illustrationHeight} isActive={isPlaying}>
           <Icon name="audio-lines" size={sizes.touchTarget} />

@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   stage: {marginTop: spacing.md},
+  titleClearance: {paddingBottom: spacing.md},
   haloClearance: {paddingTop: spacing.xxl},
   ring: {flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg},
 });
