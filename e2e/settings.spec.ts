@@ -1,26 +1,16 @@
-import {readFile} from 'node:fs/promises';
+import type {Route} from '@playwright/test';
 
-import type {Page, Route} from '@playwright/test';
-
-import {seedCapsule} from '../dev/seed/seedCapsule';
 import {SAMPLE_SCRIPTS} from '../dev/seed/sampleScripts';
+import {seedCapsule} from '../dev/seed/seedCapsule';
 import {seedSession} from '../dev/seed/seedSession';
 import {readAffirmationTexts, readProfileField} from './support/accountData';
+import {exportData} from './support/exportData';
 import {addGuideHistory} from './support/guide';
 import {findText, findTextbox, pressButton} from './support/locators';
 import {seedLedger} from './support/membership';
 import {openNewAccount} from './support/signIn';
 import {SAMPLE_FOCUS} from './support/signUp';
 import {expect, test} from './support/test';
-
-async function exportData(page: Page, rowName = /^Export my data/) {
-  await pressButton(page, 'Settings');
-  const downloadPromise = page.waitForEvent('download');
-  await pressButton(page, rowName);
-  return JSON.parse(
-    await readFile(await (await downloadPromise).path(), 'utf8'),
-  );
-}
 
 test('opening the app moves the profile to the device’s time zone', async ({
   page,

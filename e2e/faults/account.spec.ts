@@ -3,6 +3,7 @@ import type {Page} from '@playwright/test';
 import {seedAccount} from '../../dev/seed/seedAccount';
 import {readDeviceStorage, readRows} from '../support/accountData';
 import {addSession} from '../support/addSession';
+import {exportData} from '../support/exportData';
 import {
   findButton,
   findText,
@@ -14,6 +15,8 @@ import {openMembership} from '../support/membership';
 import {
   dropRequest,
   dropResponse,
+  interceptRequest,
+  runOffline,
   submitWithFaults,
   UNREACHABLE_TEXT,
 } from '../support/networkFaults';
@@ -125,6 +128,26 @@ test('a repeated restore grants nothing', async ({page}) => {
 
   await expect(findText(page, 'Membership restored')).toBeVisible();
   expect(await readRows(uid, 'ledger')).toMatchObject([{delta: 30}]);
+});
+
+test('an interrupted export is complete when repeated', async ({page}) => {
+  await openNewAccount(page);
+  await pressButton(page, 'Settings');
+  const route = await interceptRequest(
+    page,
+    /Firestore\/Listen\/channel/,
+    () => pressButton(page, /^Export my data/),
+    'reports',
+  );
+  await runOffline(page, async () => {
+    await route.abort();
+    await expect(findText(page, 'Your export didn’t finish')).toBeVisible();
+  });
+  await pressButton(page, 'Back');
+
+  const {affirmations} = await exportData(page);
+
+  expect(affirmations).toHaveLength(3);
 });
 
 test('a repeated account deletion clears the device', async ({page}) => {

@@ -2,7 +2,12 @@ import type {Page} from '@playwright/test';
 
 import {readBalance} from '../../functions/src/credits/ledger';
 import {getCollection, readRows} from '../support/accountData';
-import {findComposer, openGuide, sendMessage} from '../support/guide';
+import {
+  findComposer,
+  openGuide,
+  selectMenuItem,
+  sendMessage,
+} from '../support/guide';
 import {findButton, findText, pressButton} from '../support/locators';
 import {submitWithFaults} from '../support/networkFaults';
 import {expect, test} from '../support/test';
@@ -61,4 +66,16 @@ test('a report is stored once, with its comment', async ({page}) => {
 
   await expect(findText(page, 'Report sent')).toBeVisible();
   expect(await readRows(uid, 'reports')).toMatchObject([{comment}]);
+});
+
+test('a deleted conversation leaves the screen', async ({page}) => {
+  const uid = await openProposal(page);
+  await selectMenuItem(page, 'Delete conversation');
+
+  await submitWithFaults(page, /deleteConversation/, {
+    buttonName: 'Delete for good',
+  });
+
+  await expect(findText(page, 'What’s on your mind?')).toBeVisible();
+  expect(await readRows(uid, 'conversations')).toEqual([]);
 });
