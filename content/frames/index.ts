@@ -47,12 +47,12 @@ const FRAMES_BY_TYPE = {
   challenge,
   /** A verb phrase that follows "whether to": "change careers". */
   decision,
-  /** A gerund phrase to leave behind: "checking my phone". */
-  habit,
   /** Someone who has died: "my dad". */
   lostPerson,
   /** Someone ill or in trouble, whom the user worries about: "my cat". */
   lovedOne,
+  /** A gerund phrase to leave behind: "checking my phone". */
+  habit,
   /** Something still to come: "my interview". */
   event,
   /** "my thesis" */

@@ -5,6 +5,8 @@ import anxiety from './anxiety.json';
 import bodyImage from './body_image.json';
 import boundaries from './boundaries.json';
 import career from './career.json';
+import concern from './circumstances/concern.json';
+import decision from './circumstances/decision.json';
 import creativity from './creativity.json';
 import eating from './eating.json';
 import energy from './energy.json';
@@ -30,9 +32,9 @@ import social from './social.json';
 import stress from './stress.json';
 import study from './study.json';
 import trust from './trust.json';
-import type {Theme} from './themeSchema';
+import type {ScriptText, Theme} from './themeSchema';
 
-export type {Theme};
+export type {ScriptText, Theme};
 
 export const THEMES: Record<ThemeId, Theme> = {
   anger,
@@ -66,3 +68,11 @@ export const THEMES: Record<ThemeId, Theme> = {
   study,
   trust,
 };
+
+/** Text for a circumstance that a theme's own text would misread. */
+export const CIRCUMSTANCES = {
+  /** Worry for someone else, which is neither a family quarrel nor a bereavement. */
+  concern,
+  /** An open choice, on which a script must take no side. */
+  decision,
+} satisfies Record<string, ScriptText>;

@@ -18,8 +18,15 @@ export const themeSchema = z.object({
   tapping: tappingRoundsSchema.extend({
     setups: z.array(spokenLineSchema.startsWith('Even though')).min(6),
   }),
-  mantras: z.array(z.string()).min(4),
+  /** Without a final period. */
+  mantras: z.array(z.string().regex(/\w$/)).min(4),
   reflectionPrompts: z.array(z.string().max(110)).min(6),
   practices: z.array(z.string().max(140)).min(6),
 });
 export type Theme = z.infer<typeof themeSchema>;
+
+/** What a script draws on. */
+export const scriptTextSchema = themeSchema
+  .omit({exampleIntentions: true, reflectionPrompts: true, practices: true})
+  .extend({titles: z.array(z.string().max(60)).min(1)});
+export type ScriptText = z.infer<typeof scriptTextSchema>;

@@ -1,13 +1,20 @@
 import {THEME_IDS} from '@sotto/domain/themes';
 import {expect, test} from 'vitest';
 
-import {THEMES} from '.';
-import {themeSchema} from './themeSchema';
+import {CIRCUMSTANCES, THEMES} from '.';
+import {scriptTextSchema, themeSchema} from './themeSchema';
 
 test.each(THEME_IDS)(
   '%s has the required amount of speakable text',
   themeId => {
     expect(themeSchema.parse(THEMES[themeId]).id).toBe(themeId);
+  },
+);
+
+test.each(Object.entries(CIRCUMSTANCES))(
+  'the circumstance %s has the required amount of speakable text',
+  (id, text) => {
+    expect(scriptTextSchema.parse(text).id).toBe(id);
   },
 );
 

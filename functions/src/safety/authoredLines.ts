@@ -6,7 +6,7 @@ import {
   MEDITATION_STAGES,
   SUBLIMINAL_STAGES,
 } from '@sotto/content/stages';
-import {THEMES} from '@sotto/content/themes';
+import {CIRCUMSTANCES, THEMES} from '@sotto/content/themes';
 
 const SENTENCE_WITHOUT_SLOT = /^[^{]+[.?]$/;
 
@@ -22,7 +22,8 @@ export function collectStrings(value: unknown): string[] {
 export function listAuthoredLines(): string[] {
   return collectStrings([
     THEMES,
-    Object.values(THEMES).map(({mantras}) =>
+    CIRCUMSTANCES,
+    Object.values({...THEMES, ...CIRCUMSTANCES}).map(({mantras}) =>
       mantras.map(mantra => `${mantra}.`),
     ),
     MEDITATION_STAGES,

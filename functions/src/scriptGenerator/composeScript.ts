@@ -10,6 +10,7 @@ import {
   createPersonalization,
 } from './personalization/createPersonalization';
 import type {Personalization} from './personalization/createPersonalization';
+import {chooseScriptTexts} from './plans/chooseScriptTexts';
 import {composeSubliminal} from './plans/composeSubliminal';
 import {fillPlan} from './plans/fillPlan';
 import type {Composition} from './plans/plan';
@@ -128,8 +129,13 @@ export async function composeScript(
 
   // With the theme in the seed, one seed does not give two themes the same stage passages.
   const random = createRandom(`${request.seed}:${themes[0]}`);
-  const sources = new Sources(intention, request.heardPassageIds ?? [], random);
   const composeWith = (personalization: Personalization): GeneratedScript => {
+    const sources = new Sources(
+      intention,
+      chooseScriptTexts(intention, personalization.slots),
+      request.heardPassageIds ?? [],
+      random,
+    );
     const composition = composeModality(
       request,
       intention,

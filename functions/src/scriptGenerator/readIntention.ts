@@ -5,6 +5,7 @@ import {findWorstResult} from '../safety/safetyResult';
 import {screenText} from '../safety/screenText';
 import {scoreThemes, TOP_THEME_COUNT} from '../text/classifyThemes';
 import type {ThemeScore} from '../text/classifyThemes';
+import {cleanText} from '../text/cleanText';
 import {normalizeText} from '../text/normalizeText';
 import type {ScriptRequest} from './scriptRequest';
 
@@ -28,10 +29,14 @@ export interface Intention {
   safety: SafetyResult;
   /** The goal completion as a sentence, if there is one, and the intention's text. */
   texts: string[];
+  /** `texts` as one cleaned text. */
+  cleanedText: string;
   /** The top three, beginning with the main theme. */
   themes: ThemeId[];
   /** The main theme, and a second one when the intention clearly has two. */
   usedThemes: ThemeId[];
+  /** True when the user chose another theme than the classifier's. */
+  isThemeCorrected: boolean;
 }
 
 function createGoalSentences(goal: string): string[] {
@@ -64,7 +69,15 @@ export async function readIntention({
     0,
     TOP_THEME_COUNT,
   );
+  const isThemeCorrected = mainTheme !== rankedThemes[0];
   // A user who corrected the theme gets that theme alone.
-  const usedCount = mainTheme === rankedThemes[0] && isBlend(scores) ? 2 : 1;
-  return {safety, texts, themes, usedThemes: themes.slice(0, usedCount)};
+  const usedCount = !isThemeCorrected && isBlend(scores) ? 2 : 1;
+  return {
+    safety,
+    texts,
+    cleanedText: await cleanText(texts.join('. ')),
+    themes,
+    usedThemes: themes.slice(0, usedCount),
+    isThemeCorrected,
+  };
 }

@@ -1,51 +1,33 @@
 import type {Passage} from '@sotto/content/stages';
-import {THEMES} from '@sotto/content/themes';
-import type {Theme} from '@sotto/content/themes';
+import type {ScriptText} from '@sotto/content/themes';
 import {shuffleItems} from '@sotto/domain/random';
 import type {Random} from '@sotto/domain/random';
 import type {ScriptLine} from '@sotto/domain/scripts';
-import type {ThemeId} from '@sotto/domain/themes';
 
-import {listContentStems} from '../../text/contentStems';
-import {memoize} from '../../text/memoize';
-import {normalizeText} from '../../text/normalizeText';
 import type {Intention} from '../readIntention';
 import {drawGroupCode, listPreferredPassages} from './passageGroups';
 import type {Block} from './plan';
+import {scoreRelevance} from './scoreRelevance';
 
 /** Lets passages heard at about the same time change places, so that no order recurs. */
 const RECENCY_JITTER = 0.3;
 /** In a blend, the main theme supplies this many items for each one of the second theme. */
 const MAIN_THEME_RATIO = 3;
 
-/** Each word shared with the intention moves a theme passage forward, up to a limit. */
-const RELEVANCE = {rankPerStem: 0.08, maxStemCount: 2};
-
-/** More than the themes have passages. */
-const MAX_CACHED_PASSAGE_COUNT = 2000;
-
-const listPassageStems = memoize(
-  text => new Set(listContentStems(text.toLowerCase())),
-  MAX_CACHED_PASSAGE_COUNT,
-);
-
 /** Orders the authored text for one script, from most to least preferred. */
 export class Sources {
-  private readonly themeIds: ThemeId[];
-  private readonly intentionStems: Set<string>;
+  private readonly intentionText: string;
   private readonly recencies: Map<string, number>;
   private readonly groupCode: number;
 
   constructor(
-    {texts, usedThemes}: Intention,
+    {cleanedText, usedThemes}: Intention,
+    private readonly scriptTexts: readonly ScriptText[],
     heardPassageIds: readonly string[],
     readonly random: Random,
   ) {
-    this.themeIds = usedThemes;
     this.groupCode = drawGroupCode(usedThemes[0], random);
-    this.intentionStems = new Set(
-      listContentStems(normalizeText(texts.join(' '))),
-    );
+    this.intentionText = cleanedText;
     this.recencies = new Map(
       heardPassageIds.map((id, index) => [
         id,
@@ -63,9 +45,8 @@ export class Sources {
       .map(passage => ({
         passage,
         rank:
-          (this.recencies.get(passage.id) ?? 0) +
-          this.random() * RECENCY_JITTER -
-          getRelevance(passage),
+          (this.recencies.get(passage.id) ?? -getRelevance(passage)) +
+          this.random() * RECENCY_JITTER,
       }))
       .sort((first, second) => first.rank - second.rank)
       .map(({passage}) => createBlock(passage));
@@ -99,37 +80,32 @@ export class Sources {
     return shuffleItems(lines, this.random).map(line => ({line}));
   }
 
-  orderThemePassages(getPassages: (theme: Theme) => Passage[]): Block[] {
+  orderThemePassages(getPassages: (theme: ScriptText) => Passage[]): Block[] {
     return this.blendThemes(theme =>
-      this.orderPassages(getPassages(theme), passage =>
-        this.getRelevance(passage),
+      this.orderPassages(getPassages(theme), ({id, lines}) =>
+        scoreRelevance(theme.id, [id, ...lines].join(' '), this.intentionText),
       ),
     );
   }
 
-  orderThemeLines(getLines: (theme: Theme) => string[]): ScriptLine[] {
-    return this.blendThemes(theme => this.orderLines(getLines(theme)));
-  }
-
-  private getRelevance({lines}: Passage): number {
-    const stems = listPassageStems(lines.join(' '));
-    const sharedCount = [...this.intentionStems].filter(stem =>
-      stems.has(stem),
-    ).length;
-    return (
-      Math.min(sharedCount, RELEVANCE.maxStemCount) * RELEVANCE.rankPerStem
+  orderThemeLines(getLines: (theme: ScriptText) => string[]): ScriptLine[] {
+    return this.blendThemes(theme =>
+      this.orderLines(
+        getLines(theme).filter(
+          line => scoreRelevance(theme.id, line, this.intentionText) >= 0,
+        ),
+      ),
     );
   }
 
-  private blendThemes<Item>(getItems: (theme: Theme) => Item[]): Item[] {
-    const [mainItems, secondItems = []] = this.themeIds.map(themeId =>
-      getItems(THEMES[themeId]),
-    );
-    return mainItems.flatMap((item, index) =>
-      index % MAIN_THEME_RATIO === 0
+  private blendThemes<Item>(getItems: (theme: ScriptText) => Item[]): Item[] {
+    const [mainItems, secondItems = []] = this.scriptTexts.map(getItems);
+    const blendedItems = mainItems.flatMap((item, index) =>
+      index % MAIN_THEME_RATIO === 1
         ? [item, ...secondItems.splice(0, 1)]
         : [item],
     );
+    return [...blendedItems, ...secondItems];
   }
 }
 

@@ -54,9 +54,9 @@ export function planHypnosis(
     },
     {heading: induction, pools: [takeOne(orderStage('induction'), 12)]},
     {heading: induction, pools: [takeAtLeast(0, orderStage('relaxation'), 13)]},
-    {heading: deepening, pools: [takeOne(orderStage('countdown'), 8)]},
-    {heading: deepening, pools: [takeAtLeast(0, orderStage('deepening'), 3)]},
-    {heading: deepening, pools: [takeAtLeast(0, restfulPlaces, 9)]},
+    {heading: deepening, pools: [takeOne(orderStage('countdown'), 6)]},
+    {heading: deepening, pools: [takeAtLeast(0, orderStage('deepening'), 2)]},
+    {heading: deepening, pools: [takeAtLeast(0, restfulPlaces, 12)]},
     {
       heading: suggestion,
       pools: listSuggestionPools(sources, personalization, ending),

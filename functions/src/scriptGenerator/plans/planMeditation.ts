@@ -8,7 +8,7 @@ import {takeAtLeast, takeOne} from './plan';
 import type {Block, Stage} from './plan';
 import type {Sources} from './Sources';
 
-/** Percentages of the session for the style's own passages and the theme's two kinds. */
+/** Pool weights for the style's own passages and the theme's two kinds. */
 const STYLE_WEIGHTS: Record<
   MeditationStyle,
   {style: number; imagery: number; identity: number}
@@ -74,10 +74,20 @@ function planWork(
       createAffirmationPool(sources, personalization, 10),
     ],
   };
+  const suggestionStage = {
+    heading: themeStage.heading,
+    pools: [
+      takeAtLeast(
+        0,
+        sources.orderThemePassages(theme => theme.suggestions),
+        6,
+      ),
+    ],
+  };
   // The other styles prepare for the theme. Sleep passages lead away from it.
   return style === 'sleep'
-    ? [themeStage, styleStage]
-    : [styleStage, themeStage];
+    ? [themeStage, suggestionStage, styleStage]
+    : [styleStage, themeStage, suggestionStage];
 }
 
 function planEnding(sources: Sources, style: MeditationStyle): Stage[] {

@@ -148,11 +148,6 @@ function planRounds(
         1.5,
       ),
     ];
-    if (type === 'choice') {
-      pools.push(
-        takeAtLeast(0, createAffirmationRounds(sources, personalization), 11),
-      );
-    }
     return {heading: STAGE_HEADINGS[type], pools};
   });
 }
@@ -180,6 +175,12 @@ export function planTapping(
       ],
     },
     ...planRounds(sources, personalization),
+    {
+      heading: STAGE_HEADINGS.choice,
+      pools: [
+        takeAtLeast(0, createAffirmationRounds(sources, personalization), 10),
+      ],
+    },
     {heading: STAGE_HEADINGS.rerating, pools: [takePassage('rerating')]},
     {heading: STAGE_HEADINGS.close, pools: [takePassage('close')]},
   ];

@@ -5,7 +5,7 @@ import {getDurationSec} from './blockDuration';
 import type {Block, Pool} from './plan';
 
 /** A required block's duration relative to its pool's time: brief in a short session, full in a long one. */
-const FIT_LIMITS = {min: 0.45, max: 1.4};
+const FIT_LIMITS = {min: 0.45, max: 1.1};
 const MAX_BRIEF_LINE_COUNT = 3;
 
 export type TimedBlock = Block & {durationSec: number};

@@ -24,6 +24,8 @@ const GOAL_VERBS = new PhraseSet(GRAMMAR.objectVerbs, GRAMMAR.standaloneVerbs);
 /** What follows is wanted in place of the habit: "I want to stop worrying and". */
 const STOP_AND =
   /(?:^|(?:want to|like to|need to|how to|help me|do i|can i) )(?:stop|quit) (?:(?!i )\S+ )+and$/;
+/** For a verb that is too bare for a frame: "I am finding out how to sleep". */
+const GOAL_COMPLETIONS = new Map(Object.entries(GRAMMAR.goalCompletions));
 const FILLERS = new PhraseSet(GRAMMAR.fillers);
 
 /** True when the words before `index` present the verb at `verbIndex` as the user's own aim. */
@@ -59,7 +61,11 @@ function createSlot(phrase: Clause): Slot {
     PROBLEMS.occursIn(phrase) ||
     (CHALLENGE_VERBS.findEnd(phrase, 0) ?? 0) >
       (GOAL_VERBS.findEnd(phrase, 0) ?? 0);
-  return {type: isChallenge ? 'challenge' : 'goal', phrase: joinTokens(phrase)};
+  const text = joinTokens(phrase);
+  return {
+    type: isChallenge ? 'challenge' : 'goal',
+    phrase: GOAL_COMPLETIONS.get(text) ?? text,
+  };
 }
 
 /** The goal "stay positive" within the challenge "stay positive through my illness". */
