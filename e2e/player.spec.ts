@@ -3,6 +3,7 @@ import {getSessionPath} from '@sotto/domain/sessions';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import {BROWSER_TEST_PORTS} from '../dev/launcher/ports';
+import {seedAccount} from '../dev/seed/seedAccount';
 import type {SessionSeed} from '../dev/seed/seedSession';
 import {addSession} from './support/addSession';
 import {setDevSetting} from './support/devPanel';
@@ -12,18 +13,19 @@ import {
   findSessionRow,
   pressScrubBar,
 } from './support/player';
-import {openNewAccount} from './support/signIn';
+import {openAppAs} from './support/signIn';
 import {expect, test} from './support/test';
 
 const TITLE = 'Patient mornings';
 
 async function openDownloadedSession(page: Page, seed: SessionSeed = {}) {
-  const {uid} = await openNewAccount(page);
+  const {uid} = await seedAccount();
   const session = await addSession(uid, {
     status: 'ready',
     title: TITLE,
     ...seed,
   });
+  await openAppAs(page, uid);
   await openTab(page, 'Sessions');
   await expect(findSessionRow(page, TITLE)).toContainText('Downloaded');
   return getFirestore().doc(getSessionPath(uid, session.id));

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {seedAccount} from '../../dev/seed/seedAccount';
+import {readBalance} from '../../functions/src/credits/ledger';
 import {readDeviceStorage, readRows} from '../support/accountData';
 import {addSession} from '../support/addSession';
 import {exportData} from '../support/exportData';
@@ -25,7 +26,7 @@ import {
   expectAudioPlaying,
   findSessionRow,
 } from '../support/player';
-import {openNewAccount, signOut} from '../support/signIn';
+import {openAppAs, openNewAccount, signOut} from '../support/signIn';
 import {
   openSignIn,
   readMailedCodes,
@@ -106,7 +107,7 @@ test('a purchase grants its credits once', async ({page}) => {
 test('a purchase that did not reach the server is confirmed after a restart', async ({
   page,
 }) => {
-  await openNewAccount(page, {status: 'none'});
+  const {uid} = await openNewAccount(page, {status: 'none'});
   await pressButton(page, 'See membership');
   await dropRequest(page, /validateReceipt/, () =>
     pressButton(page, 'Start free trial'),
@@ -114,7 +115,7 @@ test('a purchase that did not reach the server is confirmed after a restart', as
 
   await page.reload();
 
-  await expect(findButton(page, '30 credits')).toBeVisible();
+  await expect.poll(() => readBalance(uid)).toBe(30);
 });
 
 test('a repeated restore grants nothing', async ({page}) => {
@@ -173,12 +174,13 @@ test('a restart after an unanswered account deletion clears the device', async (
 test('the next account on a device gets nothing of the previous one', async ({
   page,
 }) => {
-  const {uid: previousUid} = await openNewAccount(page);
+  const {uid: previousUid} = await seedAccount();
   await addSession(previousUid, {
     status: 'ready',
     title: TITLE,
     script: [{line: PRIVATE_TEXT}],
   });
+  await openAppAs(page, previousUid);
   await openTab(page, 'Sessions');
   await findSessionRow(page, TITLE).click();
   await expectAudioPlaying(page, 'voice');

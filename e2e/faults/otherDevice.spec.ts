@@ -1,9 +1,10 @@
 import type {Page} from '@playwright/test';
 
+import {seedAccount} from '../../dev/seed/seedAccount';
 import {getCollection, readDeviceStorage} from '../support/accountData';
 import {addSession} from '../support/addSession';
 import {runOffline} from '../support/networkFaults';
-import {openNewAccount} from '../support/signIn';
+import {openAppAs} from '../support/signIn';
 import {expect, test} from '../support/test';
 
 const TITLE = 'Patient mornings';
@@ -11,12 +12,13 @@ const PAGE_SIZE = 20;
 
 /** Returns the document of a downloaded session that `newerCount` newer downloads follow. */
 async function addOldDownload(page: Page, newerCount: number) {
-  const {uid} = await openNewAccount(page);
+  const {uid} = await seedAccount();
   const {id, ...fields} = await addSession(uid, {
     status: 'ready',
     title: TITLE,
     script: [{line: 'Rest here a moment.'}],
   });
+  await openAppAs(page, uid);
   const sessions = getCollection(uid, 'sessions');
   await expect.poll(() => readDeviceStorage(page)).toContain(TITLE);
   for (let copyNumber = 1; copyNumber <= newerCount; copyNumber++) {

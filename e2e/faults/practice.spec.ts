@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 
+import {seedAccount} from '../../dev/seed/seedAccount';
 import {seedCapsule} from '../../dev/seed/seedCapsule';
 import {readDeviceStorage, readRows} from '../support/accountData';
 import {fillLetter, openCapsuleList} from '../support/capsules';
@@ -18,7 +19,7 @@ import {
   submitWithFaults,
 } from '../support/networkFaults';
 import {openEnrolledAccount, readStreak} from '../support/practice';
-import {openNewAccount} from '../support/signIn';
+import {openAppAs, openNewAccount} from '../support/signIn';
 import {expect, test} from '../support/test';
 
 const BODY = 'I hope you slept well.';
@@ -91,8 +92,9 @@ test('a capsule is sealed once', async ({page}) => {
 test('a capsule that the server has marked as opened still opens', async ({
   page,
 }) => {
-  const {uid} = await openNewAccount(page);
+  const {uid} = await seedAccount();
   await seedCapsule(uid, {status: 'delivered', body: BODY});
+  await openAppAs(page, uid);
   await pressButton(page, 'Open For tomorrow');
 
   await submitWithFaults(page, /openCapsule/, {buttonName: 'Break the seal'});

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 
+import {seedAccount} from '../../dev/seed/seedAccount';
 import type {SessionSeed} from '../../dev/seed/seedSession';
 import {readBalance} from '../../functions/src/credits/ledger';
 import {readRows} from '../support/accountData';
@@ -17,7 +18,7 @@ import {
   submitWithFaults,
 } from '../support/networkFaults';
 import {findSessionRow} from '../support/player';
-import {openNewAccount} from '../support/signIn';
+import {openAppAs, openNewAccount} from '../support/signIn';
 import {SAMPLE_FOCUS} from '../support/signUp';
 import {expect, test} from '../support/test';
 
@@ -25,8 +26,9 @@ const TITLE = 'Patient mornings';
 const EDITED_LINE = 'I have all the time I need.';
 
 async function openSessionList(page: Page, seed: SessionSeed = {}) {
-  const {uid} = await openNewAccount(page);
+  const {uid} = await seedAccount();
   await addSession(uid, {title: TITLE, ...seed});
+  await openAppAs(page, uid);
   await openTab(page, 'Sessions');
   return uid;
 }

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-import {seedAuthUser} from '../../dev/seed/seedAccount';
+import {seedAccount, seedAuthUser} from '../../dev/seed/seedAccount';
 import {
   readAffirmationTexts,
   readProfileField,
@@ -116,8 +116,9 @@ const FLOWS: WriteFlow[] = [
   {
     name: 'a session title',
     async openForm(page) {
-      const {uid} = await openNewAccount(page);
+      const {uid} = await seedAccount();
       await addSession(uid, {});
+      await openAppAs(page, uid);
       await openTab(page, 'Sessions');
       await pressButton(page, /^Options for/);
       await pressButton(page, 'Rename');
