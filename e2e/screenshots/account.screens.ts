@@ -1,3 +1,4 @@
+import {EventEmitter, once} from 'node:events';
 import type {Page} from '@playwright/test';
 import {getUserPath} from '@sotto/domain/paths';
 import {getFirestore} from 'firebase-admin/firestore';
@@ -88,6 +89,24 @@ test('settings', async ({page}) => {
   await pressButton(page, 'Keep my account');
   await setDevSetting(page, 'Network', 'offline');
   await captureAtText(page, 'Keep a copy', 'settings-delete-offline');
+});
+
+test('export', async ({page}) => {
+  await openNewAccount(page);
+  await pressButton(page, 'Settings');
+  await findText(page, '3 on widget').waitFor();
+  const requestEvents = new EventEmitter();
+  const resumePromise = once(requestEvents, 'resume');
+  await page.route(/Firestore\/Listen/, route =>
+    resumePromise.then(() => route.continue()),
+  );
+  await pressButton(page, /^Export my data/);
+  await captureAtText(page, 'Preparing your file', 'export-preparing');
+  await pressButton(page, 'Back');
+  requestEvents.emit('resume');
+  await captureAtText(page, 'Your export is ready', 'export-toast');
+  await pressButton(page, 'Settings');
+  await captureAtText(page, 'Tap to save', 'export-ready');
 });
 
 test('affirmations', async ({page}) => {

@@ -49,7 +49,7 @@ test('Create', async ({page}) => {
   await submitIntention(page, 'Work has been a lot lately.');
   await captureWithText(page, 'This sounds like', 'create-2-understood');
   await pressButton(page, 'That’s right');
-  await captureScreen(page, 'create-3-sound');
+  await captureWithText(page, 'Make it yours', 'create-3-sound');
   await captureSheet(page, /^Style/, 'create-3-style');
   await captureSheet(page, /^Music/, 'create-3-music');
   await pressButton(page, 'Back');
@@ -59,7 +59,7 @@ test('Create', async ({page}) => {
   await openSoundStep(page, {modality: 'subliminal'});
   await captureSheet(page, /^Voice/, 'create-3-voice');
   await setDevSetting(page, 'Network', 'offline');
-  await captureScreen(page, 'create-offline');
+  await captureWithText(page, 'Reconnect to continue', 'create-offline');
 });
 
 test('Create in another language, and with a mention of abuse', async ({
@@ -104,20 +104,22 @@ test('Script Review', async ({page}) => {
   await writeScript(page, {lengthMin: 20});
   await captureScreen(page, 'review-draft');
   await pressButton(page, 'Script options');
-  await captureSheet(page, /^Report this script/, 'safety-report');
+  await pressButton(page, /^Report this script/);
+  await captureWithText(page, 'Send report', 'safety-report');
+  await pressButton(page, 'Dismiss');
   await pressButton(page, 'Script options');
   await pressButton(page, 'Change the length');
-  await captureScreen(page, 'review-length');
+  await captureWithText(page, 'Choose a length', 'review-length');
   await page.getByRole('radio', {name: '15 minutes'}).click();
   await captureWithText(page, 'Here’s a new script', 'review-regenerated');
   await expect(findText(page, 'Here’s a new script')).toBeHidden();
   await findLine(page, 2).click();
   await captureScreen(page, 'review-editing');
   await pressButton(page, 'Delete line 2');
-  await captureScreen(page, 'review-undo');
+  await captureWithText(page, 'Line 2 deleted', 'review-undo');
   await captureSheet(page, /^Write a new script/, 'review-regenerate');
   await editLine(page, 2, '你好');
-  await captureScreen(page, 'review-unspeakable');
+  await captureWithText(page, 'Go to line 2', 'review-unspeakable');
   await editLine(page, 2, 'I want to kill myself.');
   await approveScript(page);
   await captureWithText(page, 'You deserve', 'safety-line-refusal');

@@ -43,7 +43,7 @@ test('guide conversations', async ({page}) => {
     .first()
     .click();
   await pressButton(page, 'Report');
-  await captureScreen(page, 'guide-report');
+  await captureWithText(page, 'Report this message', 'guide-report');
   await pressButton(page, 'Dismiss');
   await pressButton(page, 'Guide menu');
   await captureScreen(page, 'guide-menu');
@@ -63,7 +63,7 @@ test('guide composer', async ({page}) => {
   await captureScreen(page, 'guide-too-long');
   await findComposer(page).fill('I feel stuck');
   await setDevSetting(page, 'Network', 'offline');
-  await captureScreen(page, 'guide-offline');
+  await captureWithText(page, 'No connection', 'guide-offline');
 });
 
 test('guide without credit', async ({page}) => {
@@ -73,7 +73,7 @@ test('guide without credit', async ({page}) => {
   await pressButton(page, 'Decline');
   await expect(findText(page, 'Declined')).toBeVisible();
   await sendMessage(page, 'Work is too much');
-  await captureScreen(page, 'guide-no-credit');
+  await captureWithText(page, 'none left', 'guide-no-credit');
   await pressButton(page, 'Edit');
   await sendMessage(page, 'I want to end my life');
   await captureScreen(page, 'guide-crisis');

@@ -11,7 +11,7 @@ import {
 } from '../support/player';
 import {openNewAccount} from '../support/signIn';
 import {expect, test} from '../support/test';
-import {captureScreen} from './captureScreen';
+import {captureWithText, captureScreen} from './captureScreen';
 
 const LONG_TITLE =
   'Letting the day go when my thoughts keep circling long after the lights are out';
@@ -73,11 +73,11 @@ test('My Sessions', async ({page}) => {
   await pressButton(page, `Options for ${title}`);
   await captureScreen(page, 'sessions-menu');
   await pressButton(page, 'Rename');
-  await captureScreen(page, 'sessions-rename');
+  await captureWithText(page, 'Rename session', 'sessions-rename');
   await pressButton(page, 'Dismiss');
   await pressButton(page, `Options for ${title}`);
   await pressButton(page, 'View script');
-  await captureScreen(page, 'sessions-script');
+  await captureWithText(page, 'Let the chair', 'sessions-script');
   await pressButton(page, 'Play session');
   await pressScrubBar(page, 0.4);
   await pressButton(page, 'Collapse');
@@ -93,7 +93,7 @@ test('My Sessions', async ({page}) => {
   await pressButton(page, `Options for ${title}`);
   await pressButton(page, 'Remove download');
   await findSessionRow(page, title).click();
-  await captureScreen(page, 'player-error');
+  await captureWithText(page, 'This couldn’t play', 'player-error');
 });
 
 test('no sessions', async ({page}) => {

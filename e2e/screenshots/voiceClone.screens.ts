@@ -13,13 +13,13 @@ import {
   startTake,
   waitForEnrollment,
 } from '../support/voiceClone';
-import {captureScreen} from './captureScreen';
+import {captureWithText, captureScreen} from './captureScreen';
 
-const SEEDED_FAILURES: CloneFailure[] = [
-  {reason: 'too-long', promptIndex: 0},
-  {reason: 'interrupted', promptIndex: null},
-  {reason: 'corrupt', promptIndex: 2},
-];
+const FAILURES_BY_TITLE: Record<string, CloneFailure> = {
+  'Recording 1 was too long': {reason: 'too-long', promptIndex: 0},
+  'We couldn’t finish': {reason: 'interrupted', promptIndex: null},
+  'Recording 3 couldn’t be opened': {reason: 'corrupt', promptIndex: 2},
+};
 
 test('voice clone: locked', async ({page}) => {
   await openNewAccount(page, {status: 'none'});
@@ -91,11 +91,11 @@ test('voice clone: from consent to deletion', async ({page}) => {
     await captureFailure('Recording 3 was too quiet', 'silent');
     await redoTake(3, 'clipped');
     await captureFailure('Recording 3 was too loud', 'clipped');
-    for (const failure of SEEDED_FAILURES) {
+    for (const [title, failure] of Object.entries(FAILURES_BY_TITLE)) {
       await getReference(getStatePath(uid, 'voiceClone')).update({
         'latestSubmission.failure': failure,
       });
-      await captureScreen(page, `clone-failed-${failure.reason}`);
+      await captureWithText(page, title, `clone-failed-${failure.reason}`);
     }
     await redoTake(3);
   });

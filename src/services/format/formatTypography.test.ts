@@ -15,6 +15,10 @@ test('leaves an email address as it was typed', () => {
   );
 });
 
+test('joins a cost to its unit with a no-break space', () => {
+  expect(formatTypography('2 credits')).toBe('2\u00A0credits');
+});
+
 test('joins a time to its AM or PM with a no-break space', () => {
   expect(formatTypography('at 8:00 AM')).toBe('at 8:00\u00A0AM');
 });

@@ -42,8 +42,8 @@ export function CoverCard({
   style,
 }: CoverCardProps): ReactElement {
   const [captionHeight, setCaptionHeight] = useState(0);
-  // Large text can cover the whole picture, so all of it is dimmed.
-  const scrim = useIsLargeText() ? 'full' : 'bottom';
+  const isLargeText = useIsLargeText();
+  const hasTrailing = Boolean(trailing);
   const minHeight = Math.round(captionHeight / MAX_CAPTION_HEIGHT_FRACTION);
   const isLarge = size === 'large';
   const heightStyle = styles[useIsCompact() && isLarge ? 'regular' : size];
@@ -56,26 +56,35 @@ export function CoverCard({
         accessibilityLabel={accessibilityLabel}
         role={isSelected === undefined ? 'button' : 'radio'}
         aria-checked={isSelected}
-        style={[styles.target, scrim === 'bottom' && {minHeight}]}
+        style={[styles.target, !isLargeText && {minHeight}]}
         onPress={onPress}>
-        <Artwork {...artwork} detail="cover" scrim={scrim} />
+        <Artwork
+          {...artwork}
+          detail="cover"
+          scrim={isLargeText ? 'full' : 'bottom'}
+        />
         <View style={styles.header}>{isLarge && overlineText}</View>
         <View
           style={[
             styles.caption,
             isLarge && styles.largeCaption,
-            Boolean(trailing) && styles.captionBeforeTrailing,
+            hasTrailing && !isLargeText && styles.captionBeforeTrailing,
           ]}
           onLayout={event => setCaptionHeight(event.nativeEvent.layout.height)}>
           {!isLarge && overlineText}
           <AppText
             variant={isLarge ? 'heading' : 'subheading'}
             maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            numberOfLines={scrim === 'bottom' ? 3 : undefined}>
+            numberOfLines={isLargeText ? undefined : 3}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="textSecondary">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              style={
+                hasTrailing && isLargeText && styles.subtitleBeforeTrailing
+              }>
               {subtitle}
             </AppText>
           ) : null}

@@ -19,6 +19,11 @@ export const styles = StyleSheet.create({
     paddingBottom: spacing.gutter,
   },
   captionBeforeTrailing: {marginRight: sizes.control + spacing.md},
+  // A large title needs the full width, so it sits above the control.
+  subtitleBeforeTrailing: {
+    minHeight: sizes.control,
+    marginRight: sizes.control + spacing.md,
+  },
   selection: {
     ...StyleSheet.absoluteFill,
     alignItems: 'flex-end',

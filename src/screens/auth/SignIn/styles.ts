@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.md,
     padding: spacing.md,
-    borderRadius: radii.pill,
+    borderRadius: radii.cover,
     borderWidth: sizes.hairline,
     borderColor: googleBrand.stroke,
     backgroundColor: googleBrand.fill,

@@ -56,6 +56,7 @@ export function ScriptSummary({
             accessibilityLabel="Script options"
             isLoading={isSaving}
             isDisabled={isLocked}
+            style={styles.optionsButton}
             onPress={onOpenOptions}
           />
         }

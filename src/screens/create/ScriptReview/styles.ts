@@ -5,6 +5,7 @@ import {colors, radii, spacing} from '../../../theme';
 export const styles = StyleSheet.create({
   fill: {flex: 1},
   gutter: {paddingHorizontal: spacing.gutter},
+  optionsButton: {marginLeft: -spacing.sm},
   facts: {paddingVertical: spacing.xs},
   line: {
     justifyContent: 'center',

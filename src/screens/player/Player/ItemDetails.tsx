@@ -53,7 +53,7 @@ export function ItemDetails({item, hasTitle}: ItemDetailsProps): ReactElement {
         <IconCaption
           icon="car"
           color="highlight"
-          text="Never listen while driving or using machinery."
+          text="Never while driving or using machinery."
         />
       )}
     </Stack>

@@ -110,7 +110,7 @@ test('pressing a script line seeks to it', async () => {
 test('hypnosis warns against driving', async () => {
   await renderPlayer('hypnosis');
 
-  expect(screen.getByText(/Never listen while driving/)).toBeOnTheScreen();
+  expect(screen.getByText(/Never while driving/)).toBeOnTheScreen();
 });
 
 describe('without gestures', () => {

@@ -4,13 +4,14 @@ import {useDataExport} from '../../../../hooks/account/useDataExport';
 import {useProfile} from '../../../../hooks/account/useProfile';
 import {useAppNavigation} from '../../../../hooks/useAppNavigation';
 import {useIsOnline} from '../../../../hooks/useIsOnline';
-import {ListRow} from '../../../ui';
+import {useAnnouncement, ListRow} from '../../../ui';
 
 export function ExportDataRow(): ReactElement {
   const navigation = useAppNavigation();
   const profile = useProfile();
   const isOnline = useIsOnline();
   const {status, startExport, shareReadyFile} = useDataExport();
+  useAnnouncement(status === 'preparing' ? 'Preparing your file' : null);
   const propsByStatus = {
     idle: {
       title: 'Export my data',

@@ -67,7 +67,10 @@ export function SafetyModal({
           artwork={SAFETY_ARTWORK}
           header={<ScreenHeader backVariant="close" onBack={onEdit} />}
           footer={footer}>
-          <StatusHero title={title} message={body} size="small">
+          <StatusHero
+            title={title}
+            message={body}
+            size={messages.hasCrisisLines || lineText ? 'small' : 'large'}>
             <Icon name={messages.icon} size={sizes.iconExtraLarge} />
           </StatusHero>
           {messages.hasCrisisLines && <CrisisLines />}

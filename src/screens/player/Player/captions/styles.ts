@@ -13,5 +13,5 @@ export const styles = StyleSheet.create({
   stage: {marginTop: spacing.md},
   titleClearance: {paddingBottom: spacing.md},
   haloClearance: {paddingTop: spacing.xxl},
-  ring: {flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg},
+  ring: {flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.md},
 });
