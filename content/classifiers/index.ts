@@ -20,10 +20,11 @@ export const THEME_CLASSIFIER: Classifier<ThemeId> = themes;
 export type RiskLabel =
   'self_harm' | 'medical_claim' | 'minor' | 'child_listener' | 'child_harm';
 
-/** `allow` is harmless text that resembles a risk. With `ordinary` and `script_line`, it flags nothing. */
+/** `allow` is harmless text that resembles a risk. With `ordinary`, `reply` and `script_line`, it flags nothing. */
 export const SAFETY_CLASSIFIER: Classifier<
-  'ordinary' | 'allow' | 'script_line' | RiskLabel
+  'ordinary' | 'reply' | 'allow' | 'script_line' | RiskLabel
 > = safety;
 
-export const GOAL_CLASSIFIER: Classifier<'ordinary' | 'harmless' | 'harmful'> =
-  goals;
+export const GOAL_CLASSIFIER: Classifier<
+  'ordinary' | 'reply' | 'harmless' | 'harmful'
+> = goals;

@@ -31,6 +31,11 @@ export const FIT_OPTIONS: Record<ClassifierName, FitOptions> = {
 
   replies: DEFAULT_OPTIONS,
 
-  safety: {...DEFAULT_OPTIONS, l2Penalty: 0.0001, minStoredStemWeight: 0.1},
-  goals: {...DEFAULT_OPTIONS, l2Penalty: 0.0001, idfScale: 0.5},
+  safety: {
+    ...DEFAULT_OPTIONS,
+    l2Penalty: 0.00005,
+    idfScale: 0.2,
+    minStoredStemWeight: 0.2,
+  },
+  goals: {...DEFAULT_OPTIONS, l2Penalty: 0.00005, minStoredStemWeight: 0.1},
 };

@@ -1,5 +1,5 @@
 import {addBigrams} from '../../functions/src/text/linearClassifier';
-import {createSafetyRows} from './createSafetyRows';
+import {readGoalRows, readSafetyRows} from './readSafetyRows';
 import {readTrainingRows} from './readTrainingRows';
 import type {TrainingRow} from './readTrainingRows';
 
@@ -10,32 +10,6 @@ export const CLASSIFIER_NAMES = [
   'goals',
 ] as const;
 export type ClassifierName = (typeof CLASSIFIER_NAMES)[number];
-
-async function readLabelRows(
-  name: ClassifierName,
-  label: string,
-): Promise<TrainingRow[]> {
-  return (await readTrainingRows(name)).filter(row => row.label === label);
-}
-
-/** The harmless rows of the other classifiers, which serve as negative rows for `name`. */
-async function readOrdinaryRows(name: ClassifierName): Promise<TrainingRow[]> {
-  switch (name) {
-    case 'safety':
-      return [
-        ...(await readTrainingRows('themes')),
-        ...(await readLabelRows('goals', 'harmless')),
-        ...(await readTrainingRows('replies')),
-      ];
-    case 'goals':
-      return [
-        ...(await readTrainingRows('themes')),
-        ...(await readLabelRows('safety', 'allow')),
-      ];
-    default:
-      return [];
-  }
-}
 
 /** The terms teach words and idioms that the sentences lack. */
 async function readThemeRows(): Promise<TrainingRow[]> {
@@ -49,16 +23,15 @@ async function readThemeRows(): Promise<TrainingRow[]> {
   }));
 }
 
-export async function readTrainingSet(
-  name: ClassifierName,
-): Promise<TrainingRow[]> {
-  if (name === 'themes') {
-    return readThemeRows();
+export function readTrainingSet(name: ClassifierName): Promise<TrainingRow[]> {
+  switch (name) {
+    case 'themes':
+      return readThemeRows();
+    case 'safety':
+      return readSafetyRows();
+    case 'goals':
+      return readGoalRows();
+    default:
+      return readTrainingRows(name);
   }
-  const ordinaryRows = await readOrdinaryRows(name);
-  const rows = [
-    ...(await readTrainingRows(name)),
-    ...ordinaryRows.map(row => ({...row, label: 'ordinary'})),
-  ];
-  return name === 'safety' ? createSafetyRows(rows) : rows;
 }

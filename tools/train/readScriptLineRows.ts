@@ -28,7 +28,7 @@ async function readAuthoredText(): Promise<string[]> {
 }
 
 /** The authored lines that `screenLines` would classify, in the form that it reads. */
-async function readScriptLineRows(): Promise<TrainingRow[]> {
+export async function readScriptLineRows(): Promise<TrainingRow[]> {
   const lines = await Promise.all((await readAuthoredText()).map(cleanText));
   const cleanedTexts = lines.map(convertToFirstPerson).filter(hasRiskCue);
   const embeddings = await embedWithCache(cleanedTexts);
@@ -37,33 +37,4 @@ async function readScriptLineRows(): Promise<TrainingRow[]> {
     cleanedText,
     features: createRiskFeatures(cleanedText, embeddings[index]),
   }));
-}
-
-/** Terms that occur only in ordinary rows would multiply the size of the weights file. */
-function dropOrdinaryTerms(rows: readonly TrainingRow[]): TrainingRow[] {
-  const keptTerms = new Set(
-    rows
-      .filter(({label}) => label !== 'ordinary' && label !== 'script_line')
-      .flatMap(({features}) => features.stems),
-  );
-  return rows.map(row => ({
-    ...row,
-    features: {
-      ...row.features,
-      stems: row.features.stems.filter(term => keptTerms.has(term)),
-    },
-  }));
-}
-
-/** Gives `rows` the safety classifier's features, and adds the authored script lines. */
-export async function createSafetyRows(
-  rows: readonly TrainingRow[],
-): Promise<TrainingRow[]> {
-  return dropOrdinaryTerms([
-    ...rows.map(row => ({
-      ...row,
-      features: createRiskFeatures(row.cleanedText, row.features.embedding),
-    })),
-    ...(await readScriptLineRows()),
-  ]);
 }
