@@ -78,6 +78,9 @@ function isRunOn({line}: ScriptLine): boolean {
 function hasProperEnd(clause: Clause): boolean {
   const lastIndex = clause.length - 1;
   const lastWord = getWord(clause, lastIndex);
+  if (TOPICS.plain.feeling.includes(lastWord) && GRAMMAR.genericNouns.includes(getWord(clause, lastIndex - 1))) {
+    return false;
+  }
   if (TOPICS.plain.mood.includes(lastWord)) {
     return ADJECTIVE_LEAD.test(getWord(clause, lastIndex - 1));
   }
@@ -136,7 +139,7 @@ function isFragment(clause: Clause): boolean {
 function reportClause(clause: Clause): ScriptLine[] {
   // "Your wife and you" is not idiomatic.
   const text = joinTokens(clause).replace(
-    /^(?:(my (?:\w+ ){1,2})and I |me and (my ))/,
+    /(?<=^|\b(?:like|that|think|when|because) )(?:(my (?:\w+ ){1,2})and I |me and (my ))/,
     'I and $1$2',
   );
   const forms = [

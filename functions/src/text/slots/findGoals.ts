@@ -26,6 +26,7 @@ const STOP_AND =
   /(?:^|(?:want to|like to|need to|how to|help me|do i|can i) )(?:stop|quit) (?:(?!i )\S+ )+and$/;
 /** For a verb that is too bare for a frame: "I am finding out how to sleep". */
 const GOAL_COMPLETIONS = new Map(Object.entries(GRAMMAR.goalCompletions));
+const INCOMPLETE_GOAL = new RegExp(`^(?:${GRAMMAR.incompleteGoals.join('|')})$`);
 const FILLERS = new PhraseSet(GRAMMAR.fillers);
 
 /** True when the words before `index` present the verb at `verbIndex` as the user's own aim. */
@@ -58,7 +59,7 @@ function isAmbiguousVerb(clause: Clause, index: number): boolean {
 
 function createSlot(phrase: Clause): Slot {
   const isChallenge =
-    PROBLEMS.occursIn(phrase) ||
+    (PROBLEMS.occursIn(phrase) && !GOAL_VERBS.has(phrase)) ||
     (CHALLENGE_VERBS.findEnd(phrase, 0) ?? 0) >
       (GOAL_VERBS.findEnd(phrase, 0) ?? 0);
   const text = joinTokens(phrase);
@@ -129,5 +130,5 @@ export function findGoals(
       conjunctIndex = getWord(clause, index) === 'and' ? index + 1 : null;
     }
   }
-  return slots.filter(({phrase}) => !GRAMMAR.incompleteGoals.includes(phrase));
+  return slots.filter(({phrase}) => !INCOMPLETE_GOAL.test(phrase));
 }

@@ -32,6 +32,11 @@ function isProminent(clause: Clause, start: number, end: number): boolean {
   );
 }
 
+/** The tagger takes "the cursor blinks" and "my jeans fit" for compound nouns. */
+function mayEndInVerb(phrase: Clause): boolean {
+  return isNoun(phrase, phrase.length - 2) && phrase.slice(-2).some(({word}) => /s$|^back$/.test(word));
+}
+
 function readTopic(clause: Clause, start: number): Slot[] {
   const end = readNounPhrase(clause, start);
   if (
@@ -47,6 +52,7 @@ function readTopic(clause: Clause, start: number): Slot[] {
   if (
     UNUSABLE_WORDS.occursIn(phrase) ||
     PERSONS.occursIn(phrase) ||
+    mayEndInVerb(phrase) ||
     isInIdiom(clause, end - 1) ||
     listMentions(phrase).length > 0
   ) {

@@ -6,7 +6,7 @@ const QUESTION_WORDS = 'how|why|what|where';
 const CONJUNCTIONS = 'and|but|so|or';
 
 const OPEN_QUESTION = `(?<!\\b(?:${CONJUNCTIONS})) (?=(?:${QUESTION_WORDS}) (?:${AUXILIARIES}) (?:i|we|you|it|he|she|my)\\b)`;
-const CLOSED_QUESTION = `(?<!\\b(?:${CONJUNCTIONS}|${QUESTION_WORDS}|when|who|i|long|much)) (?=(?:(?:should|can|will|am) i|can we|is (?:it|this|that) normal|is there|any (?:advice|tips)|please help|wish me luck|pray for me)\\b)`;
+const CLOSED_QUESTION = `(?<!\\b(?:${CONJUNCTIONS}|${QUESTION_WORDS}|when|who|i|long|much)) (?=(?:(?:should|can|will|am) i|can we|is (?:it|this|that) normal|is there (?:any\\w*|a|some\\w*)|any (?:advice|tips)|please help|wish me luck|pray for me)\\b)`;
 const MAIN_CLAUSE = `i (?:${GRAMMAR.mainClauseVerbs.join('|')}) \\w+ \\w`;
 /** A subject continues its sentence after these: "because I", "a job I love", "tell him I". */
 const CONTINUED_WORDS = [

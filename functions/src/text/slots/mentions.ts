@@ -93,7 +93,10 @@ function readMention(clause: Clause, start: number): Mention | null {
     const end = entries.findEnd(clause, start);
     return end === null ? [] : {table, type, start, end};
   });
-  if (matches.length === 0) {
+  // After a noun, "needs" and "work" are likelier verbs: "my car needs brakes".
+  const mayBeVerb =
+    GRAMMAR.nounVerbs.includes(clause[start].word) && COUNT_NOUNS.findStart(clause, start) !== null;
+  if (matches.length === 0 || mayBeVerb) {
     return null;
   }
   const determinerIndex = findDeterminerIndex(clause, start);

@@ -5,6 +5,7 @@ import type {Slot} from '../extractSlots';
 import {hasHarmfulGoal} from '../hasHarmfulGoal';
 import {mentionsMistreatment} from '../mentionsMistreatment';
 import {compilePatterns} from '../words';
+import {findConcerns} from './findConcerns';
 import {findGoals} from './findGoals';
 import {findHabits} from './findHabits';
 import {findNounPhrases} from './findNounPhrases';
@@ -43,7 +44,7 @@ export async function parseSlots(
     findSubjects,
     findSituations,
     findTopics,
-    ...(isHarmful ? [] : [findNounPhrases]),
+    ...(isHarmful ? [] : [findNounPhrases, findConcerns]),
   ];
   const isSafe = (slot: Slot): boolean =>
     !isMistreated || suitsMistreatedUser(slot);

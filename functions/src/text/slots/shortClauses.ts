@@ -18,7 +18,7 @@ const KIND_PATTERNS = Object.fromEntries(
   ]),
 );
 
-/** The index after a positive, present-tense clause of `kind` at `start`: "when I drive". */
+/** The index after a short, positive clause of `kind` at `start`: "when I drive". */
 export function readShortClause(
   kind: ClauseKind,
   clause: Clause,
@@ -33,9 +33,8 @@ export function readShortClause(
   const isUsable =
     KIND_PATTERNS[kind].test(text) &&
     tokens.length <= MAX_WORD_COUNT &&
-    tokens.every(
-      ({spelling, tags}) => spelling !== null && !tags.has('PastTense'),
-    ) &&
+    tokens.every(({spelling}) => spelling !== null) &&
+    (kind === 'question' || !tokens.some(({tags}) => tags.has('PastTense'))) &&
     !EXCLUDED_WORDING.test(text) &&
     isPositiveText(text);
   return isUsable ? end : null;
