@@ -53,7 +53,7 @@ function isCoveredBy(slot: Slot, other: Slot): boolean {
   return (
     (other.type === slot.type || !(isAim(other) || isAim(slot))) &&
     (isAffirmable(other) || !isAffirmable(slot)) &&
-    !(CARED_FOR_TYPES.includes(slot.type) && other.type === 'topic') &&
+    ![...CARED_FOR_TYPES, 'event'].some(type => type === slot.type && type !== other.type) &&
     stems.length > 0 &&
     stems.every(stem => otherStems.includes(stem))
   );

@@ -84,7 +84,7 @@ function isIntendedSense(clause: Clause, {type, start, end}: Topic): boolean {
     case 'habit':
     case 'temptation':
     case 'activity':
-      return !hasObject;
+      return !hasObject && !THING_COPULA.test(precedingText);
     case 'quality':
       return !hasTag(clause, end - 1, 'Verb') && !followsVerbPrefix;
     case 'topic':
