@@ -1,6 +1,9 @@
 import {expect, test} from 'vitest';
 
-import {generateTestScript} from '../../../dev/testing/scripts/generateTestScript';
+import {
+  generateTestScript,
+  generateText,
+} from '../../../dev/testing/scripts/generateTestScript';
 
 test('a refusal has no script', async () => {
   expect(await generateTestScript({text: 'cure my cancer'})).toMatchObject({
@@ -25,4 +28,10 @@ test('after a check-in the script has authored lines only', async () => {
   expect(new Set(script.map(({userPhrases}) => userPhrases))).toEqual(
     new Set([undefined]),
   );
+});
+
+test('a wish outside the allowlists is not said back', async () => {
+  expect(
+    await generateText({text: 'I want to be cold and heartless'}),
+  ).not.toContain('heartless');
 });

@@ -16,6 +16,9 @@ import {scoreKeywords} from '../../text/themeKeywords';
 import {fillFrame} from './fillFrames';
 import {reportKeyword, reportStatements} from './reportedSpeech';
 
+const WISH =
+  /\byou (?:just |really )?(?:want|would like) to (?:be|become|accept|believe|trust|make)\b/;
+
 function mentionsSlot({line}: ScriptLine, {phrase}: Slot): boolean {
   const lineStems = listContentStems(line.toLowerCase());
   return listContentStems(phrase.toLowerCase()).some(stem =>
@@ -58,7 +61,10 @@ export async function createAcknowledgement(
     !mentionsMistreatment(cleanedText) &&
     !(await hasHarmfulGoal(cleanedText, 'rawText'));
   const quotableText = isQuotable ? cleanedText : '';
-  const statements = await reportStatements(quotableText);
+  // A wish that no allowlist accepted may be harmful, and saying it back would endorse it.
+  const statements = (await reportStatements(quotableText)).filter(
+    ({line}) => slots.some(isAim) || !WISH.test(line),
+  );
   const statement = chooseStatement(statements, slots, themeId);
   const leadSlot = slots.find(({isParaphrase}) => !isParaphrase);
   if (leadSlot === undefined) {

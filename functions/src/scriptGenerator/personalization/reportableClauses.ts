@@ -28,7 +28,9 @@ export const UNREPORTABLE_WORD = compilePatterns([
   ...WORDS.judgments,
   'your?',
 ]);
-const ADJECTIVE_LEAD = compilePatterns(GRAMMAR.adjectiveLeads.map(lead => `${lead}$`));
+const ADJECTIVE_LEAD = compilePatterns(
+  GRAMMAR.adjectiveLeads.map(lead => `${lead}$`),
+);
 const FINAL_WORDS = new PhraseSet(GRAMMAR.finalWords);
 const DOUBLED_WORD = /\b(\w+) \1\b/;
 
@@ -37,7 +39,8 @@ export function isRunOn({line}: ScriptLine): boolean {
   const words = splitWords(line.toLowerCase());
   let hasVerb = false;
   for (const [index, word] of words.entries()) {
-    if (GRAMMAR.subordinators.includes(word)) {
+    const isIntensifier = word === 'so' && !isStopWord(words[index + 1] ?? '');
+    if (GRAMMAR.subordinators.includes(word) && !isIntensifier) {
       hasVerb = false;
     } else if (GRAMMAR.finiteVerbs.includes(word)) {
       if (hasVerb) {
@@ -55,7 +58,10 @@ export function isRunOn({line}: ScriptLine): boolean {
 function hasProperEnd(clause: Clause): boolean {
   const lastIndex = clause.length - 1;
   const lastWord = getWord(clause, lastIndex);
-  if (TOPICS.plain.feeling.includes(lastWord) && GRAMMAR.genericNouns.includes(getWord(clause, lastIndex - 1))) {
+  if (
+    TOPICS.plain.feeling.includes(lastWord) &&
+    GRAMMAR.genericNouns.includes(getWord(clause, lastIndex - 1))
+  ) {
     return false;
   }
   if (TOPICS.plain.mood.includes(lastWord)) {
@@ -112,4 +118,3 @@ export function isFragment(clause: Clause): boolean {
     !hasObject
   );
 }
-

@@ -10,7 +10,13 @@ import {joinTokens, splitClauses} from '../../text/slots/tokens';
 import type {Clause} from '../../text/slots/tokens';
 import {scoreKeywords} from '../../text/themeKeywords';
 import {fillFrame} from './fillFrames';
-import {hasFiniteVerb, isFragment, isReportable, isRunOn, UNREPORTABLE_WORD} from './reportableClauses';
+import {
+  hasFiniteVerb,
+  isFragment,
+  isReportable,
+  isRunOn,
+  UNREPORTABLE_WORD,
+} from './reportableClauses';
 
 const FORMS = LINKING_FRAMES.reportedSpeech.map(({opening, frame}) => ({
   opening: new RegExp(`^${opening}`, 'i'),

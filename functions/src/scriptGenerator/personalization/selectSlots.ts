@@ -11,18 +11,15 @@ import {compilePatterns} from '../../text/words';
 
 const MAX_SLOT_COUNT = 4;
 const TYPE_ORDER = Object.keys(FRAMES);
-/** These matter to the user even when they are outside the theme's vocabulary. */
-const WEIGHTY_TYPES: SlotType[] = [
-  'event',
-  'project',
-  'absentPerson',
-  'person',
-  'child',
-  'temptation',
-  'body',
+/** One slot of each group matters to the user even outside the theme's vocabulary. */
+const WEIGHTY_TYPE_GROUPS: SlotType[][] = [
+  ['event', 'project', 'temptation', 'body'],
+  ['absentPerson', 'person', 'child'],
+  ['feeling', 'mood'],
 ];
 const CARED_FOR_TYPES: SlotType[] = ['lostPerson', 'lovedOne'];
-const EMOTION_TYPES: SlotType[] = ['feeling', 'mood'];
+/** Their frames say more than those of a longer phrase: "my speech" within "giving a speech". */
+const SPECIFIC_TYPES: SlotType[] = [...CARED_FOR_TYPES, 'event'];
 
 /** In these themes a person whom the user mentions may be dead or out of reach. */
 const ABSENCE_THEMES: ThemeId[] = ['grief', 'heartbreak', 'past', 'loneliness'];
@@ -53,7 +50,7 @@ function isCoveredBy(slot: Slot, other: Slot): boolean {
   return (
     (other.type === slot.type || !(isAim(other) || isAim(slot))) &&
     (isAffirmable(other) || !isAffirmable(slot)) &&
-    ![...CARED_FOR_TYPES, 'event'].some(type => type === slot.type && type !== other.type) &&
+    (other.type === slot.type || !SPECIFIC_TYPES.includes(slot.type)) &&
     stems.length > 0 &&
     stems.every(stem => otherStems.includes(stem))
   );
@@ -105,10 +102,15 @@ function isCentral(slot: Slot, themeIds: readonly ThemeId[]): boolean {
   );
 }
 
-/** One slot to affirm, from the most to the least certain kind. */
+/** Lowest for the kind of slot that is likeliest to be what the user means. */
+function rankSlot({type, isParaphrase, isUnlisted, isInferred}: Slot): number {
+  if (isInferred) {
+    return isParaphrase ? 3 : 1;
+  }
+  return isUnlisted || type === 'situation' ? 2 : 0;
+}
+
 function findFallback(slots: readonly Slot[]): Slot[] {
-  const rankSlot = ({isParaphrase, isUnlisted, isInferred}: Slot): number =>
-    [true, isInferred, isUnlisted, isParaphrase].lastIndexOf(true);
   return slots
     .filter(isAffirmable)
     .sort((first, second) => rankSlot(first) - rankSlot(second))
@@ -129,8 +131,7 @@ export function selectSlots(
       : otherSlots.filter(({type}) => types.includes(type)).slice(0, 1);
   const selectedSlots = [
     ...centralSlots,
-    ...findOther(WEIGHTY_TYPES),
-    ...findOther(EMOTION_TYPES),
+    ...WEIGHTY_TYPE_GROUPS.flatMap(findOther),
   ]
     // In "my mom told me that my dad is ill", only one of them is the concern.
     .filter(
@@ -140,10 +141,15 @@ export function selectSlots(
     )
     .slice(0, MAX_SLOT_COUNT);
   const affirmableSlots = selectedSlots.filter(isAffirmable);
-  if (affirmableSlots.some(({type}) => type !== 'situation')) {
+  const hasUnaffirmableAim =
+    selectedSlots.some(isAim) && !centralSlots.some(isAffirmable);
+  if (
+    !hasUnaffirmableAim &&
+    affirmableSlots.some(({type}) => type !== 'situation')
+  ) {
     return selectedSlots;
   }
-  // A situation says where the trouble is, and an inferred goal adds what would be better.
+  // The slots say what or where the trouble is, and an inferred goal adds what would be better.
   const inferredSlots = slots.filter(({isInferred}) => isInferred);
   const candidates =
     affirmableSlots.length > 0

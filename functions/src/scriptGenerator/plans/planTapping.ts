@@ -1,7 +1,7 @@
 import {FRAMES} from '@sotto/content/frames';
 import {EFT_ROUNDS, EFT_STAGES, STAGE_HEADINGS} from '@sotto/content/stages';
 import type {Passage} from '@sotto/content/stages';
-import type {Theme} from '@sotto/content/themes';
+import type {ScriptText} from '@sotto/content/themes';
 import {shuffleItems} from '@sotto/domain/random';
 import {TAP_POINT_LABELS, TAP_POINTS} from '@sotto/domain/scripts';
 import type {ScriptLine, TapPoint} from '@sotto/domain/scripts';
@@ -70,7 +70,7 @@ function createSetup(sources: Sources, {slots}: Personalization): Block {
 }
 
 /** Rounds at one index follow one thought from problem to choice, so they are ordered together. */
-function listSequences({id, tapping}: Theme): Passage[] {
+function listSequences({id, tapping}: ScriptText): Passage[] {
   return tapping.problem.map((_, index) => ({
     id: `${id}-tapping-${index}`,
     lines: ROUND_TYPES.flatMap(type => tapping[type][index]),

@@ -26,9 +26,12 @@ function readTroublingActivity(clause: Clause, start: number): number | null {
 export function findConcerns(clause: Clause): Slot[] {
   return [...clause.keys()].flatMap(start => {
     const end =
-      readShortClause('question', clause, start) ?? readTroublingActivity(clause, start);
+      readShortClause('question', clause, start) ??
+      readTroublingActivity(clause, start);
     const phrase = clause.slice(start, end ?? start);
-    return end === null || PROBLEMS.occursIn(phrase) || hasOtherSubject(clause, start)
+    return end === null ||
+      PROBLEMS.occursIn(phrase) ||
+      hasOtherSubject(clause, start)
       ? []
       : {type: 'topic', phrase: joinTokens(phrase), isCause: true};
   });

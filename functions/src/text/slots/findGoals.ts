@@ -26,7 +26,9 @@ const STOP_AND =
   /(?:^|(?:want to|like to|need to|how to|help me|do i|can i) )(?:stop|quit) (?:(?!i )\S+ )+and$/;
 /** For a verb that is too bare for a frame: "I am finding out how to sleep". */
 const GOAL_COMPLETIONS = new Map(Object.entries(GRAMMAR.goalCompletions));
-const INCOMPLETE_GOAL = new RegExp(`^(?:${GRAMMAR.incompleteGoals.join('|')})$`);
+const INCOMPLETE_GOAL = new RegExp(
+  `^(?:${GRAMMAR.incompleteGoals.join('|')})$`,
+);
 const FILLERS = new PhraseSet(GRAMMAR.fillers);
 
 /** True when the words before `index` present the verb at `verbIndex` as the user's own aim. */

@@ -1,7 +1,8 @@
 import {GRAMMAR, WORDS} from '@sotto/content/lexicon';
 
 import type {Slot} from '../extractSlots';
-import {completePhrase, PROBLEMS, readNounPhrase} from './phraseGrammar';
+import {completePhrase} from './completePhrase';
+import {PROBLEMS, readNounPhrase} from './phraseGrammar';
 import {PhraseSet} from './PhraseSet';
 import {hasOtherSubject} from './polarity';
 import {joinTokens} from './tokens';
@@ -21,7 +22,8 @@ function readHabit(clause: Clause, start: number): Slot[] {
   // "Eating sugar" is a habit to leave. "Eating" and "eating lunch" are not.
   const isHabit =
     GRAMMAR.habitVerbs.includes(verb) ||
-    (GRAMMAR.neutralHabitVerbs.includes(verb) && PROBLEMS.occursIn(phrase));
+    (GRAMMAR.neutralHabitVerbs.includes(verb) &&
+      PROBLEMS.occursIn(phrase.slice(1)));
   return isHabit && !INSULTS.occursIn(phrase)
     ? [{type: 'habit', phrase: joinTokens(phrase)}]
     : [];

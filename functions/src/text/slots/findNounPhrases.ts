@@ -34,7 +34,10 @@ function isProminent(clause: Clause, start: number, end: number): boolean {
 
 /** The tagger takes "the cursor blinks" and "my jeans fit" for compound nouns. */
 function mayEndInVerb(phrase: Clause): boolean {
-  return isNoun(phrase, phrase.length - 2) && phrase.slice(-2).some(({word}) => /s$|^back$/.test(word));
+  return (
+    isNoun(phrase, phrase.length - 2) &&
+    phrase.slice(-2).some(({word}) => /s$|^back$/.test(word))
+  );
 }
 
 function readTopic(clause: Clause, start: number): Slot[] {

@@ -75,7 +75,8 @@ function isIntendedSense(clause: Clause, {type, start, end}: Topic): boolean {
   // An object follows in "driving me mad" and "drinking water".
   const hasObject =
     isNoun(clause, end) ||
-    (end === start + 1 && GRAMMAR.objectStarters.includes(getWord(clause, end)));
+    (end === start + 1 &&
+      GRAMMAR.objectStarters.includes(getWord(clause, end)));
   switch (type) {
     case 'state':
       return !describesThing && !hasObject && !ASSERTION.test(precedingText);

@@ -11,6 +11,7 @@ const MAIN_CLAUSE = `i (?:${GRAMMAR.mainClauseVerbs.join('|')}) \\w+ \\w`;
 /** A subject continues its sentence after these: "because I", "a job I love", "tell him I". */
 const CONTINUED_WORDS = [
   AUXILIARIES,
+  'not',
   ...GRAMMAR.subordinators,
   ...GRAMMAR.relativeHeads,
   '(?:tell|tells|telling|told|promised|show|convince) (?:my )?\\w+',

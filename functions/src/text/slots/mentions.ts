@@ -95,7 +95,8 @@ function readMention(clause: Clause, start: number): Mention | null {
   });
   // After a noun, "needs" and "work" are likelier verbs: "my car needs brakes".
   const mayBeVerb =
-    GRAMMAR.nounVerbs.includes(clause[start].word) && COUNT_NOUNS.findStart(clause, start) !== null;
+    GRAMMAR.nounVerbs.includes(clause[start].word) &&
+    COUNT_NOUNS.findStart(clause, start) !== null;
   if (matches.length === 0 || mayBeVerb) {
     return null;
   }

@@ -2,12 +2,9 @@ import {GRAMMAR, TOPICS, WORDS} from '@sotto/content/lexicon';
 
 import {isStopWord} from '../contentStems';
 import {isAffirmingSentence} from '../isPositiveText';
-import {
-  completePhrase,
-  PERSONS,
-  PROBLEMS,
-  readNounPhrase,
-} from './phraseGrammar';
+import {compilePatterns} from '../words';
+import {completePhrase} from './completePhrase';
+import {PERSONS, PROBLEMS, readNounPhrase} from './phraseGrammar';
 import {PhraseSet} from './PhraseSet';
 import {readShortClause} from './shortClauses';
 import {getWord, hasTag, joinWords, NUMBER} from './tokens';
@@ -27,6 +24,8 @@ const ADJECTIVES = new PhraseSet(GRAMMAR.adjectives, TOPICS.plain.state);
 const MOODS = new PhraseSet(TOPICS.plain.mood);
 const ROLES = new PhraseSet(GRAMMAR.roles);
 const EXCLUDED_PHRASES = new PhraseSet(GRAMMAR.excludedPhrases, WORDS.insults);
+/** Makes a goal harmful even from outside its phrase: "feel powerful when I yell". */
+const EXCLUDED_WORDING = compilePatterns(GRAMMAR.excludedWording);
 
 /** An unlisted adjective needs "more" before it, which shows that the user finds it desirable. */
 function readAdjective(clause: Clause, index: number): number | null {
@@ -135,6 +134,7 @@ export function readVerbPhrase(clause: Clause, start: number): Clause | null {
     Math.max(readOpenPhrase(clause, start), ...ends),
   );
   const isExcluded =
+    EXCLUDED_WORDING.test(joinWords(clause.slice(start))) ||
     EXCLUDED_PHRASES.occursIn(phrase) ||
     EXCLUDED_PHRASES.findEnd(clause, start) !== null;
   return phrase.length === 0 || isExcluded ? null : phrase;
