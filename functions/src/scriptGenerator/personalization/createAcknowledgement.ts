@@ -21,8 +21,11 @@ const WISH =
 
 function mentionsSlot({line}: ScriptLine, {phrase}: Slot): boolean {
   const lineStems = listContentStems(line.toLowerCase());
-  return listContentStems(phrase.toLowerCase()).some(stem =>
-    lineStems.includes(stem),
+  return (
+    line.includes(convertToSecondPerson(phrase)) ||
+    listContentStems(phrase.toLowerCase()).some(stem =>
+      lineStems.includes(stem),
+    )
   );
 }
 

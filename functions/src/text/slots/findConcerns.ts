@@ -17,6 +17,7 @@ function readTroublingActivity(clause: Clause, start: number): number | null {
   const isTroubling =
     end !== null &&
     start > 0 &&
+    !GRAMMAR.habitVerbs.includes(clause[start].word) &&
     FEAR_MARKERS.findStart(clause, start) === null &&
     hasContext('cause', clause, start, end);
   return isTroubling ? end : null;

@@ -55,6 +55,9 @@ function classifyPerson(clause: Clause, mention: Mention): SlotType {
   const noun = joinWords(clause.slice(start, end));
   const modifier = getWord(clause, start - 1);
   const isLost = hasContext('loss', clause, phraseStart, end);
+  if (isLost && TOPICS.workContacts.includes(noun)) {
+    return 'topic';
+  }
   if (
     modifier === 'late' ||
     hasContext('death', clause, phraseStart, end) ||
