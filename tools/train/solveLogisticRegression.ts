@@ -19,7 +19,8 @@ export interface SparseRow {
 interface DualRow extends SparseRow {
   /** One for each label. At the optimum, each equals the target minus the probability. */
   dualVariables: Float64Array;
-  stepSize: number;
+  /** The change in one of the row's logits for a unit change in its dual variable. */
+  logitGain: number;
 }
 
 function calculateDotProduct(
@@ -43,10 +44,22 @@ function addScaledRow(
   }
 }
 
-/** The step cannot overshoot, because the curvature of the cross-entropy is at most 1/2. */
-function calculateStepSize(row: SparseRow, l2Penalty: number): number {
+function calculateLogitGain(row: SparseRow, l2Penalty: number): number {
   const squaredLength = row.values.reduce((sum, value) => sum + value ** 2, 0);
-  return 1 / (1 + (row.weight * squaredLength) / (2 * l2Penalty));
+  return (row.weight * squaredLength) / l2Penalty;
+}
+
+/**
+ * The curvature of the cross-entropy is at most 2p(1 - p), and a step leaves the label's error
+ * between its current value and the dual variable. Sizing it by that bound prevents overshoot.
+ */
+function calculateStepSize(
+  {logitGain}: DualRow,
+  error: number,
+  dualVariable: number,
+): number {
+  const maxError = Math.max(Math.abs(error), Math.abs(dualVariable));
+  return 1 / (1 + logitGain * Math.min(0.5, 2 * maxError));
 }
 
 /** Updates the row's dual variables and `weights`, and returns the row's distance from the optimum. */
@@ -59,9 +72,11 @@ function updateRow(
   let totalResidual = 0;
   calculateSoftmax(logits).forEach((probability, labelIndex) => {
     const target = labelIndex === row.labelIndex ? 1 : 0;
-    const residual = target - probability - row.dualVariables[labelIndex];
+    const error = target - probability;
+    const dualVariable = row.dualVariables[labelIndex];
+    const residual = error - dualVariable;
     if (Math.abs(residual) >= MIN_UPDATED_RESIDUAL) {
-      const step = row.stepSize * residual;
+      const step = calculateStepSize(row, error, dualVariable) * residual;
       row.dualVariables[labelIndex] += step;
       addScaledRow(weights[labelIndex], row, (step * row.weight) / l2Penalty);
       totalResidual += Math.abs(residual);
@@ -86,7 +101,7 @@ export function solveLogisticRegression(
   const dualRows = rows.map(row => ({
     ...row,
     dualVariables: new Float64Array(labelCount),
-    stepSize: calculateStepSize(row, l2Penalty),
+    logitGain: calculateLogitGain(row, l2Penalty),
   }));
   const random = createRandom(SHUFFLE_SEED);
   for (let epoch = 0; epoch < MAX_EPOCH_COUNT; epoch++) {
