@@ -1,18 +1,22 @@
 import type {ThemeId} from '@sotto/domain/themes';
 
-import type {Classifier} from '../classifiers';
-import replyClassifier from '../classifiers/replies.json';
+import expectations from './lexicon/expectations.json';
 import feelings from './lexicon/feelings.json';
+import answers from './wording/answers.json';
+import categories from './wording/categories.json';
+import situations from './wording/situations.json';
 import themes from './wording/themes.json';
 import tracks from './wording/tracks.json';
 
+export * from './classifiers';
+export * from './keywords';
+
 // A lexicon's patterns are regular expressions over the output of cleanText.
 export {default as ANSWER_LEXICON} from './lexicon/answers.json';
-export {default as QUESTIONS} from './lexicon/questions.json';
 export {default as REFLECTION_LEXICON} from './lexicon/reflection.json';
 export {default as REPLY_LEXICON} from './lexicon/replyKinds.json';
 export {default as REQUEST_LEXICON} from './lexicon/requests.json';
-export {default as SITUATIONS} from './lexicon/situations.json';
+export {default as SAFETY_LEXICON} from './lexicon/safety.json';
 
 // Each list of wording holds interchangeable variants.
 export {default as LABELS} from './wording/labels.json';
@@ -22,6 +26,19 @@ export {default as SAFETY_WORDING} from './wording/safety.json';
 export {default as SELF_JUDGMENT_WORDING} from './wording/selfJudgment.json';
 export {default as STAGE_WORDING} from './wording/stages.json';
 export {default as TECHNIQUES} from './wording/techniques.json';
+
+export const EXPECTATIONS: {
+  /** Kinds of message that make sense only where they are expected. */
+  contextualKinds: string[];
+  /** The kinds that are likely after each prompt, besides the stage that it asks about. */
+  byPrompt: Record<keyof typeof expectations.byPrompt, string[]>;
+} = expectations;
+
+/** By category: maps what a user types to the words that complete "feeling…". */
+export const FEELING_WORDS: Record<string, Record<string, string>> = feelings;
+
+/** By the category of the user's question. */
+export const ANSWERS: Record<string, string[]> = answers;
 
 interface GuideTheme {
   /** Completes "We talked about…". */
@@ -34,27 +51,42 @@ interface GuideTheme {
   exampleQuestions: string[];
   /** Replies to a request for advice. */
   tips: string[];
+  mantras: string[];
+  shortMantras: string[];
 }
 
 export const GUIDE_THEMES: Record<ThemeId, GuideTheme> = themes;
 
-interface TrackWording {
-  /** By stage. A stage that has none is not asked about. */
-  questions: Partial<Record<string, string[]>>;
-  /** These replace the stages' own acknowledgements. */
-  acknowledgements?: string[];
+export interface Situation {
+  /** Completes "This is about…". */
+  subject: string;
+  themeIds: string[];
+  track: string;
+  /** Responses to the situation as a general problem. */
+  issue: string[];
+  /** Responses to one occasion of it. */
+  example: string[];
+  exampleQuestions: string[];
 }
 
-export const TRACK_WORDING: Record<keyof typeof tracks, TrackWording> = tracks;
+export const SITUATIONS: Partial<Record<string, Situation>> = situations;
 
-interface FeelingFamily {
-  /** Maps what a user types to the words that complete "feeling…". */
-  words: Partial<Record<string, string>>;
+export interface Category {
+  /** Stands for the answer in the summary, when its own words cannot. */
+  summary: string | null;
   responses: string[];
 }
 
-export const FEELING_FAMILIES: FeelingFamily[] = feelings;
+/** By stage, then by category. */
+export const CATEGORIES: Record<
+  keyof typeof categories,
+  Partial<Record<string, Category>>
+> = categories;
 
-export type ReplyLabel = keyof typeof replyClassifier;
+/** By stage. Each list replaces the stage's own. */
+interface TrackWording {
+  questions: Partial<Record<string, string[]>>;
+  acknowledgements: Partial<Record<string, string[]>>;
+}
 
-export const REPLY_CLASSIFIER: Classifier<ReplyLabel> = replyClassifier;
+export const TRACK_WORDING: Partial<Record<string, TrackWording>> = tracks;

@@ -1,4 +1,5 @@
 import type {Classifier, ClassWeights} from '@sotto/content/classifiers';
+import {calculateSum} from '@sotto/domain/pacing';
 
 import type {FitOptions} from './fitOptions';
 import type {TrainingRow} from './readTrainingRows';
@@ -80,12 +81,14 @@ export function fitClassifier(
 ): Classifier<string> {
   const labels = [...new Set(rows.map(({label}) => label))].sort();
   const stemColumns = createStemColumns(rows, options);
-  const sparseRows = labels.flatMap((label, labelIndex) => {
-    const labelRows = rows.filter(row => row.label === label);
-    const weight =
-      options.weighting === 'label'
-        ? 1 / (labelRows.length * labels.length)
-        : 1 / rows.length;
+  const rowGroups = labels.map(label =>
+    rows.filter(row => row.label === label),
+  );
+  const totalWeight = calculateSum(
+    rowGroups.map(({length}) => length ** (1 - options.labelBalance)),
+  );
+  const sparseRows = rowGroups.flatMap((labelRows, labelIndex) => {
+    const weight = labelRows.length ** -options.labelBalance / totalWeight;
     return labelRows.map(row => ({
       ...createSparseVector(row, stemColumns),
       labelIndex,

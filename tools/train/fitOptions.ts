@@ -3,8 +3,8 @@ import type {ClassifierName} from './readTrainingSet';
 export interface FitOptions {
   /** A lower penalty gives sharper probabilities, so review the classifier's thresholds with it. */
   l2Penalty: number;
-  /** What gets an equal share of the loss: each label, whatever its row count, or each row. */
-  weighting: 'label' | 'row';
+  /** From 0, where each row has an equal share of the loss, to 1, where each label has. */
+  labelBalance: number;
   /** Scales each stem by this times its inverse document frequency, so that rare words count most. */
   idfScale: number | null;
   minStemRowCount: number;
@@ -14,22 +14,35 @@ export interface FitOptions {
 
 const DEFAULT_OPTIONS: FitOptions = {
   l2Penalty: 0.0003,
-  weighting: 'label',
+  labelBalance: 1,
   idfScale: null,
   minStemRowCount: 2,
   minStoredStemWeight: 0.05,
 };
 
+const CATEGORY_OPTIONS: FitOptions = {
+  ...DEFAULT_OPTIONS,
+  l2Penalty: 0.000025,
+  idfScale: 0.2,
+  minStoredStemWeight: 0.7,
+};
+
 export const FIT_OPTIONS: Record<ClassifierName, FitOptions> = {
   themes: {
     l2Penalty: 0.00005,
-    weighting: 'row',
+    labelBalance: 0,
     idfScale: 0.7,
     minStemRowCount: 1,
     minStoredStemWeight: 0.5,
   },
-
-  replies: DEFAULT_OPTIONS,
+  replies: {...CATEGORY_OPTIONS, l2Penalty: 0.000004, labelBalance: 0.5},
+  situation: {...CATEGORY_OPTIONS, l2Penalty: 0.000006},
+  feeling: CATEGORY_OPTIONS,
+  belief: CATEGORY_OPTIONS,
+  origin: CATEGORY_OPTIONS,
+  protection: CATEGORY_OPTIONS,
+  aspiration: CATEGORY_OPTIONS,
+  question: CATEGORY_OPTIONS,
 
   safety: {
     ...DEFAULT_OPTIONS,

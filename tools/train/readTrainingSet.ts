@@ -1,13 +1,21 @@
 import {addBigrams} from '../../functions/src/text/linearClassifier';
+import {readGuideRows} from './readGuideRows';
 import {readGoalRows, readSafetyRows} from './readSafetyRows';
 import {readTrainingRows} from './readTrainingRows';
 import type {TrainingRow} from './readTrainingRows';
 
 export const CLASSIFIER_NAMES = [
   'themes',
-  'replies',
   'safety',
   'goals',
+  'replies',
+  'situation',
+  'feeling',
+  'belief',
+  'origin',
+  'protection',
+  'aspiration',
+  'question',
 ] as const;
 export type ClassifierName = (typeof CLASSIFIER_NAMES)[number];
 
@@ -32,6 +40,6 @@ export function readTrainingSet(name: ClassifierName): Promise<TrainingRow[]> {
     case 'goals':
       return readGoalRows();
     default:
-      return readTrainingRows(name);
+      return readGuideRows(name);
   }
 }

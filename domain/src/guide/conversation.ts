@@ -31,6 +31,8 @@ const attachmentsSchema = z.object({
     .object({name: z.string(), stepNumber: z.number(), stepCount: z.number()})
     .optional(),
   hasCrisisHelp: z.boolean().optional(),
+  /** Selects the helplines of the crisis help. Without it, they are the crisis lines. */
+  helpTopic: z.enum(['crisis', 'abuse']).optional(),
   suggestions: z.array(z.string()).optional(),
 });
 export type Attachments = z.infer<typeof attachmentsSchema>;

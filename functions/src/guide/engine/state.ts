@@ -25,7 +25,7 @@ export type Origin = z.infer<typeof originSchema>;
 
 /** What the guide knows about the issue under discussion. */
 export const topicSchema = z.object({
-  /** Selects the questions. Only a pattern is asked about every stage. */
+  /** Selects the questions. */
   track: z
     .enum(['pattern', 'setback', 'upcoming', 'grief', 'celebration'])
     .default('pattern'),
@@ -33,19 +33,30 @@ export const topicSchema = z.object({
   themeWeights: z.partialRecord(themeIdSchema, z.number()).default(() => ({})),
   /** One entry for each question, so a stage can occur twice. */
   askedStages: z.array(stageSchema).default(() => []),
-  /** Questions that followed the user's story instead of asking about a stage. */
-  storyQuestionCount: z.number().default(0),
   /** Answered or skipped. */
   closedStages: z.array(stageSchema).default(() => []),
+  /** A key of SITUATIONS. */
+  situationId: z.string().nullable().default(null),
   issue: z.string().nullable().default(null),
   /** `issue` in the second person, when it is safe to say back. */
   issueMirror: z.string().nullable().default(null),
+  /** When the example took place. Completes "Thinking back to…". */
+  occasion: z.string().nullable().default(null),
   feeling: z.string().nullable().default(null),
+  /** In the user's words. */
   belief: z.string().nullable().default(null),
+  /** Completes "Underneath is…", for a belief that cannot be quoted. */
+  beliefSummary: z.string().nullable().default(null),
   hasSelfJudgment: z.boolean().default(false),
   origin: originSchema.nullable().default(null),
+  /** The recalled origin is not copied here, so that deleting its conversation removes it. */
+  hasRecalledOrigin: z.boolean().default(false),
+  /** Completes "It has been trying to…". */
+  protection: z.string().nullable().default(null),
   /** Completes "I want to…". */
   goal: z.string().nullable().default(null),
+  /** The aspiration as the user put it, when it cannot be reworded as `goal`. */
+  goalQuote: z.string().nullable().default(null),
   isConcluded: z.boolean().default(false),
 });
 export type Topic = z.infer<typeof topicSchema>;
@@ -55,26 +66,30 @@ const sessionChoicesSchema = proposalSchema
   .partial();
 export type SessionChoices = z.infer<typeof sessionChoicesSchema>;
 
+const promptSchema = z.enum([
+  ...STAGES,
+  'priority',
+  'offer',
+  'choice',
+  'alternative',
+  'invitation',
+  'sessionTopic',
+  'technique',
+  'techniqueResult',
+  'mantra',
+  'listening',
+  'open',
+]);
+
+/** A stored conversation can have the prompt "story", whose questions ask about a feeling. */
+function migratePrompt(storedPrompt: unknown): unknown {
+  return storedPrompt === 'story' ? 'feeling' : storedPrompt;
+}
+
 /** One conversation. Parsing `{}` gives the initial state. */
 export const dialogueStateSchema = z.object({
   /** What the next message is expected to answer. */
-  prompt: z
-    .enum([
-      ...STAGES,
-      'priority',
-      'story',
-      'offer',
-      'choice',
-      'alternative',
-      'invitation',
-      'sessionTopic',
-      'technique',
-      'techniqueResult',
-      'mantra',
-      'listening',
-      'open',
-    ])
-    .default('issue'),
+  prompt: z.preprocess(migratePrompt, promptSchema).default('issue'),
   topic: topicSchema.prefault({}),
   /** Both `asked` and `concerned` await the answer to a check-in, which `concerned` repeats if it is ignored. */
   safetyStatus: z
@@ -114,11 +129,6 @@ export type GuideMemory = z.infer<typeof guideMemorySchema>;
 
 export function isStage(value: string): value is Stage {
   return stageSchema.safeParse(value).success;
-}
-
-/** True while the guide awaits an answer about the issue, as opposed to a decision. */
-export function isTracing(prompt: DialogueState['prompt']): boolean {
-  return prompt === 'story' || isStage(prompt);
 }
 
 export function forgetConversation(

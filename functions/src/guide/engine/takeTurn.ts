@@ -1,14 +1,14 @@
-import {PHRASES, QUESTIONS, REPLY_LEXICON} from '@sotto/content/guide';
+import {PHRASES} from '@sotto/content/guide';
 import type {Attachments} from '@sotto/domain/guide';
 import type {SafetyResult} from '@sotto/domain/safety';
 
 import {ALLOWED} from '../../safety/safetyResult';
 import {addPhrase, hashText, joinParagraphs, selectVariant} from './phrasing';
 import {readMessage} from './reading/readMessage';
-import {answerQuestion, resumeAfterQuestion} from './responses/answerQuestion';
 import {closeProposal} from './responses/prompts';
 import {respondToAnswer} from './responses/respondToAnswer';
 import {respondToFocus} from './responses/respondToFocus';
+import {respondToQuestion} from './responses/respondToQuestion';
 import {respondToRemark} from './responses/respondToRemark';
 import {respondToRequest} from './responses/respondToRequest';
 import {mentionCrisisHelp, respondToSafety} from './responses/respondToSafety';
@@ -16,6 +16,7 @@ import {
   respondToTechniqueResult,
   respondToTechniqueStep,
 } from './responses/techniques';
+import {dialogueStateSchema} from './state';
 import {hasIssue, rememberTopic} from './topic';
 import type {Dialogue, ReplyDraft, Turn} from './Turn';
 
@@ -32,6 +33,7 @@ const RESPONDERS = [
   respondToTechniqueResult,
   respondToFocus,
   respondToRequest,
+  respondToQuestion,
 ];
 
 export interface TurnResult {
@@ -42,18 +44,9 @@ export interface TurnResult {
 
 function respondToMessage(turn: Turn): void {
   const {topic} = turn.state;
-  const {question, answer, kinds} = turn.message;
+  const {answer} = turn.message;
   if (RESPONDERS.some(respond => respond(turn))) {
     return;
-  }
-  const hasRemark =
-    kinds[0] in REPLY_LEXICON.remarks || kinds[0] === 'sessionRequest';
-  const isAnswered = question !== null && answerQuestion(turn, question);
-  if (answer === null && question !== null && (isAnswered || !hasRemark)) {
-    if (!isAnswered) {
-      addPhrase(turn, QUESTIONS.unknownAnswers);
-    }
-    return resumeAfterQuestion(turn);
   }
   topic.turnCount = hasIssue(topic)
     ? topic.turnCount + 1
@@ -61,7 +54,7 @@ function respondToMessage(turn: Turn): void {
   if (answer === null) {
     respondToRemark(turn);
   } else {
-    respondToAnswer(turn, answer, isAnswered);
+    respondToAnswer(turn, answer);
   }
 }
 
@@ -109,11 +102,11 @@ export async function takeTurn(
   const {state, focus} = dialogue;
   const message = await readMessage(text, state);
   const focusMessage =
-    focus !== null && message.kinds.includes('focus')
-      ? await readMessage(focus, state)
+    focus !== null && message.kind === 'focus'
+      ? await readMessage(focus, dialogueStateSchema.parse({}))
       : null;
   const result = composeReply(dialogue, draft => {
-    const turn = {...draft, message: {...message}, focusMessage};
+    const turn = {...draft, message, focusMessage};
     respondToMessage(turn);
     mentionCrisisHelp(turn);
   });

@@ -1,3 +1,4 @@
+import {type Situation, SITUATIONS} from '@sotto/content/guide';
 import {THEME_IDS, type ThemeId} from '@sotto/domain/themes';
 
 import type {ThemeScore} from '../../text/classifyThemes';
@@ -38,7 +39,7 @@ export function findCertainTheme([best]: ThemeScore[]): ThemeId | null {
 export function addThemeEvidence(
   {themeWeights}: Topic,
   stage: Stage,
-  scores: ThemeScore[],
+  scores: Pick<ThemeScore, 'themeId' | 'probability'>[],
 ): void {
   for (const {themeId, probability} of scores) {
     if (probability >= MIN_COUNTED_PROBABILITY) {
@@ -68,6 +69,10 @@ export function findNameableTheme(topic: Topic): ThemeId | null {
     (topic.themeWeights[themeId] ?? 0) >= MIN_CERTAIN_WEIGHT
     ? themeId
     : null;
+}
+
+export function findSituation({situationId}: Topic): Situation | undefined {
+  return situationId === null ? undefined : SITUATIONS[situationId];
 }
 
 export function closeStages(topic: Topic, ...stages: Stage[]): void {

@@ -54,7 +54,7 @@ export function GuideMessage({
           />
         </ChipRow>
       )}
-      {message.hasCrisisHelp && <CrisisLines />}
+      {message.hasCrisisHelp && <CrisisLines topic={message.helpTopic} />}
       {mantra !== undefined && <MantraCard messageId={id} mantra={mantra} />}
       {proposal && (
         <ProposalCard

@@ -1,16 +1,15 @@
-import {ANSWER_LEXICON, FEELING_FAMILIES} from '@sotto/content/guide';
+import {ANSWER_LEXICON, FEELING_WORDS} from '@sotto/content/guide';
 import {WORDS} from '@sotto/content/lexicon';
 
 import {compilePatterns, splitWords} from '../../../text/words';
-import type {Pool} from '../phrasing';
 
 const MAX_FEELING_COUNT = 2;
 const MAX_FRAGMENT_WORD_COUNT = 3;
 
 const FEELINGS = new Map(
-  FEELING_FAMILIES.flatMap(({words, responses}) =>
+  Object.entries(FEELING_WORDS).flatMap(([categoryId, words]) =>
     Object.entries(words).map(
-      ([word, adjective]) => [word, {adjective, responses}] as const,
+      ([word, adjective]) => [word, {adjective, categoryId}] as const,
     ),
   ),
 );
@@ -29,7 +28,8 @@ const THROUGH_FIRST_PERSON = /.*\b(?:i|me)\b/;
 export interface Feelings {
   /** Completes "feeling…": "ashamed and angry". */
   phrase: string;
-  responses: Pool;
+  /** The category of the first feeling. */
+  categoryId: string;
 }
 
 /** The part of the clause that precedes `index`. */
@@ -37,7 +37,7 @@ function getClauseStart(text: string, index: number): string {
   return text.slice(0, index).replace(/.*[.,] /, '');
 }
 
-export function isNegated(text: string, index: number): boolean {
+function isNegated(text: string, index: number): boolean {
   return FINAL_NEGATION.test(getClauseStart(text, index));
 }
 
@@ -72,7 +72,7 @@ export function findFeelings(content: string): Feelings | null {
   const adjectives = new Set(feelings.map(({adjective}) => adjective));
   return {
     phrase: [...adjectives].slice(0, MAX_FEELING_COUNT).join(' and '),
-    responses: feelings[0].responses,
+    categoryId: feelings[0].categoryId,
   };
 }
 

@@ -1,10 +1,16 @@
 import {ANSWER_LEXICON, REFLECTION_LEXICON} from '@sotto/content/guide';
-import {GRAMMAR, TOPICS} from '@sotto/content/lexicon';
 
-import {type Clause, hasTag, joinTokens} from '../../../text/slots/tokens';
+import {hasTag} from '../../../text/slots/tokens';
 import {compilePatterns} from '../../../text/words';
+import {formatPhrase} from './formatSentence';
 import {compileOpenings} from './patterns';
-import {getClauseText, isConvertible, sliceAfter} from './clauses';
+import {isConvertible} from './sentenceChecks';
+import {
+  getPlainText,
+  listPrefixes,
+  type Sentence,
+  sliceAfter,
+} from './sentences';
 
 /** The tagger takes many verbs for nouns, so a verb is recognized by what it cannot be. */
 const NON_VERB_TAGS = [
@@ -17,57 +23,67 @@ const NON_VERB_TAGS = [
 
 export const WISH = compilePatterns(ANSWER_LEXICON.wish);
 const GOAL_OPENING = compileOpenings(REFLECTION_LEXICON.goalOpenings);
+const GOAL_VERB = compileOpenings(REFLECTION_LEXICON.goalVerbs);
 const EXCLUDED_GOAL = compilePatterns(REFLECTION_LEXICON.excludedGoals);
 const ROLE_OPENING = compileOpenings(REFLECTION_LEXICON.roleOpenings);
 const WISH_FOR_THING = compilePatterns(REFLECTION_LEXICON.wishForThing);
-const QUALITY_OPENING = compileOpenings([
-  `(?:(?:${REFLECTION_LEXICON.degreeWords.join('|')}) )?(?:${[...TOPICS.plain.state, ...GRAMMAR.adjectives].join('|')})`,
-]);
+const OBJECTION_WORDS = ['but', 'because', 'which'];
+const INTENSIFIER = /^(?:just|finally|actually|really) /;
 
-function isGoalWording(clause: Clause): boolean {
-  return isConvertible(clause) && !EXCLUDED_GOAL.test(getClauseText(clause));
+function removeIntensifier(phrase: Sentence): Sentence {
+  return sliceAfter(phrase, INTENSIFIER) ?? phrase;
 }
 
-function listVerbPhrases(clauses: Clause[], marker: RegExp): string[] {
-  return clauses
-    .map(clause => sliceAfter(clause, marker) ?? [])
-    .map(
-      phrase =>
-        sliceAfter(phrase, /^(?:just|finally|actually|really) /) ?? phrase,
-    )
-    .filter(
-      phrase =>
-        !NON_VERB_TAGS.some(tag => hasTag(phrase, 0, tag)) &&
-        isGoalWording(phrase),
-    )
-    .map(joinTokens);
+/** In "date again but I am terrified", the goal ends before "but". */
+function removeObjection(phrase: Sentence): Sentence {
+  const index = phrase.findIndex(({word}) => OBJECTION_WORDS.includes(word));
+  return index > 0 ? phrase.slice(0, index) : phrase;
+}
+
+/** Each phrase that can be said back, cut at a comma if it is too long as a whole. */
+function formatGoals(phrases: Sentence[], verb?: string): string[] {
+  return phrases
+    .map(removeObjection)
+    .flatMap(phrase => listPrefixes(phrase).filter(isConvertible).slice(0, 1))
+    .filter(phrase => !EXCLUDED_GOAL.test(getPlainText(phrase)))
+    .map(formatPhrase)
+    .map(text => (verb ? `${verb} ${text}` : text));
+}
+
+function listPhrasesAfter(sentences: Sentence[], marker: RegExp): Sentence[] {
+  return sentences
+    .map(sentence => sliceAfter(sentence, marker) ?? [])
+    .map(removeIntensifier);
+}
+
+function listVerbPhrases(sentences: Sentence[], marker: RegExp): Sentence[] {
+  return listPhrasesAfter(sentences, marker).filter(
+    phrase => !NON_VERB_TAGS.some(tag => hasTag(phrase, 0, tag)),
+  );
+}
+
+function listPhrasesOpening(
+  sentences: Sentence[],
+  opening: RegExp,
+): Sentence[] {
+  return sentences
+    .map(removeIntensifier)
+    .filter(phrase => opening.test(getPlainText(phrase)));
 }
 
 /** The verb phrase of an explicit "I want to…". */
-export function findWish(clauses: Clause[]): string | null {
-  return listVerbPhrases(clauses, WISH).at(0) ?? null;
-}
-
-export function isWelcomeQuality(clause: Clause): boolean {
-  return QUALITY_OPENING.test(getClauseText(clause));
+export function findWish(sentences: Sentence[]): string | null {
+  return formatGoals(listVerbPhrases(sentences, WISH)).at(0) ?? null;
 }
 
 /** Reads an answer such as "calmer" or "someone who rests" as the completion of "I want to…". */
-export function findAspiration(clauses: Clause[]): string | null {
-  const qualities = clauses.filter(
-    clause =>
-      isWelcomeQuality(clause) || ROLE_OPENING.test(getClauseText(clause)),
-  );
-  const things = clauses.map(
-    clause => sliceAfter(clause, WISH_FOR_THING) ?? [],
-  );
+export function findAspiration(sentences: Sentence[]): string | null {
   const [goal = null] = [
-    ...listVerbPhrases(clauses, WISH),
-    ...listVerbPhrases(clauses, GOAL_OPENING),
-    ...qualities
-      .filter(isGoalWording)
-      .map(quality => `be ${joinTokens(quality)}`),
-    ...things.filter(isGoalWording).map(thing => `have ${joinTokens(thing)}`),
+    ...formatGoals(listVerbPhrases(sentences, WISH)),
+    ...formatGoals(listPhrasesOpening(sentences, ROLE_OPENING), 'be'),
+    ...formatGoals(listVerbPhrases(sentences, GOAL_OPENING)),
+    ...formatGoals(listPhrasesOpening(sentences, GOAL_VERB)),
+    ...formatGoals(listPhrasesAfter(sentences, WISH_FOR_THING), 'have'),
   ];
   return goal;
 }

@@ -1,97 +1,94 @@
-import {
-  ANSWER_LEXICON,
-  REPLY_CLASSIFIER,
-  type ReplyLabel,
-} from '@sotto/content/guide';
+import {ANSWER_LEXICON} from '@sotto/content/guide';
 
 import {scoreThemes, type ThemeScore} from '../../../text/classifyThemes';
 import {hasHarmfulGoal} from '../../../text/hasHarmfulGoal';
-import {
-  extractFeatures,
-  predictProbabilities,
-} from '../../../text/linearClassifier';
-import type {Clause} from '../../../text/slots/tokens';
+import {mentionsMistreatment} from '../../../text/mentionsMistreatment';
 import {compilePatterns} from '../../../text/words';
-import type {Stage} from '../state';
-import {findCertainTheme} from '../topic';
+import type {DialogueState, Stage} from '../state';
+import {hasIssue} from '../topic';
+import {
+  type AnswerKind,
+  classifyCategory,
+  classifyKind,
+} from './classifyMessage';
+import {getSituationLogit} from './contextLogits';
 import {type Feelings, findFeelings, hasSelfJudgment} from './findFeelings';
+import {extractContent} from './messageParts';
 import {createKeyMatcher} from './patterns';
-import {readClauses} from './clauses';
+import {isNarrative} from './sentenceChecks';
+import {readSentences, type Sentence} from './sentences';
 
-/** The part of a message that is about the user. */
+/** A message that tells about the user. */
 export interface Answer {
+  /** What the message is, read alone. */
+  kind: AnswerKind;
+  /** The stage that it answers. A topic's first answer states the issue, whatever its form. */
+  stage: Stage;
+  /** False when the stage is a guess, so that the reply should not depend on it. */
+  isClear: boolean;
+  /** A key of SITUATIONS for an issue or an example, and of the stage's CATEGORIES otherwise. */
+  categoryId: string | null;
   content: string;
-  /** The clauses that may be said back. */
-  clauses: Clause[];
+  /** The sentences that may be said back. */
+  sentences: Sentence[];
   /** The stages for which the wording has an explicit cue. */
   cuedStages: Stage[];
-  labelProbabilities: Record<ReplyLabel, number>;
   themeScores: ThemeScore[];
   feelings: Feelings | null;
-  isPast: boolean;
   isSelfJudgment: boolean;
   hasHarmfulGoal: boolean;
 }
 
-interface AnswerSource {
-  content: string;
-  typedText: string;
-  /** The cleaned text that the classifiers read. */
-  classifiedText: string;
-}
-
 const VENGEANCE = compilePatterns(ANSWER_LEXICON.vengeance);
-export const DOWNTURN = compilePatterns(ANSWER_LEXICON.downturn);
 
 const listCuedStages = createKeyMatcher(ANSWER_LEXICON.cues);
 
-export function hasPersonalCue({
-  content,
-  cuedStages,
-  feelings,
-  isSelfJudgment,
-  themeScores,
-}: Answer): boolean {
-  if (content.startsWith('you ')) {
-    return false;
+function selectStage(kind: AnswerKind, {prompt, topic}: DialogueState): Stage {
+  if (!hasIssue(topic) || (prompt === 'priority' && kind !== 'example')) {
+    return 'issue';
   }
-  return (
-    cuedStages.length > 0 ||
-    feelings !== null ||
-    isSelfJudgment ||
-    findCertainTheme(themeScores) !== null
-  );
+  return kind === 'detail' || kind === 'goodNews' ? 'example' : kind;
 }
 
-export async function classifyReply(
+export async function readAnswer(
   cleanedText: string,
-): Promise<Record<ReplyLabel, number>> {
-  const [features] = await extractFeatures([cleanedText]);
-  return predictProbabilities(REPLY_CLASSIFIER, features);
-}
-
-export async function readAnswer({
-  content,
-  typedText,
-  classifiedText,
-}: AnswerSource): Promise<Answer> {
-  const clauses = await readClauses(content, typedText);
-  const isSelfJudgment = hasSelfJudgment(content);
+  typedText: string,
+  state: DialogueState,
+): Promise<Answer> {
+  const {answerKind: kind, isClearAnswer} = await classifyKind(
+    cleanedText,
+    state,
+  );
+  const stage = selectStage(kind, state);
+  const themeScores = await scoreThemes(cleanedText);
+  const categoryId =
+    stage === 'issue' || stage === 'example'
+      ? await classifyCategory('situation', cleanedText, situationId =>
+          getSituationLogit(situationId, themeScores, state.topic),
+        )
+      : await classifyCategory(stage, cleanedText);
+  const content = extractContent(cleanedText);
+  const sentences = await readSentences(content, typedText);
   // "On Friday" marks an example only in the past.
-  const isPast = clauses.flat().some(({tags}) => tags.has('PastTense'));
+  const isPast = sentences.some(isNarrative);
   return {
+    kind,
+    stage,
+    isClear: isClearAnswer || !hasIssue(state.topic),
+    // To call something abuse on resemblance alone would put words in the user's mouth.
+    categoryId:
+      categoryId === 'abuse' && !mentionsMistreatment(cleanedText)
+        ? null
+        : categoryId,
     content,
-    clauses,
+    sentences,
     cuedStages: listCuedStages(content).filter(
-      stage => stage !== 'example' || isPast,
+      cuedStage => cuedStage !== 'example' || isPast,
     ),
-    labelProbabilities: await classifyReply(classifiedText),
-    themeScores: await scoreThemes(classifiedText),
+    themeScores,
     feelings: findFeelings(content),
-    isPast,
-    isSelfJudgment,
+    isSelfJudgment: hasSelfJudgment(content),
     hasHarmfulGoal:
-      VENGEANCE.test(content) ||
-      (await hasHarmfulGoal(classifiedText, 'slots')),
+      VENGEANCE.test(content) || (await hasHarmfulGoal(cleanedText, 'slots')),
   };
 }

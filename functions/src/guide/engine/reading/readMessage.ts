@@ -1,106 +1,108 @@
-import {QUESTIONS, REPLY_LEXICON} from '@sotto/content/guide';
+import {type ClassifiedKind, REPLY_LEXICON} from '@sotto/content/guide';
 import type {SafetyResult} from '@sotto/domain/safety';
 
 import {gradeRisk, type RiskLevel} from '../../../safety/gradeRisk';
+import {scoreThemes, type ThemeScore} from '../../../text/classifyThemes';
 import {cleanText} from '../../../text/cleanText';
 import {compilePatterns} from '../../../text/words';
-import type {DialogueState} from '../state';
-import {hasIssue} from '../topic';
-import {inferKind} from './inferKind';
-import {type Answer, DOWNTURN, hasPersonalCue, readAnswer} from './readAnswer';
+import {type DialogueState, dialogueStateSchema} from '../state';
+import {classifyCategory, classifyKind, isAnswerKind} from './classifyMessage';
+import {isUnintelligible} from './isUnintelligible';
+import {extractReplacement, findFinalQuestion} from './messageParts';
+import {type Answer, readAnswer} from './readAnswer';
 import {readRequest, type Request} from './readRequest';
 import {screenMessage} from './screenMessage';
-import {type MessageParts, type ReplyKind, splitMessage} from './splitMessage';
+import {findShortReply} from './shortReplies';
 
-const PERSONAL_QUESTION = compilePatterns(QUESTIONS.personal);
-const REASSURANCE = compilePatterns(REPLY_LEXICON.safe);
+const FOCUS_REFERENCE = compilePatterns(REPLY_LEXICON.focus);
+const DICTATED_PUNCTUATION = compilePatterns(
+  REPLY_LEXICON.dictatedPunctuation,
+  'gi',
+);
+
+export type MessageKind = ClassifiedKind | 'focus' | 'unintelligible';
 
 export interface UserMessage {
   cleanedText: string;
   safety: SafetyResult;
   /** Null unless the screen flagged self-harm. */
   riskLevel: RiskLevel | null;
-  /** True when the user answers a safety question by saying that they are safe. */
-  isReassurance: boolean;
-  kinds: ReplyKind[];
-  question: string | null;
+  kind: MessageKind;
+  themeScores: ThemeScore[];
+  /** What the message asks, alone or at the end of an answer: a key of ANSWERS, "memory" or "advice". */
+  questionId: string | null;
   request: Request | null;
   answer: Answer | null;
 }
 
-async function readContent(
-  {kinds, question, content}: MessageParts,
-  typedText: string,
+async function findKind(
   cleanedText: string,
-): Promise<Pick<UserMessage, 'kinds' | 'answer'>> {
-  const hasRemark = kinds.some(kind => kind in REPLY_LEXICON.remarks);
-  // Screening has already embedded the whole text, so reusing it saves a run of the encoder.
-  const classifiedText = hasRemark ? content : cleanedText;
-  const answer =
-    content === ''
-      ? null
-      : await readAnswer({content, typedText, classifiedText});
-  const isQualifiedThanks = kinds[0] === 'thanks' && DOWNTURN.test(cleanedText);
-  if (answer !== null && (hasPersonalCue(answer) || isQualifiedThanks)) {
-    return {kinds, answer};
+  state: DialogueState,
+): Promise<MessageKind> {
+  const shortReplyKind = findShortReply(cleanedText);
+  if (shortReplyKind !== null) {
+    return shortReplyKind;
   }
-  if (
-    hasRemark ||
-    kinds.includes('thanks') ||
-    (answer === null && question === null)
-  ) {
-    const introducesAnswer = [
-      'correction',
-      'newTopic',
-      'insight',
-      'alreadyTold',
-      'notHeard',
-    ].includes(kinds[0]);
-    return {kinds, answer: introducesAnswer ? answer : null};
+  if (FOCUS_REFERENCE.test(cleanedText)) {
+    return 'focus';
   }
-  const inferredKind = await inferKind(cleanedText, content);
-  return inferredKind === null
-    ? {kinds, answer}
-    : {kinds: [inferredKind, ...kinds], answer: null};
+  if (await isUnintelligible(cleanedText)) {
+    return 'unintelligible';
+  }
+  return (await classifyKind(cleanedText, state)).kind;
 }
 
-/** An opening such as "how do I stop overthinking?" states the issue. */
-function includeQuestionAsIssue(parts: MessageParts): MessageParts {
-  const {question, content} = parts;
-  return content === '' && question !== null && PERSONAL_QUESTION.test(question)
-    ? {...parts, content: question}
-    : parts;
+async function findQuestionId(
+  cleanedText: string,
+  kind: MessageKind,
+  state: DialogueState,
+): Promise<string | null> {
+  if (kind === 'question') {
+    return classifyCategory('question', cleanedText);
+  }
+  const finalQuestion = isAnswerKind(kind) && findFinalQuestion(cleanedText);
+  if (finalQuestion) {
+    const finalKind = await findKind(finalQuestion, state);
+    return finalKind === 'advice'
+      ? finalKind
+      : findQuestionId(finalQuestion, finalKind, state);
+  }
+  return null;
 }
 
-function removeReassurance(cleanedText: string): string {
-  return cleanedText
-    .split(/[.,] /)
-    .filter(clause => !REASSURANCE.test(clause))
-    .join('. ');
+async function findAnswer(
+  {cleanedText, kind}: Pick<UserMessage, 'cleanedText' | 'kind'>,
+  typedText: string,
+  state: DialogueState,
+): Promise<Answer | null> {
+  if (isAnswerKind(kind)) {
+    return readAnswer(cleanedText, typedText, state);
+  }
+  const replacement =
+    ['correction', 'newTopic'].includes(kind) &&
+    extractReplacement(cleanedText);
+  if (!replacement) {
+    return null;
+  }
+  const answeredState =
+    kind === 'newTopic' ? dialogueStateSchema.parse({}) : state;
+  return readAnswer(replacement, typedText, answeredState);
 }
 
 export async function readMessage(
   text: string,
   state: DialogueState,
 ): Promise<UserMessage> {
-  const cleanedText = await cleanText(text);
-  const isReassurance =
-    state.safetyStatus !== 'clear' && REASSURANCE.test(cleanedText);
-  const remainingText = isReassurance
-    ? removeReassurance(cleanedText)
-    : cleanedText;
-  const parts = splitMessage(remainingText, text.includes('?'));
-  const {kinds, answer} = await readContent(
-    hasIssue(state.topic) ? parts : includeQuestionAsIssue(parts),
-    text,
-    remainingText,
-  );
-  const request = await readRequest(cleanedText, parts.question, state);
+  const cleanedText = await cleanText(text.replace(DICTATED_PUNCTUATION, ','));
+  const kind = await findKind(cleanedText, state);
+  const themeScores = await scoreThemes(cleanedText);
+  const request = await readRequest({cleanedText, kind, themeScores}, state);
   const safety = await screenMessage(
     text,
     cleanedText,
     Boolean(request?.topic) || state.prompt === 'sessionTopic',
   );
+  const answer = await findAnswer({cleanedText, kind}, text, state);
   return {
     cleanedText,
     safety,
@@ -108,12 +110,14 @@ export async function readMessage(
       safety.safetyCategory === 'self_harm'
         ? await gradeRisk(cleanedText)
         : null,
-    isReassurance,
-    kinds,
-    question: parts.question,
+    kind,
+    themeScores,
+    questionId: await findQuestionId(cleanedText, kind, state),
     request,
     // Wording that the screen was unsure of is never repeated or stored.
     answer:
-      answer && safety.verdict !== 'allow' ? {...answer, clauses: []} : answer,
+      answer && safety.verdict !== 'allow'
+        ? {...answer, sentences: []}
+        : answer,
   };
 }

@@ -1,41 +1,48 @@
 import {REQUEST_LEXICON} from '@sotto/content/guide';
 
-import {scoreThemes, type ThemeScore} from '../../../text/classifyThemes';
 import {hasHarmfulGoal} from '../../../text/hasHarmfulGoal';
-import {compilePatterns, splitWords} from '../../../text/words';
-import {type DialogueState, isStage, type SessionChoices} from '../state';
+import type {DialogueState, SessionChoices} from '../state';
 import {findCertainTheme} from '../topic';
-import {createKeyMatcher} from './patterns';
-import {readClauses} from './clauses';
-import {
-  listModalities,
-  readSessionChoices,
-  removeRejectedWords,
-} from './readSessionChoices';
 import {findWish} from './findGoal';
+import type {MessageKind, UserMessage} from './readMessage';
+import {readSessionChoices} from './readSessionChoices';
 import {findSubject} from './reflections';
+import {readSentences} from './sentences';
 
-const MAX_BARE_REQUEST_WORD_COUNT = 6;
-const MAX_ADJUSTMENT_WORD_COUNT = 14;
-
-const ASKING = compilePatterns(REQUEST_LEXICON.asking);
-const NARRATION = compilePatterns(REQUEST_LEXICON.narration);
-const INQUIRY = compilePatterns(REQUEST_LEXICON.inquiry);
-const IMMEDIATE_HELP = compilePatterns([
-  ...REQUEST_LEXICON.immediateHelp,
-  ...REQUEST_LEXICON.panic,
-]);
-const ACCEPTANCE = compilePatterns(REQUEST_LEXICON.acceptance);
 const PURPOSE = new RegExp(REQUEST_LEXICON.purpose);
 const SUBJECT = new RegExp(REQUEST_LEXICON.subject);
 
-const listRequestKinds = createKeyMatcher(REQUEST_LEXICON.kinds);
+type RequestKind = 'session' | 'technique' | 'mantra';
+type RequestSource = Pick<UserMessage, 'cleanedText' | 'kind' | 'themeScores'>;
 
-type RequestKind = keyof typeof REQUEST_LEXICON.kinds;
+const REQUEST_KINDS: Partial<Record<MessageKind, RequestKind>> = {
+  sessionRequest: 'session',
+  adjustment: 'session',
+  scriptWish: 'session',
+  techniqueRequest: 'technique',
+  panicNow: 'technique',
+  mantraRequest: 'mantra',
+  anotherMantra: 'mantra',
+};
+
+/** With a setting in it, as in "no, ten minutes", each of these asks for a session too. */
+const CHOOSING_KINDS: MessageKind[] = [
+  'yes',
+  'no',
+  'liking',
+  'correction',
+  'focus',
+];
+
+/** These change what was offered, so any subject in them is not a new topic. */
+const AMENDING_KINDS: MessageKind[] = [
+  'adjustment',
+  'scriptWish',
+  'anotherMantra',
+];
 
 /** What a request says that it is for. */
 export interface RequestTopic {
-  themeScores: ThemeScore[];
   /** Completes "I want to…". */
   goal: string | null;
   /** Completes "I want help with…". */
@@ -48,86 +55,42 @@ export interface Request {
   topic: RequestTopic | null;
 }
 
-/** "Tapping, please" asks for a session. "I tried tapping" and "what is tapping" do not. */
-function findRequestKind(
-  sentence: string,
-  question: string | null,
-): RequestKind | undefined {
-  if (IMMEDIATE_HELP.test(sentence)) {
-    return 'technique';
-  }
-  const isBare =
-    question === null &&
-    splitWords(sentence.replace(SUBJECT, '')).length <=
-      MAX_BARE_REQUEST_WORD_COUNT &&
-    !NARRATION.test(sentence);
-  if (INQUIRY.test(sentence) || !(isBare || ASKING.test(sentence))) {
-    return undefined;
-  }
-  const requestedText = removeRejectedWords(sentence);
-  return listModalities(requestedText).length > 0
-    ? 'session'
-    : listRequestKinds(requestedText).at(0);
-}
-
-function isAdjustment(cleanedText: string, state: DialogueState): boolean {
-  const maxWordCount = isStage(state.prompt)
-    ? MAX_BARE_REQUEST_WORD_COUNT
-    : MAX_ADJUSTMENT_WORD_COUNT;
-  const isExpected =
-    state.proposal !== null ||
-    /^(?:can you |could you )?make it\b/.test(cleanedText);
-  return (
-    isExpected &&
-    !INQUIRY.test(cleanedText) &&
-    (ASKING.test(cleanedText) || splitWords(cleanedText).length <= maxWordCount)
-  );
-}
-
-async function readRequestTopic(
-  cleanedText: string,
-): Promise<RequestTopic | null> {
-  const themeScores = await scoreThemes(cleanedText);
+async function readRequestTopic({
+  cleanedText,
+  themeScores,
+}: RequestSource): Promise<RequestTopic | null> {
   const purposeText = PURPOSE.exec(cleanedText)?.[1];
   const subjectText = SUBJECT.exec(cleanedText)?.[1];
   if (!purposeText && !subjectText && findCertainTheme(themeScores) === null) {
     return null;
   }
   if (await hasHarmfulGoal(cleanedText, 'slots')) {
-    return {themeScores, goal: null, subject: null};
+    return {goal: null, subject: null};
   }
   return {
-    themeScores,
     goal: purposeText
-      ? findWish(await readClauses(`i want to ${purposeText}`, ''))
+      ? findWish(await readSentences(`i want to ${purposeText}`))
       : null,
-    subject: subjectText
-      ? findSubject(await readClauses(subjectText, ''))
-      : null,
+    subject: subjectText ? findSubject(await readSentences(subjectText)) : null,
   };
 }
 
 export async function readRequest(
-  cleanedText: string,
-  question: string | null,
-  state: DialogueState,
+  source: RequestSource,
+  {proposal, prompt}: DialogueState,
 ): Promise<Request | null> {
-  const choices = readSessionChoices(cleanedText, state.proposal);
-  const kind = cleanedText
-    .split('. ')
-    .flatMap(sentence => findRequestKind(sentence, question) ?? [])
-    .at(-1);
-  if (kind !== undefined) {
-    return {kind, choices, topic: await readRequestTopic(cleanedText)};
+  if (prompt === 'mantra' && source.kind === 'adjustment') {
+    return {kind: 'mantra', choices: {}, topic: null};
   }
-  if (state.discussedModality !== null && ACCEPTANCE.test(cleanedText)) {
-    return {
-      kind: 'session',
-      choices: {modality: state.discussedModality, ...choices},
-      topic: null,
-    };
+  const choices = readSessionChoices(source.cleanedText, proposal);
+  const isChoice =
+    Object.keys(choices).length > 0 && CHOOSING_KINDS.includes(source.kind);
+  const kind = isChoice ? 'session' : REQUEST_KINDS[source.kind];
+  if (kind === undefined) {
+    return null;
   }
-  return Object.keys(choices).length > 0 && isAdjustment(cleanedText, state)
-    ? {kind: 'session', choices, topic: null}
-    : null;
+  const topic = AMENDING_KINDS.includes(source.kind)
+    ? null
+    : await readRequestTopic(source);
+  return {kind, choices, topic};
 }

@@ -16,7 +16,7 @@ const NUMBERS: Partial<Record<string, number>> = REQUEST_LEXICON.numbers;
 const NUMBER = `(\\d+(?:\\.\\d+)?|${Object.keys(NUMBERS).join('|')})`;
 const DURATION = new RegExp(`\\b${NUMBER}[ -]?(m|min|minutes?|hr|hours?)\\b`);
 const BARE_NUMBER = new RegExp(
-  `(?:^|\\b(?:it|to|do|about|maybe|actually) )(?!an?\\b|one)${NUMBER}(?: please| instead)?$`,
+  `(?:^|\\b(?:it|to|do|about|maybe|actually|with|like|say|try|said|just|only|okay|no|fine) )(?!an?\\b|one|half)${NUMBER}(?=$|[.,]| (?:please|instead|then|and|is|with|max|tops)\\b)`,
 );
 const SHORTER = compilePatterns(REQUEST_LEXICON.shorter);
 const LONGER = compilePatterns(REQUEST_LEXICON.longer);

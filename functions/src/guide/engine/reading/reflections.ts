@@ -1,181 +1,167 @@
 import {ANSWER_LEXICON, REFLECTION_LEXICON} from '@sotto/content/guide';
 
 import {isStopWord} from '../../../text/contentStems';
-import {
-  type Clause,
-  getWord,
-  hasTag,
-  joinTokens,
-} from '../../../text/slots/tokens';
+import {getWord, hasTag} from '../../../text/slots/tokens';
 import {capitalizeText, compilePatterns} from '../../../text/words';
-import type {Origin} from '../state';
 import {hasSelfJudgment} from './findFeelings';
 import {WISH} from './findGoal';
+import {
+  contractWords,
+  formatInSecondPerson,
+  formatPhrase,
+} from './formatSentence';
 import {compileOpenings} from './patterns';
 import {
-  formatInSecondPerson,
-  formatQuote,
-  getClauseText,
   isConvertible,
+  isNarrative,
   isQuotable,
+  isStatement,
+} from './sentenceChecks';
+import {
+  getPlainText,
+  listPrefixes,
+  type Sentence,
   sliceAfter,
-} from './clauses';
+} from './sentences';
 
-/** Anything shorter sounds like an echo. */
-const MIN_MIRROR_WORD_COUNT = 4;
+/** Anything shorter sounds like an echo, and anything longer like a recital. */
+const MIRROR_WORD_COUNT_LIMITS = {min: 4, max: 28};
 const MAX_ECHO_WORD_COUNT = 3;
-const MIN_STATEMENT_WORD_COUNT = 3;
+const MAX_PHRASE_WORD_COUNT = 14;
+const MIN_BELIEF_WORD_COUNT = 3;
 
-const TIME_OPENING = compileOpenings(REFLECTION_LEXICON.timeOpenings);
-const SUBJECT = compileOpenings(REFLECTION_LEXICON.subjects);
-const ADVERB = compileOpenings(REFLECTION_LEXICON.adverbs);
-const AUXILIARY = compileOpenings(REFLECTION_LEXICON.auxiliaries);
 const UNREPEATABLE = compilePatterns([
   ...REFLECTION_LEXICON.unrepeatable,
   ...ANSWER_LEXICON.cues.belief,
 ]);
+const OPINION = compilePatterns(REFLECTION_LEXICON.opinions);
 const BELIEF_OPENING = compileOpenings(REFLECTION_LEXICON.beliefOpenings);
-const BELIEF_SUBJECT = compileOpenings(REFLECTION_LEXICON.beliefSubjects);
+const IMAGE_OPENING = compileOpenings(REFLECTION_LEXICON.imageOpenings);
+const PURPOSE_OPENING = compileOpenings(REFLECTION_LEXICON.purposeOpenings);
 const BELIEF_CUE = compilePatterns(ANSWER_LEXICON.cues.belief);
 const ORIGIN_CUE = compilePatterns(ANSWER_LEXICON.cues.origin);
 const INABILITY = new RegExp(REFLECTION_LEXICON.inability.pattern);
 
-/** A subject and a finite verb, after an optional phrase of time. */
-function isStatement(clause: Clause): boolean {
-  const mainClause = sliceAfter(clause, TIME_OPENING) ?? clause;
-  const afterSubject = sliceAfter(mainClause, SUBJECT) ?? [];
-  const predicate = sliceAfter(afterSubject, ADVERB) ?? afterSubject;
-  const isPluralForm = ['i', 'we', 'they'].includes(getWord(mainClause, 0));
-  const hasFiniteVerb =
-    AUXILIARY.test(getClauseText(predicate)) ||
-    hasTag(predicate, 0, 'PastTense') ||
-    (hasTag(predicate, 0, 'PresentTense') &&
-      !hasTag(predicate, 0, 'Gerund') &&
-      hasTag(predicate, 0, 'Infinitive') === isPluralForm);
-  return (
-    mainClause.length >= MIN_STATEMENT_WORD_COUNT &&
-    hasFiniteVerb &&
-    isConvertible(mainClause)
-  );
+function formatQuote(sentence: Sentence): string {
+  return capitalizeText(contractWords(formatPhrase(sentence)));
 }
 
-function isRepeatable(clause: Clause): boolean {
-  return (
-    clause.length >= MIN_MIRROR_WORD_COUNT &&
-    isStatement(clause) &&
-    !UNREPEATABLE.test(getClauseText(clause))
-  );
+function isRepeatable(sentence: Sentence): boolean {
+  const text = getPlainText(sentence);
+  // "Nobody asked" is a fact, while "nobody cares" is an opinion.
+  const isOpinion = OPINION.test(text) && !isNarrative(sentence);
+  return isStatement(sentence) && !UNREPEATABLE.test(text) && !isOpinion;
 }
 
 /** A terse answer such as "my boss", in the second person. */
-export function findEcho(clauses: Clause[]): string | null {
-  const [clause = []] = clauses;
+export function findEcho(sentences: Sentence[]): string | null {
+  const [sentence = []] = sentences;
+  const lastIndex = sentence.length - 1;
   const isNounPhrase =
-    hasTag(clause, clause.length - 1, 'Noun') &&
-    !clause.some(({tags}) => tags.has('Verb')) &&
-    !isStopWord(getWord(clause, clause.length - 1));
+    hasTag(sentence, lastIndex, 'Noun') &&
+    !sentence.some(({word, tags}) => word === 'i' || tags.has('Verb')) &&
+    !isStopWord(getWord(sentence, lastIndex));
   const isSafe =
-    isConvertible(clause) && !UNREPEATABLE.test(getClauseText(clause));
-  return clauses.length === 1 &&
-    clause.length <= MAX_ECHO_WORD_COUNT &&
-    getWord(clause, 0) !== 'i' &&
+    isConvertible(sentence) && !UNREPEATABLE.test(getPlainText(sentence));
+  return sentences.flat().length <= MAX_ECHO_WORD_COUNT &&
     isNounPhrase &&
     isSafe
-    ? formatInSecondPerson(joinTokens(clause))
+    ? formatInSecondPerson(formatPhrase(sentence))
     : null;
 }
 
 /**
- * One fact from the message, in the second person. Saying a clause back implies agreement, so
- * a judgment, a prediction or a guess at someone's mind is never chosen.
+ * The whole message in the second person, or null: a part can miss its point. Saying it back
+ * implies agreement, so a judgment, a prediction or a guess at someone's mind also gives null.
  */
-export function findMirror(clauses: Clause[]): string | null {
-  // A later clause often depends on an earlier one for its meaning.
-  const clause =
-    clauses.find(
-      candidate =>
-        (sliceAfter(candidate, TIME_OPENING) ?? candidate).length >=
-        MIN_STATEMENT_WORD_COUNT,
-    ) ?? [];
-  const conjunctionIndex = clause.findIndex(
-    ({word}, index) => word === 'and' && index >= MIN_MIRROR_WORD_COUNT,
-  );
-  const statement = [
-    clause,
-    clause.slice(0, Math.max(0, conjunctionIndex)),
-  ].find(isRepeatable);
-  return statement
-    ? formatInSecondPerson(
-        joinTokens(statement).replace(
-          INABILITY,
-          REFLECTION_LEXICON.inability.replacement,
-        ),
-      )
-    : null;
-}
-
-/** In a message of several clauses, only a clause with a cue is known to be the belief. */
-export function findBeliefQuote(clauses: Clause[]): string | null {
-  const clause =
-    clauses.length === 1
-      ? clauses[0]
-      : clauses.find(candidate => BELIEF_CUE.test(getClauseText(candidate)));
-  if (clause === undefined) {
+export function findMirror(sentences: Sentence[]): string | null {
+  const wordCount = sentences.flat().length;
+  if (
+    wordCount < MIRROR_WORD_COUNT_LIMITS.min ||
+    wordCount > MIRROR_WORD_COUNT_LIMITS.max ||
+    !sentences.every(isRepeatable)
+  ) {
     return null;
   }
-  const belief = sliceAfter(clause, BELIEF_OPENING) ?? clause;
-  const isCutCondition = clauses.length > 1 && getWord(belief, 0) === 'if';
-  const isComplete =
-    belief.length >= MIN_STATEMENT_WORD_COUNT &&
-    BELIEF_SUBJECT.test(getClauseText(belief)) &&
-    !isCutCondition;
-  return isComplete && isQuotable(belief)
-    ? capitalizeText(formatQuote(belief))
+  return sentences
+    .map(formatPhrase)
+    .map(text =>
+      text.replace(INABILITY, REFLECTION_LEXICON.inability.replacement),
+    )
+    .map(formatInSecondPerson)
+    .map((text, index) => (index === 0 ? text : capitalizeText(text)))
+    .join('. ');
+}
+
+function formatIfOpening(
+  [sentence = []]: Sentence[],
+  opening: RegExp,
+): string | null {
+  return opening.test(getPlainText(sentence)) &&
+    sentence.length <= MAX_PHRASE_WORD_COUNT &&
+    isConvertible(sentence)
+    ? formatInSecondPerson(formatPhrase(sentence))
     : null;
 }
 
-function findPeriod(text: string): string | null {
-  for (const {pattern, phrase} of ANSWER_LEXICON.periods) {
-    const match = compilePatterns([pattern]).exec(text);
-    if (match !== null) {
-      return phrase.replace('$1', match[1]);
-    }
-  }
-  return null;
+/** A comparison such as "like a kid in trouble", in the second person. */
+export function findFeelingImage(sentences: Sentence[]): string | null {
+  return formatIfOpening(sentences, IMAGE_OPENING);
 }
 
-/** Clauses before the first cue are about something else, such as the issue. */
-export function findOrigin(clauses: Clause[]): Origin {
-  const cueIndex = clauses.findIndex(clause =>
-    ORIGIN_CUE.test(getClauseText(clause)),
+/** What a pattern did, such as "it kept me safe", in the second person. */
+export function findPurposeMirror(sentences: Sentence[]): string | null {
+  return formatIfOpening(sentences, PURPOSE_OPENING);
+}
+
+/** In a message of several sentences, only one with a cue is known to be the belief. */
+export function findBeliefQuote(sentences: Sentence[]): string | null {
+  const sentence = sentences.find(
+    candidate =>
+      sentences.length === 1 || BELIEF_CUE.test(getPlainText(candidate)),
   );
-  const originClauses = clauses.slice(Math.max(0, cueIndex));
-  const candidates = originClauses.filter(
-    clause => isQuotable(clause) && !hasSelfJudgment(getClauseText(clause)),
+  const belief = sentence && (sliceAfter(sentence, BELIEF_OPENING) ?? sentence);
+  return belief && belief.length >= MIN_BELIEF_WORD_COUNT && isQuotable(belief)
+    ? formatQuote(belief)
+    : null;
+}
+
+export function findFirstQuote([sentence = []]: Sentence[]): string | null {
+  return isQuotable(sentence) ? formatQuote(sentence) : null;
+}
+
+/** Sentences before the first cue are about something else, such as the issue. */
+export function findOriginQuote(sentences: Sentence[]): string | null {
+  const cueIndex = sentences.findIndex(sentence =>
+    ORIGIN_CUE.test(getPlainText(sentence)),
   );
+  const candidates = sentences
+    .slice(Math.max(0, cueIndex))
+    .filter(
+      sentence =>
+        isQuotable(sentence) && !hasSelfJudgment(getPlainText(sentence)),
+    );
   const quoted = candidates.find(isStatement) ?? candidates.at(0);
-  return {
-    quote: quoted ? capitalizeText(formatQuote(quoted)) : null,
-    period: findPeriod(originClauses.map(getClauseText).join('. ')),
-  };
+  return quoted ? formatQuote(quoted) : null;
 }
 
 /** A phrase such as "my interview", as opposed to a sentence. */
-export function findSubject([clause = []]: Clause[]): string | null {
-  const hasVerb = clause.some(
+export function findSubject([sentence = []]: Sentence[]): string | null {
+  const phrase = listPrefixes(sentence).at(-1) ?? [];
+  const hasVerb = phrase.some(
     ({word, tags}) =>
-      word === 'i' || tags.has('Copula') || tags.has('PastTense'),
+      word === 'i' ||
+      ['Copula', 'PastTense', 'Modal'].some(tag => tags.has(tag)),
   );
-  return isQuotable(clause) && !hasVerb ? formatQuote(clause) : null;
+  return isQuotable(phrase) && !hasVerb
+    ? contractWords(formatPhrase(phrase))
+    : null;
 }
 
-/** The first clause that can stand in a session's intention. */
-export function findIssueStatement(clauses: Clause[]): string | null {
-  const clause = clauses.find(
-    candidate =>
-      isStatement(candidate) &&
-      !hasSelfJudgment(getClauseText(candidate)) &&
-      !WISH.test(getClauseText(candidate)),
-  );
-  return clause ? `${capitalizeText(formatQuote(clause))}.` : null;
+/** The opening sentence, when it can stand in a session's intention. */
+export function findIssueStatement([sentence = []]: Sentence[]): string | null {
+  const text = getPlainText(sentence);
+  return isStatement(sentence) && !hasSelfJudgment(text) && !WISH.test(text)
+    ? `${formatQuote(sentence)}.`
+    : null;
 }

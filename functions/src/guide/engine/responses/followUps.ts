@@ -1,22 +1,21 @@
 import {GUIDE_THEMES, PHRASES, STAGE_WORDING} from '@sotto/content/guide';
 
 import {addPhrase, type Pool} from '../phrasing';
-import type {ReplyKind} from '../reading/splitMessage';
-import {isStage, isTracing} from '../state';
+import type {MessageKind} from '../reading/readMessage';
+import {isStage} from '../state';
 import {closeStages, findPreviousTheme, hasIssue, resetTopic} from '../topic';
 import type {Turn} from '../Turn';
 import {
   advanceDialogue,
   askQuestion,
   concludeTopic,
-  countQuestions,
   repeatQuestion,
 } from './advanceDialogue';
-import {explainPrompt} from './answerQuestion';
 import {giveAdvice} from './giveAdvice';
 import {askForChoice, setPrompt} from './prompts';
+import {countQuestions} from './questions';
 import {offerSession} from './respondToRequest';
-import {startTechnique} from './techniques';
+import {closeTechnique} from './techniques';
 
 export function stopAsking(turn: Turn): void {
   const {state} = turn;
@@ -43,8 +42,9 @@ function skipQuestion(turn: Turn): void {
 /** Asks once more in an easier form. The origin is not asked for twice, since that invites an invented memory. */
 function simplifyQuestion(turn: Turn): void {
   const {prompt, topic} = turn.state;
-  if (prompt === 'choice' || prompt === 'alternative') {
-    startTechnique(turn);
+  if (prompt === 'choice') {
+    addPhrase(turn, PHRASES.undecidedQuestion);
+    setPrompt(turn, 'alternative');
   } else if (prompt === 'sessionTopic') {
     closeStages(topic, 'issue');
     offerSession(turn);
@@ -75,7 +75,13 @@ function greetUser(turn: Turn): void {
 }
 
 function rephraseQuestion(turn: Turn): void {
-  explainPrompt(turn);
+  const {prompt} = turn.state;
+  addPhrase(
+    turn,
+    isStage(prompt)
+      ? STAGE_WORDING[prompt].explanations
+      : PHRASES.choiceExplanation,
+  );
   repeatQuestion(turn);
 }
 
@@ -102,7 +108,8 @@ function askForRestatement(turn: Turn): void {
 }
 
 function offerPracticalHelp(turn: Turn): void {
-  if (hasIssue(turn.state.topic)) {
+  const {topic, proposal} = turn.state;
+  if (hasIssue(topic) && proposal === null) {
     addPhrase(turn, PHRASES.practicalQuestion);
     setPrompt(turn, 'alternative');
   } else {
@@ -117,7 +124,7 @@ function startListening(turn: Turn): void {
 
 function leaveOpen(turn: Turn): void {
   const {prompt, proposal} = turn.state;
-  if (isTracing(prompt) || proposal !== null) {
+  if (isStage(prompt) || proposal !== null) {
     advanceDialogue(turn);
   } else {
     addPhrase(turn, PHRASES.closing);
@@ -127,56 +134,60 @@ function leaveOpen(turn: Turn): void {
 
 /** Thanks in mid-conversation may be a way of leaving, so the pending question is not pressed. */
 function offerPause(turn: Turn): void {
-  if (isTracing(turn.state.prompt)) {
+  if (isStage(turn.state.prompt)) {
     addPhrase(turn, PHRASES.pause);
   } else {
     leaveOpen(turn);
   }
 }
 
-/** What follows the phrase of REMARK_WORDING, when the message holds nothing else. */
-export const FOLLOW_UPS: Record<ReplyKind, ((turn: Turn) => void) | null> = {
+/** What follows the phrase of REMARK_WORDING. For a kind that is missing here, nothing does. */
+export const FOLLOW_UPS: Partial<Record<MessageKind, (turn: Turn) => void>> = {
   greeting: greetUser,
   yes: turn =>
-    isTracing(turn.state.prompt) ? simplifyQuestion(turn) : leaveOpen(turn),
+    isStage(turn.state.prompt) ? simplifyQuestion(turn) : leaveOpen(turn),
   no: turn =>
-    isTracing(turn.state.prompt) ? skipQuestion(turn) : leaveOpen(turn),
+    isStage(turn.state.prompt) ? skipQuestion(turn) : leaveOpen(turn),
+  next: turn =>
+    isStage(turn.state.prompt) ? skipQuestion(turn) : leaveOpen(turn),
+  dismissal: turn =>
+    isStage(turn.state.prompt) ? offerPracticalHelp(turn) : leaveOpen(turn),
   unsure: simplifyQuestion,
   hesitation: simplifyQuestion,
-  dismissal: turn =>
-    isTracing(turn.state.prompt) ? offerPracticalHelp(turn) : leaveOpen(turn),
   smallTalk: turn => inviteIssue(turn, PHRASES.smallTalkQuestion),
+  sentByOther: turn => inviteIssue(turn, PHRASES.ownWishQuestion),
+  minimizing: turn => inviteIssue(turn, PHRASES.smallTalkQuestion),
   praise: turn => inviteIssue(turn, PHRASES.feedbackQuestion),
   complaint: turn => inviteIssue(turn, PHRASES.feedbackQuestion),
+  skepticism: turn => inviteIssue(turn, PHRASES.doubterQuestion),
+  discouragement: turn => inviteIssue(turn, PHRASES.doubterQuestion),
+  realProblem: turn => inviteIssue(turn, PHRASES.strainQuestion),
   advice: giveAdvice,
-  sessionRequest: offerSession,
   resolution: offerPause,
-  normality: repeatQuestion,
+  thanks: offerPause,
+  confirmation: leaveOpen,
+  liking: leaveOpen,
+  better: closeTechnique,
+  unchanged: closeTechnique,
+  stepReport: leaveOpen,
+  stepTrouble: closeTechnique,
   joke: repeatQuestion,
   irony: repeatQuestion,
+  misfire: repeatQuestion,
+  apology: repeatQuestion,
+  offTopic: repeatQuestion,
+  unintelligible: repeatQuestion,
   obviousAnswer: skipQuestion,
-  simpleCause: skipCauses,
   skip: skipQuestion,
-  next: skipQuestion,
   alreadyTold: skipQuestion,
+  simpleCause: skipCauses,
   hurry: stopAsking,
-  thanks: offerPause,
-  appProblem: null,
-  driving: null,
-  goodbye: null,
   newTopic: askForNewIssue,
   focus: askForNewIssue,
   correction: askForRestatement,
   notHeard: askForRestatement,
   pushback: offerPracticalHelp,
   venting: startListening,
-  skepticism: advanceDialogue,
-  discouragement: advanceDialogue,
   confusion: rephraseQuestion,
-  inquiry: repeatQuestion,
-  apology: advanceDialogue,
   insight: advanceDialogue,
-  offTopic: repeatQuestion,
-  unintelligible: repeatQuestion,
-  resumption: advanceDialogue,
 };

@@ -24,12 +24,18 @@ const DEFAULT_LENGTHS_MIN: Record<Modality, number> = {
   eft: 10,
 };
 const MAX_GOAL_TITLE_LENGTH = 40;
+/** A title is read without the conversation that a pronoun refers to. */
+const PRONOUN = /\b(?:it|this|that|him|her|them)\b/;
 /** These are spoken with a leading vowel, so they take "an". */
 const VOWEL_LENGTHS_MIN = [8, 11, 18];
 
 function selectTitle(turn: Turn, themeId: ThemeId): string {
   const {topic, proposal} = turn.state;
-  if (topic.goal !== null && topic.goal.length <= MAX_GOAL_TITLE_LENGTH) {
+  if (
+    topic.goal !== null &&
+    topic.goal.length <= MAX_GOAL_TITLE_LENGTH &&
+    !PRONOUN.test(topic.goal)
+  ) {
     return capitalizeText(topic.goal);
   }
   return proposal?.themeId === themeId

@@ -1,117 +1,90 @@
-import {ANSWER_LEXICON} from '@sotto/content/guide';
+import {ANSWER_LEXICON, SITUATIONS} from '@sotto/content/guide';
 
 import {compilePatterns} from '../../../text/words';
 import type {Answer} from '../reading/readAnswer';
-import {findAspiration, findWish} from '../reading/findGoal';
-import {
-  findBeliefQuote,
-  findIssueStatement,
-  findMirror,
-  findOrigin,
-} from '../reading/reflections';
 import {type Stage, STAGES, type Topic} from '../state';
-import {addThemeEvidence, closeStages, hasIssue} from '../topic';
-import {hasCue, isEvident} from './selectAnsweredStage';
+import {
+  addThemeEvidence,
+  closeStages,
+  findCertainTheme,
+  hasIssue,
+} from '../topic';
+import type {Turn} from '../Turn';
+import {selectTrack} from './selectTrack';
+import {takeNotes} from './takeNotes';
 
-const MIN_SUMMARY_STAGE_COUNT = 3;
+const MIN_SUMMARY_TURN_COUNT = 4;
 
-/** To ask what abuse or a loved one's illness has been good for would be cruel. */
+/** To ask what abuse has been good for would be cruel. */
 const UNTRACEABLE = compilePatterns(ANSWER_LEXICON.untraceable);
 
-/** A feeling or a label in the opening message describes the issue, and is still worth asking about. */
-function listToldStages(answer: Answer, mainStage: Stage): Stage[] {
-  const isBareIssue =
-    mainStage === 'issue' && !answer.cuedStages.includes('example');
-  const sideStages: Record<Stage, boolean> = {
-    issue: false,
-    example: answer.cuedStages.includes('example'),
-    feeling:
-      hasCue(answer, 'feeling') &&
-      !isBareIssue &&
-      ['issue', 'example', 'belief'].includes(mainStage),
-    belief:
-      answer.cuedStages.includes('belief') &&
-      ['issue', 'example', 'feeling'].includes(mainStage),
-    origin: answer.cuedStages.includes('origin'),
-    protection:
-      answer.cuedStages.includes('protection') && mainStage !== 'issue',
-    aspiration: answer.cuedStages.includes('aspiration'),
+/** The stages that an answer tells of besides its own. */
+function listSideStages({kind, stage, cuedStages, feelings}: Answer): Stage[] {
+  const isExample = kind === 'example' || cuedStages.includes('example');
+  const isTold: Partial<Record<Stage, boolean>> = {
+    example: isExample,
+    // A feeling in a general statement describes the issue, and is still worth asking about.
+    feeling: isExample && feelings !== null,
+    belief: stage === 'feeling' && cuedStages.includes('belief'),
+    origin: stage !== 'feeling' && cuedStages.includes('origin'),
+    aspiration: stage === 'issue' && cuedStages.includes('aspiration'),
   };
-  return STAGES.filter(stage => stage === mainStage || sideStages[stage]);
+  return STAGES.filter(
+    sideStage =>
+      isTold[sideStage] && STAGES.indexOf(sideStage) > STAGES.indexOf(stage),
+  );
 }
 
-function takeNotes(
-  topic: Topic,
-  answer: Answer,
-  mainStage: Stage,
-  toldStages: Stage[],
-): void {
-  const {clauses, feelings} = answer;
-  topic.hasSelfJudgment ||=
-    answer.isSelfJudgment &&
-    !['origin', 'protection', 'aspiration'].includes(mainStage);
-  if (mainStage === 'issue' && topic.issue === null) {
-    topic.issue = findIssueStatement(clauses);
-    topic.issueMirror = findMirror(clauses);
+function recordThemes(topic: Topic, answer: Answer): void {
+  const {stage, categoryId, themeScores} = answer;
+  const weightStage = stage === 'issue' && hasIssue(topic) ? 'example' : stage;
+  const situation =
+    stage === 'issue' ? SITUATIONS[categoryId ?? ''] : undefined;
+  const situationScore = themeScores.find(({themeId}) =>
+    situation?.themeIds.includes(themeId),
+  );
+  addThemeEvidence(topic, weightStage, themeScores);
+  if (situationScore !== undefined) {
+    addThemeEvidence(topic, weightStage, [{...situationScore, probability: 1}]);
   }
-  if (
-    feelings !== null &&
-    (mainStage === 'feeling' ||
-      (topic.feeling === null &&
-        ['issue', 'example', 'belief'].includes(mainStage)))
-  ) {
-    topic.feeling = feelings.phrase;
-  }
-  if (
-    toldStages.includes('belief') &&
-    isEvident(answer, 'belief') &&
-    !answer.isSelfJudgment
-  ) {
-    topic.belief = findBeliefQuote(clauses) ?? topic.belief;
-  }
-  if (
-    toldStages.includes('origin') &&
-    isEvident(answer, 'origin') &&
-    (mainStage === 'origin' || topic.origin === null)
-  ) {
-    topic.origin = findOrigin(clauses);
-  }
-  if (
-    !answer.hasHarmfulGoal &&
-    (mainStage === 'issue' || toldStages.includes('aspiration'))
-  ) {
-    topic.goal =
-      (mainStage === 'aspiration'
-        ? findAspiration(clauses)
-        : findWish(clauses)) ?? topic.goal;
-  }
+}
+
+/** A user who answers with a later stage has moved on, and one who ends a long account with a wish is done. */
+function listPassedStages(topic: Topic, answeredStage: Stage): Stage[] {
+  const isDone =
+    answeredStage === 'aspiration' && topic.turnCount >= MIN_SUMMARY_TURN_COUNT;
+  return STAGES.slice(0, STAGES.indexOf(answeredStage)).filter(
+    stage => isDone || topic.askedStages.includes(stage),
+  );
 }
 
 /** Notes everything that the answer tells, so that none of it is asked for again. */
-export function recordAnswer(
-  topic: Topic,
-  answer: Answer,
-  mainStage: Stage,
-): void {
-  const toldStages = listToldStages(answer, mainStage);
+export function recordAnswer({state}: Turn, answer: Answer): void {
+  const {topic} = state;
+  const toldStages = [answer.stage, ...listSideStages(answer)];
   if (!topic.isConcluded || !hasIssue(topic)) {
-    addThemeEvidence(
-      topic,
-      mainStage === 'issue' && hasIssue(topic) ? 'example' : mainStage,
-      answer.themeScores,
-    );
+    recordThemes(topic, answer);
   }
-  // A user who answers with a later stage has moved on from the question.
-  const passedStages = topic.askedStages.filter(
-    stage => STAGES.indexOf(stage) < STAGES.indexOf(mainStage),
-  );
-  const isComplete =
-    mainStage === 'aspiration' &&
-    hasCue(answer, mainStage) &&
-    topic.closedStages.length >= MIN_SUMMARY_STAGE_COUNT;
-  closeStages(topic, ...toldStages, ...(isComplete ? STAGES : passedStages));
-  if (UNTRACEABLE.test(answer.content)) {
+  topic.track = selectTrack(topic, answer);
+  toldStages.forEach(stage => takeNotes(topic, answer, stage));
+  closeStages(topic, ...toldStages, ...listPassedStages(topic, answer.stage));
+  if (answer.categoryId === 'abuse' || UNTRACEABLE.test(answer.content)) {
     closeStages(topic, 'origin', 'protection');
   }
-  takeNotes(topic, answer, mainStage, toldStages);
+  state.missCount = 0;
+  state.discussedModality = null;
+}
+
+/** A remark or a question can name the issue in passing: "does tapping help with insomnia". */
+export function recordMentionedTheme({state, message}: Turn): void {
+  const {topic} = state;
+  const {themeScores} = message;
+  if (
+    !hasIssue(topic) &&
+    themeScores[0].keywordScore >= 1 &&
+    findCertainTheme(themeScores) !== null
+  ) {
+    addThemeEvidence(topic, 'issue', themeScores);
+    closeStages(topic, 'issue');
+  }
 }

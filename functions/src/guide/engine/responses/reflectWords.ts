@@ -2,42 +2,74 @@ import {PHRASES} from '@sotto/content/guide';
 
 import {capitalizeText} from '../../../text/words';
 import {addPhrase, addText} from '../phrasing';
-import {formatInSecondPerson} from '../reading/clauses';
 import {findWish} from '../reading/findGoal';
+import {formatInSecondPerson} from '../reading/formatSentence';
 import type {Answer} from '../reading/readAnswer';
-import {findBeliefQuote, findEcho, findMirror} from '../reading/reflections';
-import type {Stage} from '../state';
+import {
+  findBeliefQuote,
+  findEcho,
+  findFeelingImage,
+  findMirror,
+  findPurposeMirror,
+} from '../reading/reflections';
 import type {Turn} from '../Turn';
 
-/** Says back one part of the answer, or nothing when no part is safe to repeat. */
-export function reflectWords(turn: Turn, answer: Answer, stage: Stage): void {
-  const {topic} = turn.state;
-  const {clauses, feelings, isSelfJudgment} = answer;
-  const quote = findBeliefQuote(clauses);
-  const clause = findMirror(clauses);
-  const echo = findEcho(clauses);
-  if (isSelfJudgment) {
+/** Before a specific response, a longer mirror would only pad the reply. */
+const MAX_BRIEF_WORD_COUNT = 14;
+const CONDITION = /\b(?:if|as long as)\b/;
+
+export function reflectFacts(
+  turn: Turn,
+  {sentences}: Answer,
+  hasSpecificResponse: boolean,
+): void {
+  const wish = findWish(sentences);
+  const clause = findMirror(sentences);
+  const echo = findEcho(sentences);
+  if (hasSpecificResponse && sentences.flat().length > MAX_BRIEF_WORD_COUNT) {
     return;
   }
-  if (stage === 'feeling' && feelings !== null) {
+  if (clause !== null) {
+    addPhrase(turn, PHRASES.mirror, {clause});
+  } else if (echo !== null) {
+    addText(turn, `${capitalizeText(echo)}.`);
+  } else if (wish !== null && wish === turn.state.topic.goal) {
+    addPhrase(turn, PHRASES.wish, {goal: formatInSecondPerson(wish)});
+  }
+}
+
+function reflectPurpose(turn: Turn, {sentences, content}: Answer): void {
+  const clause = findPurposeMirror(sentences);
+  const quote = findBeliefQuote(sentences);
+  if (clause !== null) {
+    addPhrase(turn, PHRASES.mirror, {clause});
+  } else if (quote !== null && CONDITION.test(content)) {
+    addPhrase(turn, PHRASES.protectiveRule, {quote});
+  }
+}
+
+/** Says the answer back, or nothing when it is not safe to repeat. The summary says an aspiration back. */
+export function reflectWords(
+  turn: Turn,
+  answer: Answer,
+  hasSpecificResponse: boolean,
+): void {
+  const {stage, sentences, feelings, isSelfJudgment, categoryId} = answer;
+  const quote = isSelfJudgment ? null : findBeliefQuote(sentences);
+  const image = isSelfJudgment ? null : findFeelingImage(sentences);
+  if (stage === 'feeling' && feelings && categoryId !== 'reliefThenPain') {
     addPhrase(turn, PHRASES.feeling, {feeling: feelings.phrase});
-  } else if (stage === 'belief' && quote !== null && topic.track !== 'grief') {
+  } else if (stage === 'feeling' && image !== null) {
+    addText(turn, `${capitalizeText(image)}.`);
+  } else if (stage === 'protection' && categoryId !== 'none') {
+    reflectPurpose(turn, answer);
+  } else if (stage === 'belief' && quote !== null) {
     addPhrase(turn, PHRASES.belief, {quote});
   } else if (
-    ['issue', 'example', 'feeling', 'origin'].includes(stage) &&
-    clause !== null
+    ['issue', 'example', 'origin'].includes(stage) &&
+    !isSelfJudgment &&
+    categoryId !== 'abuse'
   ) {
-    addPhrase(turn, PHRASES.mirror, {clause});
-  } else if (
-    ['issue', 'example', 'origin', 'protection'].includes(stage) &&
-    echo !== null
-  ) {
-    addText(turn, `${capitalizeText(echo)}.`);
-  } else if (
-    stage === 'issue' &&
-    topic.goal !== null &&
-    topic.goal === findWish(clauses)
-  ) {
-    addPhrase(turn, PHRASES.wish, {goal: formatInSecondPerson(topic.goal)});
+    reflectFacts(turn, answer, hasSpecificResponse);
   }
 }

@@ -1,4 +1,4 @@
-import {GUIDE_THEMES, PHRASES, QUESTIONS} from '@sotto/content/guide';
+import {GUIDE_THEMES, PHRASES, REPLY_LEXICON} from '@sotto/content/guide';
 
 import {compilePatterns} from '../../../text/words';
 import {addPhrase} from '../phrasing';
@@ -14,7 +14,7 @@ import {advanceDialogue} from './advanceDialogue';
 import {recordAnswer} from './recordAnswer';
 import {offerSession} from './respondToRequest';
 
-const CONTINUATION = compilePatterns(QUESTIONS.continuation);
+const CONTINUATION = compilePatterns(REPLY_LEXICON.continuation);
 
 function adoptFocus(turn: Turn): boolean {
   const {state, focus, focusMessage} = turn;
@@ -26,7 +26,7 @@ function adoptFocus(turn: Turn): boolean {
     return false;
   }
   resetTopic(state);
-  recordAnswer(state.topic, focusMessage.answer, 'issue');
+  recordAnswer(turn, focusMessage.answer);
   addPhrase(turn, PHRASES.focusStart, {focus: focus.replace(/[.!?]+$/, '')});
   return true;
 }
@@ -41,9 +41,7 @@ function adoptPreviousTopic(turn: Turn): boolean {
   ) {
     return false;
   }
-  addThemeEvidence(topic, 'issue', [
-    {themeId, probability: 1, keywordScore: 1},
-  ]);
+  addThemeEvidence(topic, 'issue', [{themeId, probability: 1}]);
   closeStages(topic, 'issue');
   addPhrase(turn, PHRASES.continuation, {
     subject: GUIDE_THEMES[themeId].subject,

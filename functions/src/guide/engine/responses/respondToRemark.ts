@@ -1,46 +1,55 @@
 import {PHRASES, REMARK_WORDING} from '@sotto/content/guide';
 
 import {addPhrase} from '../phrasing';
-import type {ReplyKind} from '../reading/splitMessage';
-import {isTracing} from '../state';
+import type {MessageKind} from '../reading/readMessage';
+import {isStage} from '../state';
 import type {Turn} from '../Turn';
 import {FOLLOW_UPS, stopAsking} from './followUps';
-import {closeProposal} from './prompts';
+import {closeProposal, setPrompt} from './prompts';
 import {proposeSession} from './proposals';
+import {recordMentionedTheme} from './recordAnswer';
 import {offerSession} from './respondToRequest';
 import {startTechnique} from './techniques';
 
 const MAX_MISS_COUNT = 3;
-const MISS_KINDS: ReplyKind[] = ['no', 'unsure', 'dismissal', 'skip'];
+const MISS_KINDS: MessageKind[] = ['no', 'unsure', 'dismissal', 'skip'];
+const ACCEPTING_KINDS: MessageKind[] = [
+  'yes',
+  'liking',
+  'confirmation',
+  'next',
+];
+const TOPICAL_KINDS: MessageKind[] = [
+  'advice',
+  'skepticism',
+  'discouragement',
+  'realProblem',
+  'venting',
+  'hurry',
+];
+const DECLINING_KINDS: MessageKind[] = ['no', 'skip'];
 
-export function acknowledgeRemark(turn: Turn, kind: ReplyKind): void {
-  const wording: Partial<Record<ReplyKind, string[]>> = REMARK_WORDING;
-  if (wording[kind] !== undefined) {
-    addPhrase(turn, wording[kind]);
+export function acknowledgeRemark(turn: Turn): void {
+  const wording: Partial<Record<MessageKind, string[]>> = REMARK_WORDING;
+  const pool = wording[turn.message.kind];
+  if (pool !== undefined) {
+    addPhrase(turn, pool);
   }
 }
 
-/** A yes in words only shows the card again, because approval is the user's tap. */
-function respondToDecision(turn: Turn): boolean {
-  const {prompt, discussedModality} = turn.state;
-  const {kinds} = turn.message;
-  const decision = kinds.find(kind => kind !== 'thanks');
-  if (
-    prompt === 'offer' &&
-    ['no', 'skip', 'dismissal'].includes(decision ?? '')
-  ) {
-    closeProposal(turn);
-  } else if (
-    prompt === 'offer' &&
-    (decision === 'yes' || decision === 'next')
-  ) {
+/** Returns false when nothing is on offer. */
+function acceptOffer(turn: Turn): boolean {
+  const {prompt} = turn.state;
+  if (prompt === 'offer') {
+    // A yes in words only shows the card again, because approval is the user's tap.
     proposeSession(turn, PHRASES.repeatedOffer);
-  } else if (prompt === 'invitation' && decision === 'yes') {
-    offerSession(turn, discussedModality ? {modality: discussedModality} : {});
-  } else if (prompt === 'sessionTopic' && decision === 'yes') {
+  } else if (prompt === 'invitation' || prompt === 'sessionTopic') {
     offerSession(turn);
-  } else if (['choice', 'alternative'].includes(prompt) && kinds[0] === 'yes') {
+  } else if (prompt === 'choice' || prompt === 'alternative') {
     startTechnique(turn);
+  } else if (prompt === 'mantra') {
+    addPhrase(turn, PHRASES.mantraAccepted);
+    setPrompt(turn, prompt);
   } else {
     return false;
   }
@@ -49,12 +58,18 @@ function respondToDecision(turn: Turn): boolean {
 
 export function respondToRemark(turn: Turn): void {
   const {state} = turn;
-  const [kind = 'hesitation'] = turn.message.kinds;
-  if (respondToDecision(turn)) {
+  const {kind} = turn.message;
+  if (ACCEPTING_KINDS.includes(kind) && acceptOffer(turn)) {
     return;
   }
-  acknowledgeRemark(turn, kind);
-  if (isTracing(state.prompt) && MISS_KINDS.includes(kind)) {
+  if (DECLINING_KINDS.includes(kind) && state.prompt === 'offer') {
+    return closeProposal(turn);
+  }
+  if (TOPICAL_KINDS.includes(kind)) {
+    recordMentionedTheme(turn);
+  }
+  acknowledgeRemark(turn);
+  if (isStage(state.prompt) && MISS_KINDS.includes(kind)) {
     state.missCount += 1;
   }
   if (state.missCount >= MAX_MISS_COUNT) {

@@ -1,13 +1,17 @@
 import {isDeepStrictEqual} from 'node:util';
 
-import {LABELS, PHRASES, REQUEST_LEXICON} from '@sotto/content/guide';
+import {GUIDE_THEMES, LABELS, PHRASES} from '@sotto/content/guide';
 import {MUSIC_TRACKS} from '@sotto/content/music';
-import {THEMES} from '@sotto/content/themes';
 
-import {compilePatterns} from '../../../text/words';
-import {addPhrase, fillTemplate, type Pool, selectVariant} from '../phrasing';
+import {
+  addPhrase,
+  fillTemplate,
+  type Pool,
+  preferPool,
+  selectVariant,
+} from '../phrasing';
 import type {RequestTopic} from '../reading/readRequest';
-import type {SessionChoices} from '../state';
+import {isStage, type SessionChoices} from '../state';
 import {
   addThemeEvidence,
   closeStages,
@@ -17,14 +21,10 @@ import {
   resetTopic,
 } from '../topic';
 import type {Turn} from '../Turn';
-import {giveAdvice} from './giveAdvice';
+import {repeatQuestion} from './advanceDialogue';
 import {setPrompt} from './prompts';
 import {proposeSession} from './proposals';
 import {startTechnique} from './techniques';
-
-const ANOTHER = compilePatterns(REQUEST_LEXICON.another);
-const APPROVAL = compilePatterns(REQUEST_LEXICON.approval);
-const HOW_TO = compilePatterns(REQUEST_LEXICON.howTo);
 
 export function describeSubject(subject: string | null): string | null {
   return subject && fillTemplate(LABELS.topicIntention, {topic: subject});
@@ -32,9 +32,10 @@ export function describeSubject(subject: string | null): string | null {
 
 /** A request replaces the topic under discussion only when it is clearly about something else. */
 function adoptTopic(
-  {state}: Turn,
-  {themeScores, goal, subject}: RequestTopic,
+  {state, message}: Turn,
+  {goal, subject}: RequestTopic,
 ): void {
+  const {themeScores} = message;
   const themeId = findCertainTheme(themeScores);
   if (
     hasIssue(state.topic) &&
@@ -53,7 +54,13 @@ function adoptTopic(
 
 function offerMantra(turn: Turn): void {
   const [themeId = 'self_worth'] = listTopicThemes(turn.state.topic);
-  const mantra = selectVariant(turn, THEMES[themeId].mantras);
+  const {mantras, shortMantras} = GUIDE_THEMES[themeId];
+  // Someone who turns a mantra down usually wants a plainer one.
+  const isReplacement = turn.state.prompt === 'mantra';
+  const mantra = selectVariant(
+    turn,
+    isReplacement ? preferPool(turn, shortMantras, mantras) : mantras,
+  );
   addPhrase(turn, PHRASES.mantra, {mantra: mantra.replace(/\.$/, '')});
   turn.attachments.mantra = mantra;
   setPrompt(turn, 'mantra');
@@ -68,9 +75,12 @@ function selectOfferPool(
     return PHRASES.requestedOffer;
   }
   if (Object.keys(choices).length === 0) {
+    if (message.kind === 'adjustment') {
+      return PHRASES.adjustmentHelp;
+    }
     return message.request?.topic
       ? PHRASES.rewordedOffer
-      : PHRASES.requestedOffer;
+      : PHRASES.repeatedOffer;
   }
   if (!topic.isConcluded) {
     return PHRASES.requestedOffer;
@@ -82,7 +92,8 @@ function selectOfferPool(
 
 export function offerSession(turn: Turn, choices: SessionChoices = {}): void {
   const {state} = turn;
-  Object.assign(state.sessionChoices, choices);
+  const {discussedModality: modality} = state;
+  Object.assign(state.sessionChoices, modality && {modality}, choices);
   if (!hasIssue(state.topic)) {
     addPhrase(turn, PHRASES.sessionTopicQuestion);
     setPrompt(turn, 'sessionTopic');
@@ -97,37 +108,37 @@ export function offerSession(turn: Turn, choices: SessionChoices = {}): void {
   }
 }
 
-export function respondToRequest(turn: Turn): boolean {
-  const {state, message} = turn;
-  const {request, cleanedText} = message;
-  if (request?.topic) {
-    const isAllowed = message.safety.verdict === 'allow';
-    adoptTopic(
-      turn,
-      isAllowed ? request.topic : {...request.topic, goal: null, subject: null},
-    );
-  }
-  if (request?.kind === 'session') {
-    offerSession(turn, request.choices);
-  } else if (request?.kind === 'technique') {
-    startTechnique(turn);
-  } else if (
-    request?.kind === 'advice' ||
-    (hasIssue(state.topic) &&
-      (message.answer?.clauses.length ?? 0) <= 1 &&
-      HOW_TO.test(cleanedText))
-  ) {
-    giveAdvice(turn);
-  } else if (
-    request?.kind === 'mantra' ||
-    (state.prompt === 'mantra' && ANOTHER.test(cleanedText))
-  ) {
-    offerMantra(turn);
-  } else if (state.prompt === 'mantra' && APPROVAL.test(cleanedText)) {
-    addPhrase(turn, PHRASES.mantraAccepted);
-    setPrompt(turn, 'open');
+/** The guide sets a session's subject, and the user edits its lines. */
+function respondToScriptWish(turn: Turn, choices: SessionChoices): void {
+  const {proposal, prompt} = turn.state;
+  if (Object.keys(choices).length > 0) {
+    offerSession(turn, choices);
+    addPhrase(turn, PHRASES.scriptWish);
+  } else if (proposal === null && isStage(prompt)) {
+    addPhrase(turn, PHRASES.scriptWish);
+    repeatQuestion(turn);
   } else {
+    addPhrase(turn, PHRASES.scriptWish);
+  }
+}
+
+export function respondToRequest(turn: Turn): boolean {
+  const {request, safety, kind} = turn.message;
+  if (request === null) {
     return false;
+  }
+  if (request.topic !== null) {
+    const isAllowed = safety.verdict === 'allow';
+    adoptTopic(turn, isAllowed ? request.topic : {goal: null, subject: null});
+  }
+  if (kind === 'scriptWish') {
+    respondToScriptWish(turn, request.choices);
+  } else if (request.kind === 'session') {
+    offerSession(turn, request.choices);
+  } else if (request.kind === 'technique') {
+    startTechnique(turn);
+  } else {
+    offerMantra(turn);
   }
   return true;
 }

@@ -1,23 +1,40 @@
-import {REPLY_LEXICON, SAFETY_WORDING} from '@sotto/content/guide';
+import {SAFETY_LEXICON, SAFETY_WORDING} from '@sotto/content/guide';
 
+import {mentionsCurrentAbuse} from '../../../text/mentionsMistreatment';
 import {compilePatterns} from '../../../text/words';
 import {addPhrase, isPoolUnused, type Pool, startParagraph} from '../phrasing';
+import {createKeyMatcher} from '../reading/patterns';
+import type {MessageKind} from '../reading/readMessage';
 import type {DialogueState} from '../state';
 import type {Turn} from '../Turn';
-import {absorbAnswer} from './respondToAnswer';
+import {advanceDialogue} from './advanceDialogue';
+import {recordAnswer} from './recordAnswer';
 
-const DANGER = compilePatterns(REPLY_LEXICON.danger);
-const HELP_REFUSAL = compilePatterns(REPLY_LEXICON.helpRefusal);
-const COMPANY = compilePatterns(REPLY_LEXICON.company);
+const REASSURANCE = compilePatterns(SAFETY_LEXICON.reassurance);
+const DENIAL = compilePatterns(SAFETY_LEXICON.denial);
+const ADMISSION = compilePatterns([
+  ...SAFETY_LEXICON.admission,
+  ...SAFETY_LEXICON.support.helpRefusal,
+]);
 /** None of these denies the risk, so each counts as a yes to the check-in. */
-const UNSAFE_REPLY_KINDS = [
+const UNSAFE_REPLY_KINDS: MessageKind[] = [
   'yes',
+  'confirmation',
   'unsure',
   'hesitation',
   'skip',
   'dismissal',
   'goodbye',
 ];
+
+const listSupportKinds = createKeyMatcher(SAFETY_LEXICON.support);
+
+/** True when the user answers a safety question by saying that they are safe. */
+function isReassurance({state, message}: Turn): boolean {
+  return (
+    state.safetyStatus !== 'clear' && REASSURANCE.test(message.cleanedText)
+  );
+}
 
 function isCheckIn(safetyStatus: DialogueState['safetyStatus']): boolean {
   return safetyStatus === 'asked' || safetyStatus === 'concerned';
@@ -31,6 +48,7 @@ function giveCrisisHelp(
   turn.state.safetyStatus = safetyStatus;
   addPhrase(turn, pool);
   turn.attachments.hasCrisisHelp = true;
+  turn.attachments.helpTopic = safetyStatus === 'danger' ? 'abuse' : 'crisis';
   turn.attachments.suggestions = isCheckIn(safetyStatus)
     ? SAFETY_WORDING.checkInSuggestions
     : SAFETY_WORDING.crisisSuggestions;
@@ -38,15 +56,15 @@ function giveCrisisHelp(
 }
 
 function respondToRisk(turn: Turn): boolean {
-  const {safety, isReassurance, riskLevel, cleanedText, answer} = turn.message;
+  const {safety, riskLevel, cleanedText, answer} = turn.message;
   const isSelfHarm = safety.safetyCategory === 'self_harm';
   if (isSelfHarm && safety.verdict === 'refuse') {
     return giveCrisisHelp(turn, 'crisis', SAFETY_WORDING.crisis);
   }
-  if (DANGER.test(cleanedText)) {
+  if (mentionsCurrentAbuse(cleanedText)) {
     return giveCrisisHelp(turn, 'danger', SAFETY_WORDING.danger);
   }
-  if (!isSelfHarm || isReassurance || riskLevel === 'faint') {
+  if (!isSelfHarm || isReassurance(turn) || riskLevel === 'faint') {
     return false;
   }
   const {safetyStatus} = turn.state;
@@ -58,7 +76,7 @@ function respondToRisk(turn: Turn): boolean {
   }
   if (answer !== null) {
     // The check-in may be needless, and then the user should not have to answer twice.
-    absorbAnswer(turn, answer);
+    recordAnswer(turn, answer);
   }
   return giveCrisisHelp(
     turn,
@@ -71,39 +89,42 @@ function selectSupportPool({state, message}: Turn): Pool {
   if (state.safetyStatus === 'danger') {
     return SAFETY_WORDING.dangerSupport;
   }
-  if (COMPANY.test(message.cleanedText)) {
-    return SAFETY_WORDING.company;
-  }
-  return HELP_REFUSAL.test(message.cleanedText)
-    ? SAFETY_WORDING.helpRefusal
-    : SAFETY_WORDING.support;
+  const [supportKind = 'support'] = listSupportKinds(message.cleanedText);
+  return SAFETY_WORDING[supportKind];
 }
 
 /** After crisis help, the questions resume only when the user says so. */
 function followUpOnRisk(turn: Turn): boolean {
   const {state, message} = turn;
-  const {kinds, isReassurance, request, cleanedText} = message;
+  const {kind, request, cleanedText} = message;
   const wasAsked = isCheckIn(state.safetyStatus);
-  const isDenial =
-    wasAsked && kinds.includes('no') && !HELP_REFUSAL.test(cleanedText);
-  if (isReassurance || isDenial) {
+  const isAdmission = wasAsked && ADMISSION.test(cleanedText);
+  const isDenial = wasAsked && !isAdmission && DENIAL.test(cleanedText);
+  if (isReassurance(turn) || isDenial) {
+    state.safetyStatus = 'clear';
     addPhrase(turn, SAFETY_WORDING.safe);
-    message.kinds = ['resumption'];
-  } else if (
-    wasAsked &&
-    (kinds.some(kind => UNSAFE_REPLY_KINDS.includes(kind)) ||
-      HELP_REFUSAL.test(cleanedText))
-  ) {
+    if (request === null) {
+      advanceDialogue(turn);
+    }
+    return request === null;
+  }
+  if (isAdmission || (wasAsked && UNSAFE_REPLY_KINDS.includes(kind))) {
     return giveCrisisHelp(turn, 'crisis', SAFETY_WORDING.crisis);
-  } else if (state.safetyStatus === 'concerned') {
+  }
+  if (state.safetyStatus === 'concerned') {
     return giveCrisisHelp(turn, 'asked', SAFETY_WORDING.repeatedCheckIn);
-  } else if (
+  }
+  if (
     !wasAsked &&
     (request?.kind === 'technique' || state.prompt === 'technique')
   ) {
     return false;
-  } else if (!wasAsked && request === null && !kinds.includes('newTopic')) {
+  }
+  if (!wasAsked && request === null && kind !== 'newTopic') {
     return giveCrisisHelp(turn, state.safetyStatus, selectSupportPool(turn));
+  }
+  if (state.safetyStatus === 'danger' && request !== null) {
+    addPhrase(turn, SAFETY_WORDING.dangerRequest);
   }
   state.safetyStatus = 'clear';
   return false;
@@ -118,13 +139,12 @@ function respondToRestriction(turn: Turn): boolean {
     addPhrase(turn, SAFETY_WORDING.refusals[safetyCategory]);
     return true;
   }
-  // An adult's memory of school names a young age too.
-  const isMemory =
-    safetyCategory === 'minor' &&
-    turn.message.answer?.cuedStages.includes('origin') &&
-    turn.message.answer.isPast;
+  // An adult's account of school or of an illness asks for nothing.
+  const {answer} = turn.message;
+  const isAccount =
+    answer !== null && !['issue', 'aspiration'].includes(answer.stage);
   if (
-    !isMemory &&
+    !isAccount &&
     isPoolUnused(turn, SAFETY_WORDING.cautions[safetyCategory])
   ) {
     addPhrase(turn, SAFETY_WORDING.cautions[safetyCategory]);
@@ -133,12 +153,11 @@ function respondToRestriction(turn: Turn): boolean {
 }
 
 export function mentionCrisisHelp(turn: Turn): void {
-  const {riskLevel, isReassurance, kinds, answer} = turn.message;
-  const isPlainAssent = answer === null && kinds[0] === 'yes';
+  const {riskLevel, kind, cleanedText} = turn.message;
   if (
     riskLevel === 'faint' &&
-    !isReassurance &&
-    !isPlainAssent &&
+    kind !== 'yes' &&
+    !REASSURANCE.test(cleanedText) &&
     !turn.attachments.hasCrisisHelp
   ) {
     startParagraph(turn);

@@ -1,46 +1,61 @@
 import {GUIDE_THEMES, PHRASES} from '@sotto/content/guide';
 
 import {addPhrase, type Pool} from '../phrasing';
-import {formatInSecondPerson} from '../reading/clauses';
+import {formatInSecondPerson} from '../reading/formatSentence';
 import type {Topic} from '../state';
-import {findNameableTheme} from '../topic';
+import {findNameableTheme, findSituation} from '../topic';
 import type {Turn} from '../Turn';
 
 /** Wording with a {note} placeholder, and the note, which is missing when the user gave none. */
 type SummaryPoint = [Pool, string | null | undefined];
 
-function listIssuePoints(topic: Topic): SummaryPoint[] {
+function getIssuePoint(topic: Topic): SummaryPoint {
   const themeId = findNameableTheme(topic);
+  const subject =
+    findSituation(topic)?.subject ?? (themeId && GUIDE_THEMES[themeId].subject);
+  return topic.issueMirror === null || topic.track === 'grief'
+    ? [PHRASES.summarySubject, subject]
+    : [PHRASES.summaryIssue, topic.issueMirror];
+}
+
+function getBeliefPoint(topic: Topic): SummaryPoint {
+  if (topic.belief !== null) {
+    return [PHRASES.summaryBelief, topic.belief];
+  }
+  return topic.beliefSummary === null && topic.hasSelfJudgment
+    ? [PHRASES.summaryHarshBelief, '']
+    : [PHRASES.summaryUnquotedBelief, topic.beliefSummary];
+}
+
+function getGoalPoint({goal, goalQuote}: Topic): SummaryPoint {
+  return goalQuote === null
+    ? [PHRASES.summaryGoal, goal && formatInSecondPerson(goal)]
+    : [PHRASES.summaryGoalQuote, goalQuote];
+}
+
+function listIssuePoints(topic: Topic): SummaryPoint[] {
+  if (topic.track === 'celebration') {
+    return [[PHRASES.celebrationSummary, '']];
+  }
   return [
-    topic.issueMirror === null
-      ? [PHRASES.summarySubject, themeId && GUIDE_THEMES[themeId].subject]
-      : [PHRASES.summaryIssue, topic.issueMirror],
+    getIssuePoint(topic),
     [
       PHRASES.summaryFeeling,
       topic.issueMirror?.includes(topic.feeling ?? '') ? null : topic.feeling,
     ],
-    topic.belief === null && topic.hasSelfJudgment
-      ? [PHRASES.summaryHarshBelief, '']
-      : [PHRASES.summaryBelief, topic.belief],
+    getBeliefPoint(topic),
     [PHRASES.summaryOrigin, topic.origin?.period],
+    [PHRASES.summaryProtection, topic.protection],
   ];
 }
 
 export function summarizeTopic(turn: Turn): void {
   const {topic} = turn.state;
-  const {track} = topic;
-  const hasFixedSummary = track === 'grief' || track === 'celebration';
-  const points: SummaryPoint[] = hasFixedSummary
-    ? [[PHRASES[`${track}Summary`], '']]
-    : listIssuePoints(topic);
-  points.push([
-    PHRASES.summaryGoal,
-    topic.goal && formatInSecondPerson(topic.goal),
-  ]);
+  const points = [...listIssuePoints(topic), getGoalPoint(topic)];
   const knownPoints = points.flatMap(([pool, note]) =>
     typeof note === 'string' ? {pool, note} : [],
   );
-  if (!hasFixedSummary && knownPoints.length > 0) {
+  if (knownPoints.length > 0) {
     addPhrase(turn, PHRASES.summaryOpening);
   }
   knownPoints.forEach(({pool, note}) => addPhrase(turn, pool, {note}));

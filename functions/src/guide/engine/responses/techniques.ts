@@ -1,32 +1,41 @@
-import {
-  GUIDE_THEMES,
-  PHRASES,
-  REPLY_LEXICON,
-  REQUEST_LEXICON,
-  TECHNIQUES,
-} from '@sotto/content/guide';
+import {GUIDE_THEMES, PHRASES, TECHNIQUES} from '@sotto/content/guide';
 
 import {compilePatterns} from '../../../text/words';
 import {
   addPhrase,
   addText,
   isPoolUnused,
+  type Pool,
   selectVariant,
   startParagraph,
 } from '../phrasing';
-import {hasPersonalCue} from '../reading/readAnswer';
+import type {MessageKind} from '../reading/readMessage';
 import {listTopicThemes} from '../topic';
 import type {Turn} from '../Turn';
 import {setPrompt} from './prompts';
 
 type Technique = (typeof TECHNIQUES)[number];
 
-const STOPPING_KINDS = ['no', 'skip', 'pushback', 'dismissal'];
-const LEAVING_KINDS = ['goodbye', 'newTopic', 'focus', 'venting'];
-const IMPROVEMENT = compilePatterns(REPLY_LEXICON.improvement);
-const NO_IMPROVEMENT = compilePatterns(REPLY_LEXICON.noImprovement);
-const PANIC = compilePatterns(REQUEST_LEXICON.panic);
-const DISCOMFORT = compilePatterns(REPLY_LEXICON.discomfort);
+const PANIC_TECHNIQUE_ID = 'grounding';
+const DONE_KINDS: MessageKind[] = ['yes', 'next', 'stepReport', 'detail'];
+const STOPPING_KINDS: MessageKind[] = [
+  'no',
+  'skip',
+  'pushback',
+  'dismissal',
+  'stepTrouble',
+];
+const CONFUSED_KINDS: MessageKind[] = ['question', 'confusion', 'unsure'];
+/** These get the reply that they get outside a technique. */
+const UNRELATED_KINDS: MessageKind[] = [
+  'goodbye',
+  'thanks',
+  'later',
+  'interruption',
+  'newTopic',
+  'focus',
+  'venting',
+];
 
 /** One that the message names, else one that suits the theme, and none twice while others remain. */
 function selectTechnique(turn: Turn): Technique {
@@ -39,10 +48,14 @@ function selectTechnique(turn: Turn): Technique {
   );
   const [themeId = 'stress'] = listTopicThemes(state.topic);
   const {techniqueIds} = GUIDE_THEMES[themeId];
+  const requestText = `${message.cleanedText} ${state.discussedModality ?? ''}`;
   const rotatedId = selectVariant(turn, techniqueIds);
   return (
+    candidates.find(
+      ({id}) => id === PANIC_TECHNIQUE_ID && message.kind === 'panicNow',
+    ) ??
     candidates.find(({keywords}) =>
-      compilePatterns(keywords).test(message.cleanedText),
+      compilePatterns(keywords).test(requestText),
     ) ??
     candidates.find(({id}) => id === rotatedId) ??
     candidates.find(({id}) => techniqueIds.includes(id)) ??
@@ -75,7 +88,7 @@ function teachStep(
 export function startTechnique(turn: Turn): void {
   const technique = selectTechnique(turn);
   turn.state.taughtTechniqueIds.push(technique.id);
-  if (PANIC.test(turn.message.cleanedText)) {
+  if (turn.message.kind === 'panicNow') {
     addPhrase(turn, PHRASES.urgentTechnique);
     startParagraph(turn);
   }
@@ -83,66 +96,60 @@ export function startTechnique(turn: Turn): void {
   teachStep(turn, technique, 0);
 }
 
-function endTechnique(turn: Turn, pool: string[]): true {
-  addPhrase(turn, pool);
+export function closeTechnique(turn: Turn): void {
   addPhrase(turn, PHRASES.afterTechnique);
   setPrompt(turn, 'open');
-  return true;
+}
+
+function selectProgressPool(kind: MessageKind): Pool {
+  if (kind === 'better') {
+    return PHRASES.techniqueImprovement;
+  }
+  return ['unchanged', 'feeling', 'belief', 'skepticism'].includes(kind)
+    ? PHRASES.techniqueReassurance
+    : PHRASES.techniqueProgress;
 }
 
 export function respondToTechniqueStep(turn: Turn): boolean {
   const {state, message} = turn;
-  const {kinds, request, question, answer, cleanedText} = message;
+  const {kind, request} = message;
   const technique = TECHNIQUES.find(({id}) => id === state.technique?.id);
   if (
     state.prompt !== 'technique' ||
     !state.technique ||
     !technique ||
     request ||
-    LEAVING_KINDS.includes(kinds[0])
+    UNRELATED_KINDS.includes(kind)
   ) {
     return false;
   }
-  if (STOPPING_KINDS.includes(kinds[0]) || DISCOMFORT.test(cleanedText)) {
-    return endTechnique(turn, PHRASES.techniqueStopped);
+  const {stepIndex} = state.technique;
+  if (STOPPING_KINDS.includes(kind)) {
+    addPhrase(turn, PHRASES.techniqueStopped);
+    closeTechnique(turn);
+  } else if (CONFUSED_KINDS.includes(kind)) {
+    addPhrase(turn, PHRASES.techniqueRepeat);
+    teachStep(turn, technique, stepIndex);
+  } else {
+    addPhrase(turn, selectProgressPool(kind));
+    teachStep(turn, technique, stepIndex + 1);
   }
-  if (kinds.includes('thanks') && IMPROVEMENT.test(cleanedText)) {
-    return endTechnique(turn, PHRASES.techniqueHelped);
-  }
-  const isConfused = question !== null || kinds[0] === 'unsure';
-  const isDistressed =
-    answer !== null && hasPersonalCue(answer) && !IMPROVEMENT.test(cleanedText);
-  const progressPool = isDistressed
-    ? PHRASES.techniqueReassurance
-    : PHRASES.techniqueProgress;
-  addPhrase(turn, isConfused ? PHRASES.techniqueRepeat : progressPool);
-  teachStep(turn, technique, state.technique.stepIndex + (isConfused ? 0 : 1));
   return true;
 }
 
+/** Asks once more how it went, when the user only reports having done the last step. */
 export function respondToTechniqueResult(turn: Turn): boolean {
-  const {kinds, request, cleanedText} = turn.message;
   if (
     turn.state.prompt !== 'techniqueResult' ||
-    request ||
-    LEAVING_KINDS.includes(kinds[0])
+    !DONE_KINDS.includes(turn.message.kind)
   ) {
     return false;
   }
-  if (NO_IMPROVEMENT.test(cleanedText) || kinds[0] === 'no') {
-    return endTechnique(turn, PHRASES.techniqueFailed);
-  }
-  if (IMPROVEMENT.test(cleanedText)) {
-    return endTechnique(turn, PHRASES.techniqueHelped);
-  }
-  if (
-    ['yes', 'next'].includes(kinds[0]) &&
-    isPoolUnused(turn, PHRASES.techniqueFinished)
-  ) {
-    // The prompt stays, because the user has not yet said how it went.
+  if (isPoolUnused(turn, PHRASES.techniqueFinished)) {
     addPhrase(turn, PHRASES.techniqueFinished);
-    setPrompt(turn, 'techniqueResult');
-    return true;
+  } else {
+    addPhrase(turn, PHRASES.techniqueRest);
   }
-  return false;
+  setPrompt(turn, 'techniqueResult');
+  return true;
 }

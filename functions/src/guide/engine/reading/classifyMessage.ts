@@ -1,0 +1,115 @@
+import {
+  type ClassifiedKind,
+  GUIDE_CLASSIFIERS,
+  GUIDE_KEYWORDS,
+  type GuideClassifierName,
+} from '@sotto/content/guide';
+import {calculateSum} from '@sotto/domain/pacing';
+
+import {embedTexts} from '../../../text/embedTexts';
+import {predictProbabilities} from '../../../text/linearClassifier';
+import {type DialogueState, STAGES} from '../state';
+import {getKindLogit} from './contextLogits';
+import {createMessageFeatures} from './messageFeatures';
+import {createKeyMatcher} from './patterns';
+
+const KEYWORD_LOGIT = 1.8;
+const MIN_CLEAR_PROBABILITY = {askedStage: 0.35, otherKind: 0.5};
+/** Below this, wording that suits the whole stage is safer than a guess at the category. */
+const MIN_CATEGORY_PROBABILITY = 0.6;
+/** Lower, because the alternative is to admit that the guide has no answer. */
+const MIN_QUESTION_PROBABILITY = 0.3;
+
+/** The kinds of message that tell about the user, as opposed to the conversation. */
+const ANSWER_KINDS = [...STAGES, 'detail', 'goodNews'] as const;
+export type AnswerKind = (typeof ANSWER_KINDS)[number];
+
+const KEYWORD_MATCHERS = Object.fromEntries(
+  Object.entries(GUIDE_KEYWORDS).map(([name, keywords]) => [
+    name,
+    createKeyMatcher<string>(keywords),
+  ]),
+);
+
+interface KindPrediction {
+  kind: ClassifiedKind;
+  /** The most probable kind on the assumption that the message is an answer. */
+  answerKind: AnswerKind;
+  /** False when the message resembles another kind nearly as much. */
+  isClearAnswer: boolean;
+}
+
+export function isAnswerKind(kind: string): kind is AnswerKind {
+  return ANSWER_KINDS.some(answerKind => answerKind === kind);
+}
+
+function findMostProbable<Label extends string>(
+  labels: readonly Label[],
+  probabilities: Record<string, number>,
+): Label {
+  return labels.reduce((best, label) =>
+    probabilities[label] > probabilities[best] ? label : best,
+  );
+}
+
+async function predictLabels(
+  name: GuideClassifierName,
+  cleanedText: string,
+  getContextLogit: (label: string) => number,
+): Promise<Record<string, number>> {
+  const [embedding] = await embedTexts([cleanedText]);
+  const keywordLabels = KEYWORD_MATCHERS[name](cleanedText);
+  return predictProbabilities(
+    GUIDE_CLASSIFIERS[name],
+    createMessageFeatures(cleanedText, embedding),
+    label =>
+      getContextLogit(label) +
+      (keywordLabels.includes(label) ? KEYWORD_LOGIT : 0),
+  );
+}
+
+export async function classifyKind(
+  cleanedText: string,
+  state: DialogueState,
+): Promise<KindPrediction> {
+  const probabilities = await predictLabels('replies', cleanedText, kind =>
+    getKindLogit(kind, state),
+  );
+  const kinds = Object.keys(probabilities) as ClassifiedKind[];
+  const answerKind = findMostProbable(ANSWER_KINDS, probabilities);
+  const otherKind = findMostProbable(
+    kinds.filter(kind => !isAnswerKind(kind)),
+    probabilities,
+  );
+  // An answer's probability is spread over the stages that it resembles.
+  const answerProbability = calculateSum(
+    ANSWER_KINDS.map(kind => probabilities[kind]),
+  );
+  return {
+    kind: answerProbability > probabilities[otherKind] ? answerKind : otherKind,
+    answerKind,
+    isClearAnswer:
+      probabilities[answerKind] >=
+      MIN_CLEAR_PROBABILITY[
+        answerKind === state.prompt ? 'askedStage' : 'otherKind'
+      ],
+  };
+}
+
+/** Returns null unless one category is clearly the best. */
+export async function classifyCategory(
+  name: Exclude<GuideClassifierName, 'replies'>,
+  cleanedText: string,
+  getContextLogit: (categoryId: string) => number = () => 0,
+): Promise<string | null> {
+  const probabilities = await predictLabels(name, cleanedText, getContextLogit);
+  const categoryId = findMostProbable(
+    Object.keys(probabilities),
+    probabilities,
+  );
+  const minProbability =
+    name === 'question' ? MIN_QUESTION_PROBABILITY : MIN_CATEGORY_PROBABILITY;
+  return probabilities[categoryId] >= minProbability && categoryId !== 'other'
+    ? categoryId
+    : null;
+}

@@ -1,0 +1,55 @@
+import {EXPECTATIONS, SITUATIONS} from '@sotto/content/guide';
+
+import type {ThemeScore} from '../../../text/classifyThemes';
+import {type DialogueState, isStage, type Stage, type Topic} from '../state';
+import {listTopicThemes} from '../topic';
+
+const KIND_LOGITS = {expected: 2, outOfContext: -2};
+const STAGE_LOGITS = {asked: 1.8, expected: 0, other: -1.8};
+const SITUATION_LOGITS = {sameSituation: 3, topicTheme: 1, messageTheme: 2};
+
+function getStageLogit(stage: Stage, {prompt}: DialogueState): number {
+  if (stage === prompt) {
+    return STAGE_LOGITS.asked;
+  }
+  return EXPECTATIONS.byPrompt[prompt].includes(stage)
+    ? STAGE_LOGITS.expected
+    : STAGE_LOGITS.other;
+}
+
+/** Added to a kind's logit, because a message usually responds to what the guide last said. */
+export function getKindLogit(kind: string, state: DialogueState): number {
+  const {byPrompt, contextualKinds} = EXPECTATIONS;
+  if (isStage(kind)) {
+    return getStageLogit(kind, state);
+  }
+  if (byPrompt[state.prompt].includes(kind)) {
+    return KIND_LOGITS.expected;
+  }
+  const isAboutSession =
+    (state.proposal ?? state.discussedModality) !== null &&
+    byPrompt.offer.includes(kind);
+  return contextualKinds.includes(kind) && !isAboutSession
+    ? KIND_LOGITS.outOfContext
+    : 0;
+}
+
+/** Added to a situation's logit, because it should suit the message's theme and the issue so far. */
+export function getSituationLogit(
+  situationId: string,
+  themeScores: ThemeScore[],
+  topic: Topic,
+): number {
+  if (situationId === topic.situationId) {
+    return SITUATION_LOGITS.sameSituation;
+  }
+  const themeIds = SITUATIONS[situationId]?.themeIds ?? [];
+  const [topicThemeId] = listTopicThemes(topic);
+  const themeProbability =
+    themeScores.find(({themeId}) => themeIds.includes(themeId))?.probability ??
+    0;
+  return (
+    SITUATION_LOGITS.messageTheme * themeProbability +
+    (themeIds.includes(topicThemeId) ? SITUATION_LOGITS.topicTheme : 0)
+  );
+}

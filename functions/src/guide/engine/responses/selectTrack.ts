@@ -1,0 +1,45 @@
+import {ANSWER_LEXICON, SITUATIONS} from '@sotto/content/guide';
+
+import {compilePatterns} from '../../../text/words';
+import type {Answer} from '../reading/readAnswer';
+import {type Topic, topicSchema} from '../state';
+import {hasIssue} from '../topic';
+
+const DEATH = compilePatterns(ANSWER_LEXICON.death);
+const LOST_PERSON = new RegExp(ANSWER_LEXICON.lostPerson);
+const UPCOMING = compilePatterns(ANSWER_LEXICON.upcoming);
+
+function isTrouble({kind, feelings, isSelfJudgment}: Answer): boolean {
+  return (
+    feelings !== null || isSelfJudgment || ['issue', 'belief'].includes(kind)
+  );
+}
+
+function selectOpeningTrack(answer: Answer): Topic['track'] {
+  const {kind, categoryId, content, themeScores} = answer;
+  if (kind === 'goodNews' && !isTrouble(answer)) {
+    return 'celebration';
+  }
+  if (
+    DEATH.test(content) &&
+    (themeScores[0].themeId === 'grief' || LOST_PERSON.test(content))
+  ) {
+    return 'grief';
+  }
+  if (UPCOMING.test(content) && kind !== 'example') {
+    return 'upcoming';
+  }
+  return topicSchema.shape.track.parse(SITUATIONS[categoryId ?? '']?.track);
+}
+
+/** The issue sets the track. Afterwards it changes only when good news turns out to hold a worry. */
+export function selectTrack(topic: Topic, answer: Answer): Topic['track'] {
+  if (topic.track === 'celebration' && hasIssue(topic)) {
+    return isTrouble(answer) ? 'upcoming' : topic.track;
+  }
+  return answer.stage === 'issue' &&
+    topic.track === 'pattern' &&
+    topic.situationId === null
+    ? selectOpeningTrack(answer)
+    : topic.track;
+}

@@ -1,0 +1,76 @@
+import {LABELS} from '@sotto/content/guide';
+
+import {findAspiration, findWish} from '../reading/findGoal';
+import {findOccasion, findPeriod} from '../reading/findTimes';
+import type {Answer} from '../reading/readAnswer';
+import {
+  findBeliefQuote,
+  findFirstQuote,
+  findIssueStatement,
+  findMirror,
+  findOriginQuote,
+} from '../reading/reflections';
+import type {Sentence} from '../reading/sentences';
+import type {Stage, Topic} from '../state';
+import {findCategory} from './findCategory';
+
+function createGoalNotes(
+  sentences: Sentence[],
+  categoryGoal?: string | null,
+): Partial<Topic> {
+  const goal = findAspiration(sentences);
+  return goal === null
+    ? {goal: categoryGoal, goalQuote: findFirstQuote(sentences)}
+    : {goal};
+}
+
+/** What `answer` tells about `stage`. A missing or null field leaves the topic's note as it is. */
+function createNotes(answer: Answer, stage: Stage): Partial<Topic> {
+  const {sentences, content, feelings, categoryId} = answer;
+  const summary = stage === answer.stage ? findCategory(answer)?.summary : null;
+  switch (stage) {
+    case 'issue':
+      return {
+        situationId: summary ? categoryId : null,
+        issue: findIssueStatement(sentences),
+        issueMirror: sentences.length === 1 ? findMirror(sentences) : null,
+        feeling: feelings?.phrase,
+        goal: answer.hasHarmfulGoal ? null : findWish(sentences),
+      };
+    case 'example':
+      return answer.kind === 'example' && categoryId !== 'constant'
+        ? {occasion: findOccasion(content) ?? LABELS.unnamedOccasion}
+        : {};
+    case 'feeling':
+      return {feeling: feelings?.phrase ?? summary};
+    case 'belief':
+      return {
+        belief:
+          answer.isSelfJudgment || !answer.isClear
+            ? null
+            : findBeliefQuote(sentences),
+        beliefSummary: summary,
+        hasSelfJudgment: answer.isSelfJudgment,
+      };
+    case 'origin':
+      return {
+        origin: {
+          quote: categoryId === 'abuse' ? null : findOriginQuote(sentences),
+          period: summary ?? findPeriod(content),
+        },
+      };
+    case 'protection':
+      return {protection: summary};
+    case 'aspiration':
+      return answer.hasHarmfulGoal ? {} : createGoalNotes(sentences, summary);
+  }
+}
+
+/** A later answer replaces a note, except that more about the issue only fills its gaps. */
+export function takeNotes(topic: Topic, answer: Answer, stage: Stage): void {
+  const notes = Object.entries(createNotes(answer, stage)).filter(
+    ([field, note]) =>
+      Boolean(note) && !(stage === 'issue' && topic[field as keyof Topic]),
+  );
+  Object.assign(topic, Object.fromEntries(notes));
+}
