@@ -86,6 +86,7 @@ test.each([
 test.each([
   ['I want a boyfriend', /my boyfriend/],
   ['Should I start smoking again?', /decision:/],
+  ["I don't know if I want to have children", /goal:/],
   ['I need a job', /my job/],
   ['my car needs brakes', /needs/],
   ['I want my energy back', /body:/],

@@ -30,7 +30,7 @@ export function fillFrame(frame: string, phrase: string): ScriptLine {
 }
 
 /** Like fillFrame, but a paraphrase is not marked as the user's words. */
-export function fillSlot(frame: string, slot: Slot): ScriptLine {
+function fillSlot(frame: string, slot: Slot): ScriptLine {
   const filled = fillFrame(frame, slot.phrase);
   return slot.isParaphrase ? {line: filled.line} : filled;
 }

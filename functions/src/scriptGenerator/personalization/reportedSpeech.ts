@@ -1,5 +1,5 @@
 import {LINKING_FRAMES} from '@sotto/content/frames';
-import {GRAMMAR} from '@sotto/content/lexicon';
+import {GRAMMAR, TOPICS} from '@sotto/content/lexicon';
 import type {ScriptLine} from '@sotto/domain/scripts';
 import type {ThemeId} from '@sotto/domain/themes';
 
@@ -23,8 +23,16 @@ const FORMS = LINKING_FRAMES.reportedSpeech.map(({opening, frame}) => ({
   frame,
 }));
 const FRAGMENT_FORM = {opening: /^/, frame: LINKING_FRAMES.fragment};
-const CLAUSE_JOINT =
-  /(?<=\S+ \S+ \S+)(?<!\bmy \w+(?= and i )),? (?:and|but|so|because|(?:and|but|so) (?:then|now)) (?=(?:i|it|he|she|they|we|nothing|nobody|that) )/g;
+const PERSON = [
+  ...TOPICS.owned.person,
+  ...TOPICS.implied.person,
+  ...TOPICS.owned.absentPerson,
+].join('|');
+/** A conjunction between two whole clauses, which "my friend and I" is not. */
+const CLAUSE_JOINT = new RegExp(
+  `(?<=\\S+ \\S+ \\S+)(?<!\\b(?:${PERSON})(?= and i )),? (?:and|but|so|because|(?:and|but|so) (?:then|now)) (?=(?:i|it|he|she|they|we|nothing|nobody|that) )`,
+  'g',
+);
 const LEAD_IN = new RegExp(
   `(?<=^|[.,] )(?:(?:${GRAMMAR.leadIns.join('|')}) )+`,
   'g',

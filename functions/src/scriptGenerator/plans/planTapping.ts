@@ -7,11 +7,7 @@ import {TAP_POINT_LABELS, TAP_POINTS} from '@sotto/domain/scripts';
 import type {ScriptLine, TapPoint} from '@sotto/domain/scripts';
 
 import {splitChunks} from '../lists';
-import {
-  createSlotLines,
-  fillBlocks,
-  fillSlot,
-} from '../personalization/fillFrames';
+import {createSlotLines, fillBlocks} from '../personalization/fillFrames';
 import type {Personalization} from '../personalization/createPersonalization';
 import {listAffirmations} from './affirmationBlocks';
 import {takeAtLeast, takeOne} from './plan';
@@ -83,9 +79,11 @@ function createThemeRounds(
   {slots}: Personalization,
   type: RoundType,
 ): Block[] {
-  const reminders = slots
-    .slice(0, 1)
-    .map(slot => fillSlot(FRAMES[slot.type].tapping.reminders[type], slot));
+  const reminders = fillBlocks(slots, ({tapping}) => [
+    {lines: [{line: tapping.reminders[type]}]},
+  ])
+    .flatMap(({lines}) => lines)
+    .slice(0, 1);
   return sequences.map((sequence, index) => {
     const rounds = splitChunks(sequence.lines, ROUND_POINTS.length);
     const lines = rounds[ROUND_TYPES.indexOf(type)];

@@ -95,7 +95,7 @@ export function completePhrase(
 ): number | null {
   const hasSecondObject =
     getWord(clause, end) === 'and' &&
-    GRAMMAR.pairVerbs.includes(getWord(clause, start));
+    clause.slice(start, end).some(({word}) => GRAMMAR.pairWords.includes(word));
   const adjunctEnd = hasSecondObject
     ? readNounPhrase(clause, end + 1)
     : readAdjunct(clause, end);

@@ -42,7 +42,10 @@ function introducesGoal(
   }
   const desireStart = DESIRE_MARKERS.findStart(clause, index);
   if (desireStart !== null) {
-    return !isNegated(clause, desireStart);
+    const isDoubted = ['if', 'whether', 'sure'].includes(
+      getWord(clause, desireStart - 2),
+    );
+    return !isDoubted && !isNegated(clause, desireStart);
   }
   if (getWord(clause, index - 1) === 'and') {
     return STOP_AND.test(joinWords(clause.slice(0, index)));

@@ -12,6 +12,7 @@ const MAIN_CLAUSE = `i (?:${GRAMMAR.mainClauseVerbs.join('|')}) \\w+ \\w`;
 const CONTINUED_WORDS = [
   AUXILIARIES,
   'not',
+  'how \\w+',
   ...GRAMMAR.subordinators,
   ...GRAMMAR.relativeHeads,
   '(?:tell|tells|telling|told|promised|show|convince) (?:my )?\\w+',
