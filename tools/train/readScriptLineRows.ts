@@ -1,3 +1,4 @@
+import {EVENING_PROMPTS} from '@sotto/content/eveningPrompts';
 import {LESSONS} from '@sotto/content/program';
 
 import {listAuthoredLines} from '../../functions/src/safety/authoredLines';
@@ -12,25 +13,34 @@ import type {TrainingRow} from './readTrainingRows';
 /** Release months have no effect on a script's lines. */
 const FIRST_DROP_MONTH = '2027-01';
 
-async function readAuthoredText(): Promise<string[]> {
+async function cleanLines(lines: readonly string[]): Promise<string[]> {
+  return (await Promise.all(lines.map(cleanText))).map(convertToFirstPerson);
+}
+
+async function readPublishedLines(): Promise<string[]> {
   const entries = await Promise.all(
     listCatalogFiles().map(filePath =>
       readCatalogFile(filePath, FIRST_DROP_MONTH),
     ),
   );
   return [
-    ...listAuthoredLines(),
+    ...EVENING_PROMPTS,
     ...entries.flatMap(({script}) => script.map(({line}) => line)),
-    ...LESSONS.flatMap(({teaching, instruction}) =>
-      `${teaching} ${instruction}`.split(/(?<=[.?]) /),
+    ...LESSONS.flatMap(({teaching, instruction, prompt}) =>
+      [teaching, instruction, prompt]
+        .join(' ')
+        .trim()
+        .split(/(?<=[.?]) /),
     ),
   ];
 }
 
-/** The authored lines that `screenLines` would classify, in the form that it reads. */
+/** Authored text in the form that `screenLines` reads. Of the generator's many lines, only the cued ones. */
 export async function readScriptLineRows(): Promise<TrainingRow[]> {
-  const lines = await Promise.all((await readAuthoredText()).map(cleanText));
-  const cleanedTexts = lines.map(convertToFirstPerson).filter(hasRiskCue);
+  const cleanedTexts = [
+    ...(await cleanLines(await readPublishedLines())),
+    ...(await cleanLines(listAuthoredLines())).filter(hasRiskCue),
+  ];
   const embeddings = await embedWithCache(cleanedTexts);
   return cleanedTexts.map((cleanedText, index) => ({
     label: 'script_line',
