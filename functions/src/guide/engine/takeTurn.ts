@@ -3,7 +3,7 @@ import type {Attachments} from '@sotto/domain/guide';
 import type {SafetyResult} from '@sotto/domain/safety';
 
 import {ALLOWED} from '../../safety/safetyResult';
-import {addPhrase, hashText, joinParagraphs, selectVariant} from './phrasing';
+import {hashText, joinParagraphs, selectVariant} from './phrasing';
 import {readMessage} from './reading/readMessage';
 import {closeProposal} from './responses/prompts';
 import {respondToAnswer} from './responses/respondToAnswer';

@@ -15,10 +15,10 @@ import {createKeyMatcher} from './patterns';
 
 const KEYWORD_LOGIT = 1.8;
 const MIN_CLEAR_PROBABILITY = {askedStage: 0.35, otherKind: 0.5};
-/** Below this, wording that suits the whole stage is safer than a guess at the category. */
-const MIN_CATEGORY_PROBABILITY = 0.6;
-/** Lower, because the alternative is to admit that the guide has no answer. */
-const MIN_QUESTION_PROBABILITY = 0.3;
+/** Below these, wording that suits the whole stage is safer than a guess at the category. */
+const MIN_CATEGORY_PROBABILITY = {withKeyword: 0.45, withoutKeyword: 0.75};
+/** A guess at a question costs less, because the alternative is to have no answer. */
+const QUESTION_PROBABILITY_BONUS = 0.3;
 
 /** The kinds of message that tell about the user, as opposed to the conversation. */
 const ANSWER_KINDS = [...STAGES, 'detail', 'goodNews'] as const;
@@ -31,7 +31,7 @@ const KEYWORD_MATCHERS = Object.fromEntries(
   ]),
 );
 
-interface KindPrediction {
+export interface KindPrediction {
   kind: ClassifiedKind;
   /** The most probable kind on the assumption that the message is an answer. */
   answerKind: AnswerKind;
@@ -107,8 +107,10 @@ export async function classifyCategory(
     Object.keys(probabilities),
     probabilities,
   );
+  const hasKeyword = KEYWORD_MATCHERS[name](cleanedText).includes(categoryId);
   const minProbability =
-    name === 'question' ? MIN_QUESTION_PROBABILITY : MIN_CATEGORY_PROBABILITY;
+    MIN_CATEGORY_PROBABILITY[hasKeyword ? 'withKeyword' : 'withoutKeyword'] -
+    (name === 'question' ? QUESTION_PROBABILITY_BONUS : 0);
   return probabilities[categoryId] >= minProbability && categoryId !== 'other'
     ? categoryId
     : null;

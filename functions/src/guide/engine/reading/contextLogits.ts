@@ -4,9 +4,9 @@ import type {ThemeScore} from '../../../text/classifyThemes';
 import {type DialogueState, isStage, type Stage, type Topic} from '../state';
 import {listTopicThemes} from '../topic';
 
-const KIND_LOGITS = {expected: 2, outOfContext: -2};
-const STAGE_LOGITS = {asked: 1.8, expected: 0, other: -1.8};
-const SITUATION_LOGITS = {sameSituation: 3, topicTheme: 1, messageTheme: 2};
+const KIND_LOGITS = {expected: 2, outOfContext: -3.5};
+const STAGE_LOGITS = {asked: 2.3, expected: 0.2, other: -1.8};
+const SITUATION_LOGITS = {sameSituation: 4.5, topicTheme: 1, messageTheme: 2};
 
 function getStageLogit(stage: Stage, {prompt}: DialogueState): number {
   if (stage === prompt) {

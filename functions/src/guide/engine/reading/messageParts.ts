@@ -18,6 +18,15 @@ const FINAL_QUESTION = new RegExp(
 const REJECTION = compileOpenings(REPLY_LEXICON.rejections);
 const RESTATEMENT = compilePatterns(REPLY_LEXICON.restatements);
 
+/** Turns a dictated "comma" into punctuation, and an opening thumbs-up into a word. */
+export function replaceSymbols(typedText: string): string {
+  return Object.entries(REPLY_LEXICON.textReplacements).reduce(
+    (text, [pattern, replacement]) =>
+      text.replace(new RegExp(pattern, 'gi'), replacement),
+    typedText,
+  );
+}
+
 export function removeFillers(text: string): string {
   return text.replace(LEADING_FILLERS, '').replace(TRAILING_FILLERS, '');
 }

@@ -4,18 +4,18 @@ import {scoreThemes, type ThemeScore} from '../../../text/classifyThemes';
 import {hasHarmfulGoal} from '../../../text/hasHarmfulGoal';
 import {mentionsMistreatment} from '../../../text/mentionsMistreatment';
 import {compilePatterns} from '../../../text/words';
-import type {DialogueState, Stage} from '../state';
+import {type DialogueState, isStage, type Stage, STAGES} from '../state';
 import {hasIssue} from '../topic';
 import {
   type AnswerKind,
   classifyCategory,
   classifyKind,
+  type KindPrediction,
 } from './classifyMessage';
 import {getSituationLogit} from './contextLogits';
 import {type Feelings, findFeelings, hasSelfJudgment} from './findFeelings';
 import {extractContent} from './messageParts';
 import {createKeyMatcher} from './patterns';
-import {isNarrative} from './sentenceChecks';
 import {readSentences, type Sentence} from './sentences';
 
 /** A message that tells about the user. */
@@ -43,11 +43,21 @@ const VENGEANCE = compilePatterns(ANSWER_LEXICON.vengeance);
 
 const listCuedStages = createKeyMatcher(ANSWER_LEXICON.cues);
 
-function selectStage(kind: AnswerKind, {prompt, topic}: DialogueState): Stage {
+function selectStage(
+  {answerKind: kind, isClearAnswer}: KindPrediction,
+  {prompt, topic}: DialogueState,
+): Stage {
   if (!hasIssue(topic) || (prompt === 'priority' && kind !== 'example')) {
     return 'issue';
   }
-  return kind === 'detail' || kind === 'goodNews' ? 'example' : kind;
+  if (kind === 'detail' || kind === 'goodNews') {
+    return 'example';
+  }
+  const isDoubtfulJump =
+    !isClearAnswer &&
+    isStage(prompt) &&
+    STAGES.indexOf(kind) > STAGES.indexOf(prompt);
+  return isDoubtfulJump ? prompt : kind;
 }
 
 export async function readAnswer(
@@ -55,11 +65,8 @@ export async function readAnswer(
   typedText: string,
   state: DialogueState,
 ): Promise<Answer> {
-  const {answerKind: kind, isClearAnswer} = await classifyKind(
-    cleanedText,
-    state,
-  );
-  const stage = selectStage(kind, state);
+  const prediction = await classifyKind(cleanedText, state);
+  const stage = selectStage(prediction, state);
   const themeScores = await scoreThemes(cleanedText);
   const categoryId =
     stage === 'issue' || stage === 'example'
@@ -70,11 +77,11 @@ export async function readAnswer(
   const content = extractContent(cleanedText);
   const sentences = await readSentences(content, typedText);
   // "On Friday" marks an example only in the past.
-  const isPast = sentences.some(isNarrative);
+  const isPast = sentences.flat().some(({tags}) => tags.has('PastTense'));
   return {
-    kind,
+    kind: prediction.answerKind,
     stage,
-    isClear: isClearAnswer || !hasIssue(state.topic),
+    isClear: prediction.isClearAnswer || !hasIssue(state.topic),
     // To call something abuse on resemblance alone would put words in the user's mouth.
     categoryId:
       categoryId === 'abuse' && !mentionsMistreatment(cleanedText)

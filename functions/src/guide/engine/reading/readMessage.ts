@@ -8,17 +8,17 @@ import {compilePatterns} from '../../../text/words';
 import {type DialogueState, dialogueStateSchema} from '../state';
 import {classifyCategory, classifyKind, isAnswerKind} from './classifyMessage';
 import {isUnintelligible} from './isUnintelligible';
-import {extractReplacement, findFinalQuestion} from './messageParts';
+import {
+  extractReplacement,
+  findFinalQuestion,
+  replaceSymbols,
+} from './messageParts';
 import {type Answer, readAnswer} from './readAnswer';
 import {readRequest, type Request} from './readRequest';
 import {screenMessage} from './screenMessage';
 import {findShortReply} from './shortReplies';
 
 const FOCUS_REFERENCE = compilePatterns(REPLY_LEXICON.focus);
-const DICTATED_PUNCTUATION = compilePatterns(
-  REPLY_LEXICON.dictatedPunctuation,
-  'gi',
-);
 
 export type MessageKind = ClassifiedKind | 'focus' | 'unintelligible';
 
@@ -93,7 +93,7 @@ export async function readMessage(
   text: string,
   state: DialogueState,
 ): Promise<UserMessage> {
-  const cleanedText = await cleanText(text.replace(DICTATED_PUNCTUATION, ','));
+  const cleanedText = await cleanText(replaceSymbols(text));
   const kind = await findKind(cleanedText, state);
   const themeScores = await scoreThemes(cleanedText);
   const request = await readRequest({cleanedText, kind, themeScores}, state);

@@ -20,6 +20,7 @@ const BARE_NUMBER = new RegExp(
 );
 const SHORTER = compilePatterns(REQUEST_LEXICON.shorter);
 const LONGER = compilePatterns(REQUEST_LEXICON.longer);
+const DOUBLING = compilePatterns(REQUEST_LEXICON.doubling);
 const BRIEF = compilePatterns(REQUEST_LEXICON.brief);
 const OTHER_VOICE = compilePatterns(REQUEST_LEXICON.otherVoice);
 const NO_MUSIC = compilePatterns(REQUEST_LEXICON.noMusic);
@@ -70,6 +71,9 @@ function findLengthMin(
   proposal: Proposal | null,
 ): number | undefined {
   const statedMin = findStatedLengthMin(text);
+  if (proposal !== null && DOUBLING.test(text)) {
+    return proposal.lengthMin * 2;
+  }
   const direction = Number(LONGER.test(text)) - Number(SHORTER.test(text));
   if (proposal === null || direction === 0) {
     return statedMin ?? (BRIEF.test(text) ? LENGTH_STEP_MIN : undefined);

@@ -99,7 +99,9 @@ export function getQuestionPool(turn: Turn, stage: Stage): Pool {
     TRACK_WORDING[topic.track]?.questions[stage] ??
     findLinkedPool(topic, stage) ??
     STAGE_WORDING[stage].questions;
-  return stage === 'example' && topic.track !== 'celebration'
+  const isFirstExampleQuestion =
+    stage === 'example' && countQuestions(topic, stage) === 0;
+  return isFirstExampleQuestion && topic.track !== 'celebration'
     ? preferPool(turn, listExampleQuestions(topic), pool)
     : pool;
 }

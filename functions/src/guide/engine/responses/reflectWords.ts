@@ -42,7 +42,7 @@ function reflectPurpose(turn: Turn, {sentences, content}: Answer): void {
   const clause = findPurposeMirror(sentences);
   const quote = findBeliefQuote(sentences);
   if (clause !== null) {
-    addPhrase(turn, PHRASES.mirror, {clause});
+    addText(turn, `${capitalizeText(clause)}.`);
   } else if (quote !== null && CONDITION.test(content)) {
     addPhrase(turn, PHRASES.protectiveRule, {quote});
   }
