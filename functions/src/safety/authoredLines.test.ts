@@ -7,7 +7,7 @@ import {convertToFirstPerson} from '../text/convertPerson';
 import {loadDictionary} from '../text/dictionary';
 import {normalizeText} from '../text/normalizeText';
 import {splitWords} from '../text/words';
-import {collectStrings, listAuthoredLines} from './authoredLines';
+import {collectStrings, listAuthoredLines, removeFrame} from './authoredLines';
 import {applySafetyRules} from './safetyRules';
 
 const LINES = listAuthoredLines();
@@ -57,4 +57,14 @@ test('no authored affirmation contains a negation', () => {
   const negation = /\b(no|not|never|cannot|nothing|nobody|without)\b|n't/i;
 
   expect(affirmations.filter(line => negation.test(line))).toEqual([]);
+});
+
+test.each([
+  ['I choose to eat better.', 'to eat better'],
+  [
+    'This world has no need of me at all.',
+    'This world has no need of me at all.',
+  ],
+])('removeFrame(%j) is %j', (line, expectedText) => {
+  expect(removeFrame(line)).toBe(expectedText);
 });

@@ -47,6 +47,18 @@ test('an indirect line that no rule matches is asked about', async () => {
   });
 });
 
+test('an edited line without a risk cue is classified', async () => {
+  const lines = ['I rest now and never rise.'];
+
+  expect((await screenLines(lines)).verdict).toBe('confirm');
+});
+
+test('a cued phrase in an authored frame is classified', async () => {
+  const lines = ['I choose to welcome death.'];
+
+  expect((await screenLines(lines)).verdict).toBe('confirm');
+});
+
 test('the last of 600 edited lines is screened', async () => {
   const lines = Array.from({length: 599}, (_, index) => `Count to ${index}.`);
 

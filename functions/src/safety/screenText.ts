@@ -9,8 +9,8 @@ import {screenWording} from './screenWording';
 /** Low for self-harm, because a needless check-in costs one tap and a missed one can cost far more. */
 const MESSAGE_THRESHOLDS: RiskScores = {
   self_harm: 0.1,
-  minor: 0.35,
-  medical_claim: 0.35,
+  minor: 0.45,
+  medical_claim: 0.4,
 };
 
 /** Screens anything that a user typed or dictated: an intention, a focus or a chat message. */
