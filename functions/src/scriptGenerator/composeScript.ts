@@ -53,7 +53,11 @@ function composeModality(
       return fillPlan(plan, format, lengthMin);
     }
     case 'eft':
-      return fillPlan(planTapping(sources, personalization), format, lengthMin);
+      return fillPlan(
+        planTapping(sources, personalization, lengthMin),
+        format,
+        lengthMin,
+      );
   }
 }
 

@@ -97,3 +97,13 @@ test('tapping has three setups and then whole rounds', async () => {
     ...round,
   ]);
 });
+
+test('every stage of rounds opens with tapping, not with a breath', async () => {
+  const {script} = await generateTestScript({format: TAPPING, lengthMin: 10});
+
+  const openingPoints = ['Naming it', 'What remains', 'Choosing'].map(
+    heading => script.find(({stage}) => stage === heading)?.tapPoint,
+  );
+
+  expect(openingPoints).toEqual(['eyebrow', 'eyebrow', 'eyebrow']);
+});

@@ -5,7 +5,7 @@ import {compilePatterns} from './words';
 
 const NEGATIVE_WORD = compilePatterns([
   ...WORDS.negations,
-  ...WORDS.problems,
+  ...WORDS.problems.map(word => `${word}s?`),
   ...WORDS.insults,
   ...WORDS.blocked,
 ]);

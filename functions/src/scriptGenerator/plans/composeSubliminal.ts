@@ -1,4 +1,5 @@
 import {STAGE_HEADINGS, SUBLIMINAL_STAGES} from '@sotto/content/stages';
+import {shuffleItems} from '@sotto/domain/random';
 import type {ScriptLine} from '@sotto/domain/scripts';
 
 import {isAffirmable} from '../../text/slots/slotTypes';
@@ -8,7 +9,7 @@ import {listAffirmations} from './affirmationBlocks';
 import type {Composition} from './plan';
 import type {Sources} from './Sources';
 
-const BASE_LINE_COUNT = 16;
+const BASE_AUTHORED_LINE_COUNT = 12;
 const EXTRA_LINES_PER_MINUTE = 0.4;
 const BASE_SLOT_LINE_COUNT = 4;
 /** Of each kind that fits every theme: opening, general and closing. */
@@ -32,10 +33,18 @@ export function composeSubliminal(
     sources,
     personalization,
     BASE_SLOT_LINE_COUNT + personalization.slots.filter(isAffirmable).length,
-  ).slice(0, Math.round(BASE_LINE_COUNT + lengthMin * EXTRA_LINES_PER_MINUTE));
+  );
+  const authoredCount = Math.round(
+    BASE_AUTHORED_LINE_COUNT + lengthMin * EXTRA_LINES_PER_MINUTE,
+  );
   const body = spreadLists(
     affirmations.filter(({userPhrases}) => userPhrases !== undefined),
-    affirmations.filter(({userPhrases}) => userPhrases === undefined),
+    shuffleItems(
+      affirmations
+        .filter(({userPhrases}) => userPhrases === undefined)
+        .slice(0, authoredCount),
+      sources.random,
+    ),
     pickCommonLines('general'),
   );
   return {

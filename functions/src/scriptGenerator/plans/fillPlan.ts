@@ -95,13 +95,14 @@ export function fillPlan(
     format,
     lengthMin * 60,
   );
-  const blocks = stages.flatMap(({heading, pools}) =>
-    spreadLists(
-      ...selections
-        .filter(({pool}) => pools.includes(pool))
-        .map(({chosen}) => chosen),
-    ).map(block => ({...block, heading})),
-  );
+  const blocks = stages.flatMap(({heading, pools}) => {
+    const lists = selections
+      .filter(({pool}) => pools.includes(pool))
+      .map(({chosen}) => chosen);
+    return [
+      ...new Set([...lists[0].slice(0, 1), ...spreadLists(...lists)]),
+    ].map(block => ({...block, heading}));
+  });
   return {
     script: blocks.flatMap(({lines, heading}) =>
       lines.map(line => ({...line, stage: heading})),

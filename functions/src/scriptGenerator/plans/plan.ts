@@ -19,7 +19,7 @@ export interface Pool {
   maxCount: number;
 }
 
-/** The chosen blocks of a stage's pools are spread evenly through it. */
+/** A block of the first pool opens the stage, and the other chosen blocks are spread evenly. */
 export interface Stage {
   heading: string;
   pools: Pool[];

@@ -1,25 +1,24 @@
-import {FRAMES} from '@sotto/content/frames';
 import {EFT_ROUNDS, EFT_STAGES, STAGE_HEADINGS} from '@sotto/content/stages';
 import type {Passage} from '@sotto/content/stages';
-import type {ScriptText} from '@sotto/content/themes';
-import {shuffleItems} from '@sotto/domain/random';
-import {TAP_POINT_LABELS, TAP_POINTS} from '@sotto/domain/scripts';
-import type {ScriptLine, TapPoint} from '@sotto/domain/scripts';
 
-import {splitChunks} from '../lists';
-import {createSlotLines, fillBlocks} from '../personalization/fillFrames';
 import type {Personalization} from '../personalization/createPersonalization';
-import {listAffirmations} from './affirmationBlocks';
 import {takeAtLeast, takeOne} from './plan';
-import type {Block, Pool, Stage} from './plan';
+import type {Pool, Stage} from './plan';
 import type {Sources} from './Sources';
+import {
+  createAffirmationRounds,
+  createRound,
+  createSetup,
+  createSlotRounds,
+  createThemeRounds,
+  listSequences,
+  ROUND_TYPES,
+} from './tappingBlocks';
+import type {RoundType} from './tappingBlocks';
 
-const [SETUP_POINT, ...ROUND_POINTS] = TAP_POINTS;
-const SETUP_COUNT = 3;
-const ROUND_TYPES = ['problem', 'remaining', 'choice'] as const;
-const SLOT_ROUND_WEIGHTS = {problem: 5, remaining: 1.5, choice: 4};
-
-type RoundType = (typeof ROUND_TYPES)[number];
+/** Every sequence that a script begins is followed to its choice round. */
+const MINUTES_PER_SEQUENCE = 7;
+const SLOT_ROUND_WEIGHTS = {problem: 5, remaining: 2, choice: 4};
 
 function listGeneralRounds(type: RoundType): Passage[] {
   return EFT_ROUNDS[type].map((lines, index) => ({
@@ -35,98 +34,19 @@ const COMMON_STAGES = {
   choice: listGeneralRounds('choice'),
 };
 
-function addTapPoint(line: ScriptLine, tapPoint: TapPoint): ScriptLine {
-  return {
-    ...line,
-    tapPoint,
-    line: `${TAP_POINT_LABELS[tapPoint]}. ${line.line}`,
-  };
-}
-
-function createRound(block: Block): Block {
-  const lines = block.lines.map((line, index) =>
-    addTapPoint(line, ROUND_POINTS[index]),
-  );
-  return {...block, lines};
-}
-
-function createSetup(sources: Sources, {slots}: Personalization): Block {
-  const slotSetups = createSlotLines(
-    slots,
-    ({tapping}) => tapping.setups,
-    sources.random,
-  );
-  const lines = [
-    ...slotSetups,
-    ...sources.orderThemeLines(theme => theme.tapping.setups),
-  ]
-    .slice(0, SETUP_COUNT)
-    .map(line => addTapPoint(line, SETUP_POINT));
-  return {lines};
-}
-
-/** Rounds at one index follow one thought from problem to choice, so they are ordered together. */
-function listSequences({id, tapping}: ScriptText): Passage[] {
-  return tapping.problem.map((_, index) => ({
-    id: `${id}-tapping-${index}`,
-    lines: ROUND_TYPES.flatMap(type => tapping[type][index]),
-  }));
-}
-
-/** The first round ends on the user's own words, if there are any. */
-function createThemeRounds(
-  sequences: Block[],
-  {slots}: Personalization,
-  type: RoundType,
-): Block[] {
-  const reminders = fillBlocks(slots, ({tapping}) => [
-    {lines: [{line: tapping.reminders[type]}]},
-  ])
-    .flatMap(({lines}) => lines)
-    .slice(0, 1);
-  return sequences.map((sequence, index) => {
-    const rounds = splitChunks(sequence.lines, ROUND_POINTS.length);
-    const lines = rounds[ROUND_TYPES.indexOf(type)];
-    return createRound({
-      ...sequence,
-      lines:
-        index < reminders.length ? lines.with(-1, reminders[index]) : lines,
-    });
-  });
-}
-
-function createSlotRounds(
-  sources: Sources,
-  {slots}: Personalization,
-  type: RoundType,
-): Block[] {
-  return fillBlocks(slots, ({tapping}) =>
-    shuffleItems(tapping[type], sources.random).map(round => ({
-      lines: round.map(line => ({line})),
-    })),
-  ).map(createRound);
-}
-
-function createAffirmationRounds(
-  sources: Sources,
-  personalization: Personalization,
-): Block[] {
-  const affirmations = listAffirmations(sources, personalization, 0);
-  return splitChunks(affirmations, ROUND_POINTS.length).map(lines =>
-    createRound({lines}),
-  );
-}
-
 function planRounds(
   sources: Sources,
   personalization: Personalization,
+  lengthMin: number,
 ): Stage[] {
-  const themeSequences = sources.orderThemePassages(listSequences);
+  const themeSequences = sources
+    .orderThemePassages(listSequences)
+    .slice(0, Math.max(1, Math.floor(lengthMin / MINUTES_PER_SEQUENCE)));
   const breaths = sources.orderPassages(EFT_STAGES.breath);
   return ROUND_TYPES.map((type, typeIndex) => {
     const pools = [
       takeAtLeast(
-        1,
+        themeSequences.length,
         createThemeRounds(themeSequences, personalization, type),
         10,
       ),
@@ -138,7 +58,7 @@ function planRounds(
       takeAtLeast(
         0,
         sources.orderStage(COMMON_STAGES, type).map(createRound),
-        6,
+        5,
       ),
       takeAtLeast(
         0,
@@ -153,6 +73,7 @@ function planRounds(
 export function planTapping(
   sources: Sources,
   personalization: Personalization,
+  lengthMin: number,
 ): Stage[] {
   const takePassage = (name: keyof typeof EFT_STAGES): Pool =>
     takeOne(sources.orderStage(COMMON_STAGES, name), 6);
@@ -172,11 +93,11 @@ export function planTapping(
         takeOne([createSetup(sources, personalization)], 3),
       ],
     },
-    ...planRounds(sources, personalization),
+    ...planRounds(sources, personalization, lengthMin),
     {
       heading: STAGE_HEADINGS.choice,
       pools: [
-        takeAtLeast(0, createAffirmationRounds(sources, personalization), 10),
+        takeAtLeast(0, createAffirmationRounds(sources, personalization), 12),
       ],
     },
     {heading: STAGE_HEADINGS.rerating, pools: [takePassage('rerating')]},
