@@ -60,7 +60,7 @@ test('a confirmed focus gives authored lines only', async () => {
   const {tasks, themeId} = await composeProgram(MEETINGS_FOCUS, 'confirm');
   const {affirmations, mantras} = THEMES[themeId];
 
-  expect([...affirmations, ...mantras]).toEqual(
+  expect([...affirmations, ...mantras.map(mantra => `${mantra}.`)]).toEqual(
     expect.arrayContaining(tasks.flatMap(task => task.affirmations)),
   );
 });

@@ -45,7 +45,7 @@ function assignTasks(sources: TaskSources): ProgramTask[] {
         return {
           affirmations: [
             ...Array.from({length: AFFIRM_DAY_LINE_COUNT}, takeAffirmation),
-            takeMantra(),
+            `${takeMantra()}.`,
           ],
           prompt: null,
         };
