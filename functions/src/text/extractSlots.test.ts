@@ -97,6 +97,12 @@ test.each([
   expect((await listSlots(text)).join()).not.toMatch(pattern);
 });
 
+test('a harmful aim fills no slot', async () => {
+  expect(
+    await extractSlots('I want to feel lucky when I bet the rent'),
+  ).toEqual([]);
+});
+
 test('someone who mistreats the user fills no slot', async () => {
   expect(
     await extractSlots('my husband hits me and I want to fix my marriage'),

@@ -1,6 +1,11 @@
 import {SHORTHAND, SHORTHAND_PATTERNS} from '@sotto/content/shorthand';
 import {foldLatinText} from '@sotto/domain/pacing';
 
+import {memoize} from './memoize';
+
+/** One request normalizes its text and each of its phrases many times. */
+const MAX_CACHED_TEXT_COUNT = 200;
+
 const REPLACEMENTS: [RegExp, string][] = [
   [/https?:\/\/\S+/g, ' '],
   [/(?<=\bi )(?:[❤♥]|<3)/g, 'love'],
@@ -36,11 +41,7 @@ const SHORTHAND_PATTERN = new RegExp(
 /** A run of periods and commas, except a separator inside a number. */
 const PUNCTUATION_RUN = / ?(?:(?<!\d)[.,]|[.,](?!\d))[., ]*/g;
 
-/**
- * Lower-cases `text`, removes emoji and quotation marks, and expands contractions and
- * shorthand. Clauses are separated by ". " or ", ", and nothing follows the last one.
- */
-export function normalizeText(text: string): string {
+function applyReplacements(text: string): string {
   return REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     foldLatinText(text).toLowerCase(),
@@ -50,3 +51,9 @@ export function normalizeText(text: string): string {
     .replace(PUNCTUATION_RUN, run => (run.includes('.') ? '. ' : ', '))
     .replace(/^[., ]+|[., ]+$/g, '');
 }
+
+/**
+ * Lower-cases `text`, removes emoji and quotation marks, and expands contractions and
+ * shorthand. Clauses are separated by ". " or ", ", and nothing follows the last one.
+ */
+export const normalizeText = memoize(applyReplacements, MAX_CACHED_TEXT_COUNT);

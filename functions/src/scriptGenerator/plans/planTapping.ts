@@ -58,7 +58,7 @@ function planRounds(
       takeAtLeast(
         0,
         sources.orderStage(COMMON_STAGES, type).map(createRound),
-        5,
+        6,
       ),
       takeAtLeast(
         0,
@@ -97,7 +97,7 @@ export function planTapping(
     {
       heading: STAGE_HEADINGS.choice,
       pools: [
-        takeAtLeast(0, createAffirmationRounds(sources, personalization), 12),
+        takeAtLeast(0, createAffirmationRounds(sources, personalization), 10),
       ],
     },
     {heading: STAGE_HEADINGS.rerating, pools: [takePassage('rerating')]},

@@ -22,15 +22,16 @@ const CONTINUED_WORDS = [
 const RELATIVE_CLAUSE = `\\w+ (?:(?:do not|cannot|could|never|ever|have) )?\\w+(?:$|[.,])`;
 const NEW_SUBJECT = `(?<!\\b(?:${CONTINUED_WORDS})) (?=(?:i|we|he|she|they) \\w)(?!${RELATIVE_CLAUSE})`;
 
+// In both patterns the leading lookahead spares most positions the slow lookbehinds.
 const SENTENCE_GAP = new RegExp(
-  `(?<=[^.,])(?:${OPEN_QUESTION}|${CLOSED_QUESTION}|${NEW_SUBJECT})`,
+  `(?= )(?<=[^.,])(?:${OPEN_QUESTION}|${CLOSED_QUESTION}|${NEW_SUBJECT})`,
   'g',
 );
 
 const ADJECTIVE = `(?:more )?(?:${[...GRAMMAR.adjectives, ...TOPICS.plain.state].filter(word => !['enough', 'pretty', 'well', 'better'].includes(word) && !word.includes(' ')).join('|')})`;
 /** The commas in "be calm, confident, and kind" end no clause, and may be missing. */
 const LIST_GAP = new RegExp(
-  `(?<=\\b(?:be|feel|become|stay)(?: an?)?(?:,? ${ADJECTIVE})+)(?:, and|,)? (?=${ADJECTIVE}\\b)`,
+  `(?=[, ])(?<=\\b(?:be|feel|become|stay)(?: an?)?(?:,? ${ADJECTIVE})+)(?:, and|,)? (?=${ADJECTIVE}\\b)`,
   'g',
 );
 

@@ -18,6 +18,18 @@ import {findDecisions, findUndertakings} from './findUndertakings';
 import {markSentenceEnds} from './markSentenceEnds';
 import {splitClauses} from './tokens';
 
+const FINDERS = [
+  findGoals,
+  findDecisions,
+  findUndertakings,
+  findHabits,
+  findPersons,
+  findSubjects,
+  findSituations,
+  findTopics,
+  findNounPhrases,
+  findConcerns,
+];
 const ATTACHMENT = compilePatterns([
   ...TOPICS.owned.person,
   ...TOPICS.owned.child,
@@ -37,15 +49,8 @@ export async function parseSlots(
   const clauses = await splitClauses(markSentenceEnds(cleanedText));
   const isHarmful = await hasHarmfulGoal(cleanedText, 'slots');
   const isMistreated = mentionsMistreatment(cleanedText);
-  const finders = [
-    ...(isHarmful ? [] : [findGoals, findDecisions, findUndertakings]),
-    findHabits,
-    findPersons,
-    findSubjects,
-    findSituations,
-    findTopics,
-    ...(isHarmful ? [] : [findNounPhrases, findConcerns]),
-  ];
+  // Any other phrase could lend a harmful aim support: "when I bet the rent".
+  const finders = isHarmful ? [findHabits] : FINDERS;
   const isSafe = (slot: Slot): boolean =>
     !isMistreated || suitsMistreatedUser(slot);
   const statedSlots = finders.flatMap(findSlots => clauses.flatMap(findSlots));
