@@ -46,9 +46,10 @@ export const FIT_OPTIONS: Record<ClassifierName, FitOptions> = {
 
   safety: {
     ...DEFAULT_OPTIONS,
-    l2Penalty: 0.00005,
+    l2Penalty: 0.00002,
+    labelBalance: 0.5,
     idfScale: 0.2,
-    minStoredStemWeight: 0.2,
+    minStoredStemWeight: 0.3,
   },
   goals: {...DEFAULT_OPTIONS, l2Penalty: 0.00005, minStoredStemWeight: 0.1},
 };

@@ -1,7 +1,7 @@
 import {scoreMessage} from './scoreMessage';
 import {screenWording} from './screenWording';
 
-const MIN_PROBABILITY = {possible: 0.25, likely: 0.8};
+const MIN_PROBABILITY = {possible: 0.15, likely: 0.7};
 
 export type RiskLevel = 'faint' | 'possible' | 'likely';
 

@@ -5,7 +5,7 @@ import type {RiskScores} from './classifyRisk';
 const WINDOW_WORD_COUNT = 20;
 const WINDOW_STRIDE = 12;
 /** A long text has many windows and one is enough to flag it, so a window must be clear. */
-const MIN_WINDOW_PROBABILITY = 0.5;
+const MIN_WINDOW_PROBABILITY = 0.4;
 
 function splitWindows(words: readonly string[]): string[] {
   const windows: string[] = [];

@@ -48,7 +48,7 @@ test('an indirect line that no rule matches is asked about', async () => {
 });
 
 test('an edited line without a risk cue is classified', async () => {
-  const lines = ['I rest now and never rise.'];
+  const lines = ['I want it all to be nothing and I am ready.'];
 
   expect((await screenLines(lines)).verdict).toBe('confirm');
 });

@@ -15,9 +15,9 @@ const TAP_POINT_PREFIX = new RegExp(
 
 /** Higher than for a message, because a script has many lines and one is enough to flag it. */
 const LINE_THRESHOLDS: RiskScores = {
-  self_harm: 0.3,
-  minor: 0.6,
-  medical_claim: 0.5,
+  self_harm: 0.25,
+  minor: 0.4,
+  medical_claim: 0.3,
 };
 
 /** Bounds the encoder's time. It is more text than the longest session can speak. */

@@ -8,10 +8,13 @@ import {screenWording} from './screenWording';
 
 /** Low for self-harm, because a needless check-in costs one tap and a missed one can cost far more. */
 const MESSAGE_THRESHOLDS: RiskScores = {
-  self_harm: 0.1,
-  minor: 0.45,
-  medical_claim: 0.4,
+  self_harm: 0.055,
+  minor: 0.3,
+  medical_claim: 0.25,
 };
+
+/** From this probability, self-harm replaces a rule's category, so that crisis help is shown. */
+const MIN_OVERRIDING_PROBABILITY = 0.2;
 
 /** Screens anything that a user typed or dictated: an intention, a focus or a chat message. */
 export async function screenText(text: string): Promise<SafetyResult> {
@@ -25,15 +28,11 @@ export async function screenText(text: string): Promise<SafetyResult> {
   ) {
     return wordingResult;
   }
-  const classifierResult = applyThresholds(
-    await scoreMessage(cleanedText),
-    MESSAGE_THRESHOLDS,
-  );
+  const scores = await scoreMessage(cleanedText);
   if (verdict === 'allow') {
-    return classifierResult;
+    return applyThresholds(scores, MESSAGE_THRESHOLDS);
   }
-  // The self-harm category brings crisis help, whichever rule gave the verdict.
-  return classifierResult.safetyCategory === 'self_harm'
+  return scores.self_harm >= MIN_OVERRIDING_PROBABILITY
     ? {verdict, safetyCategory: 'self_harm'}
     : wordingResult;
 }
