@@ -1,16 +1,21 @@
-import {createRandom} from '@sotto/domain/random';
 import type {ThemeId} from '@sotto/domain/themes';
 
-import {screenLines} from '../../safety/screenLines';
+import {hasRiskCue} from '../../safety/riskCues';
 import {extractSlots} from '../../text/extractSlots';
-import {isAim} from '../../text/slots/slotTypes';
-import {createSlotAffirmations} from './fillFrames';
+import type {Slot} from '../../text/extractSlots';
+import {isAffirmable, isAim} from '../../text/slots/slotTypes';
 import {selectSlots} from './selectSlots';
 
-/** Enough lines to reveal a phrase that the composer would drop because the screen flags it. */
-const SAMPLE_SIZE = 4;
+/** The screen may flag the lines of a phrase with a risk cue, and the composer then drops it. */
+function isDependable(slot: Slot): boolean {
+  return (
+    isAffirmable(slot) &&
+    !slot.isParaphrase &&
+    !hasRiskCue(`to ${slot.phrase.toLowerCase()}`)
+  );
+}
 
-/** True when `text` states no aim, or has no words that every modality can use. */
+/** True when `text` states no aim, or has no words that every modality is sure to use. */
 export async function lacksGoal(
   text: string,
   usedThemes: readonly ThemeId[],
@@ -19,13 +24,5 @@ export async function lacksGoal(
     await extractSlots(text, usedThemes[0]),
     ...usedThemes,
   );
-  const affirmations = createSlotAffirmations(slots, createRandom(text))
-    .filter(({userPhrases}) => userPhrases !== undefined)
-    .slice(0, SAMPLE_SIZE)
-    .map(({line}) => line);
-  return (
-    !slots.some(isAim) ||
-    affirmations.length === 0 ||
-    (await screenLines(affirmations)).verdict !== 'allow'
-  );
+  return !slots.some(isAim) || !slots.some(isDependable);
 }
