@@ -3,6 +3,15 @@ import {defineConfig} from '@playwright/test';
 import {findChromium} from './dev/launcher/findProgram';
 import {LAUNCHER_URL} from './e2e/support/launcher';
 
+export const WEB_SERVER = {
+  command: 'node --import tsx dev/launcher/main.ts --test',
+  cwd: __dirname,
+  url: `${LAUNCHER_URL}/ready`,
+  timeout: 600_000,
+  reuseExistingServer: !process.env.CI,
+  gracefulShutdown: {signal: 'SIGTERM', timeout: 30_000},
+} as const;
+
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
@@ -25,12 +34,5 @@ export default defineConfig({
       args: ['--disable-gpu', '--disable-quic'],
     },
   },
-  webServer: {
-    command: 'node --import tsx dev/launcher/main.ts --test',
-    cwd: __dirname,
-    url: `${LAUNCHER_URL}/ready`,
-    timeout: 600_000,
-    reuseExistingServer: !process.env.CI,
-    gracefulShutdown: {signal: 'SIGTERM', timeout: 30_000},
-  },
+  webServer: WEB_SERVER,
 });

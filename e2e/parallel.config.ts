@@ -1,6 +1,6 @@
 import {defineConfig} from '@playwright/test';
 
-import baseConfig from '../playwright.config';
+import baseConfig, {WEB_SERVER} from '../playwright.config';
 
 /** Tags a test that changes what every test shares: the dev clock, the catalog or the forced render failure. */
 const EXCLUSIVE_TAG = /@exclusive/;
@@ -12,6 +12,7 @@ export default defineConfig({
   outputDir: '../.local/playwright',
   // The emulators and the speech threads need the other cores.
   workers: '50%',
+  webServer: {...WEB_SERVER, command: `${WEB_SERVER.command} --warm-up`},
   projects: [
     {name: 'parallel', grepInvert: EXCLUSIVE_TAG},
     {

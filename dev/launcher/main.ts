@@ -20,6 +20,7 @@ import {
 } from './startEmulators';
 import {startPreviewServer} from './startPreviewServer';
 import {startSmtpServer} from './startSmtpServer';
+import {warmUpFunctions} from './warmUpFunctions';
 
 const DATA_DIRECTORY = path.join(PROJECT_ROOT, '.local', 'emulator-data');
 
@@ -66,6 +67,7 @@ async function main(): Promise<void> {
       reset: {type: 'boolean', default: false},
       // For browser tests: other ports, no saved data and no background work.
       test: {type: 'boolean', default: false},
+      'warm-up': {type: 'boolean', default: false},
     },
   });
   const ports = options.test ? BROWSER_TEST_PORTS : DEV_PORTS;
@@ -89,6 +91,9 @@ async function main(): Promise<void> {
     emulators.ready.then(seedVoicesAndMusic),
   ]);
 
+  if (options['warm-up']) {
+    await warmUpFunctions(emulators.logFile);
+  }
   preview.markReady();
   console.log(`Sotto is running at ${preview.url}`);
   console.log(
