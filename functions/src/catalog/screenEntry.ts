@@ -7,7 +7,9 @@ export async function screenEntry({
   isConfirmed,
 }: CatalogEntry): Promise<void> {
   const lines = script.map(({line}) => line);
-  const {verdict, safetyCategory, lineIndex} = await screenLines(lines);
+  const {verdict, safetyCategory, lineIndex} = await screenLines(lines, {
+    isConfirmed,
+  });
   if (lineIndex === null || (verdict === 'confirm' && isConfirmed)) {
     return;
   }

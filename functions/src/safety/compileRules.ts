@@ -8,7 +8,7 @@ const TERMS: Record<string, string[]> = SAFETY_RULES.terms;
 export interface Cue<Label> {
   name: string;
   /** The classifier label that the cue suggests. Null for a context cue, such as a wish. */
-  label: Label | null;
+  label: Label;
   pattern: RegExp;
 }
 

@@ -11,7 +11,7 @@ const CUES = [
   ...compileCues(SAFETY_RULES.contextCues, null),
 ];
 
-export function findCues(cleanedText: string): Cue<RiskLabel>[] {
+export function findCues(cleanedText: string): Cue<RiskLabel | null>[] {
   const text = maskBenignPhrases(cleanedText);
   const isAdult = hasAdultMarker(cleanedText);
   return CUES.filter(

@@ -87,12 +87,19 @@ async function classifyLines(
   }));
 }
 
-/** Screens script lines or affirmations, and returns the worst verdict with its line's index. */
+/**
+ * Screens script lines or affirmations, and returns the worst verdict with its line's index.
+ * `isConfirmed` skips the classifier, whose only verdict is `confirm`.
+ */
 export async function screenLines(
   lines: readonly string[],
+  {isConfirmed = false}: {isConfirmed?: boolean} = {},
 ): Promise<SafetyResult & {lineIndex: number | null}> {
   const screenedLines = await screenEditedWording(lines);
-  if (screenedLines.every(({result}) => result.verdict !== 'refuse')) {
+  if (
+    !isConfirmed &&
+    screenedLines.every(({result}) => result.verdict !== 'refuse')
+  ) {
     screenedLines.push(
       ...(await classifyLines(selectClassifiedLines(screenedLines))),
     );
