@@ -40,6 +40,8 @@ export const topicSchema = z.object({
   issue: z.string().nullable().default(null),
   /** `issue` in the second person, when it is safe to say back. */
   issueMirror: z.string().nullable().default(null),
+  /** Completes "This is about…", for an issue that cannot be said back. */
+  issueSummary: z.string().nullable().default(null),
   /** When the example took place. Completes "Thinking back to…". */
   occasion: z.string().nullable().default(null),
   feeling: z.string().nullable().default(null),

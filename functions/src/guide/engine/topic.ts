@@ -83,6 +83,13 @@ export function hasIssue(topic: Topic): boolean {
   return topic.closedStages.includes('issue');
 }
 
+/** Drops what the guide inferred about the subject, and keeps what the user said. */
+export function forgetSubject(topic: Topic): void {
+  topic.themeWeights = {};
+  topic.situationId = null;
+  topic.issueSummary = null;
+}
+
 export function resetTopic(state: DialogueState): void {
   state.topic = topicSchema.parse({turnCount: 1});
   state.prompt = 'issue';

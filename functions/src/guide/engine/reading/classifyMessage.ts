@@ -11,14 +11,17 @@ import {predictProbabilities} from '../../../text/linearClassifier';
 import {type DialogueState, STAGES} from '../state';
 import {getKindLogit} from './contextLogits';
 import {createMessageFeatures} from './messageFeatures';
+import {isTerse} from './messageParts';
 import {createKeyMatcher} from './patterns';
 
 const KEYWORD_LOGIT = 1.8;
+const MIN_REMARK_PROBABILITY = 0.27;
 const MIN_CLEAR_PROBABILITY = {askedStage: 0.35, otherKind: 0.5};
 /** Below these, wording that suits the whole stage is safer than a guess at the category. */
-const MIN_CATEGORY_PROBABILITY = {withKeyword: 0.45, withoutKeyword: 0.75};
+const MIN_CATEGORY_PROBABILITY = {withKeyword: 0.6, withoutKeyword: 0.8};
+const MIN_CERTAIN_PROBABILITY = 0.92;
 /** A guess at a question costs less, because the alternative is to have no answer. */
-const QUESTION_PROBABILITY_BONUS = 0.3;
+const QUESTION_PROBABILITY_BONUS = 0.4;
 
 /** The kinds of message that tell about the user, as opposed to the conversation. */
 const ANSWER_KINDS = [...STAGES, 'detail', 'goodNews'] as const;
@@ -32,11 +35,17 @@ const KEYWORD_MATCHERS = Object.fromEntries(
 );
 
 export interface KindPrediction {
-  kind: ClassifiedKind;
+  kind: ClassifiedKind | 'unclear';
   /** The most probable kind on the assumption that the message is an answer. */
   answerKind: AnswerKind;
   /** False when the message resembles another kind nearly as much. */
   isClearAnswer: boolean;
+}
+
+interface CategoryPrediction {
+  id: string;
+  /** True when the category is sure enough to stand for the user's words in a summary. */
+  isCertain: boolean;
 }
 
 export function isAnswerKind(kind: string): kind is AnswerKind {
@@ -73,7 +82,7 @@ export async function classifyKind(
   state: DialogueState,
 ): Promise<KindPrediction> {
   const probabilities = await predictLabels('replies', cleanedText, kind =>
-    getKindLogit(kind, state),
+    getKindLogit(kind, state, isTerse(cleanedText)),
   );
   const kinds = Object.keys(probabilities) as ClassifiedKind[];
   const answerKind = findMostProbable(ANSWER_KINDS, probabilities);
@@ -85,8 +94,11 @@ export async function classifyKind(
   const answerProbability = calculateSum(
     ANSWER_KINDS.map(kind => probabilities[kind]),
   );
+  const remarkKind =
+    probabilities[otherKind] >= MIN_REMARK_PROBABILITY ? otherKind : 'unclear';
   return {
-    kind: answerProbability > probabilities[otherKind] ? answerKind : otherKind,
+    kind:
+      answerProbability > probabilities[otherKind] ? answerKind : remarkKind,
     answerKind,
     isClearAnswer:
       probabilities[answerKind] >=
@@ -101,7 +113,7 @@ export async function classifyCategory(
   name: Exclude<GuideClassifierName, 'replies'>,
   cleanedText: string,
   getContextLogit: (categoryId: string) => number = () => 0,
-): Promise<string | null> {
+): Promise<CategoryPrediction | null> {
   const probabilities = await predictLabels(name, cleanedText, getContextLogit);
   const categoryId = findMostProbable(
     Object.keys(probabilities),
@@ -112,6 +124,9 @@ export async function classifyCategory(
     MIN_CATEGORY_PROBABILITY[hasKeyword ? 'withKeyword' : 'withoutKeyword'] -
     (name === 'question' ? QUESTION_PROBABILITY_BONUS : 0);
   return probabilities[categoryId] >= minProbability && categoryId !== 'other'
-    ? categoryId
+    ? {
+        id: categoryId,
+        isCertain: probabilities[categoryId] >= MIN_CERTAIN_PROBABILITY,
+      }
     : null;
 }

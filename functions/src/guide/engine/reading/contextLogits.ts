@@ -5,25 +5,26 @@ import {type DialogueState, isStage, type Stage, type Topic} from '../state';
 import {listTopicThemes} from '../topic';
 
 const KIND_LOGITS = {expected: 2, outOfContext: -3.5};
-const STAGE_LOGITS = {asked: 2.3, expected: 0.2, other: -1.8};
+const STAGE_LOGITS = {askedAndTerse: 4, asked: 2.3, expected: 0.2, other: -1.8};
+const DISCUSSED_MODALITY_LOGIT = 1.5;
 const SITUATION_LOGITS = {sameSituation: 4.5, topicTheme: 1, messageTheme: 2};
 
-function getStageLogit(stage: Stage, {prompt}: DialogueState): number {
-  if (stage === prompt) {
-    return STAGE_LOGITS.asked;
-  }
-  return EXPECTATIONS.byPrompt[prompt].includes(stage)
-    ? STAGE_LOGITS.expected
-    : STAGE_LOGITS.other;
-}
-
 /** Added to a kind's logit, because a message usually responds to what the guide last said. */
-export function getKindLogit(kind: string, state: DialogueState): number {
+export function getKindLogit(
+  kind: string,
+  state: DialogueState,
+  isTerse: boolean,
+): number {
   const {byPrompt, contextualKinds} = EXPECTATIONS;
-  if (isStage(kind)) {
-    return getStageLogit(kind, state);
+  const isExpected = byPrompt[state.prompt].includes(kind);
+  if (kind === state.prompt) {
+    // A word or two mean little without the question that they answer.
+    return isTerse ? STAGE_LOGITS.askedAndTerse : STAGE_LOGITS.asked;
   }
-  if (byPrompt[state.prompt].includes(kind)) {
+  if (isStage(kind)) {
+    return isExpected ? STAGE_LOGITS.expected : STAGE_LOGITS.other;
+  }
+  if (isExpected) {
     return KIND_LOGITS.expected;
   }
   const isAboutSession =
@@ -31,6 +32,17 @@ export function getKindLogit(kind: string, state: DialogueState): number {
     byPrompt.offer.includes(kind);
   return contextualKinds.includes(kind) && !isAboutSession
     ? KIND_LOGITS.outOfContext
+    : 0;
+}
+
+/** Added to a question's logit, because "what does it do" continues the last subject. */
+export function getQuestionLogit(
+  questionId: string,
+  {discussedModality, proposal}: DialogueState,
+): number {
+  const modality = discussedModality ?? proposal?.modality;
+  return questionId === (modality === 'eft' ? 'tapping' : modality)
+    ? DISCUSSED_MODALITY_LOGIT
     : 0;
 }
 

@@ -2,6 +2,7 @@ import {REFLECTION_LEXICON} from '@sotto/content/guide';
 
 import {convertToSecondPerson} from '../../../text/convertPerson';
 import {joinTokens} from '../../../text/slots/tokens';
+import {capitalizeText} from '../../../text/words';
 import type {Sentence} from './sentences';
 
 const CONTRACTIONS: Record<string, string> = REFLECTION_LEXICON.contractions;
@@ -23,6 +24,10 @@ export function contractWords(text: string): string {
 /** Uncontracted, so that the result can still be converted to the second person. */
 export function formatPhrase(sentence: Sentence): string {
   return joinTokens(sentence).replace(/,$/, '');
+}
+
+export function formatQuote(sentence: Sentence): string {
+  return capitalizeText(contractWords(formatPhrase(sentence)));
 }
 
 export function formatInSecondPerson(phrase: string): string {

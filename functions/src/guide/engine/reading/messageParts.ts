@@ -1,8 +1,10 @@
 import {REPLY_LEXICON} from '@sotto/content/guide';
 
-import {compilePatterns} from '../../../text/words';
+import {compilePatterns, splitWords} from '../../../text/words';
 import {compileOpenings} from './patterns';
 import {findShortReply} from './shortReplies';
+
+const MAX_TERSE_WORD_COUNT = 3;
 
 const CLAUSE_END = /(?<=[.,] )/;
 const FINAL_PUNCTUATION = /[.,] $/;
@@ -25,6 +27,10 @@ export function replaceSymbols(typedText: string): string {
       text.replace(new RegExp(pattern, 'gi'), replacement),
     typedText,
   );
+}
+
+export function isTerse(cleanedText: string): boolean {
+  return splitWords(cleanedText).length <= MAX_TERSE_WORD_COUNT;
 }
 
 export function removeFillers(text: string): string {

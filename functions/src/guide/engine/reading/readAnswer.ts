@@ -14,6 +14,7 @@ import {
 } from './classifyMessage';
 import {getSituationLogit} from './contextLogits';
 import {type Feelings, findFeelings, hasSelfJudgment} from './findFeelings';
+import {findKeyClause} from './findKeyClause';
 import {extractContent} from './messageParts';
 import {createKeyMatcher} from './patterns';
 import {readSentences, type Sentence} from './sentences';
@@ -28,9 +29,11 @@ export interface Answer {
   isClear: boolean;
   /** A key of SITUATIONS for an issue or an example, and of the stage's CATEGORIES otherwise. */
   categoryId: string | null;
+  isCategoryCertain: boolean;
   content: string;
   /** The sentences that may be said back. */
   sentences: Sentence[];
+  keyClause: Sentence | null;
   /** The stages for which the wording has an explicit cue. */
   cuedStages: Stage[];
   themeScores: ThemeScore[];
@@ -68,12 +71,15 @@ export async function readAnswer(
   const prediction = await classifyKind(cleanedText, state);
   const stage = selectStage(prediction, state);
   const themeScores = await scoreThemes(cleanedText);
-  const categoryId =
+  const category =
     stage === 'issue' || stage === 'example'
       ? await classifyCategory('situation', cleanedText, situationId =>
           getSituationLogit(situationId, themeScores, state.topic),
         )
       : await classifyCategory(stage, cleanedText);
+  // To call something abuse on resemblance alone would put words in the user's mouth.
+  const isUnstatedAbuse =
+    category?.id === 'abuse' && !mentionsMistreatment(cleanedText);
   const content = extractContent(cleanedText);
   const sentences = await readSentences(content, typedText);
   // "On Friday" marks an example only in the past.
@@ -82,13 +88,11 @@ export async function readAnswer(
     kind: prediction.answerKind,
     stage,
     isClear: prediction.isClearAnswer || !hasIssue(state.topic),
-    // To call something abuse on resemblance alone would put words in the user's mouth.
-    categoryId:
-      categoryId === 'abuse' && !mentionsMistreatment(cleanedText)
-        ? null
-        : categoryId,
+    categoryId: category === null || isUnstatedAbuse ? null : category.id,
+    isCategoryCertain: category?.isCertain ?? false,
     content,
     sentences,
+    keyClause: await findKeyClause(content, typedText),
     cuedStages: listCuedStages(content).filter(
       cuedStage => cuedStage !== 'example' || isPast,
     ),

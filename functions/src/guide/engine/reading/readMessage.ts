@@ -7,6 +7,7 @@ import {cleanText} from '../../../text/cleanText';
 import {compilePatterns} from '../../../text/words';
 import {type DialogueState, dialogueStateSchema} from '../state';
 import {classifyCategory, classifyKind, isAnswerKind} from './classifyMessage';
+import {getQuestionLogit} from './contextLogits';
 import {isUnintelligible} from './isUnintelligible';
 import {
   extractReplacement,
@@ -20,7 +21,8 @@ import {findShortReply} from './shortReplies';
 
 const FOCUS_REFERENCE = compilePatterns(REPLY_LEXICON.focus);
 
-export type MessageKind = ClassifiedKind | 'focus' | 'unintelligible';
+export type MessageKind =
+  ClassifiedKind | 'focus' | 'unintelligible' | 'unclear';
 
 export interface UserMessage {
   cleanedText: string;
@@ -58,7 +60,10 @@ async function findQuestionId(
   state: DialogueState,
 ): Promise<string | null> {
   if (kind === 'question') {
-    return classifyCategory('question', cleanedText);
+    const category = await classifyCategory('question', cleanedText, id =>
+      getQuestionLogit(id, state),
+    );
+    return category?.id ?? null;
   }
   const finalQuestion = isAnswerKind(kind) && findFinalQuestion(cleanedText);
   if (finalQuestion) {
@@ -117,7 +122,7 @@ export async function readMessage(
     // Wording that the screen was unsure of is never repeated or stored.
     answer:
       answer && safety.verdict !== 'allow'
-        ? {...answer, sentences: []}
+        ? {...answer, sentences: [], keyClause: null}
         : answer,
   };
 }

@@ -14,7 +14,9 @@ const MAX_STATED_LENGTH_MIN = 24 * MINUTES_PER_HOUR;
 
 const NUMBERS: Partial<Record<string, number>> = REQUEST_LEXICON.numbers;
 const NUMBER = `(\\d+(?:\\.\\d+)?|${Object.keys(NUMBERS).join('|')})`;
-const DURATION = new RegExp(`\\b${NUMBER}[ -]?(m|min|minutes?|hr|hours?)\\b`);
+const DURATION = new RegExp(
+  `(?<!\\b(?:${REQUEST_LEXICON.otherDurations.join('|')}) )\\b${NUMBER}[ -]?(m|min|minutes?|hr|hours?)\\b`,
+);
 const BARE_NUMBER = new RegExp(
   `(?:^|\\b(?:it|to|do|about|maybe|actually|with|like|say|try|said|just|only|okay|no|fine) )(?!an?\\b|one|half)${NUMBER}(?=$|[.,]| (?:please|instead|then|and|is|with|max|tops)\\b)`,
 );
@@ -22,6 +24,7 @@ const SHORTER = compilePatterns(REQUEST_LEXICON.shorter);
 const LONGER = compilePatterns(REQUEST_LEXICON.longer);
 const DOUBLING = compilePatterns(REQUEST_LEXICON.doubling);
 const BRIEF = compilePatterns(REQUEST_LEXICON.brief);
+const OTHER_KIND = compilePatterns(REQUEST_LEXICON.otherKind);
 const OTHER_VOICE = compilePatterns(REQUEST_LEXICON.otherVoice);
 const NO_MUSIC = compilePatterns(REQUEST_LEXICON.noMusic);
 const REJECTED_WORD = new RegExp(
@@ -46,7 +49,7 @@ function findModality(
   if (
     modality === undefined &&
     proposal !== null &&
-    listModalities(text).includes(proposal.modality)
+    (listModalities(text).includes(proposal.modality) || OTHER_KIND.test(text))
   ) {
     return proposal.modality === 'meditation' ? 'hypnosis' : 'meditation';
   }

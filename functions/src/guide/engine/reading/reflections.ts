@@ -9,6 +9,7 @@ import {
   contractWords,
   formatInSecondPerson,
   formatPhrase,
+  formatQuote,
 } from './formatSentence';
 import {compileOpenings} from './patterns';
 import {
@@ -41,10 +42,6 @@ const PURPOSE_OPENING = compileOpenings(REFLECTION_LEXICON.purposeOpenings);
 const BELIEF_CUE = compilePatterns(ANSWER_LEXICON.cues.belief);
 const ORIGIN_CUE = compilePatterns(ANSWER_LEXICON.cues.origin);
 const INABILITY = new RegExp(REFLECTION_LEXICON.inability.pattern);
-
-function formatQuote(sentence: Sentence): string {
-  return capitalizeText(contractWords(formatPhrase(sentence)));
-}
 
 function isRepeatable(sentence: Sentence): boolean {
   const text = getPlainText(sentence);
@@ -104,7 +101,7 @@ function formatIfOpening(
     : null;
 }
 
-/** A comparison such as "like a kid in trouble", in the second person. */
+/** A word, or a comparison such as "like a kid in trouble", in the second person. */
 export function findFeelingImage(sentences: Sentence[]): string | null {
   return formatIfOpening(sentences, IMAGE_OPENING);
 }

@@ -9,6 +9,7 @@ import {
 
 import {compilePatterns} from '../../../text/words';
 import {addPhrase, isPoolUnused, type Pool} from '../phrasing';
+import {isTerse} from '../reading/messageParts';
 import type {Answer} from '../reading/readAnswer';
 import {findCertainTheme} from '../topic';
 import type {Turn} from '../Turn';
@@ -24,13 +25,16 @@ const HOSTILITY = compilePatterns([
 
 function findSpecificPool({state}: Turn, answer: Answer): Pool | undefined {
   const {track} = state.topic;
-  const {kind, stage, content, isSelfJudgment} = answer;
+  const {kind, stage, content, categoryId, isSelfJudgment} = answer;
   const category = findCategory(answer);
   if (track === 'celebration' && stage !== 'aspiration') {
     return stage === 'issue' ? PHRASES.congratulation : undefined;
   }
   if (track === 'grief' && REMEMBRANCE.test(content)) {
     return PHRASES.remembrance;
+  }
+  if (stage === 'example' && isTerse(content) && categoryId !== 'constant') {
+    return PHRASES.terseExample;
   }
   if (stage === 'example' && (kind === 'detail' || kind === 'goodNews')) {
     return PHRASES[kind];

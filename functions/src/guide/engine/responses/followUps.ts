@@ -171,6 +171,7 @@ export const FOLLOW_UPS: Partial<Record<MessageKind, (turn: Turn) => void>> = {
   unchanged: closeTechnique,
   stepReport: leaveOpen,
   stepTrouble: closeTechnique,
+  unclear: leaveOpen,
   joke: repeatQuestion,
   irony: repeatQuestion,
   misfire: repeatQuestion,

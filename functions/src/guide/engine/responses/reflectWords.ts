@@ -3,7 +3,7 @@ import {PHRASES} from '@sotto/content/guide';
 import {capitalizeText} from '../../../text/words';
 import {addPhrase, addText} from '../phrasing';
 import {findWish} from '../reading/findGoal';
-import {formatInSecondPerson} from '../reading/formatSentence';
+import {formatInSecondPerson, formatQuote} from '../reading/formatSentence';
 import type {Answer} from '../reading/readAnswer';
 import {
   findBeliefQuote,
@@ -20,7 +20,7 @@ const CONDITION = /\b(?:if|as long as)\b/;
 
 export function reflectFacts(
   turn: Turn,
-  {sentences}: Answer,
+  {sentences, keyClause}: Answer,
   hasSpecificResponse: boolean,
 ): void {
   const wish = findWish(sentences);
@@ -35,6 +35,8 @@ export function reflectFacts(
     addText(turn, `${capitalizeText(echo)}.`);
   } else if (wish !== null && wish === turn.state.topic.goal) {
     addPhrase(turn, PHRASES.wish, {goal: formatInSecondPerson(wish)});
+  } else if (keyClause !== null && !hasSpecificResponse) {
+    addPhrase(turn, PHRASES.keyClause, {quote: formatQuote(keyClause)});
   }
 }
 

@@ -8,6 +8,7 @@ import {isStage} from '../state';
 import {
   addThemeEvidence,
   findCertainTheme,
+  forgetSubject,
   hasIssue,
   listTopicThemes,
   resetTopic,
@@ -95,6 +96,8 @@ export function respondToAnswer(turn: Turn, answer: Answer): void {
     }
     if (isNewTopic(turn, answer)) {
       resetTopic(state);
+    } else if (turn.message.kind === 'correction' && answer.stage === 'issue') {
+      forgetSubject(state.topic);
     }
   }
   if (needsElaboration(turn, answer)) {

@@ -3,6 +3,7 @@ import {PHRASES, REMARK_WORDING} from '@sotto/content/guide';
 import {addPhrase} from '../phrasing';
 import type {MessageKind} from '../reading/readMessage';
 import {isStage} from '../state';
+import {closeStages} from '../topic';
 import type {Turn} from '../Turn';
 import {FOLLOW_UPS, stopAsking} from './followUps';
 import {closeProposal, setPrompt} from './prompts';
@@ -44,6 +45,7 @@ function acceptOffer(turn: Turn): boolean {
     // A yes in words only shows the card again, because approval is the user's tap.
     proposeSession(turn, PHRASES.repeatedOffer);
   } else if (prompt === 'invitation' || prompt === 'sessionTopic') {
+    closeStages(turn.state.topic, 'issue');
     offerSession(turn);
   } else if (prompt === 'choice' || prompt === 'alternative') {
     startTechnique(turn);

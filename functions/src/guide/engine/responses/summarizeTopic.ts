@@ -3,7 +3,7 @@ import {GUIDE_THEMES, PHRASES} from '@sotto/content/guide';
 import {addPhrase, type Pool} from '../phrasing';
 import {formatInSecondPerson} from '../reading/formatSentence';
 import type {Topic} from '../state';
-import {findNameableTheme, findSituation} from '../topic';
+import {findNameableTheme} from '../topic';
 import type {Turn} from '../Turn';
 
 /** Wording with a {note} placeholder, and the note, which is missing when the user gave none. */
@@ -12,7 +12,7 @@ type SummaryPoint = [Pool, string | null | undefined];
 function getIssuePoint(topic: Topic): SummaryPoint {
   const themeId = findNameableTheme(topic);
   const subject =
-    findSituation(topic)?.subject ?? (themeId && GUIDE_THEMES[themeId].subject);
+    topic.issueSummary ?? (themeId && GUIDE_THEMES[themeId].subject);
   return topic.issueMirror === null || topic.track === 'grief'
     ? [PHRASES.summarySubject, subject]
     : [PHRASES.summaryIssue, topic.issueMirror];

@@ -2,6 +2,7 @@ import {LABELS} from '@sotto/content/guide';
 
 import {findAspiration, findWish} from '../reading/findGoal';
 import {findOccasion, findPeriod} from '../reading/findTimes';
+import {isTerse} from '../reading/messageParts';
 import type {Answer} from '../reading/readAnswer';
 import {
   findBeliefQuote,
@@ -13,6 +14,8 @@ import {
 import type {Sentence} from '../reading/sentences';
 import type {Stage, Topic} from '../state';
 import {findCategory} from './findCategory';
+
+const MAX_BRIEF_WORD_COUNT = 12;
 
 function createGoalNotes(
   sentences: Sentence[],
@@ -27,11 +30,17 @@ function createGoalNotes(
 /** What `answer` tells about `stage`. A missing or null field leaves the topic's note as it is. */
 function createNotes(answer: Answer, stage: Stage): Partial<Topic> {
   const {sentences, content, feelings, categoryId} = answer;
-  const summary = stage === answer.stage ? findCategory(answer)?.summary : null;
+  const summary =
+    stage === answer.stage && answer.isCategoryCertain
+      ? findCategory(answer)?.summary
+      : null;
+  // In a long account, a time or a person may be incidental.
+  const isBrief = sentences.flat().length <= MAX_BRIEF_WORD_COUNT;
   switch (stage) {
     case 'issue':
       return {
-        situationId: summary ? categoryId : null,
+        situationId: findCategory(answer) ? categoryId : null,
+        issueSummary: isTerse(content) ? null : summary,
         issue: findIssueStatement(sentences),
         issueMirror: sentences.length === 1 ? findMirror(sentences) : null,
         feeling: feelings?.phrase,
@@ -56,7 +65,7 @@ function createNotes(answer: Answer, stage: Stage): Partial<Topic> {
       return {
         origin: {
           quote: categoryId === 'abuse' ? null : findOriginQuote(sentences),
-          period: summary ?? findPeriod(content),
+          period: summary ?? (isBrief ? findPeriod(content) : null),
         },
       };
     case 'protection':
