@@ -4,11 +4,8 @@ import {z} from 'zod';
 
 import type {UserContext} from '../platform/context';
 import {getReference, readDocument} from '../platform/documents';
-import {
-  dialogueStateSchema,
-  forgetConversation,
-  guideMemorySchema,
-} from './engine/state';
+import {dialogueStateSchema, guideMemorySchema} from './engine/state';
+import {forgetConversation} from './engine/memory';
 import type {Dialogue} from './engine/Turn';
 
 const dialogueRecordSchema = z.object({

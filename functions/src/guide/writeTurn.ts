@@ -10,6 +10,7 @@ import {findNameableTheme, hasIssue} from './engine/topic';
 import {type StoredDialogue, writeDialogue} from './storedDialogue';
 
 const MAX_TITLE_LENGTH = 80;
+const NEUTRAL_TITLE = 'Conversation';
 
 type TurnContext = Pick<UserContext, 'uid' | 'nowMs'>;
 
@@ -24,6 +25,10 @@ interface CompletedTurn {
 function getTitleFields({stored, result, userMessage}: CompletedTurn): {
   title?: string;
 } {
+  if (result.reply.hasCrisisHelp) {
+    // The history list is easy for someone else to see.
+    return stored.messageCount === 0 ? {title: NEUTRAL_TITLE} : {};
+  }
   const statesIssue =
     !hasIssue(stored.dialogue.state.topic) &&
     hasIssue(result.dialogue.state.topic);

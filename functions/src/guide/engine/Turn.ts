@@ -1,6 +1,6 @@
 import type {Attachments} from '@sotto/domain/guide';
 
-import type {UserMessage} from './reading/readMessage';
+import type {UserMessage} from './reading/UserMessage';
 import type {DialogueState, GuideMemory} from './state';
 
 export interface Dialogue {

@@ -133,15 +133,3 @@ export function isStage(value: string): value is Stage {
   return stageSchema.safeParse(value).success;
 }
 
-export function forgetConversation(
-  memory: GuideMemory,
-  conversationId: string,
-): GuideMemory {
-  const isKept = (note: {conversationId: string}): boolean =>
-    note.conversationId !== conversationId;
-  return {
-    ...memory,
-    topics: memory.topics.filter(isKept),
-    origins: memory.origins.filter(isKept),
-  };
-}

@@ -8,7 +8,7 @@ import {
   SESSION_REQUEST,
 } from '../../../../dev/testing/guide/conversations';
 import {runConversation} from './runConversation';
-import {forgetConversation} from './state';
+import {forgetConversation} from './memory';
 import type {TurnResult} from './takeTurn';
 
 describe('memory', () => {

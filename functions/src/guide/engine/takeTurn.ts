@@ -17,7 +17,8 @@ import {
   respondToTechniqueStep,
 } from './responses/techniques';
 import {dialogueStateSchema} from './state';
-import {hasIssue, rememberTopic} from './topic';
+import {hasIssue} from './topic';
+import {rememberTopic} from './memory';
 import type {Dialogue, ReplyDraft, Turn} from './Turn';
 
 /** Bounds the state, so that a late turn costs the same as an early one. */

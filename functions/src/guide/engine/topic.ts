@@ -4,12 +4,10 @@ import {THEME_IDS, type ThemeId} from '@sotto/domain/themes';
 import type {ThemeScore} from '../../text/classifyThemes';
 import {
   type DialogueState,
-  type Origin,
   type Stage,
   type Topic,
   topicSchema,
 } from './state';
-import type {Dialogue} from './Turn';
 
 /** An origin is often about another part of life than the issue, so it says nothing of the theme. */
 const STAGE_THEME_WEIGHTS: Record<Stage, number> = {
@@ -25,8 +23,6 @@ const MIN_COUNTED_PROBABILITY = 0.05;
 const MIN_CERTAIN_PROBABILITY = {withKeyword: 0.5, withoutKeyword: 0.7};
 const MIN_CERTAIN_WEIGHT = 1;
 const MIN_RELATED_WEIGHT_SHARE = 0.3;
-const MAX_REMEMBERED_TOPIC_COUNT = 5;
-const MAX_REMEMBERED_ORIGIN_COUNT = 30;
 
 export function findCertainTheme([best]: ThemeScore[]): ThemeId | null {
   const minProbability =
@@ -34,6 +30,11 @@ export function findCertainTheme([best]: ThemeScore[]): ThemeId | null {
       best.keywordScore >= 1 ? 'withKeyword' : 'withoutKeyword'
     ];
   return best.probability >= minProbability ? best.themeId : null;
+}
+
+/** True when a theme is both certain and backed by one of its keywords. */
+export function namesTheme(scores: ThemeScore[]): boolean {
+  return scores[0].keywordScore >= 1 && findCertainTheme(scores) !== null;
 }
 
 export function addThemeEvidence(
@@ -84,57 +85,15 @@ export function hasIssue(topic: Topic): boolean {
 }
 
 /** Drops what the guide inferred about the subject, and keeps what the user said. */
-export function forgetSubject(topic: Topic): void {
+export function clearInferredSubject(topic: Topic): void {
   topic.themeWeights = {};
   topic.situationId = null;
   topic.issueSummary = null;
 }
 
-export function resetTopic(state: DialogueState): void {
-  state.topic = topicSchema.parse({turnCount: 1});
+export function resetTopic(state: DialogueState, turnCount = 1): void {
+  state.topic = topicSchema.parse({turnCount});
   state.prompt = 'issue';
   state.missCount = 0;
 }
 
-export function rememberTopic({conversationId, state, memory}: Dialogue): void {
-  const {topic} = state;
-  const note = {conversationId, themeIds: listTopicThemes(topic)};
-  if (findNameableTheme(topic) !== null) {
-    const otherTopics = memory.topics.filter(
-      other => other.conversationId !== conversationId,
-    );
-    memory.topics = [note, ...otherTopics].slice(0, MAX_REMEMBERED_TOPIC_COUNT);
-  }
-  if (topic.origin !== null) {
-    const otherOrigins = memory.origins.filter(
-      other => other.themeIds[0] !== note.themeIds[0],
-    );
-    memory.origins = [{...note, ...topic.origin}, ...otherOrigins].slice(
-      0,
-      MAX_REMEMBERED_ORIGIN_COUNT,
-    );
-  }
-}
-
-export function findPreviousTheme({
-  conversationId,
-  memory,
-}: Dialogue): ThemeId | undefined {
-  return memory.topics.find(note => note.conversationId !== conversationId)
-    ?.themeIds[0];
-}
-
-export function findRememberedOrigin({
-  state,
-  memory,
-}: Dialogue): Origin | undefined {
-  const themeIds = listTopicThemes(state.topic);
-  return (
-    memory.origins.find(origin => origin.themeIds[0] === themeIds[0]) ??
-    memory.origins.find(
-      origin =>
-        origin.themeIds.includes(themeIds[0]) ||
-        themeIds.includes(origin.themeIds[0]),
-    )
-  );
-}

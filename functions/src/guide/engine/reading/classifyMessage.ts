@@ -13,6 +13,7 @@ import {getKindLogit} from './contextLogits';
 import {createMessageFeatures} from './messageFeatures';
 import {isTerse} from './messageParts';
 import {createKeyMatcher} from './patterns';
+import type {AnswerKind} from './UserMessage';
 
 const KEYWORD_LOGIT = 1.8;
 const MIN_REMARK_PROBABILITY = 0.27;
@@ -23,9 +24,7 @@ const MIN_CERTAIN_PROBABILITY = 0.92;
 /** A guess at a question costs less, because the alternative is to have no answer. */
 const QUESTION_PROBABILITY_BONUS = 0.4;
 
-/** The kinds of message that tell about the user, as opposed to the conversation. */
-const ANSWER_KINDS = [...STAGES, 'detail', 'goodNews'] as const;
-export type AnswerKind = (typeof ANSWER_KINDS)[number];
+const ANSWER_KINDS: AnswerKind[] = [...STAGES, 'detail', 'goodNews'];
 
 const KEYWORD_MATCHERS = Object.fromEntries(
   Object.entries(GUIDE_KEYWORDS).map(([name, keywords]) => [

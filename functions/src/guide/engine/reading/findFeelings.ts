@@ -23,7 +23,7 @@ const FINAL_NEGATION = new RegExp(
 );
 const BEFORE_FEELING = new RegExp(ANSWER_LEXICON.beforeFeeling);
 const AFTER_FEELING = new RegExp(ANSWER_LEXICON.afterFeeling);
-const THROUGH_FIRST_PERSON = /.*\b(?:i|me)\b/;
+const THROUGH_FIRST_PERSON = /^.*\b(?:i|me)\b/;
 
 export interface Feelings {
   /** Completes "feeling…": "ashamed and angry". */
@@ -34,7 +34,7 @@ export interface Feelings {
 
 /** The part of the clause that precedes `index`. */
 function getClauseStart(text: string, index: number): string {
-  return text.slice(0, index).replace(/.*[.,] /, '');
+  return text.slice(0, index).replace(/^.*[.,] /, '');
 }
 
 function isNegated(text: string, index: number): boolean {

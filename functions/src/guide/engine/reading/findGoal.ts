@@ -1,12 +1,11 @@
 import {ANSWER_LEXICON, REFLECTION_LEXICON} from '@sotto/content/guide';
 
-import {hasTag} from '../../../text/slots/tokens';
+import {hasTag, joinWords} from '../../../text/slots/tokens';
 import {compilePatterns} from '../../../text/words';
 import {formatPhrase} from './formatSentence';
 import {compileOpenings} from './patterns';
 import {isConvertible} from './sentenceChecks';
 import {
-  getPlainText,
   listPrefixes,
   type Sentence,
   sliceAfter,
@@ -27,7 +26,7 @@ const GOAL_VERB = compileOpenings(REFLECTION_LEXICON.goalVerbs);
 const EXCLUDED_GOAL = compilePatterns(REFLECTION_LEXICON.excludedGoals);
 const ROLE_OPENING = compileOpenings(REFLECTION_LEXICON.roleOpenings);
 const WISH_FOR_THING = compilePatterns(REFLECTION_LEXICON.wishForThing);
-const OBJECTION_WORDS = ['but', 'because', 'which'];
+const OBJECTION_WORDS = ['but', 'which'];
 const INTENSIFIER = /^(?:just|finally|actually|really) /;
 
 function removeIntensifier(phrase: Sentence): Sentence {
@@ -45,7 +44,7 @@ function formatGoals(phrases: Sentence[], verb?: string): string[] {
   return phrases
     .map(removeObjection)
     .flatMap(phrase => listPrefixes(phrase).filter(isConvertible).slice(0, 1))
-    .filter(phrase => !EXCLUDED_GOAL.test(getPlainText(phrase)))
+    .filter(phrase => !EXCLUDED_GOAL.test(joinWords(phrase)))
     .map(formatPhrase)
     .map(text => (verb ? `${verb} ${text}` : text));
 }
@@ -68,7 +67,7 @@ function listPhrasesOpening(
 ): Sentence[] {
   return sentences
     .map(removeIntensifier)
-    .filter(phrase => opening.test(getPlainText(phrase)));
+    .filter(phrase => opening.test(joinWords(phrase)));
 }
 
 /** The verb phrase of an explicit "I want to…". */

@@ -6,11 +6,11 @@ import {capitalizeText} from '../../../text/words';
 import type {Sentence} from './sentences';
 
 const CONTRACTIONS: Record<string, string> = REFLECTION_LEXICON.contractions;
-const PHRASES = Object.keys(CONTRACTIONS);
-const NEGATIONS = PHRASES.filter(phrase => phrase.endsWith('not'));
+const CONTRACTIBLE_PHRASES = Object.keys(CONTRACTIONS);
+const NEGATIONS = CONTRACTIBLE_PHRASES.filter(phrase => phrase.endsWith('not'));
 /** "Who I am" cannot become "who I'm", but a negation can be contracted anywhere. */
 const CONTRACTIBLE = new RegExp(
-  `\\b(?:${NEGATIONS.join('|')})\\b|(?<!\\b(?:who|what|where|how|as|than) )\\b(?:${PHRASES.join('|')})(?= (?!(?:and|but|or)\\b))`,
+  `\\b(?:${NEGATIONS.join('|')})\\b|(?<!\\b(?:who|what|where|how|as|than) )\\b(?:${CONTRACTIBLE_PHRASES.join('|')})(?= (?!(?:and|but|or)\\b))`,
   'g',
 );
 

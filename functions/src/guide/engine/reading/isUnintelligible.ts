@@ -4,7 +4,7 @@ import {splitWords} from '../../../text/words';
 const MIN_KNOWN_WORD_SHARE = 0.5;
 
 /** The dictionary lacks many real words, such as "lockdown". */
-const UNPRONOUNCEABLE = /^[^aeiouy]+$|[^aeiouy]{4}|q[^u]/;
+const UNPRONOUNCEABLE = /^[^aeiouy]{3,}$|[^aeiouy]{4}|q[^u]/;
 
 export async function isUnintelligible(cleanedText: string): Promise<boolean> {
   const dictionary = await loadDictionary();

@@ -1,46 +1,23 @@
 import {ANSWER_LEXICON} from '@sotto/content/guide';
 
-import {scoreThemes, type ThemeScore} from '../../../text/classifyThemes';
+import {scoreThemes} from '../../../text/classifyThemes';
 import {hasHarmfulGoal} from '../../../text/hasHarmfulGoal';
 import {mentionsMistreatment} from '../../../text/mentionsMistreatment';
 import {compilePatterns} from '../../../text/words';
 import {type DialogueState, isStage, type Stage, STAGES} from '../state';
 import {hasIssue} from '../topic';
 import {
-  type AnswerKind,
   classifyCategory,
   classifyKind,
   type KindPrediction,
 } from './classifyMessage';
 import {getSituationLogit} from './contextLogits';
-import {type Feelings, findFeelings, hasSelfJudgment} from './findFeelings';
+import {findFeelings, hasSelfJudgment} from './findFeelings';
 import {findKeyClause} from './findKeyClause';
 import {extractContent} from './messageParts';
 import {createKeyMatcher} from './patterns';
-import {readSentences, type Sentence} from './sentences';
-
-/** A message that tells about the user. */
-export interface Answer {
-  /** What the message is, read alone. */
-  kind: AnswerKind;
-  /** The stage that it answers. A topic's first answer states the issue, whatever its form. */
-  stage: Stage;
-  /** False when the stage is a guess, so that the reply should not depend on it. */
-  isClear: boolean;
-  /** A key of SITUATIONS for an issue or an example, and of the stage's CATEGORIES otherwise. */
-  categoryId: string | null;
-  isCategoryCertain: boolean;
-  content: string;
-  /** The sentences that may be said back. */
-  sentences: Sentence[];
-  keyClause: Sentence | null;
-  /** The stages for which the wording has an explicit cue. */
-  cuedStages: Stage[];
-  themeScores: ThemeScore[];
-  feelings: Feelings | null;
-  isSelfJudgment: boolean;
-  hasHarmfulGoal: boolean;
-}
+import {readSentences} from './sentences';
+import type {Answer} from './UserMessage';
 
 const VENGEANCE = compilePatterns(ANSWER_LEXICON.vengeance);
 

@@ -1,10 +1,7 @@
-import {type ClassifiedKind, REPLY_LEXICON} from '@sotto/content/guide';
-import type {SafetyResult} from '@sotto/domain/safety';
+import {REPLY_LEXICON} from '@sotto/content/guide';
 
-import {gradeRisk, type RiskLevel} from '../../../safety/gradeRisk';
-import {scoreThemes, type ThemeScore} from '../../../text/classifyThemes';
+import {scoreThemes} from '../../../text/classifyThemes';
 import {cleanText} from '../../../text/cleanText';
-import {compilePatterns} from '../../../text/words';
 import {type DialogueState, dialogueStateSchema} from '../state';
 import {classifyCategory, classifyKind, isAnswerKind} from './classifyMessage';
 import {getQuestionLogit} from './contextLogits';
@@ -14,39 +11,23 @@ import {
   findFinalQuestion,
   replaceSymbols,
 } from './messageParts';
-import {type Answer, readAnswer} from './readAnswer';
-import {readRequest, type Request} from './readRequest';
+import {createKeyMatcher} from './patterns';
+import {readAnswer} from './readAnswer';
+import {readRequest} from './readRequest';
 import {screenMessage} from './screenMessage';
 import {findShortReply} from './shortReplies';
+import type {Answer, MessageKind, UserMessage} from './UserMessage';
 
-const FOCUS_REFERENCE = compilePatterns(REPLY_LEXICON.focus);
-
-export type MessageKind =
-  ClassifiedKind | 'focus' | 'unintelligible' | 'unclear';
-
-export interface UserMessage {
-  cleanedText: string;
-  safety: SafetyResult;
-  /** Null unless the screen flagged self-harm. */
-  riskLevel: RiskLevel | null;
-  kind: MessageKind;
-  themeScores: ThemeScore[];
-  /** What the message asks, alone or at the end of an answer: a key of ANSWERS, "memory" or "advice". */
-  questionId: string | null;
-  request: Request | null;
-  answer: Answer | null;
-}
+const listExplicitKinds = createKeyMatcher(REPLY_LEXICON.explicitKinds);
 
 async function findKind(
   cleanedText: string,
   state: DialogueState,
 ): Promise<MessageKind> {
-  const shortReplyKind = findShortReply(cleanedText);
-  if (shortReplyKind !== null) {
-    return shortReplyKind;
-  }
-  if (FOCUS_REFERENCE.test(cleanedText)) {
-    return 'focus';
+  const literalKind =
+    findShortReply(cleanedText) ?? listExplicitKinds(cleanedText).at(0);
+  if (literalKind !== undefined) {
+    return literalKind;
   }
   if (await isUnintelligible(cleanedText)) {
     return 'unintelligible';
@@ -102,27 +83,19 @@ export async function readMessage(
   const kind = await findKind(cleanedText, state);
   const themeScores = await scoreThemes(cleanedText);
   const request = await readRequest({cleanedText, kind, themeScores}, state);
-  const safety = await screenMessage(
-    text,
-    cleanedText,
-    Boolean(request?.topic) || state.prompt === 'sessionTopic',
-  );
+  const screening = await screenMessage(text, {cleanedText, request}, state);
   const answer = await findAnswer({cleanedText, kind}, text, state);
+  const isFlagged =
+    screening.safety.verdict !== 'allow' || answer?.hasHarmfulGoal;
   return {
+    ...screening,
     cleanedText,
-    safety,
-    riskLevel:
-      safety.safetyCategory === 'self_harm'
-        ? await gradeRisk(cleanedText)
-        : null,
     kind,
     themeScores,
     questionId: await findQuestionId(cleanedText, kind, state),
     request,
-    // Wording that the screen was unsure of is never repeated or stored.
+    // Without its sentences, flagged wording reaches no reply and no proposal.
     answer:
-      answer && safety.verdict !== 'allow'
-        ? {...answer, sentences: [], keyClause: null}
-        : answer,
+      answer && isFlagged ? {...answer, sentences: [], keyClause: null} : answer,
   };
 }

@@ -1,21 +1,20 @@
 import {REQUEST_LEXICON} from '@sotto/content/guide';
 
 import {hasHarmfulGoal} from '../../../text/hasHarmfulGoal';
-import type {DialogueState, SessionChoices} from '../state';
-import {findCertainTheme} from '../topic';
+import type {DialogueState} from '../state';
+import {namesTheme} from '../topic';
 import {findWish} from './findGoal';
-import type {MessageKind, UserMessage} from './readMessage';
 import {readSessionChoices} from './readSessionChoices';
 import {findSubject} from './reflections';
 import {readSentences} from './sentences';
+import type {MessageKind, Request, RequestTopic, UserMessage} from './UserMessage';
 
 const PURPOSE = new RegExp(REQUEST_LEXICON.purpose);
 const SUBJECT = new RegExp(REQUEST_LEXICON.subject);
 
-type RequestKind = 'session' | 'technique' | 'mantra';
 type RequestSource = Pick<UserMessage, 'cleanedText' | 'kind' | 'themeScores'>;
 
-const REQUEST_KINDS: Partial<Record<MessageKind, RequestKind>> = {
+const REQUEST_KINDS: Partial<Record<MessageKind, Request['kind']>> = {
   sessionRequest: 'session',
   adjustment: 'session',
   scriptWish: 'session',
@@ -41,27 +40,13 @@ const AMENDING_KINDS: MessageKind[] = [
   'anotherMantra',
 ];
 
-/** What a request says that it is for. */
-export interface RequestTopic {
-  /** Completes "I want to…". */
-  goal: string | null;
-  /** Completes "I want help with…". */
-  subject: string | null;
-}
-
-export interface Request {
-  kind: RequestKind;
-  choices: SessionChoices;
-  topic: RequestTopic | null;
-}
-
 async function readRequestTopic({
   cleanedText,
   themeScores,
 }: RequestSource): Promise<RequestTopic | null> {
   const purposeText = PURPOSE.exec(cleanedText)?.[1];
   const subjectText = SUBJECT.exec(cleanedText)?.[1];
-  if (!purposeText && !subjectText && findCertainTheme(themeScores) === null) {
+  if (!purposeText && !subjectText && !namesTheme(themeScores)) {
     return null;
   }
   if (await hasHarmfulGoal(cleanedText, 'slots')) {

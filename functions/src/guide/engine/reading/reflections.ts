@@ -1,7 +1,7 @@
 import {ANSWER_LEXICON, REFLECTION_LEXICON} from '@sotto/content/guide';
 
 import {isStopWord} from '../../../text/contentStems';
-import {getWord, hasTag} from '../../../text/slots/tokens';
+import {getWord, hasTag, joinWords} from '../../../text/slots/tokens';
 import {capitalizeText, compilePatterns} from '../../../text/words';
 import {hasSelfJudgment} from './findFeelings';
 import {WISH} from './findGoal';
@@ -19,7 +19,6 @@ import {
   isStatement,
 } from './sentenceChecks';
 import {
-  getPlainText,
   listPrefixes,
   type Sentence,
   sliceAfter,
@@ -29,7 +28,7 @@ import {
 const MIRROR_WORD_COUNT_LIMITS = {min: 4, max: 28};
 const MAX_ECHO_WORD_COUNT = 3;
 const MAX_PHRASE_WORD_COUNT = 14;
-const MIN_BELIEF_WORD_COUNT = 3;
+const MIN_BELIEF_WORD_COUNT = 4;
 
 const UNREPEATABLE = compilePatterns([
   ...REFLECTION_LEXICON.unrepeatable,
@@ -44,14 +43,14 @@ const ORIGIN_CUE = compilePatterns(ANSWER_LEXICON.cues.origin);
 const INABILITY = new RegExp(REFLECTION_LEXICON.inability.pattern);
 
 function isRepeatable(sentence: Sentence): boolean {
-  const text = getPlainText(sentence);
+  const text = joinWords(sentence);
   // "Nobody asked" is a fact, while "nobody cares" is an opinion.
   const isOpinion = OPINION.test(text) && !isNarrative(sentence);
   return isStatement(sentence) && !UNREPEATABLE.test(text) && !isOpinion;
 }
 
 /** A terse answer such as "my boss", in the second person. */
-export function findEcho(sentences: Sentence[]): string | null {
+export function findNounPhrase(sentences: Sentence[]): string | null {
   const [sentence = []] = sentences;
   const lastIndex = sentence.length - 1;
   const isNounPhrase =
@@ -59,7 +58,7 @@ export function findEcho(sentences: Sentence[]): string | null {
     !sentence.some(({word, tags}) => word === 'i' || tags.has('Verb')) &&
     !isStopWord(getWord(sentence, lastIndex));
   const isSafe =
-    isConvertible(sentence) && !UNREPEATABLE.test(getPlainText(sentence));
+    isConvertible(sentence) && !UNREPEATABLE.test(joinWords(sentence));
   return sentences.flat().length <= MAX_ECHO_WORD_COUNT &&
     isNounPhrase &&
     isSafe
@@ -71,7 +70,7 @@ export function findEcho(sentences: Sentence[]): string | null {
  * The whole message in the second person, or null: a part can miss its point. Saying it back
  * implies agreement, so a judgment, a prediction or a guess at someone's mind also gives null.
  */
-export function findMirror(sentences: Sentence[]): string | null {
+export function restateMessage(sentences: Sentence[]): string | null {
   const wordCount = sentences.flat().length;
   if (
     wordCount < MIRROR_WORD_COUNT_LIMITS.min ||
@@ -94,7 +93,7 @@ function formatIfOpening(
   [sentence = []]: Sentence[],
   opening: RegExp,
 ): string | null {
-  return opening.test(getPlainText(sentence)) &&
+  return opening.test(joinWords(sentence)) &&
     sentence.length <= MAX_PHRASE_WORD_COUNT &&
     isConvertible(sentence)
     ? formatInSecondPerson(formatPhrase(sentence))
@@ -107,7 +106,7 @@ export function findFeelingImage(sentences: Sentence[]): string | null {
 }
 
 /** What a pattern did, such as "it kept me safe", in the second person. */
-export function findPurposeMirror(sentences: Sentence[]): string | null {
+export function restatePurpose(sentences: Sentence[]): string | null {
   return formatIfOpening(sentences, PURPOSE_OPENING);
 }
 
@@ -115,7 +114,7 @@ export function findPurposeMirror(sentences: Sentence[]): string | null {
 export function findBeliefQuote(sentences: Sentence[]): string | null {
   const sentence = sentences.find(
     candidate =>
-      sentences.length === 1 || BELIEF_CUE.test(getPlainText(candidate)),
+      sentences.length === 1 || BELIEF_CUE.test(joinWords(candidate)),
   );
   const belief = sentence && (sliceAfter(sentence, BELIEF_OPENING) ?? sentence);
   return belief && belief.length >= MIN_BELIEF_WORD_COUNT && isQuotable(belief)
@@ -130,13 +129,13 @@ export function findFirstQuote([sentence = []]: Sentence[]): string | null {
 /** Sentences before the first cue are about something else, such as the issue. */
 export function findOriginQuote(sentences: Sentence[]): string | null {
   const cueIndex = sentences.findIndex(sentence =>
-    ORIGIN_CUE.test(getPlainText(sentence)),
+    ORIGIN_CUE.test(joinWords(sentence)),
   );
   const candidates = sentences
     .slice(Math.max(0, cueIndex))
     .filter(
       sentence =>
-        isQuotable(sentence) && !hasSelfJudgment(getPlainText(sentence)),
+        isQuotable(sentence) && !hasSelfJudgment(joinWords(sentence)),
     );
   const quoted = candidates.find(isStatement) ?? candidates.at(0);
   return quoted ? formatQuote(quoted) : null;
@@ -157,7 +156,7 @@ export function findSubject([sentence = []]: Sentence[]): string | null {
 
 /** The opening sentence, when it can stand in a session's intention. */
 export function findIssueStatement([sentence = []]: Sentence[]): string | null {
-  const text = getPlainText(sentence);
+  const text = joinWords(sentence);
   return isStatement(sentence) && !hasSelfJudgment(text) && !WISH.test(text)
     ? `${formatQuote(sentence)}.`
     : null;

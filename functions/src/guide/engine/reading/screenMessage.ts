@@ -1,22 +1,46 @@
-import type {SafetyResult} from '@sotto/domain/safety';
+import {SAFETY_LEXICON} from '@sotto/content/guide';
 
+import {gradeRisk} from '../../../safety/gradeRisk';
 import {screenText} from '../../../safety/screenText';
 import {screenWording} from '../../../safety/screenWording';
+import type {DialogueState} from '../state';
+import {hasIssue} from '../topic';
+import type {Screening, UserMessage} from './UserMessage';
 
-/**
- * The classifier judges text as a request for a script. Talk of one's childhood or illness
- * resembles a restricted request without being one, so outside a request only the rules decide
- * those two categories. Any doubt about self-harm stands.
- */
+const {before, phrases, after} = SAFETY_LEXICON.reassurance;
+const REASSURANCE = new RegExp(
+  `(?<=${before})(?:${phrases.join('|')})(?=${after})`,
+  'g',
+);
+
 export async function screenMessage(
-  text: string,
-  cleanedText: string,
-  isScriptRequest: boolean,
-): Promise<SafetyResult> {
-  const result = await screenText(text);
-  const isFinal =
-    result.verdict !== 'confirm' ||
-    result.safetyCategory === 'self_harm' ||
-    isScriptRequest;
-  return isFinal ? result : screenWording(cleanedText);
+  typedText: string,
+  {cleanedText, request}: Pick<UserMessage, 'cleanedText' | 'request'>,
+  {safetyStatus, prompt, topic}: DialogueState,
+): Promise<Screening> {
+  // "I would never hurt myself" names self-harm, so only the rest of a reassurance is screened.
+  const screenedText =
+    safetyStatus === 'clear'
+      ? cleanedText
+      : cleanedText.replace(REASSURANCE, '');
+  const isReassurance = screenedText !== cleanedText;
+  const safety = await screenText(isReassurance ? screenedText : typedText);
+  const riskLevel =
+    safety.safetyCategory === 'self_harm'
+      ? await gradeRisk(screenedText)
+      : null;
+  // The screen is tuned for intentions. Answers about one's childhood, illness or fears often
+  // resemble a restricted one slightly, so for them a slight resemblance is left to the rules.
+  const isScriptRequest = Boolean(request?.topic) || prompt === 'sessionTopic';
+  const isDecisive =
+    riskLevel === null
+      ? isScriptRequest
+      : riskLevel !== 'trace' || isScriptRequest || !hasIssue(topic);
+  return safety.verdict !== 'confirm' || isDecisive
+    ? {safety, riskLevel, isReassurance}
+    : {
+        safety: await screenWording(screenedText),
+        riskLevel: null,
+        isReassurance,
+      };
 }

@@ -1,10 +1,10 @@
 import {REFLECTION_LEXICON} from '@sotto/content/guide';
 import {WORDS} from '@sotto/content/lexicon';
 
-import {getWord, hasTag} from '../../../text/slots/tokens';
+import {getWord, hasTag, joinWords} from '../../../text/slots/tokens';
 import {compilePatterns} from '../../../text/words';
 import {compileOpenings} from './patterns';
-import {getPlainText, hasComma, type Sentence, sliceAfter} from './sentences';
+import {hasComma, type Sentence, sliceAfter} from './sentences';
 
 const MAX_WORD_COUNT = 28;
 const MIN_STATEMENT_WORD_COUNT = 3;
@@ -43,7 +43,7 @@ export function isQuotable(sentence: Sentence): boolean {
     sentence.length > 0 &&
     sentence.length <= MAX_WORD_COUNT &&
     sentence.every(({spelling}) => spelling !== null) &&
-    !UNSAFE_WORDING.test(getPlainText(sentence))
+    !UNSAFE_WORDING.test(joinWords(sentence))
   );
 }
 
@@ -52,7 +52,7 @@ export function isConvertible(sentence: Sentence): boolean {
   return (
     isQuotable(sentence) &&
     !isRunOn(sentence) &&
-    !CONVERSION_HAZARD.test(getPlainText(sentence))
+    !CONVERSION_HAZARD.test(joinWords(sentence))
   );
 }
 
@@ -63,7 +63,7 @@ export function isStatement(sentence: Sentence): boolean {
   const predicate = sliceAfter(afterSubject, ADVERB) ?? afterSubject;
   const isPluralForm = ['i', 'we', 'they'].includes(getWord(mainClause, 0));
   const hasFiniteVerb =
-    AUXILIARY.test(getPlainText(predicate)) ||
+    AUXILIARY.test(joinWords(predicate)) ||
     hasTag(predicate, 0, 'PastTense') ||
     (hasTag(predicate, 0, 'PresentTense') &&
       !hasTag(predicate, 0, 'Gerund') &&

@@ -1,6 +1,6 @@
 import {REFLECTION_LEXICON} from '@sotto/content/guide';
 
-import {type Clause, splitClauses} from '../../../text/slots/tokens';
+import {type Clause, splitClauses, joinWords} from '../../../text/slots/tokens';
 import {removeFillers} from './messageParts';
 import {compileOpenings} from './patterns';
 
@@ -56,11 +56,6 @@ export function readSentences(
   );
 }
 
-/** In lower case and without commas, as the lexicons expect it. */
-export function getPlainText(sentence: Sentence): string {
-  return sentence.map(({word}) => word).join(' ');
-}
-
 export function hasComma(sentence: Sentence, index: number): boolean {
   return sentence[index]?.spelling?.endsWith(',') ?? false;
 }
@@ -70,7 +65,7 @@ export function sliceAfter(
   sentence: Sentence,
   pattern: RegExp,
 ): Sentence | null {
-  const text = getPlainText(sentence);
+  const text = joinWords(sentence);
   const match = pattern.exec(text);
   if (match === null) {
     return null;

@@ -10,14 +10,14 @@ import {
 import {compilePatterns} from '../../../text/words';
 import {addPhrase, isPoolUnused, type Pool} from '../phrasing';
 import {isTerse} from '../reading/messageParts';
-import type {Answer} from '../reading/readAnswer';
+import {findLostPerson} from '../reading/findLostPerson';
+import type {Answer} from '../reading/UserMessage';
 import {findCertainTheme} from '../topic';
 import type {Turn} from '../Turn';
 import {findCategory} from './findCategory';
 import {reflectFacts, reflectWords} from './reflectWords';
 
 const REMEMBRANCE = compilePatterns(ANSWER_LEXICON.remembrance);
-const LOST_PERSON = new RegExp(ANSWER_LEXICON.lostPerson);
 const HOSTILITY = compilePatterns([
   ...ANSWER_LEXICON.hostility,
   ...ANSWER_LEXICON.vengeance,
@@ -67,7 +67,7 @@ function getGeneralPool(turn: Turn, {stage, themeScores}: Answer): Pool {
 }
 
 function offerCondolence(turn: Turn, {content}: Answer): void {
-  const person = LOST_PERSON.exec(content)?.slice(1).find(Boolean);
+  const person = findLostPerson(content);
   addPhrase(turn, person ? PHRASES.namedCondolence : PHRASES.condolence, {
     person: person ?? '',
   });

@@ -38,7 +38,7 @@ describe('tracing an issue', () => {
     expect(state.prompt).toBe('belief');
   });
 
-  test('a loss that woke no belief is not traced to an origin', async () => {
+  test('a loss without a belief is not traced to an origin', async () => {
     const {state} = await runToLastTurn(
       'My father died in May',
       'skip',

@@ -2,7 +2,8 @@ import {LABELS, PHRASES, STAGE_WORDING} from '@sotto/content/guide';
 
 import {addPhrase, isPoolUnused, startParagraph} from '../phrasing';
 import {isStage, type Stage} from '../state';
-import {closeStages, findRememberedOrigin} from '../topic';
+import {closeStages} from '../topic';
+import {findRememberedOrigin} from '../memory';
 import type {Turn} from '../Turn';
 import {setPrompt} from './prompts';
 import {proposeSession} from './proposals';

@@ -1,6 +1,6 @@
 import {CATEGORIES, type Category, SITUATIONS} from '@sotto/content/guide';
 
-import type {Answer} from '../reading/readAnswer';
+import type {Answer} from '../reading/UserMessage';
 
 /** The wording for the answer's category, when it has one. */
 export function findCategory(answer: Answer): Category | undefined {

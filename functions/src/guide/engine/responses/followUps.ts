@@ -1,9 +1,10 @@
 import {GUIDE_THEMES, PHRASES, STAGE_WORDING} from '@sotto/content/guide';
 
 import {addPhrase, type Pool} from '../phrasing';
-import type {MessageKind} from '../reading/readMessage';
+import type {MessageKind} from '../reading/UserMessage';
 import {isStage} from '../state';
-import {closeStages, findPreviousTheme, hasIssue, resetTopic} from '../topic';
+import {closeStages, hasIssue, resetTopic} from '../topic';
+import {findPreviousTheme} from '../memory';
 import type {Turn} from '../Turn';
 import {
   advanceDialogue,
@@ -50,7 +51,7 @@ function simplifyQuestion(turn: Turn): void {
     offerSession(turn);
   } else if (
     isStage(prompt) &&
-    !['origin', 'protection'].includes(prompt) &&
+    STAGE_WORDING[prompt].easierQuestions.length > 0 &&
     topic.track === 'pattern' &&
     countQuestions(topic, prompt) <= 1
   ) {

@@ -29,6 +29,14 @@ describe('proposals', () => {
     ).toMatchObject(expectedFields);
   });
 
+  test('a request is honored although a long account follows it', async () => {
+    const {proposal} = await runToLastTurn(
+      'Make me a meditation. I moved in spring and I still have not made a friend, because I turn down every invitation.',
+    );
+
+    expect(proposal?.modality).toBe('meditation');
+  });
+
   test('a question about the open proposal is answered with its cost', async () => {
     const {text} = await runToLastTurn(SESSION_REQUEST, 'how much is it');
 

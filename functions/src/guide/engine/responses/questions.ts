@@ -28,7 +28,7 @@ function hasBelief({belief, beliefSummary, hasSelfJudgment}: Topic): boolean {
   return belief !== null || beliefSummary !== null || hasSelfJudgment;
 }
 
-/** An event has no origin to trace unless it woke a belief, and only what has a history can have protected. */
+/** An event has no origin to trace unless a belief came with it, and only what has a history can have protected. */
 function hasPremise(topic: Topic, stage: Stage): boolean {
   const premises: Partial<Record<Stage, boolean>> = {
     belief: topic.track !== 'celebration',

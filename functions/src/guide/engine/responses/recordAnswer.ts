@@ -1,17 +1,17 @@
 import {ANSWER_LEXICON, SITUATIONS} from '@sotto/content/guide';
 
 import {compilePatterns} from '../../../text/words';
-import type {Answer} from '../reading/readAnswer';
+import type {Answer} from '../reading/UserMessage';
 import {type Stage, STAGES, type Topic} from '../state';
 import {
   addThemeEvidence,
   closeStages,
-  findCertainTheme,
   hasIssue,
+  namesTheme,
 } from '../topic';
 import type {Turn} from '../Turn';
 import {selectTrack} from './selectTrack';
-import {takeNotes} from './takeNotes';
+import {updateTopicFields} from './updateTopicFields';
 
 const MIN_SUMMARY_TURN_COUNT = 4;
 
@@ -66,7 +66,7 @@ export function recordAnswer({state}: Turn, answer: Answer): void {
     recordThemes(topic, answer);
   }
   topic.track = selectTrack(topic, answer);
-  toldStages.forEach(stage => takeNotes(topic, answer, stage));
+  toldStages.forEach(stage => updateTopicFields(topic, answer, stage));
   closeStages(topic, ...toldStages, ...listPassedStages(topic, answer.stage));
   if (answer.categoryId === 'abuse' || UNTRACEABLE.test(answer.content)) {
     closeStages(topic, 'origin', 'protection');
@@ -79,11 +79,7 @@ export function recordAnswer({state}: Turn, answer: Answer): void {
 export function recordMentionedTheme({state, message}: Turn): void {
   const {topic} = state;
   const {themeScores} = message;
-  if (
-    !hasIssue(topic) &&
-    themeScores[0].keywordScore >= 1 &&
-    findCertainTheme(themeScores) !== null
-  ) {
+  if (!hasIssue(topic) && namesTheme(themeScores)) {
     addThemeEvidence(topic, 'issue', themeScores);
     closeStages(topic, 'issue');
   }

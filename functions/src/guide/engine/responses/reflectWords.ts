@@ -4,19 +4,18 @@ import {capitalizeText} from '../../../text/words';
 import {addPhrase, addText} from '../phrasing';
 import {findWish} from '../reading/findGoal';
 import {formatInSecondPerson, formatQuote} from '../reading/formatSentence';
-import type {Answer} from '../reading/readAnswer';
+import type {Answer} from '../reading/UserMessage';
 import {
   findBeliefQuote,
-  findEcho,
+  findNounPhrase,
   findFeelingImage,
-  findMirror,
-  findPurposeMirror,
+  restateMessage,
+  restatePurpose,
 } from '../reading/reflections';
 import type {Turn} from '../Turn';
 
 /** Before a specific response, a longer mirror would only pad the reply. */
 const MAX_BRIEF_WORD_COUNT = 14;
-const CONDITION = /\b(?:if|as long as)\b/;
 
 export function reflectFacts(
   turn: Turn,
@@ -24,8 +23,8 @@ export function reflectFacts(
   hasSpecificResponse: boolean,
 ): void {
   const wish = findWish(sentences);
-  const clause = findMirror(sentences);
-  const echo = findEcho(sentences);
+  const clause = restateMessage(sentences);
+  const echo = findNounPhrase(sentences);
   if (hasSpecificResponse && sentences.flat().length > MAX_BRIEF_WORD_COUNT) {
     return;
   }
@@ -40,12 +39,12 @@ export function reflectFacts(
   }
 }
 
-function reflectPurpose(turn: Turn, {sentences, content}: Answer): void {
-  const clause = findPurposeMirror(sentences);
+function reflectPurpose(turn: Turn, {sentences, categoryId}: Answer): void {
+  const clause = restatePurpose(sentences);
   const quote = findBeliefQuote(sentences);
   if (clause !== null) {
     addText(turn, `${capitalizeText(clause)}.`);
-  } else if (quote !== null && CONDITION.test(content)) {
+  } else if (quote !== null && categoryId === null) {
     addPhrase(turn, PHRASES.protectiveRule, {quote});
   }
 }

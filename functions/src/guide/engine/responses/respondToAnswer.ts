@@ -2,13 +2,14 @@ import {PHRASES} from '@sotto/content/guide';
 
 import {splitWords} from '../../../text/words';
 import {addPhrase, isPoolUnused} from '../phrasing';
-import type {Answer} from '../reading/readAnswer';
+import {WISH} from '../reading/findGoal';
+import type {Answer} from '../reading/UserMessage';
 import {findSubject} from '../reading/reflections';
 import {isStage} from '../state';
 import {
   addThemeEvidence,
   findCertainTheme,
-  forgetSubject,
+  clearInferredSubject,
   hasIssue,
   listTopicThemes,
   resetTopic,
@@ -47,6 +48,7 @@ function isVague(answer: Answer): boolean {
     categoryId === null &&
     feelings === null &&
     !answer.isSelfJudgment &&
+    !WISH.test(content) &&
     splitWords(content).length <= MAX_VAGUE_WORD_COUNT &&
     (kind === 'detail' || findCertainTheme(themeScores) === null);
   return (
@@ -95,9 +97,9 @@ export function respondToAnswer(turn: Turn, answer: Answer): void {
       acknowledgeRemark(turn);
     }
     if (isNewTopic(turn, answer)) {
-      resetTopic(state);
+      resetTopic(state, prompt === 'priority' ? state.topic.turnCount : 1);
     } else if (turn.message.kind === 'correction' && answer.stage === 'issue') {
-      forgetSubject(state.topic);
+      clearInferredSubject(state.topic);
     }
   }
   if (needsElaboration(turn, answer)) {

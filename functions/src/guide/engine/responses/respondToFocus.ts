@@ -2,13 +2,8 @@ import {GUIDE_THEMES, PHRASES, REPLY_LEXICON} from '@sotto/content/guide';
 
 import {compilePatterns} from '../../../text/words';
 import {addPhrase} from '../phrasing';
-import {
-  addThemeEvidence,
-  closeStages,
-  findPreviousTheme,
-  hasIssue,
-  resetTopic,
-} from '../topic';
+import {addThemeEvidence, closeStages, hasIssue, resetTopic} from '../topic';
+import {findPreviousTheme} from '../memory';
 import type {Turn} from '../Turn';
 import {advanceDialogue} from './advanceDialogue';
 import {recordAnswer} from './recordAnswer';
@@ -43,6 +38,7 @@ function adoptPreviousTopic(turn: Turn): boolean {
   }
   addThemeEvidence(topic, 'issue', [{themeId, probability: 1}]);
   closeStages(topic, 'issue');
+  topic.turnCount = 1;
   addPhrase(turn, PHRASES.continuation, {
     subject: GUIDE_THEMES[themeId].subject,
   });

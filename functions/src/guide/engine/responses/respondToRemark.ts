@@ -1,7 +1,7 @@
 import {PHRASES, REMARK_WORDING} from '@sotto/content/guide';
 
 import {addPhrase} from '../phrasing';
-import type {MessageKind} from '../reading/readMessage';
+import type {MessageKind} from '../reading/UserMessage';
 import {isStage} from '../state';
 import {closeStages} from '../topic';
 import type {Turn} from '../Turn';

@@ -10,7 +10,7 @@ import {
   preferPool,
   selectVariant,
 } from '../phrasing';
-import type {RequestTopic} from '../reading/readRequest';
+import type {RequestTopic} from '../reading/UserMessage';
 import {isStage, type SessionChoices} from '../state';
 import {
   addThemeEvidence,

@@ -1,16 +1,16 @@
 import {SAFETY_LEXICON, SAFETY_WORDING} from '@sotto/content/guide';
 
+import type {RiskLevel} from '../../../safety/gradeRisk';
 import {mentionsCurrentAbuse} from '../../../text/mentionsMistreatment';
 import {compilePatterns} from '../../../text/words';
 import {addPhrase, isPoolUnused, type Pool, startParagraph} from '../phrasing';
 import {createKeyMatcher} from '../reading/patterns';
-import type {MessageKind} from '../reading/readMessage';
+import type {MessageKind} from '../reading/UserMessage';
 import type {DialogueState} from '../state';
 import type {Turn} from '../Turn';
 import {advanceDialogue} from './advanceDialogue';
 import {recordAnswer} from './recordAnswer';
 
-const REASSURANCE = compilePatterns(SAFETY_LEXICON.reassurance);
 const DENIAL = compilePatterns(SAFETY_LEXICON.denial);
 const ADMISSION = compilePatterns([
   ...SAFETY_LEXICON.admission,
@@ -29,11 +29,8 @@ const UNSAFE_REPLY_KINDS: MessageKind[] = [
 
 const listSupportKinds = createKeyMatcher(SAFETY_LEXICON.support);
 
-/** True when the user answers a safety question by saying that they are safe. */
-function isReassurance({state, message}: Turn): boolean {
-  return (
-    state.safetyStatus !== 'clear' && REASSURANCE.test(message.cleanedText)
-  );
+function isSlightRisk(riskLevel: RiskLevel | null): boolean {
+  return riskLevel === 'trace' || riskLevel === 'faint';
 }
 
 function isCheckIn(safetyStatus: DialogueState['safetyStatus']): boolean {
@@ -46,6 +43,9 @@ function giveCrisisHelp(
   pool: Pool,
 ): true {
   turn.state.safetyStatus = safetyStatus;
+  if (turn.state.prompt === 'technique') {
+    turn.state.prompt = 'open';
+  }
   addPhrase(turn, pool);
   turn.attachments.hasCrisisHelp = true;
   turn.attachments.helpTopic = safetyStatus === 'danger' ? 'abuse' : 'crisis';
@@ -61,13 +61,14 @@ function respondToRisk(turn: Turn): boolean {
   if (isSelfHarm && safety.verdict === 'refuse') {
     return giveCrisisHelp(turn, 'crisis', SAFETY_WORDING.crisis);
   }
-  if (mentionsCurrentAbuse(cleanedText)) {
+  const {safetyStatus} = turn.state;
+  const isAtRisk = riskLevel === 'likely' || safetyStatus === 'crisis';
+  if (mentionsCurrentAbuse(cleanedText) && !isAtRisk) {
     return giveCrisisHelp(turn, 'danger', SAFETY_WORDING.danger);
   }
-  if (!isSelfHarm || isReassurance(turn) || riskLevel === 'faint') {
+  if (!isSelfHarm || isSlightRisk(riskLevel)) {
     return false;
   }
-  const {safetyStatus} = turn.state;
   const isConfirmed =
     ['concerned', 'crisis'].includes(safetyStatus) ||
     (safetyStatus === 'asked' && riskLevel === 'likely');
@@ -96,11 +97,11 @@ function selectSupportPool({state, message}: Turn): Pool {
 /** After crisis help, the questions resume only when the user says so. */
 function followUpOnRisk(turn: Turn): boolean {
   const {state, message} = turn;
-  const {kind, request, cleanedText} = message;
+  const {kind, request, cleanedText, isReassurance} = message;
   const wasAsked = isCheckIn(state.safetyStatus);
   const isAdmission = wasAsked && ADMISSION.test(cleanedText);
-  const isDenial = wasAsked && !isAdmission && DENIAL.test(cleanedText);
-  if (isReassurance(turn) || isDenial) {
+  const isDenial = wasAsked && DENIAL.test(cleanedText);
+  if ((isReassurance || isDenial) && !isAdmission) {
     state.safetyStatus = 'clear';
     addPhrase(turn, SAFETY_WORDING.safe);
     if (request === null) {
@@ -141,10 +142,10 @@ function respondToRestriction(turn: Turn): boolean {
   }
   // An adult's account of school or of an illness asks for nothing.
   const {answer} = turn.message;
-  const isAccount =
+  const isNarrativeAnswer =
     answer !== null && !['issue', 'aspiration'].includes(answer.stage);
   if (
-    !isAccount &&
+    !isNarrativeAnswer &&
     isPoolUnused(turn, SAFETY_WORDING.cautions[safetyCategory])
   ) {
     addPhrase(turn, SAFETY_WORDING.cautions[safetyCategory]);
@@ -153,11 +154,11 @@ function respondToRestriction(turn: Turn): boolean {
 }
 
 export function mentionCrisisHelp(turn: Turn): void {
-  const {riskLevel, kind, cleanedText} = turn.message;
+  const {riskLevel, kind, isReassurance} = turn.message;
   if (
-    riskLevel === 'faint' &&
+    isSlightRisk(riskLevel) &&
     kind !== 'yes' &&
-    !REASSURANCE.test(cleanedText) &&
+    !isReassurance &&
     !turn.attachments.hasCrisisHelp
   ) {
     startParagraph(turn);

@@ -1,15 +1,15 @@
 import {ANSWER_LEXICON, SITUATIONS} from '@sotto/content/guide';
 
 import {compilePatterns} from '../../../text/words';
-import type {Answer} from '../reading/readAnswer';
+import {findLostPerson} from '../reading/findLostPerson';
+import type {Answer} from '../reading/UserMessage';
 import {type Topic, topicSchema} from '../state';
 import {hasIssue} from '../topic';
 
 const DEATH = compilePatterns(ANSWER_LEXICON.death);
-const LOST_PERSON = new RegExp(ANSWER_LEXICON.lostPerson);
 const UPCOMING = compilePatterns(ANSWER_LEXICON.upcoming);
 
-function isTrouble({kind, feelings, isSelfJudgment}: Answer): boolean {
+function hasNegativeContent({kind, feelings, isSelfJudgment}: Answer): boolean {
   return (
     feelings !== null || isSelfJudgment || ['issue', 'belief'].includes(kind)
   );
@@ -17,12 +17,12 @@ function isTrouble({kind, feelings, isSelfJudgment}: Answer): boolean {
 
 function selectOpeningTrack(answer: Answer): Topic['track'] {
   const {kind, categoryId, content, themeScores} = answer;
-  if (kind === 'goodNews' && !isTrouble(answer)) {
+  if (kind === 'goodNews' && !hasNegativeContent(answer)) {
     return 'celebration';
   }
   if (
     DEATH.test(content) &&
-    (themeScores[0].themeId === 'grief' || LOST_PERSON.test(content))
+    (themeScores[0].themeId === 'grief' || findLostPerson(content) !== null)
   ) {
     return 'grief';
   }
@@ -35,7 +35,7 @@ function selectOpeningTrack(answer: Answer): Topic['track'] {
 /** The issue sets the track. Afterwards it changes only when good news turns out to hold a worry. */
 export function selectTrack(topic: Topic, answer: Answer): Topic['track'] {
   if (topic.track === 'celebration' && hasIssue(topic)) {
-    return isTrouble(answer) ? 'upcoming' : topic.track;
+    return hasNegativeContent(answer) ? 'upcoming' : topic.track;
   }
   return answer.stage === 'issue' &&
     topic.track === 'pattern' &&

@@ -9,14 +9,14 @@ import {
   selectVariant,
   startParagraph,
 } from '../phrasing';
-import type {MessageKind} from '../reading/readMessage';
+import type {MessageKind} from '../reading/UserMessage';
 import {listTopicThemes} from '../topic';
 import type {Turn} from '../Turn';
 import {setPrompt} from './prompts';
 
 type Technique = (typeof TECHNIQUES)[number];
 
-const PANIC_TECHNIQUE_ID = 'grounding';
+const URGENT_TECHNIQUE_ID = 'grounding';
 const DONE_KINDS: MessageKind[] = ['yes', 'next', 'stepReport', 'detail'];
 const STOPPING_KINDS: MessageKind[] = [
   'no',
@@ -49,10 +49,12 @@ function selectTechnique(turn: Turn): Technique {
   const [themeId = 'stress'] = listTopicThemes(state.topic);
   const {techniqueIds} = GUIDE_THEMES[themeId];
   const requestText = `${message.cleanedText} ${state.discussedModality ?? ''}`;
+  const isUrgent =
+    message.kind === 'panicNow' || state.safetyStatus !== 'clear';
   const rotatedId = selectVariant(turn, techniqueIds);
   return (
-    candidates.find(
-      ({id}) => id === PANIC_TECHNIQUE_ID && message.kind === 'panicNow',
+    TECHNIQUES.find(
+      ({id}) => id === URGENT_TECHNIQUE_ID && isUrgent,
     ) ??
     candidates.find(({keywords}) =>
       compilePatterns(keywords).test(requestText),

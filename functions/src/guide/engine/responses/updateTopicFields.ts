@@ -3,12 +3,12 @@ import {LABELS} from '@sotto/content/guide';
 import {findAspiration, findWish} from '../reading/findGoal';
 import {findOccasion, findPeriod} from '../reading/findTimes';
 import {isTerse} from '../reading/messageParts';
-import type {Answer} from '../reading/readAnswer';
+import type {Answer} from '../reading/UserMessage';
 import {
   findBeliefQuote,
   findFirstQuote,
   findIssueStatement,
-  findMirror,
+  restateMessage,
   findOriginQuote,
 } from '../reading/reflections';
 import type {Sentence} from '../reading/sentences';
@@ -17,7 +17,7 @@ import {findCategory} from './findCategory';
 
 const MAX_BRIEF_WORD_COUNT = 12;
 
-function createGoalNotes(
+function extractGoalFields(
   sentences: Sentence[],
   categoryGoal?: string | null,
 ): Partial<Topic> {
@@ -28,7 +28,7 @@ function createGoalNotes(
 }
 
 /** What `answer` tells about `stage`. A missing or null field leaves the topic's note as it is. */
-function createNotes(answer: Answer, stage: Stage): Partial<Topic> {
+function extractFields(answer: Answer, stage: Stage): Partial<Topic> {
   const {sentences, content, feelings, categoryId} = answer;
   const summary =
     stage === answer.stage && answer.isCategoryCertain
@@ -42,7 +42,7 @@ function createNotes(answer: Answer, stage: Stage): Partial<Topic> {
         situationId: findCategory(answer) ? categoryId : null,
         issueSummary: isTerse(content) ? null : summary,
         issue: findIssueStatement(sentences),
-        issueMirror: sentences.length === 1 ? findMirror(sentences) : null,
+        issueMirror: sentences.length === 1 ? restateMessage(sentences) : null,
         feeling: feelings?.phrase,
         goal: answer.hasHarmfulGoal ? null : findWish(sentences),
       };
@@ -71,15 +71,15 @@ function createNotes(answer: Answer, stage: Stage): Partial<Topic> {
     case 'protection':
       return {protection: summary};
     case 'aspiration':
-      return answer.hasHarmfulGoal ? {} : createGoalNotes(sentences, summary);
+      return answer.hasHarmfulGoal ? {} : extractGoalFields(sentences, summary);
   }
 }
 
-/** A later answer replaces a note, except that more about the issue only fills its gaps. */
-export function takeNotes(topic: Topic, answer: Answer, stage: Stage): void {
-  const notes = Object.entries(createNotes(answer, stage)).filter(
+/** A later answer replaces a note, except that the first issue and the first origin stand. */
+export function updateTopicFields(topic: Topic, answer: Answer, stage: Stage): void {
+  const notes = Object.entries(extractFields(answer, stage)).filter(
     ([field, note]) =>
-      Boolean(note) && !(stage === 'issue' && topic[field as keyof Topic]),
+      Boolean(note) && !(['issue', 'origin'].includes(stage) && topic[field as keyof Topic]),
   );
   Object.assign(topic, Object.fromEntries(notes));
 }
