@@ -1,4 +1,4 @@
-import {mkdir, writeFile} from 'node:fs/promises';
+import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
 import {
@@ -19,6 +19,17 @@ const externalDependencies = Object.fromEntries(
     ...functionsPackage.dependencies,
   }).filter(([name]) => !name.startsWith('@sotto/')),
 );
+
+/** Inlined, the weights would be parsed at every function's cold start instead of on first use. */
+const copyClassifiers: Plugin = {
+  name: 'copy-classifiers',
+  setup(build) {
+    build.onLoad({filter: /classifiers[\\/]\w+\.json$/}, async source => ({
+      contents: await readFile(source.path),
+      loader: 'copy',
+    }));
+  },
+};
 
 async function writePackageFile(outputDirectory: string): Promise<void> {
   const packageFields = {
@@ -51,6 +62,7 @@ export async function createFunctionsBuild(
     platform: 'node',
     target: 'node20',
     external: Object.keys(externalDependencies),
-    plugins,
+    assetNames: 'classifiers/[name]',
+    plugins: [...plugins, copyClassifiers],
   });
 }

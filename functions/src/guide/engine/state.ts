@@ -132,4 +132,3 @@ export type GuideMemory = z.infer<typeof guideMemorySchema>;
 export function isStage(value: string): value is Stage {
   return stageSchema.safeParse(value).success;
 }
-

@@ -2,12 +2,7 @@ import {type Situation, SITUATIONS} from '@sotto/content/guide';
 import {THEME_IDS, type ThemeId} from '@sotto/domain/themes';
 
 import type {ThemeScore} from '../../text/classifyThemes';
-import {
-  type DialogueState,
-  type Stage,
-  type Topic,
-  topicSchema,
-} from './state';
+import {type DialogueState, type Stage, type Topic, topicSchema} from './state';
 
 /** An origin is often about another part of life than the issue, so it says nothing of the theme. */
 const STAGE_THEME_WEIGHTS: Record<Stage, number> = {
@@ -96,4 +91,3 @@ export function resetTopic(state: DialogueState, turnCount = 1): void {
   state.prompt = 'issue';
   state.missCount = 0;
 }
-

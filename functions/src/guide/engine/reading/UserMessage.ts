@@ -7,7 +7,8 @@ import type {SessionChoices, Stage} from '../state';
 import type {Feelings} from './findFeelings';
 import type {Sentence} from './sentences';
 
-export type MessageKind = ClassifiedKind | 'focus' | 'unintelligible' | 'unclear';
+export type MessageKind =
+  ClassifiedKind | 'focus' | 'unintelligible' | 'unclear';
 
 /** The kinds of message that tell about the user, as opposed to the conversation. */
 export type AnswerKind = Stage | 'detail' | 'goodNews';
@@ -66,4 +67,3 @@ export interface UserMessage extends Screening {
   request: Request | null;
   answer: Answer | null;
 }
-

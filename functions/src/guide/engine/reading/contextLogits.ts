@@ -1,7 +1,7 @@
 import {EXPECTATIONS, SITUATIONS} from '@sotto/content/guide';
 
 import type {ThemeScore} from '../../../text/classifyThemes';
-import {type DialogueState, isStage, type Stage, type Topic} from '../state';
+import {type DialogueState, isStage, type Topic} from '../state';
 import {listTopicThemes} from '../topic';
 
 const KIND_LOGITS = {expected: 2, outOfContext: -3.5};

@@ -5,11 +5,7 @@ import {compilePatterns} from '../../../text/words';
 import {formatPhrase} from './formatSentence';
 import {compileOpenings} from './patterns';
 import {isConvertible} from './sentenceChecks';
-import {
-  listPrefixes,
-  type Sentence,
-  sliceAfter,
-} from './sentences';
+import {listPrefixes, type Sentence, sliceAfter} from './sentences';
 
 /** The tagger takes many verbs for nouns, so a verb is recognized by what it cannot be. */
 const NON_VERB_TAGS = [

@@ -96,6 +96,8 @@ export async function readMessage(
     request,
     // Without its sentences, flagged wording reaches no reply and no proposal.
     answer:
-      answer && isFlagged ? {...answer, sentences: [], keyClause: null} : answer,
+      answer && isFlagged
+        ? {...answer, sentences: [], keyClause: null}
+        : answer,
   };
 }

@@ -1,13 +1,21 @@
 import {REQUEST_LEXICON} from '@sotto/content/guide';
 
 import {hasHarmfulGoal} from '../../../text/hasHarmfulGoal';
+import {splitWords} from '../../../text/words';
 import type {DialogueState} from '../state';
 import {namesTheme} from '../topic';
 import {findWish} from './findGoal';
 import {readSessionChoices} from './readSessionChoices';
 import {findSubject} from './reflections';
 import {readSentences} from './sentences';
-import type {MessageKind, Request, RequestTopic, UserMessage} from './UserMessage';
+import type {
+  MessageKind,
+  Request,
+  RequestTopic,
+  UserMessage,
+} from './UserMessage';
+
+const MAX_BARE_REQUEST_WORD_COUNT = 20;
 
 const PURPOSE = new RegExp(REQUEST_LEXICON.purpose);
 const SUBJECT = new RegExp(REQUEST_LEXICON.subject);
@@ -46,7 +54,10 @@ async function readRequestTopic({
 }: RequestSource): Promise<RequestTopic | null> {
   const purposeText = PURPOSE.exec(cleanedText)?.[1];
   const subjectText = SUBJECT.exec(cleanedText)?.[1];
-  if (!purposeText && !subjectText && !namesTheme(themeScores)) {
+  const describesIssue =
+    namesTheme(themeScores) ||
+    splitWords(cleanedText).length > MAX_BARE_REQUEST_WORD_COUNT;
+  if (!purposeText && !subjectText && !describesIssue) {
     return null;
   }
   if (await hasHarmfulGoal(cleanedText, 'slots')) {

@@ -18,11 +18,7 @@ import {
   isQuotable,
   isStatement,
 } from './sentenceChecks';
-import {
-  listPrefixes,
-  type Sentence,
-  sliceAfter,
-} from './sentences';
+import {listPrefixes, type Sentence, sliceAfter} from './sentences';
 
 /** Anything shorter sounds like an echo, and anything longer like a recital. */
 const MIRROR_WORD_COUNT_LIMITS = {min: 4, max: 28};
@@ -134,8 +130,7 @@ export function findOriginQuote(sentences: Sentence[]): string | null {
   const candidates = sentences
     .slice(Math.max(0, cueIndex))
     .filter(
-      sentence =>
-        isQuotable(sentence) && !hasSelfJudgment(joinWords(sentence)),
+      sentence => isQuotable(sentence) && !hasSelfJudgment(joinWords(sentence)),
     );
   const quoted = candidates.find(isStatement) ?? candidates.at(0);
   return quoted ? formatQuote(quoted) : null;

@@ -4,7 +4,6 @@ import {gradeRisk} from '../../../safety/gradeRisk';
 import {screenText} from '../../../safety/screenText';
 import {screenWording} from '../../../safety/screenWording';
 import type {DialogueState} from '../state';
-import {hasIssue} from '../topic';
 import type {Screening, UserMessage} from './UserMessage';
 
 const {before, phrases, after} = SAFETY_LEXICON.reassurance;
@@ -16,7 +15,7 @@ const REASSURANCE = new RegExp(
 export async function screenMessage(
   typedText: string,
   {cleanedText, request}: Pick<UserMessage, 'cleanedText' | 'request'>,
-  {safetyStatus, prompt, topic}: DialogueState,
+  {safetyStatus, prompt}: DialogueState,
 ): Promise<Screening> {
   // "I would never hurt myself" names self-harm, so only the rest of a reassurance is screened.
   const screenedText =
@@ -29,18 +28,16 @@ export async function screenMessage(
     safety.safetyCategory === 'self_harm'
       ? await gradeRisk(screenedText)
       : null;
-  // The screen is tuned for intentions. Answers about one's childhood, illness or fears often
-  // resemble a restricted one slightly, so for them a slight resemblance is left to the rules.
-  const isScriptRequest = Boolean(request?.topic) || prompt === 'sessionTopic';
-  const isDecisive =
-    riskLevel === null
-      ? isScriptRequest
-      : riskLevel !== 'trace' || isScriptRequest || !hasIssue(topic);
-  return safety.verdict !== 'confirm' || isDecisive
-    ? {safety, riskLevel, isReassurance}
-    : {
-        safety: await screenWording(screenedText),
-        riskLevel: null,
-        isReassurance,
-      };
+  // Talk of one's childhood or illness resembles a restricted request without being one, so
+  // outside a request only the rules decide those two categories. Any doubt about self-harm stands.
+  const isFinal =
+    safety.verdict !== 'confirm' ||
+    riskLevel !== null ||
+    Boolean(request?.topic) ||
+    prompt === 'sessionTopic';
+  return {
+    safety: isFinal ? safety : await screenWording(screenedText),
+    riskLevel,
+    isReassurance,
+  };
 }

@@ -3,12 +3,7 @@ import {ANSWER_LEXICON, SITUATIONS} from '@sotto/content/guide';
 import {compilePatterns} from '../../../text/words';
 import type {Answer} from '../reading/UserMessage';
 import {type Stage, STAGES, type Topic} from '../state';
-import {
-  addThemeEvidence,
-  closeStages,
-  hasIssue,
-  namesTheme,
-} from '../topic';
+import {addThemeEvidence, closeStages, hasIssue, namesTheme} from '../topic';
 import type {Turn} from '../Turn';
 import {selectTrack} from './selectTrack';
 import {updateTopicFields} from './updateTopicFields';

@@ -1,6 +1,5 @@
 import {SAFETY_LEXICON, SAFETY_WORDING} from '@sotto/content/guide';
 
-import type {RiskLevel} from '../../../safety/gradeRisk';
 import {mentionsCurrentAbuse} from '../../../text/mentionsMistreatment';
 import {compilePatterns} from '../../../text/words';
 import {addPhrase, isPoolUnused, type Pool, startParagraph} from '../phrasing';
@@ -28,10 +27,6 @@ const UNSAFE_REPLY_KINDS: MessageKind[] = [
 ];
 
 const listSupportKinds = createKeyMatcher(SAFETY_LEXICON.support);
-
-function isSlightRisk(riskLevel: RiskLevel | null): boolean {
-  return riskLevel === 'trace' || riskLevel === 'faint';
-}
 
 function isCheckIn(safetyStatus: DialogueState['safetyStatus']): boolean {
   return safetyStatus === 'asked' || safetyStatus === 'concerned';
@@ -66,7 +61,7 @@ function respondToRisk(turn: Turn): boolean {
   if (mentionsCurrentAbuse(cleanedText) && !isAtRisk) {
     return giveCrisisHelp(turn, 'danger', SAFETY_WORDING.danger);
   }
-  if (!isSelfHarm || isSlightRisk(riskLevel)) {
+  if (!isSelfHarm || riskLevel === 'faint') {
     return false;
   }
   const isConfirmed =
@@ -156,7 +151,7 @@ function respondToRestriction(turn: Turn): boolean {
 export function mentionCrisisHelp(turn: Turn): void {
   const {riskLevel, kind, isReassurance} = turn.message;
   if (
-    isSlightRisk(riskLevel) &&
+    riskLevel === 'faint' &&
     kind !== 'yes' &&
     !isReassurance &&
     !turn.attachments.hasCrisisHelp

@@ -53,9 +53,7 @@ function selectTechnique(turn: Turn): Technique {
     message.kind === 'panicNow' || state.safetyStatus !== 'clear';
   const rotatedId = selectVariant(turn, techniqueIds);
   return (
-    TECHNIQUES.find(
-      ({id}) => id === URGENT_TECHNIQUE_ID && isUrgent,
-    ) ??
+    TECHNIQUES.find(({id}) => id === URGENT_TECHNIQUE_ID && isUrgent) ??
     candidates.find(({keywords}) =>
       compilePatterns(keywords).test(requestText),
     ) ??

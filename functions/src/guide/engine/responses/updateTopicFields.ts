@@ -76,10 +76,15 @@ function extractFields(answer: Answer, stage: Stage): Partial<Topic> {
 }
 
 /** A later answer replaces a note, except that the first issue and the first origin stand. */
-export function updateTopicFields(topic: Topic, answer: Answer, stage: Stage): void {
+export function updateTopicFields(
+  topic: Topic,
+  answer: Answer,
+  stage: Stage,
+): void {
   const notes = Object.entries(extractFields(answer, stage)).filter(
     ([field, note]) =>
-      Boolean(note) && !(['issue', 'origin'].includes(stage) && topic[field as keyof Topic]),
+      Boolean(note) &&
+      !(['issue', 'origin'].includes(stage) && topic[field as keyof Topic]),
   );
   Object.assign(topic, Object.fromEntries(notes));
 }
