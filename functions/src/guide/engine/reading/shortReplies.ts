@@ -2,7 +2,7 @@ import {REPLY_LEXICON} from '@sotto/content/guide';
 
 import {compileOpenings} from './patterns';
 
-export type ShortReplyKind = keyof typeof REPLY_LEXICON.shortReplies;
+type ShortReplyKind = keyof typeof REPLY_LEXICON.shortReplies;
 
 /** In order of precedence. */
 const KINDS = Object.keys(REPLY_LEXICON.shortReplies) as ShortReplyKind[];
