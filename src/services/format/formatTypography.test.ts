@@ -19,6 +19,10 @@ test('joins a cost to its unit with a no-break space', () => {
   expect(formatTypography('2 credits')).toBe('2\u00A0credits');
 });
 
+test('joins the groups of a phone number with no-break spaces', () => {
+  expect(formatTypography('0808 2000 247')).toBe('0808\u00A02000\u00A0247');
+});
+
 test('joins a time to its AM or PM with a no-break space', () => {
   expect(formatTypography('at 8:00 AM')).toBe('at 8:00\u00A0AM');
 });

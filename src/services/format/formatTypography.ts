@@ -9,9 +9,9 @@ function curlQuotes(word: string): string {
     .replace(STRAIGHT_QUOTES, quote => (quote === '"' ? '”' : '’'));
 }
 
-/** For display only: curls quotes outside email addresses, and keeps a time or a cost on one line. */
+/** For display only: curls quotes outside email addresses, and keeps a time, a cost or a phone number on one line. */
 export function formatTypography(text: string): string {
   return text
     .replace(/\S+/g, word => (word.includes('@') ? word : curlQuotes(word)))
-    .replace(/(\d) (AM|PM|credits?)\b/g, '$1\u00A0$2');
+    .replace(/(\d) (?=\d{3}|(?:AM|PM|credits?)\b)/g, '$1\u00A0');
 }
