@@ -95,7 +95,6 @@ export function Reflection({
         hint={hint}
         multiline
         minLines={6}
-        maxLines={10}
         maxCharacters={ANSWER_LIMITS.max}
         value={draft.answer}
         error={answerError ?? save.errorMessage}

@@ -8,6 +8,8 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     paddingRight: spacing.xs,
     borderRadius: radii.thumbnail,
+    borderWidth: sizes.hairline,
+    borderColor: colors.divider,
     backgroundColor: colors.elevated,
     overflow: 'hidden',
   },
