@@ -1,4 +1,5 @@
-import {FRAMES} from '@sotto/content/frames';
+import {FRAMES, LINKING_FRAMES} from '@sotto/content/frames';
+import {GRAMMAR} from '@sotto/content/lexicon';
 import {pickItem} from '@sotto/domain/random';
 import type {Random} from '@sotto/domain/random';
 import type {ScriptLine} from '@sotto/domain/scripts';
@@ -17,7 +18,12 @@ import {fillFrame} from './fillFrames';
 import {reportKeyword, reportStatements} from './reportedSpeech';
 
 const WISH =
-  /\byou (?:just |really )?(?:want|would like) to (?:be|become|accept|believe|trust|make)\b/;
+  /\byou (?:just |really )?(?:want|would like) to (?:be|become|accept|believe|trust|make(?! it through| time))\b/;
+/** hasHarmfulGoal flags "stop reading his texts" for the habit that the user wants to leave. */
+const HARMLESS_CESSATION = new RegExp(
+  `^(?:${GRAMMAR.harmlessCessations.join('|')})\\b`,
+);
+const MAX_STATEMENT_COUNT = 2;
 
 function mentionsSlot({line}: ScriptLine, {phrase}: Slot): boolean {
   const lineStems = listContentStems(line.toLowerCase());
@@ -29,26 +35,59 @@ function mentionsSlot({line}: ScriptLine, {phrase}: Slot): boolean {
   );
 }
 
-/** The first statement about the most relevant slot, or else about the theme or a problem. */
-function chooseStatement(
+/** The best statements about a slot, the theme or a problem, in the order of the text. */
+function chooseStatements(
   statements: readonly ScriptLine[],
   slots: readonly Slot[],
   themeId: ThemeId,
-): ScriptLine | undefined {
-  return [
-    ...slots.flatMap(slot =>
-      statements.filter(statement => mentionsSlot(statement, slot)),
-    ),
+): ScriptLine[] {
+  const slotStatements = slots.flatMap(slot =>
+    statements.filter(statement => mentionsSlot(statement, slot)),
+  );
+  const rankedStatements = new Set([
+    ...slotStatements.slice(0, 1),
     ...statements.filter(
-      ({line}) =>
-        scoreKeywords(line.toLowerCase(), themeId) > 0 || !isPositiveText(line),
+      ({line}) => scoreKeywords(line.toLowerCase(), themeId) > 0,
     ),
-  ].at(0);
+    ...statements.filter(({line}) => !isPositiveText(line)),
+    ...statements.slice(0, 1),
+  ]);
+  const chosen = [...rankedStatements].slice(0, MAX_STATEMENT_COUNT);
+  return statements.filter(statement => chosen.includes(statement));
+}
+
+/** Rewords a line that opens like the one before it: "You also said that…". */
+function varyOpenings(lines: readonly ScriptLine[]): ScriptLine[] {
+  return lines.map((current, index) => {
+    const repeated = LINKING_FRAMES.repeatedOpenings.find(
+      ({opening}) =>
+        index > 0 &&
+        current.line.startsWith(opening) &&
+        lines[index - 1].line.startsWith(opening),
+    );
+    return repeated === undefined
+      ? current
+      : {
+          ...current,
+          line: current.line.replace(repeated.opening, repeated.replacement),
+        };
+  });
 }
 
 function acknowledgeSlot({type, phrase}: Slot, random: Random): ScriptLine {
   const frame = pickItem(FRAMES[type].acknowledgements, random);
   return fillFrame(frame, convertToSecondPerson(phrase));
+}
+
+/** The part of `cleanedText` that may be said back, which may be empty. */
+async function findRepeatableText(cleanedText: string): Promise<string> {
+  // An account of mistreatment is distressing to hear, and often blames the user.
+  if (mentionsMistreatment(cleanedText)) {
+    return '';
+  }
+  return (await hasHarmfulGoal(cleanedText, 'rawText'))
+    ? (HARMLESS_CESSATION.exec(cleanedText)?.[0] ?? '')
+    : cleanedText;
 }
 
 /** What is happening, in the user's words, and then what they want. */
@@ -58,28 +97,24 @@ export async function createAcknowledgement(
   themeId: ThemeId,
   random: Random,
 ): Promise<ScriptLine[]> {
-  const cleanedText = await cleanText(text);
-  // An account of mistreatment is distressing to hear, and often blames the user.
-  const isQuotable =
-    !mentionsMistreatment(cleanedText) &&
-    !(await hasHarmfulGoal(cleanedText, 'rawText'));
-  const quotableText = isQuotable ? cleanedText : '';
+  const repeatableText = await findRepeatableText(await cleanText(text));
   // A wish that no allowlist accepted may be harmful, and saying it back would endorse it.
-  const statements = (await reportStatements(quotableText)).filter(
+  const statements = (await reportStatements(repeatableText)).filter(
     ({line}) => slots.some(isAim) || !WISH.test(line),
   );
-  const statement = chooseStatement(statements, slots, themeId);
+  const chosen = chooseStatements(statements, slots, themeId);
   const leadSlot = slots.find(({isParaphrase}) => !isParaphrase);
   if (leadSlot === undefined) {
-    return statements.length > 0
-      ? [statement ?? statements[0]]
-      : reportKeyword(quotableText, themeId);
+    return chosen.length > 0
+      ? varyOpenings(chosen)
+      : reportKeyword(repeatableText, themeId);
   }
   const slotLine = acknowledgeSlot(leadSlot, random);
-  const background = [statements[0], statement].find(
-    line => line !== undefined && !mentionsSlot(line, leadSlot),
+  const background = [...statements.slice(0, 1), ...chosen].find(
+    line => !mentionsSlot(line, leadSlot),
   );
-  return isAim(leadSlot) && background !== undefined
-    ? [background, slotLine]
-    : [statement ?? slotLine];
+  if (isAim(leadSlot) && background !== undefined) {
+    return [background, slotLine];
+  }
+  return chosen.length > 0 ? varyOpenings(chosen) : [slotLine];
 }

@@ -4,11 +4,12 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 import {isStopWord, listContentStems} from '../../text/contentStems';
 import {PERSONS} from '../../text/slots/phraseGrammar';
 import {PhraseSet} from '../../text/slots/PhraseSet';
-import {getWord, joinWords} from '../../text/slots/tokens';
+import {getWord, hasTag, joinWords, NUMBER} from '../../text/slots/tokens';
 import type {Clause} from '../../text/slots/tokens';
 import {compilePatterns, splitWords} from '../../text/words';
 
-const WORD_COUNT_LIMITS = {min: 3, max: 20};
+const REPORTED_WORD_COUNT = {min: 3, max: 20};
+const QUOTED_WORD_COUNT = {min: 2, max: 12};
 
 const FRAGMENT_OPENING = new RegExp(
   `^(?:${GRAMMAR.fragmentOpenings.join('|')}) `,
@@ -33,6 +34,20 @@ const ADJECTIVE_LEAD = compilePatterns(
 );
 const FINAL_WORDS = new PhraseSet(GRAMMAR.finalWords);
 const DOUBLED_WORD = /\b(\w+) \1\b/;
+/** Unexpanded shorthand such as "w", as opposed to the letter in "plan b". */
+const STRAY_LETTER = /(?:^|(?<!\b(?:an?|plan|vitamin|type)) )[b-hj-z](?: |$)/;
+/** Here "ruin" and "wreck" are no verdict on the user. */
+const SPOILED_TIME =
+  /\b(?:ruin|wreck)\w* my (?:whole |entire )?(?:day|night|morning|evening|week|weekend|month|mood|sleep)\b/;
+/** With no subject, a verdict or a harmful aim escapes UNREPORTABLE_WORD: "worst mom ever". */
+const UNQUOTABLE_WORDING = compilePatterns([
+  ...GRAMMAR.unquotableWording,
+  ...GRAMMAR.excludedPhrases,
+]);
+const TIME_EXPRESSION = compilePatterns(GRAMMAR.timeExpressions);
+/** Begins a part without which the clause keeps its meaning. */
+const OPTIONAL_ENDING =
+  /^(?:and (?:just|not|then|now|feel|still|it)|but|because|without|even|now that|(?:with |w )?no \w+ no|(?:that|who) (?:says|calls|tells)) /;
 
 /** True when a second finite verb follows with nothing to join it: "you are old makes you sad". */
 export function isRunOn({line}: ScriptLine): boolean {
@@ -73,19 +88,65 @@ function hasProperEnd(clause: Clause): boolean {
   );
 }
 
-export function isReportable(clause: Clause, clauseIndex: number): boolean {
+function hasRepeatableWording(clause: Clause, clauseIndex: number): boolean {
   const text = joinWords(clause);
   return (
-    clause.length >= WORD_COUNT_LIMITS.min &&
-    clause.length <= WORD_COUNT_LIMITS.max &&
     clause.every(({spelling}) => spelling !== null) &&
     hasProperEnd(clause) &&
     // A later clause such as "I want to mend it" may depend on the one before.
     listContentStems(text).length >
       (clauseIndex > 0 && /\b(?:it|them|this|that|one)\b/.test(text) ? 1 : 0) &&
     !DOUBLED_WORD.test(text) &&
-    !UNREPORTABLE_WORD.test(text)
+    !STRAY_LETTER.test(text) &&
+    !UNREPORTABLE_WORD.test(text.replace(SPOILED_TIME, ''))
   );
+}
+
+export function isReportable(clause: Clause, clauseIndex: number): boolean {
+  return (
+    clause.length >= REPORTED_WORD_COUNT.min &&
+    clause.length <= REPORTED_WORD_COUNT.max &&
+    hasRepeatableWording(clause, clauseIndex)
+  );
+}
+
+/** True for "migraine again" and "rent went up", but false for a description: "huge thighs". */
+function describesEvent(clause: Clause): boolean {
+  return (
+    TIME_EXPRESSION.test(joinWords(clause)) ||
+    (hasFiniteVerb(clause) && !hasTag(clause, 0, 'Adjective'))
+  );
+}
+
+/** A quotation stays in the first person, so a statement about "I" would sound like an affirmation. */
+export function isQuotable(clause: Clause, clauseIndex: number): boolean {
+  const text = joinWords(clause);
+  return (
+    clause.length >= QUOTED_WORD_COUNT.min &&
+    clause.length <= QUOTED_WORD_COUNT.max &&
+    clause.every(({word}) => word !== 'i') &&
+    describesEvent(clause) &&
+    !UNQUOTABLE_WORDING.test(text) &&
+    !isRunOn({line: text}) &&
+    hasRepeatableWording(clause, clauseIndex)
+  );
+}
+
+/** `clause`, then each leading part that ends in a noun before an optional ending, longest first. */
+export function listLeadingParts(clause: Clause): Clause[] {
+  const endIndexes = [...clause.keys()].filter(
+    index =>
+      OPTIONAL_ENDING.test(joinWords(clause.slice(index))) &&
+      !isStopWord(getWord(clause, index - 1)) &&
+      (hasTag(clause, index - 1, 'Noun') ||
+        NUMBER.test(getWord(clause, index - 1))),
+  );
+  const parts = endIndexes
+    .filter(index => index >= REPORTED_WORD_COUNT.min)
+    .map(index => clause.slice(0, index))
+    // A part must not keep the beginning of a list such as "no job no plan no hope".
+    .filter(part => part.every(({word}) => word !== 'no'));
+  return [clause, ...parts.reverse()];
 }
 
 export function hasFiniteVerb(clause: Clause): boolean {

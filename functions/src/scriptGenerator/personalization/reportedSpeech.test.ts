@@ -16,6 +16,25 @@ test.each([
     'trying to find a flat is a nightmare',
     'You said that trying to find a flat is a nightmare.',
   ],
+  [
+    'trust my serve on break point',
+    'You said that you want to trust your serve on break point.',
+  ],
+  [
+    'she picked up the last of her stuff',
+    'You said that she picked up the last of her stuff.',
+  ],
+  ['boss moved the deadline', 'You said that your boss moved the deadline.'],
+  ['signed the papers today', 'You said that you signed the papers today.'],
+  [
+    'been lying awake all week',
+    'You said that you have been lying awake all week.',
+  ],
+  [
+    'why does one bad review ruin my whole month',
+    'You came with a question. Why does one bad review ruin your whole month?',
+  ],
+  ['Migraine again', 'You put it this way: “migraine again”.'],
   ['juggling work and school', 'You wrote about juggling work and school.'],
   [
     'Nobody ever texts me first',
@@ -37,6 +56,12 @@ test.each([
   'I am a terrible mother',
   'I am not good enough',
   'I hate my body',
+  'worst mom ever',
+  'huge thighs',
+  'unfit to be a nurse',
+  'he is too good for me',
+  'I ruin everything',
+  '35 single broke and going nowhere',
   'I am the reason my parents split up',
   'I will never be happy',
   'I cannot do anything right',
@@ -49,7 +74,30 @@ test.each([
 test.each([
   'I am working so late makes me sad',
   'I am stuck at work tired',
+  'I am worried x my exam',
   'I keep thinking about about my grades',
 ])('the ill-formed %j is not said back', async text => {
   expect(await listStatements(text)).toEqual([]);
+});
+
+test.each([
+  [
+    "quiet the voice that says I'm useless",
+    'You said that you want to quiet the voice.',
+  ],
+  [
+    'turning 40 next week w no job no plan no hope',
+    'You wrote about turning 40 next week.',
+  ],
+])('%j is cut before its verdict', async (text, expected) => {
+  expect(await listStatements(text)).toEqual([expected]);
+});
+
+test('a question is separated from the statement before it', async () => {
+  expect(
+    await listStatements('my labs are fine so why am I wiped out by noon'),
+  ).toEqual([
+    'You said that your labs are fine.',
+    'You asked why you are wiped out by noon.',
+  ]);
 });

@@ -21,6 +21,8 @@ export const NUMBER =
   /^(?:\p{Sc}?\d[\d.,:]{0,10}(?:k|am|pm|th|%)?|two|three|four|five|six|seven|eight|nine|ten|twelve|twenty|thirty|forty|fifty)$/u;
 
 const BLOCKED_WORDS = new Set(WORDS.blocked);
+/** Two words of which the first is otherwise blocked: "lying awake". */
+const UNBLOCKED_PAIRS = new Set(WORDS.unblockedPairs);
 
 /** One request reads its clauses several times, and the tagger is slow. */
 const MAX_CACHED_CLAUSE_COUNT = 500;
@@ -52,9 +54,11 @@ export async function splitClauses(cleanedText: string): Promise<Clause[]> {
   ]);
   return cleanedText.split(/[.,] /).map(clauseText => {
     const terms = tagText(clauseText);
-    return clauseText.split(' ').map(word => ({
+    return clauseText.split(' ').map((word, index, words) => ({
       word,
-      spelling: findSpelling(word, dictionary),
+      spelling: UNBLOCKED_PAIRS.has(`${word} ${words[index + 1]}`)
+        ? word
+        : findSpelling(word, dictionary),
       // The tagger splits hyphenated words, so its terms do not align by index.
       tags: terms.find(term => term.normal === word)?.tags ?? new Set(),
     }));
