@@ -23,6 +23,7 @@ const WISH =
 const HARMLESS_CESSATION = new RegExp(
   `^(?:${GRAMMAR.harmlessCessations.join('|')})\\b`,
 );
+const WHY_QUESTION = /\bwhy\b/i;
 const MAX_STATEMENT_COUNT = 2;
 
 function mentionsSlot({line}: ScriptLine, {phrase}: Slot): boolean {
@@ -51,6 +52,7 @@ function chooseStatements(
     ),
     ...statements.filter(({line}) => !isPositiveText(line)),
     ...statements.slice(0, 1),
+    ...statements.filter(({line}) => WHY_QUESTION.test(line)),
   ]);
   const chosen = [...rankedStatements].slice(0, MAX_STATEMENT_COUNT);
   return statements.filter(statement => chosen.includes(statement));
