@@ -12,6 +12,7 @@ import type {TrainingRow} from './readTrainingRows';
 
 const OPTIONS: FitOptions = {
   l2Penalty: 0.001,
+  tolerance: 0.002,
   labelBalance: 0,
   idfScale: null,
   minStemRowCount: 1,

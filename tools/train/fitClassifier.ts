@@ -99,7 +99,7 @@ export function fitClassifier(
   const vectors = solveLogisticRegression(
     sparseRows,
     {labelCount: labels.length, columnCount},
-    options.l2Penalty,
+    options,
   );
   return Object.fromEntries(
     labels.map((label, index) => [

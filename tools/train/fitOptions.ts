@@ -3,6 +3,8 @@ import type {ClassifierName} from './readTrainingSet';
 export interface FitOptions {
   /** A lower penalty gives sharper probabilities, so review the classifier's thresholds with it. */
   l2Penalty: number;
+  /** The mean residual at which the fit stops. */
+  tolerance: number;
   /** From 0, where each row has an equal share of the loss, to 1, where each label has. */
   labelBalance: number;
   /** Scales each stem by this times its inverse document frequency, so that rare words count most. */
@@ -14,6 +16,7 @@ export interface FitOptions {
 
 const DEFAULT_OPTIONS: FitOptions = {
   l2Penalty: 0.0003,
+  tolerance: 0.002,
   labelBalance: 1,
   idfScale: null,
   minStemRowCount: 2,
@@ -29,13 +32,19 @@ const CATEGORY_OPTIONS: FitOptions = {
 
 export const FIT_OPTIONS: Record<ClassifierName, FitOptions> = {
   themes: {
+    ...DEFAULT_OPTIONS,
     l2Penalty: 0.00005,
     labelBalance: 0,
     idfScale: 0.7,
     minStemRowCount: 1,
     minStoredStemWeight: 0.5,
   },
-  replies: {...CATEGORY_OPTIONS, l2Penalty: 0.000004, labelBalance: 0.5},
+  replies: {
+    ...CATEGORY_OPTIONS,
+    l2Penalty: 0.000004,
+    tolerance: 0.03,
+    labelBalance: 0.5,
+  },
   situation: {...CATEGORY_OPTIONS, l2Penalty: 0.000006},
   feeling: CATEGORY_OPTIONS,
   belief: CATEGORY_OPTIONS,

@@ -4,7 +4,6 @@ import {calculateSoftmax} from '../../functions/src/text/linearClassifier';
 
 const SHUFFLE_SEED = 1;
 const MAX_EPOCH_COUNT = 2000;
-const RESIDUAL_TOLERANCE = 0.002;
 /** Most labels are improbable for a row, and skipping their updates halves an epoch. */
 const MIN_UPDATED_RESIDUAL = 0.00005;
 
@@ -92,7 +91,7 @@ function updateRow(
 export function solveLogisticRegression(
   rows: readonly SparseRow[],
   {labelCount, columnCount}: {labelCount: number; columnCount: number},
-  l2Penalty: number,
+  {l2Penalty, tolerance}: {l2Penalty: number; tolerance: number},
 ): Float64Array[] {
   const weights = Array.from(
     {length: labelCount},
@@ -109,7 +108,7 @@ export function solveLogisticRegression(
     for (const row of shuffleItems(dualRows, random)) {
       meanResidual += row.weight * updateRow(weights, row, l2Penalty);
     }
-    if (meanResidual < RESIDUAL_TOLERANCE) {
+    if (meanResidual < tolerance) {
       return weights;
     }
   }
