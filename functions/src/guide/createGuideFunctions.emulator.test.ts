@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {
   approveProposalContract,
   declineProposalContract,
+  getConversationPath,
   getMessagesPath,
   guideTurnContract,
   speakReplyContract,
@@ -84,6 +85,17 @@ test('crisis help needs no credit and no membership', async () => {
   expect(await requireGuideMessage(uid, replyKey)).toMatchObject({
     hasCrisisHelp: true,
   });
+});
+
+test('a message that gets crisis help is not the conversation’s title', async () => {
+  const uid = await seedMember(0);
+
+  const {conversationId} = await sendMessage(uid, CRISIS_MESSAGE);
+
+  const snapshot = await getReference(
+    getConversationPath(uid, conversationId),
+  ).get();
+  expect(snapshot.get('title')).toBe('Conversation');
 });
 
 test('an expired member cannot chat', async () => {

@@ -20,10 +20,14 @@ export function ChatFooter({chat}: {chat: ChatState}): ReactElement {
   const {hasAccess} = useMembership();
   const {messages, outbox, speech, text} = chat;
   const canSend = useIsOnline() && !outbox.isSending;
+  const lastMessage = messages.data?.[0];
+  // An offer's suggestions adjust its proposal, which approval has closed.
+  const replySuggestions =
+    lastMessage?.proposalStatus === 'approved'
+      ? undefined
+      : lastMessage?.suggestions;
   const suggestions =
-    messages.data?.length === 0
-      ? OPENING_SUGGESTIONS
-      : messages.data?.[0].suggestions;
+    messages.data?.length === 0 ? OPENING_SUGGESTIONS : replySuggestions;
 
   if (!hasAccess) {
     return (

@@ -20,6 +20,7 @@ import {advanceDialogue, askQuestion} from './advanceDialogue';
 import {giveAdvice} from './giveAdvice';
 import {proposeSession} from './proposals';
 import {recordAnswer} from './recordAnswer';
+import {reflectFacts} from './reflectWords';
 import {answerQuestion} from './respondToQuestion';
 import {acknowledgeRemark} from './respondToRemark';
 import {describeSubject, offerSession} from './respondToRequest';
@@ -104,6 +105,7 @@ export function respondToAnswer(turn: Turn, answer: Answer): void {
   }
   if (needsElaboration(turn, answer)) {
     addThemeEvidence(state.topic, 'example', answer.themeScores);
+    reflectFacts(turn, answer, false);
     return askQuestion(turn, 'issue', PHRASES.elaborationQuestion);
   }
   const {topic} = state;
