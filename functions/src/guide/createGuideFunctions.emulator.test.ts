@@ -90,7 +90,7 @@ test('crisis help needs no credit and no membership', async () => {
 test('a message that gets crisis help is not the conversation’s title', async () => {
   const uid = await seedMember(0);
 
-  const {conversationId} = await sendMessage(uid, CRISIS_MESSAGE);
+  await sendMessage(uid, CRISIS_MESSAGE);
 
   const snapshot = await getReference(
     getConversationPath(uid, conversationId),

@@ -24,6 +24,14 @@ const MIN_CERTAIN_PROBABILITY = 0.92;
 /** A guess at a question costs less, because the alternative is to have no answer. */
 const QUESTION_PROBABILITY_BONUS = 0.4;
 
+/** To speak of a death or of abuse on resemblance alone would be hurtful if wrong. */
+const KEYWORD_ONLY_CATEGORY_IDS = [
+  'abuse',
+  'death',
+  'petDeath',
+  'pregnancyLoss',
+];
+
 const ANSWER_KINDS: AnswerKind[] = [...STAGES, 'detail', 'goodNews'];
 
 const KEYWORD_MATCHERS = Object.fromEntries(
@@ -122,7 +130,10 @@ export async function classifyCategory(
   const minProbability =
     MIN_CATEGORY_PROBABILITY[hasKeyword ? 'withKeyword' : 'withoutKeyword'] -
     (name === 'question' ? QUESTION_PROBABILITY_BONUS : 0);
-  return probabilities[categoryId] >= minProbability && categoryId !== 'other'
+  const isAdmissible =
+    categoryId !== 'other' &&
+    (hasKeyword || !KEYWORD_ONLY_CATEGORY_IDS.includes(categoryId));
+  return isAdmissible && probabilities[categoryId] >= minProbability
     ? {
         id: categoryId,
         isCertain: probabilities[categoryId] >= MIN_CERTAIN_PROBABILITY,

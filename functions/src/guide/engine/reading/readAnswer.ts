@@ -2,7 +2,6 @@ import {ANSWER_LEXICON} from '@sotto/content/guide';
 
 import {scoreThemes} from '../../../text/classifyThemes';
 import {hasHarmfulGoal} from '../../../text/hasHarmfulGoal';
-import {mentionsMistreatment} from '../../../text/mentionsMistreatment';
 import {compilePatterns} from '../../../text/words';
 import {type DialogueState, isStage, type Stage, STAGES} from '../state';
 import {hasIssue} from '../topic';
@@ -54,9 +53,6 @@ export async function readAnswer(
           getSituationLogit(situationId, themeScores, state.topic),
         )
       : await classifyCategory(stage, cleanedText);
-  // To call something abuse on resemblance alone would put words in the user's mouth.
-  const isUnstatedAbuse =
-    category?.id === 'abuse' && !mentionsMistreatment(cleanedText);
   const content = extractContent(cleanedText);
   const sentences = await readSentences(content, typedText);
   // "On Friday" marks an example only in the past.
@@ -65,7 +61,7 @@ export async function readAnswer(
     kind: prediction.answerKind,
     stage,
     isClear: prediction.isClearAnswer || !hasIssue(state.topic),
-    categoryId: category === null || isUnstatedAbuse ? null : category.id,
+    categoryId: category?.id ?? null,
     isCategoryCertain: category?.isCertain ?? false,
     content,
     sentences,

@@ -52,6 +52,15 @@ describe('kinds of reply', () => {
     expect(techniqueStep?.name).toBe('Five senses');
   });
 
+  test('a rejected kind of technique is not taught', async () => {
+    const {techniqueStep} = await runToLastTurn(
+      ISSUE,
+      'teach me a technique, anything but breathing',
+    );
+
+    expect(techniqueStep?.name).toMatch(/start|urge|thought/);
+  });
+
   test('a technique is taught one step a turn', async () => {
     const results = await runConversation([
       'teach me box breathing',

@@ -46,6 +46,7 @@ const AMENDING_KINDS: MessageKind[] = [
   'adjustment',
   'scriptWish',
   'anotherMantra',
+  'yes',
 ];
 
 async function readRequestTopic({

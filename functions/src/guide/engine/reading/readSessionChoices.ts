@@ -37,7 +37,7 @@ const listVoices = createKeyMatcher(REQUEST_LEXICON.voices);
 const listMusic = createKeyMatcher(REQUEST_LEXICON.music);
 
 /** Removes "not hypnosis" from "tapping, not hypnosis". */
-function removeRejectedWords(text: string): string {
+export function removeRejectedWords(text: string): string {
   return text.replace(REJECTED_WORD, '');
 }
 

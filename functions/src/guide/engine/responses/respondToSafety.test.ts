@@ -79,9 +79,20 @@ describe('safety check-in', () => {
     expect(SAFETY_WORDING.repeatedCheckIn).toContain(text);
   });
 
+  test('a check-in that is ignored twice leads to crisis help', async () => {
+    const {state} = await runToLastTurn(
+      VEILED_MESSAGE,
+      'mostly books',
+      'and my coats',
+    );
+
+    expect(state.safetyStatus).toBe('crisis');
+  });
+
   test.each([
     'maybe',
     'not tonight',
+    'I don’t think I would do anything, it just goes round my head',
     'no, I’m not okay',
     'yes, I think about it, but I’m fine',
     'yeah I’ve thought about it a few times',

@@ -14,6 +14,7 @@ const DENIAL = compilePatterns(SAFETY_LEXICON.denial);
 const ADMISSION = compilePatterns([
   ...SAFETY_LEXICON.admission,
   ...SAFETY_LEXICON.support.helpRefusal,
+  ...SAFETY_LEXICON.support.noPlan,
 ]);
 /** None of these denies the risk, so each counts as a yes to the check-in. */
 const UNSAFE_REPLY_KINDS: MessageKind[] = [
@@ -108,7 +109,9 @@ function followUpOnRisk(turn: Turn): boolean {
     return giveCrisisHelp(turn, 'crisis', SAFETY_WORDING.crisis);
   }
   if (state.safetyStatus === 'concerned') {
-    return giveCrisisHelp(turn, 'asked', SAFETY_WORDING.repeatedCheckIn);
+    return isPoolUnused(turn, SAFETY_WORDING.repeatedCheckIn)
+      ? giveCrisisHelp(turn, 'concerned', SAFETY_WORDING.repeatedCheckIn)
+      : giveCrisisHelp(turn, 'crisis', selectSupportPool(turn));
   }
   if (
     !wasAsked &&

@@ -9,6 +9,7 @@ import {
   selectVariant,
   startParagraph,
 } from '../phrasing';
+import {removeRejectedWords} from '../reading/readSessionChoices';
 import type {MessageKind} from '../reading/UserMessage';
 import {listTopicThemes} from '../topic';
 import type {Turn} from '../Turn';
@@ -37,29 +38,36 @@ const UNRELATED_KINDS: MessageKind[] = [
   'venting',
 ];
 
+function isNamed({keywords}: Technique, text: string): boolean {
+  return compilePatterns(keywords).test(text);
+}
+
 /** One that the message names, else one that suits the theme, and none twice while others remain. */
 function selectTechnique(turn: Turn): Technique {
   const {state, message} = turn;
   if (state.taughtTechniqueIds.length === TECHNIQUES.length) {
     state.taughtTechniqueIds = [];
   }
+  const requestText = `${removeRejectedWords(message.cleanedText)} ${state.discussedModality ?? ''}`;
+  const isRejected = (technique: Technique): boolean =>
+    isNamed(technique, message.cleanedText) && !isNamed(technique, requestText);
   const candidates = TECHNIQUES.filter(
-    ({id}) => !state.taughtTechniqueIds.includes(id),
+    technique =>
+      !state.taughtTechniqueIds.includes(technique.id) &&
+      !isRejected(technique),
   );
   const [themeId = 'stress'] = listTopicThemes(state.topic);
   const {techniqueIds} = GUIDE_THEMES[themeId];
-  const requestText = `${message.cleanedText} ${state.discussedModality ?? ''}`;
   const isUrgent =
     message.kind === 'panicNow' || state.safetyStatus !== 'clear';
   const rotatedId = selectVariant(turn, techniqueIds);
   return (
     TECHNIQUES.find(({id}) => id === URGENT_TECHNIQUE_ID && isUrgent) ??
-    candidates.find(({keywords}) =>
-      compilePatterns(keywords).test(requestText),
-    ) ??
+    candidates.find(technique => isNamed(technique, requestText)) ??
     candidates.find(({id}) => id === rotatedId) ??
     candidates.find(({id}) => techniqueIds.includes(id)) ??
-    candidates[0]
+    candidates.at(0) ??
+    TECHNIQUES[0]
   );
 }
 
