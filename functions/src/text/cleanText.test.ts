@@ -27,6 +27,7 @@ test.each([
   'i woke at 4 this morning',
   'i feel ill just thinking about it',
   'my gpa',
+  'i want to be light-hearted',
   'the kids were born',
 ])('%j is left as it is', async text => {
   expect(await cleanText(text)).toBe(text);

@@ -5,6 +5,8 @@ import {normalizeText} from './normalizeText';
 
 /** A shorter word has too many neighbors for one edit to identify it. */
 const MIN_EDITED_WORD_LENGTH = 6;
+/** The dictionary lacks the second half of compounds such as "open-hearted". */
+const CORRECTABLE_WORD = /(?<!(?<!self)-)\b[a-z][a-z\d]{2,}\b/g;
 const DIGIT_LETTERS: Record<string, string> = {0: 'o', 1: 'i', 3: 'e', 4: 'a'};
 
 /** The words that the lexicon mentions, which are the only targets of a correction. */
@@ -64,7 +66,7 @@ export async function cleanText(text: string): Promise<string> {
     loadDictionary(),
     loadVocabulary(),
   ]);
-  return normalizeText(text).replace(/\b[a-z][a-z\d]{2,}\b/g, word =>
+  return normalizeText(text).replace(CORRECTABLE_WORD, word =>
     correctWord(word, dictionary, vocabulary),
   );
 }

@@ -92,6 +92,7 @@ test.each([
   ['I want my energy back', /body:/],
   ['the house is empty', /mood:/],
   ['my patience is running thin', /activity:/],
+  ['awake for the third night running', /activity:/],
   ['I freeze when someone treats me badly', /situation:/],
 ])('%j has no slot like %s', async (text, pattern) => {
   expect((await listSlots(text)).join()).not.toMatch(pattern);
