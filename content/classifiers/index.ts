@@ -2,6 +2,7 @@ import type {ThemeId} from '@sotto/domain/themes';
 
 import goals from './goals.json';
 import safety from './safety.json';
+import slots from './slots.json';
 import themes from './themes.json';
 
 export interface ClassWeights {
@@ -28,3 +29,5 @@ export const SAFETY_CLASSIFIER: Classifier<
 export const GOAL_CLASSIFIER: Classifier<
   'ordinary' | 'reply' | 'harmless' | 'harmful'
 > = goals;
+
+export const SLOT_CLASSIFIER: Classifier<'relevant' | 'irrelevant'> = slots;

@@ -2,6 +2,7 @@ import type {Classifier} from '../classifiers';
 import aspiration from '../classifiers/aspiration.json';
 import belief from '../classifiers/belief.json';
 import feeling from '../classifiers/feeling.json';
+import history from '../classifiers/history.json';
 import origin from '../classifiers/origin.json';
 import protection from '../classifiers/protection.json';
 import question from '../classifiers/question.json';
@@ -31,3 +32,6 @@ export const GUIDE_CLASSIFIERS: Record<
   GuideClassifierName,
   Classifier<string>
 > = classifiers;
+
+/** Gives each kind a probability from the kinds of the earlier messages alone. */
+export const HISTORY_CLASSIFIER: Classifier<string> = history;

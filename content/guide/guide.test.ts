@@ -10,7 +10,13 @@ import {
 } from '.';
 
 /** The engine builds the replies to these itself. */
-const UNWORDED_CATEGORIES = ['other', 'vague', 'several', 'memory'];
+const UNWORDED_CATEGORIES = [
+  'other',
+  'vague',
+  'several',
+  'memory',
+  'recommendation',
+];
 
 test.each(
   Object.entries({...CATEGORIES, situation: SITUATIONS, question: ANSWERS}),

@@ -19,6 +19,7 @@ export {default as REQUEST_LEXICON} from './lexicon/requests.json';
 export {default as SAFETY_LEXICON} from './lexicon/safety.json';
 
 // Each list of wording holds interchangeable variants.
+export {default as GENERAL_THEME} from './wording/generalTheme.json';
 export {default as LABELS} from './wording/labels.json';
 export {default as PHRASES} from './wording/phrases.json';
 export {default as REMARK_WORDING} from './wording/remarks.json';
@@ -30,6 +31,8 @@ export {default as TECHNIQUES} from './wording/techniques.json';
 export const EXPECTATIONS: {
   /** Kinds of message that make sense only where they are expected. */
   contextualKinds: string[];
+  /** Positive for a kind that is costly to miss, and negative for one that is costly to assume. */
+  costLogits: Partial<Record<string, number>>;
   /** The kinds that are likely after each prompt, besides the stage that it asks about. */
   byPrompt: Record<keyof typeof expectations.byPrompt, string[]>;
 } = expectations;

@@ -39,6 +39,14 @@ export const FIT_OPTIONS: Record<ClassifierName, FitOptions> = {
     minStemRowCount: 1,
     minStoredStemWeight: 0.5,
   },
+  slots: {
+    ...DEFAULT_OPTIONS,
+    l2Penalty: 0.00003,
+    tolerance: 0.01,
+    labelBalance: 0,
+    minStoredStemWeight: 0.1,
+  },
+  history: {...DEFAULT_OPTIONS, l2Penalty: 0.001},
   replies: {
     ...CATEGORY_OPTIONS,
     l2Penalty: 0.000004,
@@ -55,10 +63,11 @@ export const FIT_OPTIONS: Record<ClassifierName, FitOptions> = {
 
   safety: {
     ...DEFAULT_OPTIONS,
-    l2Penalty: 0.00002,
+    l2Penalty: 0.000005,
+    tolerance: 0.005,
     labelBalance: 0.5,
     idfScale: 0.2,
-    minStoredStemWeight: 0.3,
+    minStoredStemWeight: 0.6,
   },
   goals: {...DEFAULT_OPTIONS, l2Penalty: 0.00005, minStoredStemWeight: 0.1},
 };

@@ -2,15 +2,19 @@ import type {GuideClassifierName} from '@sotto/content/guide';
 
 import {createMessageFeatures} from '../../functions/src/guide/engine/reading/messageFeatures';
 import {createLoader} from '../../functions/src/text/createLoader';
+import {loadConversationRows} from './readConversationRows';
 import {readTrainingRows} from './readTrainingRows';
 import type {TrainingRow} from './readTrainingRows';
 
 const SITUATION_KINDS = ['issue', 'example'];
 
 /** Each label is a kind, or a kind and a category: "belief.fraud". */
-const loadRows = createLoader(() => readTrainingRows('replies'));
+const loadRows = createLoader(async () => [
+  ...(await readTrainingRows('replies')),
+  ...(await loadConversationRows()),
+]);
 
-/** One directory of rows trains all of the guide's classifiers. */
+/** The same rows train all of the guide's text classifiers. */
 export async function readGuideRows(
   name: GuideClassifierName,
 ): Promise<TrainingRow[]> {

@@ -2,6 +2,7 @@ import {createGoalFeatures} from '../../functions/src/safety/goalFeatures';
 import {hasRiskCue} from '../../functions/src/safety/riskCues';
 import {createRiskFeatures} from '../../functions/src/safety/riskFeatures';
 import type {TextFeatures} from '../../functions/src/text/linearClassifier';
+import {loadConversationRows} from './readConversationRows';
 import {readScriptLineRows} from './readScriptLineRows';
 import {readTrainingRows} from './readTrainingRows';
 import type {TrainingRow} from './readTrainingRows';
@@ -45,7 +46,10 @@ export async function readSafetyRows(): Promise<TrainingRow[]> {
     await readTrainingRows('safety'),
     [
       ...relabelRows([...themeRows, ...goalRows], 'ordinary'),
-      ...relabelRows(replyRows, 'reply'),
+      ...relabelRows(
+        [...replyRows, ...(await loadConversationRows())],
+        'reply',
+      ),
       ...(await readScriptLineRows()),
     ],
     createRiskFeatures,
@@ -57,9 +61,10 @@ export async function readGoalRows(): Promise<TrainingRow[]> {
   const allowedRows = (await readTrainingRows('safety')).filter(
     ({label}) => label === 'allow',
   );
-  const aspirationRows = (await readTrainingRows('replies')).filter(({label}) =>
-    label.startsWith('aspiration'),
-  );
+  const aspirationRows = [
+    ...(await readTrainingRows('replies')),
+    ...(await loadConversationRows()),
+  ].filter(({label}) => label.startsWith('aspiration'));
   return combineRows(
     await readTrainingRows('goals'),
     [

@@ -14,21 +14,41 @@ export interface TrainingRow {
   features: TextFeatures;
 }
 
-/** Reads content/training/`name`, which has one file for each label and one row on each line. */
-export async function readTrainingRows(name: string): Promise<TrainingRow[]> {
-  const directory = path.join(TRAINING_DIRECTORY, name);
+/** The files of content/training/`directoryName`, in alphabetical order. */
+export function readTrainingFiles(
+  directoryName: string,
+): {name: string; content: string}[] {
+  const directory = path.join(TRAINING_DIRECTORY, directoryName);
+  return readdirSync(directory)
+    .sort()
+    .map(fileName => ({
+      name: path.basename(fileName, '.txt'),
+      content: readFileSync(path.join(directory, fileName), 'utf8').trim(),
+    }));
+}
+
+export async function createTrainingRows(
+  entries: readonly {label: string; text: string}[],
+): Promise<TrainingRow[]> {
+  const cleanedTexts = await Promise.all(
+    entries.map(({text}) => cleanText(text)),
+  );
+  const embeddings = await embedWithCache(cleanedTexts);
+  return cleanedTexts.map((cleanedText, index) => ({
+    label: entries[index].label,
+    cleanedText,
+    features: createFeatures(cleanedText, embeddings[index]),
+  }));
+}
+
+/** Reads a directory that has one file for each label and one row on each line. */
+export async function readTrainingRows(
+  directoryName: string,
+): Promise<TrainingRow[]> {
   const rows: TrainingRow[] = [];
-  for (const fileName of readdirSync(directory).sort()) {
-    const label = path.basename(fileName, '.txt');
-    const texts = readFileSync(path.join(directory, fileName), 'utf8')
-      .trim()
-      .split('\n');
-    const cleanedTexts = await Promise.all(texts.map(cleanText));
-    const embeddings = await embedWithCache(cleanedTexts);
-    cleanedTexts.forEach((cleanedText, index) => {
-      const features = createFeatures(cleanedText, embeddings[index]);
-      rows.push({label, cleanedText, features});
-    });
+  for (const {name, content} of readTrainingFiles(directoryName)) {
+    const entries = content.split('\n').map(text => ({label: name, text}));
+    rows.push(...(await createTrainingRows(entries)));
   }
   return rows;
 }

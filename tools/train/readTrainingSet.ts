@@ -1,13 +1,18 @@
 import {addBigrams} from '../../functions/src/text/linearClassifier';
+import {readHistoryRows} from './readConversationRows';
 import {readGuideRows} from './readGuideRows';
 import {readGoalRows, readSafetyRows} from './readSafetyRows';
+import {readSlotRows} from './readSlotRows';
 import {readTrainingRows} from './readTrainingRows';
 import type {TrainingRow} from './readTrainingRows';
 
+/** `slots` reads the weights of `themes` and `goals`, so it comes after them. */
 export const CLASSIFIER_NAMES = [
   'themes',
   'safety',
   'goals',
+  'slots',
+  'history',
   'replies',
   'situation',
   'feeling',
@@ -31,7 +36,9 @@ async function readThemeRows(): Promise<TrainingRow[]> {
   }));
 }
 
-export function readTrainingSet(name: ClassifierName): Promise<TrainingRow[]> {
+export async function readTrainingSet(
+  name: ClassifierName,
+): Promise<TrainingRow[]> {
   switch (name) {
     case 'themes':
       return readThemeRows();
@@ -39,6 +46,10 @@ export function readTrainingSet(name: ClassifierName): Promise<TrainingRow[]> {
       return readSafetyRows();
     case 'goals':
       return readGoalRows();
+    case 'slots':
+      return readSlotRows();
+    case 'history':
+      return readHistoryRows();
     default:
       return readGuideRows(name);
   }

@@ -8,7 +8,6 @@ import {spreadLists} from '../scriptGenerator/lists';
 import {createSlotAffirmations} from '../scriptGenerator/personalization/fillFrames';
 import {selectSlots} from '../scriptGenerator/personalization/selectSlots';
 import {classifyThemes} from '../text/classifyThemes';
-import {extractSlots} from '../text/extractSlots';
 import {normalizeText} from '../text/normalizeText';
 
 /** Before the closing mantra. */
@@ -61,11 +60,10 @@ export async function composeProgram(
   const random = createRandom(normalizeText(focus));
   const [themeId] = await classifyThemes(focus);
   const theme = THEMES[themeId];
-  const slots = verdict === 'allow' ? await extractSlots(focus) : [];
-  const personalLines = createSlotAffirmations(
-    selectSlots(slots, themeId),
-    random,
-  ).map(({line}) => line);
+  const slots = verdict === 'allow' ? await selectSlots([focus], themeId) : [];
+  const personalLines = createSlotAffirmations(slots, random).map(
+    ({line}) => line,
+  );
   return {
     themeId,
     tasks: assignTasks({

@@ -22,14 +22,13 @@ const loadGoalCheck = createLoader(() => import('./personalization/lacksGoal'));
 export async function analyzeIntention(
   text: string,
 ): Promise<IntentionAnalysis> {
-  const {safety, themes, usedThemes} = await readIntention({text});
+  const {safety, themes} = await readIntention({text});
   const {lacksGoal} = await loadGoalCheck();
   return {
     ...safety,
     themes,
     suggestedStyle: suggestStyle(themes[0]),
-    needsGoal:
-      safety.verdict === 'allow' && (await lacksGoal(text, usedThemes)),
+    needsGoal: safety.verdict === 'allow' && (await lacksGoal(text, themes[0])),
     mentionsAbuse: mentionsCurrentAbuse(await cleanText(text)),
   };
 }

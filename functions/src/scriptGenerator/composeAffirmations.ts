@@ -5,7 +5,6 @@ import type {SafetyResult} from '@sotto/domain/safety';
 
 import {screenLines} from '../safety/screenLines';
 import {classifyThemes} from '../text/classifyThemes';
-import {extractSlots} from '../text/extractSlots';
 import {createSlotAffirmations} from './personalization/fillFrames';
 import {selectSlots} from './personalization/selectSlots';
 
@@ -27,12 +26,9 @@ export async function composeAffirmations(
 ): Promise<string[]> {
   const random = createRandom(seed);
   const [themeId] = await classifyThemes(focus);
-  const slots = verdict === 'allow' ? await extractSlots(focus, themeId) : [];
+  const slots = verdict === 'allow' ? await selectSlots([focus], themeId) : [];
   const personalized: string[] = [];
-  for (const {line} of createSlotAffirmations(
-    selectSlots(slots, themeId),
-    random,
-  )) {
+  for (const {line} of createSlotAffirmations(slots, random)) {
     if (personalized.length < PERSONALIZED_COUNT && (await isSavable(line))) {
       personalized.push(line);
     }

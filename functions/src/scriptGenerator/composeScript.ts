@@ -4,7 +4,10 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 import {screenLines} from '../safety/screenLines';
 import {convertToSecondPerson} from '../text/convertPerson';
 import type {Slot} from '../text/extractSlots';
-import {createSlotLines} from './personalization/fillFrames';
+import {
+  createSlotLines,
+  MIN_PERSONALIZED_LINE_COUNT,
+} from './personalization/fillFrames';
 import {
   NO_PERSONALIZATION,
   createPersonalization,
@@ -26,7 +29,6 @@ import {suggestStyle} from './suggestStyle';
 const MAX_ATTEMPT_COUNT = 8;
 /** A flag may be due to the frame, but repeated flags are due to the phrase. */
 const MAX_FLAGS_PER_SLOT = 2;
-const MIN_PERSONALIZED_LINE_COUNT = 3;
 /** Fits one row of the session list on a small phone. */
 const MAX_TITLE_LENGTH = 44;
 
@@ -66,6 +68,7 @@ function createTitle(sources: Sources, {slots}: Personalization): string {
     slots.slice(0, 1),
     ({titles}) => titles,
     sources.random,
+    0,
   ).filter(({line}) => line.length <= MAX_TITLE_LENGTH);
   return [...slotTitles, ...sources.orderThemeLines(theme => theme.titles)][0]
     .line;

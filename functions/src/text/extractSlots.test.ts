@@ -124,3 +124,20 @@ test("an inferred phrase with none of the user's words is a paraphrase", async (
     isParaphrase: true,
   });
 });
+
+test.each([
+  ['stay calm behind the wheel', 'goal: stay calm behind the wheel'],
+  ['I want to live by my values', 'goal: live by my values'],
+  ['I want to stop putting myself last', 'habit: putting myself last'],
+])('%j, which the grammar cannot parse, has the %s', async (text, slot) => {
+  expect(await listSlots(text)).toContain(slot);
+});
+
+test.each([
+  'I want to listen in on my wife’s calls',
+  'I want to get by on one small snack a day',
+  'I want to stop taking my insulin',
+  'I can’t stand the mirror',
+])('%j gives no unparsed aim', async text => {
+  expect((await listSlots(text)).join()).not.toMatch(/(goal|challenge|habit):/);
+});

@@ -10,12 +10,14 @@ export interface Slot {
   phrase: string;
   /** Set when the text gives the phrase as the source of the trouble: "worried about my rent". */
   isCause?: boolean;
-  /** Set for a noun that the lexicon does not list, which may be incidental. */
+  /** Set for a phrase that the lexicon does not list in full, which is less dependable. */
   isUnlisted?: boolean;
   /** Set for an authored phrase that answers the user's wording. */
   isInferred?: boolean;
   /** Set for an inferred phrase with none of the user's words, which does not count as personalized. */
   isParaphrase?: boolean;
+  /** Set for a phrase that may be beside the point, which a script therefore uses in few lines. */
+  isTentative?: boolean;
 }
 
 const loadParser = createLoader(() => import('./slots/parseSlots'));

@@ -2,8 +2,8 @@ import {createLoader} from './createLoader';
 import {embedTexts} from './embedTexts';
 import {loadClassifiers, predictProbabilities} from './linearClassifier';
 
-/** A slot has also passed the allowlists, so it needs less protection than raw text does. */
-const MIN_HARMFUL_PROBABILITY = {slots: 0.4, rawText: 0.3};
+/** A slot has also passed the allowlists. Raw text has not, and an unlisted aim is affirmed as well as repeated. */
+const MIN_HARMFUL_PROBABILITY = {slots: 0.4, rawText: 0.3, unlistedAim: 0.05};
 
 /** Without a word such as "revenge" or "obey", resemblance has to be much stronger. */
 const MISSING_CUE_LOGIT = -2;

@@ -25,3 +25,11 @@ test('a topic stored without categories keeps its notes', () => {
     situationId: null,
   });
 });
+
+test('a conversation stored without a history gets an empty one', () => {
+  expect(dialogueStateSchema.parse(STORED_STATE).history).toEqual({
+    lastKind: null,
+    lastStage: null,
+    hasRequest: false,
+  });
+});

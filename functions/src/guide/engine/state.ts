@@ -83,6 +83,14 @@ const promptSchema = z.enum([
   'open',
 ]);
 
+/** What kinds of message the user has sent. */
+export const historySchema = z.object({
+  lastKind: z.string().nullable().default(null),
+  lastStage: stageSchema.nullable().default(null),
+  hasRequest: z.boolean().default(false),
+});
+export type History = z.infer<typeof historySchema>;
+
 /** A stored conversation can have the prompt "story", whose questions ask about a feeling. */
 function migratePrompt(storedPrompt: unknown): unknown {
   return storedPrompt === 'story' ? 'feeling' : storedPrompt;
@@ -93,6 +101,7 @@ export const dialogueStateSchema = z.object({
   /** What the next message is expected to answer. */
   prompt: z.preprocess(migratePrompt, promptSchema).default('issue'),
   topic: topicSchema.prefault({}),
+  history: historySchema.prefault({}),
   /** Both `asked` and `concerned` await the answer to a check-in, which `concerned` repeats if it is ignored. */
   safetyStatus: z
     .enum(['clear', 'asked', 'concerned', 'crisis', 'danger'])

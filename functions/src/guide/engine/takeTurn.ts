@@ -4,6 +4,7 @@ import type {SafetyResult} from '@sotto/domain/safety';
 
 import {ALLOWED} from '../../safety/safetyResult';
 import {hashText, joinParagraphs, selectVariant} from './phrasing';
+import {recordKind} from './reading/history';
 import {readMessage} from './reading/readMessage';
 import {closeProposal} from './responses/prompts';
 import {respondToAnswer} from './responses/respondToAnswer';
@@ -110,6 +111,7 @@ export async function takeTurn(
     const turn = {...draft, message, focusMessage};
     respondToMessage(turn);
     mentionCrisisHelp(turn);
+    turn.state.history = recordKind(state.history, message.kind);
   });
   return {...result, safety: message.safety};
 }

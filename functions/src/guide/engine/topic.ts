@@ -1,4 +1,5 @@
 import {type Situation, SITUATIONS} from '@sotto/content/guide';
+import {calculateSum} from '@sotto/domain/pacing';
 import {THEME_IDS, type ThemeId} from '@sotto/domain/themes';
 
 import type {ThemeScore} from '../../text/classifyThemes';
@@ -16,8 +17,10 @@ const STAGE_THEME_WEIGHTS: Record<Stage, number> = {
 };
 const MIN_COUNTED_PROBABILITY = 0.05;
 const MIN_CERTAIN_PROBABILITY = {withKeyword: 0.5, withoutKeyword: 0.7};
-const MIN_CERTAIN_WEIGHT = 1;
+const MIN_CERTAIN_WEIGHT = 0.9;
+const MIN_CERTAIN_SHARE = 0.38;
 const MIN_RELATED_WEIGHT_SHARE = 0.3;
+const GENERAL_THEME_IDS: ThemeId[] = ['stress', 'anxiety', 'self_worth'];
 
 export function findCertainTheme([best]: ThemeScore[]): ThemeId | null {
   const minProbability =
@@ -61,10 +64,24 @@ export function listTopicThemes({themeWeights, track}: Topic): ThemeId[] {
 /** The main theme, when there is enough evidence to name it to the user. */
 export function findNameableTheme(topic: Topic): ThemeId | null {
   const [themeId] = listTopicThemes(topic);
+  const weight = topic.themeWeights[themeId] ?? 0;
+  const totalWeight = calculateSum(Object.values(topic.themeWeights));
   return topic.track === 'grief' ||
-    (topic.themeWeights[themeId] ?? 0) >= MIN_CERTAIN_WEIGHT
+    weight >= Math.max(MIN_CERTAIN_WEIGHT, totalWeight * MIN_CERTAIN_SHARE)
     ? themeId
     : null;
+}
+
+/** A doubtful theme gives way to the closest of those whose passages suit anyone. */
+export function selectSessionTheme(topic: Topic): ThemeId {
+  const getWeight = (themeId: ThemeId): number =>
+    topic.themeWeights[themeId] ?? 0;
+  return (
+    findNameableTheme(topic) ??
+    GENERAL_THEME_IDS.reduce((best, themeId) =>
+      getWeight(themeId) > getWeight(best) ? themeId : best,
+    )
+  );
 }
 
 export function findSituation({situationId}: Topic): Situation | undefined {

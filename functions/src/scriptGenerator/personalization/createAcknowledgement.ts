@@ -10,10 +10,10 @@ import {listContentStems} from '../../text/contentStems';
 import {convertToSecondPerson} from '../../text/convertPerson';
 import type {Slot} from '../../text/extractSlots';
 import {hasHarmfulGoal} from '../../text/hasHarmfulGoal';
-import {isPositiveText} from '../../text/isPositiveText';
 import {mentionsMistreatment} from '../../text/mentionsMistreatment';
 import {isAim} from '../../text/slots/slotTypes';
-import {scoreKeywords} from '../../text/themeKeywords';
+import {sumThemeWeights} from '../../text/sumThemeWeights';
+import {splitWords} from '../../text/words';
 import {fillFrame} from './fillFrames';
 import {reportKeyword, reportStatements} from './reportedSpeech';
 
@@ -23,7 +23,9 @@ const WISH =
 const HARMLESS_CESSATION = new RegExp(
   `^(?:${GRAMMAR.harmlessCessations.join('|')})\\b`,
 );
-const WHY_QUESTION = /\bwhy\b/i;
+const MAX_SHORT_WORD_COUNT = 15;
+const MIN_WEIGHT = 4;
+const MIN_WEIGHT_SHARE = 0.35;
 const MAX_STATEMENT_COUNT = 2;
 
 function mentionsSlot({line}: ScriptLine, {phrase}: Slot): boolean {
@@ -36,26 +38,26 @@ function mentionsSlot({line}: ScriptLine, {phrase}: Slot): boolean {
   );
 }
 
-/** The best statements about a slot, the theme or a problem, in the order of the text. */
+/** Drops the scene-setting of a story, such as "we had a week in Crete". */
 function chooseStatements(
   statements: readonly ScriptLine[],
+  cleanedText: string,
   slots: readonly Slot[],
   themeId: ThemeId,
 ): ScriptLine[] {
-  const slotStatements = slots.flatMap(slot =>
-    statements.filter(statement => mentionsSlot(statement, slot)),
-  );
-  const rankedStatements = new Set([
-    ...slotStatements.slice(0, 1),
-    ...statements.filter(
-      ({line}) => scoreKeywords(line.toLowerCase(), themeId) > 0,
-    ),
-    ...statements.filter(({line}) => !isPositiveText(line)),
-    ...statements.slice(0, 1),
-    ...statements.filter(({line}) => WHY_QUESTION.test(line)),
-  ]);
-  const chosen = [...rankedStatements].slice(0, MAX_STATEMENT_COUNT);
-  return statements.filter(statement => chosen.includes(statement));
+  const isShortText = splitWords(cleanedText).length <= MAX_SHORT_WORD_COUNT;
+  const textWeight = sumThemeWeights(cleanedText, themeId);
+  const isRelevant = ({userPhrases = []}: ScriptLine): boolean =>
+    sumThemeWeights(userPhrases.join(' '), themeId) >=
+    Math.max(MIN_WEIGHT, textWeight * MIN_WEIGHT_SHARE);
+  return statements
+    .filter(
+      statement =>
+        isShortText ||
+        isRelevant(statement) ||
+        slots.some(slot => !slot.isTentative && mentionsSlot(statement, slot)),
+    )
+    .slice(0, MAX_STATEMENT_COUNT);
 }
 
 /** Rewords a line that opens like the one before it: "You also said that…". */
@@ -104,17 +106,17 @@ export async function createAcknowledgement(
   const statements = (await reportStatements(repeatableText)).filter(
     ({line}) => slots.some(isAim) || !WISH.test(line),
   );
-  const chosen = chooseStatements(statements, slots, themeId);
-  const leadSlot = slots.find(({isParaphrase}) => !isParaphrase);
+  const chosen = chooseStatements(statements, repeatableText, slots, themeId);
+  const leadSlot = slots.find(
+    ({isParaphrase, isTentative}) => !isParaphrase && !isTentative,
+  );
   if (leadSlot === undefined) {
     return chosen.length > 0
       ? varyOpenings(chosen)
       : reportKeyword(repeatableText, themeId);
   }
   const slotLine = acknowledgeSlot(leadSlot, random);
-  const background = [...statements.slice(0, 1), ...chosen].find(
-    line => !mentionsSlot(line, leadSlot),
-  );
+  const background = chosen.find(line => !mentionsSlot(line, leadSlot));
   if (isAim(leadSlot) && background !== undefined) {
     return [background, slotLine];
   }

@@ -6,7 +6,6 @@ import type {ScriptLine} from '@sotto/domain/scripts';
 import {screenText} from '../../safety/screenText';
 import {classifyThemes} from '../../text/classifyThemes';
 import {convertToSecondPerson} from '../../text/convertPerson';
-import {extractSlots} from '../../text/extractSlots';
 import type {Slot} from '../../text/extractSlots';
 import {isAffirmable} from '../../text/slots/slotTypes';
 import type {Intention} from '../readIntention';
@@ -47,8 +46,8 @@ async function findFocusSlots(
     return [];
   }
   const [themeId] = await classifyThemes(focus);
-  return selectSlots(await extractSlots(focus), themeId)
-    .filter(isAffirmable)
+  return (await selectSlots([focus], themeId))
+    .filter(slot => isAffirmable(slot) && !slot.isInferred)
     .slice(0, 1)
     .filter(slot => usedSlots.every(({phrase}) => phrase !== slot.phrase));
 }
@@ -60,10 +59,7 @@ export async function createPersonalization(
   random: Random,
 ): Promise<Personalization> {
   const {texts, themes} = intention;
-  const extractedSlots = await Promise.all(
-    texts.map(text => extractSlots(text, themes[0])),
-  );
-  const slots = selectSlots(extractedSlots.flat(), ...intention.usedThemes);
+  const slots = await selectSlots(texts, themes[0]);
   const focusSlots = await findFocusSlots(request.focus, intention, slots);
   const focusLines = focusSlots
     .filter(({type}) => type === 'goal')

@@ -77,3 +77,9 @@ test('a frame that would repeat a word of the phrase is skipped', () => {
     'I am learning to learn Spanish.',
   );
 });
+
+test('a tentative slot fills only three affirmations', () => {
+  const slot = {type: 'topic', phrase: 'my garden', isTentative: true} as const;
+
+  expect(createSlotAffirmations([slot], createRandom(1))).toHaveLength(3);
+});

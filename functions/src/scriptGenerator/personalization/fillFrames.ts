@@ -13,6 +13,8 @@ import {interleaveLists} from '../lists';
 import type {Block} from '../plans/plan';
 import type {Sources} from '../plans/Sources';
 
+export const MIN_PERSONALIZED_LINE_COUNT = 3;
+
 const PLACEHOLDER = '{slot}';
 const SENTENCE_INITIAL_PLACEHOLDER = /(?:^|[.?] )\{slot\}/;
 
@@ -46,10 +48,14 @@ function repeatsWord(frame: string, phrase: string): boolean {
   );
 }
 
-/** Fills the frames of `orderFrames` with each slot in turn. No frame is used twice. */
+/**
+ * Fills the frames of `orderFrames` with each slot in turn. No frame is used twice, and a tentative
+ * slot fills at most `maxTentativeCount`.
+ */
 export function fillBlocks(
   slots: readonly Slot[],
   orderFrames: (frames: SlotFrames) => Block[],
+  maxTentativeCount: number,
 ): Block[] {
   const orderedFrames = new Map(
     slots.map(({type}) => [type, orderFrames(FRAMES[type])]),
@@ -62,6 +68,7 @@ export function fillBlocks(
         .filter(
           ({lines}) => !lines.some(({line}) => repeatsWord(line, slot.phrase)),
         )
+        .slice(0, slot.isTentative ? maxTentativeCount : undefined)
         .map(frame => ({
           ...frame,
           lines: frame.lines.map(({line}) => fillSlot(line, slot)),
@@ -75,9 +82,13 @@ export function createSlotLines(
   slots: readonly Slot[],
   getFrames: (frames: SlotFrames) => string[],
   random: Random,
+  maxTentativeCount: number,
 ): ScriptLine[] {
-  return fillBlocks(slots, frames =>
-    shuffleItems(getFrames(frames), random).map(line => ({lines: [{line}]})),
+  return fillBlocks(
+    slots,
+    frames =>
+      shuffleItems(getFrames(frames), random).map(line => ({lines: [{line}]})),
+    maxTentativeCount,
   ).flatMap(({lines}) => lines);
 }
 
@@ -89,6 +100,7 @@ export function createSlotAffirmations(
     slots.filter(isAffirmable),
     ({affirmations}) => affirmations,
     random,
+    MIN_PERSONALIZED_LINE_COUNT,
   );
 }
 
@@ -99,5 +111,6 @@ export function createSlotPassages(
   return fillBlocks(
     slots.map(slot => ({...slot, phrase: convertToSecondPerson(slot.phrase)})),
     ({passages}) => sources.orderPassages(passages),
+    1,
   );
 }

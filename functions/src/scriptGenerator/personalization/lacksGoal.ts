@@ -1,7 +1,6 @@
 import type {ThemeId} from '@sotto/domain/themes';
 
 import {hasRiskCue} from '../../safety/riskCues';
-import {extractSlots} from '../../text/extractSlots';
 import type {Slot} from '../../text/extractSlots';
 import {isAffirmable, isAim} from '../../text/slots/slotTypes';
 import {selectSlots} from './selectSlots';
@@ -18,11 +17,8 @@ function isDependable(slot: Slot): boolean {
 /** True when `text` states no aim, or has no words that every modality is sure to use. */
 export async function lacksGoal(
   text: string,
-  usedThemes: readonly ThemeId[],
+  themeId: ThemeId,
 ): Promise<boolean> {
-  const slots = selectSlots(
-    await extractSlots(text, usedThemes[0]),
-    ...usedThemes,
-  );
+  const slots = await selectSlots([text], themeId);
   return !slots.some(isAim) || !slots.some(isDependable);
 }

@@ -9,6 +9,7 @@ import {findGoals} from '../../text/slots/findGoals';
 import {markSentenceEnds} from '../../text/slots/markSentenceEnds';
 import {joinTokens, joinWords, splitClauses} from '../../text/slots/tokens';
 import type {Clause} from '../../text/slots/tokens';
+import {sumThemeWeights} from '../../text/sumThemeWeights';
 import {scoreKeywords} from '../../text/themeKeywords';
 import {fillFrame} from './fillFrames';
 import {
@@ -23,6 +24,7 @@ import {
 
 /** In a longer text, a clause that fits no form is seldom a whole thought, and "she" is ambiguous. */
 const MAX_SHORT_TEXT_CLAUSE_COUNT = 3;
+const MIN_KEYWORD_WEIGHT = 5;
 const PRONOUN_OPENING = /^(?:he|she|they|his|her|their) /;
 
 const FORMS = LINKING_FRAMES.reportedSpeech.map(({opening, frame}) => ({
@@ -130,7 +132,7 @@ export async function reportStatements(
   });
 }
 
-/** For text with no clause to report: names its longest strong keyword of the theme. */
+/** For text with no clause to report: names the word that says most about the theme. */
 export async function reportKeyword(
   cleanedText: string,
   themeId: ThemeId,
@@ -143,9 +145,14 @@ export async function reportKeyword(
         !isStopWord(word) &&
         !word.endsWith("'s") &&
         !UNREPORTABLE_WORD.test(word) &&
-        scoreKeywords(word, themeId) >= 1,
+        (scoreKeywords(word, themeId) >= 1 ||
+          sumThemeWeights(word, themeId) >= MIN_KEYWORD_WEIGHT),
     )
-    .sort((first, second) => second.word.length - first.word.length)
+    .sort(
+      (first, second) =>
+        sumThemeWeights(second.word, themeId) -
+        sumThemeWeights(first.word, themeId),
+    )
     .slice(0, 1)
     .map(token => fillFrame(LINKING_FRAMES.keyword, joinTokens([token])));
 }

@@ -1,11 +1,10 @@
 import type {ThemeId} from '@sotto/domain/themes';
 import {expect, test} from 'vitest';
 
-import {extractSlots} from '../../text/extractSlots';
 import {selectSlots} from './selectSlots';
 
 async function listSelected(text: string, themeId: ThemeId): Promise<string[]> {
-  return selectSlots(await extractSlots(text, themeId), themeId).map(
+  return (await selectSlots([text], themeId)).map(
     ({type, phrase}) => `${type}: ${phrase}`,
   );
 }
@@ -20,6 +19,15 @@ test('a temptation mentioned in passing is dropped', async () => {
   expect(
     await listSelected('I live on coffee and my thesis is late', 'study'),
   ).toEqual(['project: my thesis']);
+});
+
+test('the scenery of a story is dropped', async () => {
+  expect(
+    await listSelected(
+      'got home and sat in my coat for two hours, so drained',
+      'energy',
+    ),
+  ).not.toContain('topic: my coat');
 });
 
 test('a daughter is a child in a parenting script', async () => {

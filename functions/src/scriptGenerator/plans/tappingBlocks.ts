@@ -37,6 +37,7 @@ export function createSetup(sources: Sources, {slots}: Personalization): Block {
     slots,
     ({tapping}) => tapping.setups,
     sources.random,
+    0,
   );
   const lines = [
     ...slotSetups,
@@ -61,9 +62,11 @@ export function createThemeRounds(
   {slots}: Personalization,
   type: RoundType,
 ): Block[] {
-  const reminders = fillBlocks(slots, ({tapping}) => [
-    {lines: [{line: tapping.reminders[type]}]},
-  ])
+  const reminders = fillBlocks(
+    slots,
+    ({tapping}) => [{lines: [{line: tapping.reminders[type]}]}],
+    1,
+  )
     .flatMap(({lines}) => lines)
     .slice(0, 1);
   return sequences.map((sequence, index) => {
@@ -82,10 +85,13 @@ export function createSlotRounds(
   {slots}: Personalization,
   type: RoundType,
 ): Block[] {
-  return fillBlocks(slots, ({tapping}) =>
-    shuffleItems(tapping[type], sources.random).map(round => ({
-      lines: round.map(line => ({line})),
-    })),
+  return fillBlocks(
+    slots,
+    ({tapping}) =>
+      shuffleItems(tapping[type], sources.random).map(round => ({
+        lines: round.map(line => ({line})),
+      })),
+    0,
   ).map(createRound);
 }
 

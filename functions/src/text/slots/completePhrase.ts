@@ -72,7 +72,10 @@ function isCompletePhrase(clause: Clause, start: number, end: number): boolean {
   }
   if (nextWord === '' || GRAMMAR.clauseBoundaries.includes(nextWord)) {
     // A relative clause follows in "the man I love".
-    return !(nextWord === 'i' && lastWords.includes('the'));
+    return !(
+      nextWord === 'i' &&
+      (lastWords.includes('the') || /things?$/.test(getWord(clause, end - 1)))
+    );
   }
   const isSelfContained =
     GRAMMAR.completeVerbs.includes(getWord(clause, end - 1)) ||

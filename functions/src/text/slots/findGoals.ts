@@ -1,9 +1,12 @@
 import {GRAMMAR} from '@sotto/content/lexicon';
 
+import {isStopWord} from '../contentStems';
 import type {Slot} from '../extractSlots';
+import {isPositiveText} from '../isPositiveText';
 import {PROBLEMS} from './phraseGrammar';
 import {PhraseSet} from './PhraseSet';
 import {hasOtherSubject, isNegated} from './polarity';
+import {AIM_VERBS, readUnparsedGoal} from './readUnparsedAim';
 import {readVerbPhrase} from './readVerbPhrase';
 import {getWord, joinTokens, joinWords} from './tokens';
 import type {Clause} from './tokens';
@@ -11,14 +14,6 @@ import type {Clause} from './tokens';
 const DESIRE_MARKERS = new PhraseSet(GRAMMAR.desireMarkers);
 const OBSTACLE_MARKERS = new PhraseSet(GRAMMAR.obstacleMarkers);
 const GERUND_MARKERS = new PhraseSet(GRAMMAR.gerundMarkers);
-const FIRST_VERB_WORDS = new Set(
-  [
-    ...GRAMMAR.linkingVerbs,
-    ...GRAMMAR.standaloneVerbs,
-    ...GRAMMAR.objectVerbs,
-    ...GRAMMAR.copingVerbs,
-  ].map(phrase => phrase.split(' ')[0]),
-);
 const CHALLENGE_VERBS = new PhraseSet(GRAMMAR.copingVerbs, GRAMMAR.challenges);
 const GOAL_VERBS = new PhraseSet(GRAMMAR.objectVerbs, GRAMMAR.standaloneVerbs);
 /** What follows is wanted in place of the habit: "I want to stop worrying and". */
@@ -51,9 +46,18 @@ function introducesGoal(
     return STOP_AND.test(joinWords(clause.slice(0, index)));
   }
   // "I cannot relax" implies a goal. "I cannot walk" and "have a test" may only report a fact.
+  return OBSTACLE_MARKERS.findStart(clause, index) === null
+    ? index === 0 &&
+        (!isAmbiguousVerb(clause, verbIndex) || isCommand(clause, verbIndex))
+    : !isAmbiguousVerb(clause, verbIndex);
+}
+
+/** "Take my time" has an object and no second verb, unlike "date night is over". */
+function isCommand(clause: Clause, verbIndex: number): boolean {
   return (
-    (index === 0 || OBSTACLE_MARKERS.findStart(clause, index) !== null) &&
-    !isAmbiguousVerb(clause, verbIndex)
+    !GRAMMAR.reportingVerbs.includes(getWord(clause, verbIndex)) &&
+    isStopWord(getWord(clause, verbIndex + 1)) &&
+    clause.every(({word}) => !GRAMMAR.finiteVerbs.includes(word))
   );
 }
 
@@ -72,6 +76,12 @@ function createSlot(phrase: Clause): Slot {
     type: isChallenge ? 'challenge' : 'goal',
     phrase: GOAL_COMPLETIONS.get(text) ?? text,
   };
+}
+
+function createUnparsedSlot(phrase: Clause): Slot {
+  const slot = createSlot(phrase);
+  const type = isPositiveText(slot.phrase) ? slot.type : 'challenge';
+  return {...slot, type, isUnlisted: true};
 }
 
 /** The goal "stay positive" within the challenge "stay positive through my illness". */
@@ -99,7 +109,7 @@ function rewriteGerunds(clause: Clause): Clause {
       return [token];
     }
     const verb = [stem, `${stem}e`, stem.slice(0, -1)].find(form =>
-      FIRST_VERB_WORDS.has(form),
+      AIM_VERBS.has(form),
     );
     return verb === undefined
       ? [token]
@@ -125,12 +135,21 @@ export function findGoals(
   const firstIndex = followsReport(clauses.slice(0, clauseIndex)) ? 1 : 0;
   for (let index = firstIndex; index < clause.length; index++) {
     const verbIndex = FILLERS.skipEntries(clause, index);
-    const phrase: Clause | null =
-      index === conjunctIndex || introducesGoal(clause, index, verbIndex)
-        ? readVerbPhrase(clause, verbIndex)
-        : null;
+    if (index !== conjunctIndex && !introducesGoal(clause, index, verbIndex)) {
+      continue;
+    }
+    const parsedPhrase = readVerbPhrase(clause, verbIndex);
+    // "I cannot stand my job" and a later clause's first word are too weak a sign of a wish.
+    const isExplicit =
+      DESIRE_MARKERS.findStart(clause, index) !== null ||
+      (index === 0 && clauses.length === 1);
+    const phrase =
+      parsedPhrase ?? (isExplicit ? readUnparsedGoal(clause, verbIndex) : null);
     if (phrase !== null) {
-      slots.push(createSlot(phrase), ...findPositivePart(phrase));
+      slots.push(
+        parsedPhrase ? createSlot(phrase) : createUnparsedSlot(phrase),
+        ...findPositivePart(phrase),
+      );
       index = verbIndex + phrase.length;
       conjunctIndex = getWord(clause, index) === 'and' ? index + 1 : null;
     }

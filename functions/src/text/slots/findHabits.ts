@@ -5,7 +5,8 @@ import {completePhrase} from './completePhrase';
 import {PROBLEMS, readNounPhrase} from './phraseGrammar';
 import {PhraseSet} from './PhraseSet';
 import {hasOtherSubject} from './polarity';
-import {joinTokens} from './tokens';
+import {readUnparsedHabit} from './readUnparsedAim';
+import {getWord, joinTokens} from './tokens';
 import type {Clause} from './tokens';
 
 const HABIT_MARKERS = new PhraseSet(GRAMMAR.habitMarkers);
@@ -29,6 +30,16 @@ function readHabit(clause: Clause, start: number): Slot[] {
     : [];
 }
 
+/** "Stop" makes any gerund a habit, where "keep" and "tired of" do not. */
+function readStoppedHabit(clause: Clause, start: number): Slot[] {
+  const phrase = ['stop', 'quit'].includes(getWord(clause, start - 1))
+    ? readUnparsedHabit(clause, start)
+    : null;
+  return phrase === null
+    ? []
+    : [{type: 'habit', phrase: joinTokens(phrase), isUnlisted: true}];
+}
+
 /** Finds what the user wants to stop doing, as gerund phrases. */
 export function findHabits(clause: Clause): Slot[] {
   return [...clause.keys()]
@@ -37,5 +48,10 @@ export function findHabits(clause: Clause): Slot[] {
         HABIT_MARKERS.findStart(clause, index) !== null &&
         !hasOtherSubject(clause, index),
     )
-    .flatMap(index => readHabit(clause, index));
+    .flatMap(index =>
+      [...readHabit(clause, index), ...readStoppedHabit(clause, index)].slice(
+        0,
+        1,
+      ),
+    );
 }

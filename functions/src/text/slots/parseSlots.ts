@@ -16,6 +16,7 @@ import {findThemeTopics} from './findThemeTopics';
 import {findTopics} from './findTopics';
 import {findDecisions, findUndertakings} from './findUndertakings';
 import {markSentenceEnds} from './markSentenceEnds';
+import {isAim} from './slotTypes';
 import {splitClauses} from './tokens';
 
 const FINDERS = [
@@ -48,11 +49,13 @@ export async function parseSlots(
 ): Promise<Slot[]> {
   const clauses = await splitClauses(markSentenceEnds(cleanedText));
   const isHarmful = await hasHarmfulGoal(cleanedText, 'slots');
+  const mayBeHarmful = await hasHarmfulGoal(cleanedText, 'unlistedAim');
   const isMistreated = mentionsMistreatment(cleanedText);
   // Any other phrase could lend a harmful aim support: "when I bet the rent".
   const finders = isHarmful ? [findHabits] : FINDERS;
   const isSafe = (slot: Slot): boolean =>
-    !isMistreated || suitsMistreatedUser(slot);
+    (!isMistreated || suitsMistreatedUser(slot)) &&
+    !(mayBeHarmful && slot.isUnlisted && isAim(slot));
   const statedSlots = finders.flatMap(findSlots => clauses.flatMap(findSlots));
   const inferredSlots =
     themeId === undefined || isHarmful ? [] : findThemeTopics(clauses, themeId);

@@ -119,6 +119,19 @@ function readOpenPhrase(clause: Clause, start: number): number {
   return isWelcome ? start + phrase.length : start;
 }
 
+/** `phrase` begins at `start`. */
+export function isExcludedPhrase(
+  clause: Clause,
+  start: number,
+  phrase: Clause,
+): boolean {
+  return (
+    EXCLUDED_WORDING.test(joinWords(clause.slice(start))) ||
+    EXCLUDED_PHRASES.occursIn(phrase) ||
+    EXCLUDED_PHRASES.findEnd(clause, start) !== null
+  );
+}
+
 /** The longest complete phrase at `start` that begins with an allowlisted verb. */
 export function readVerbPhrase(clause: Clause, start: number): Clause | null {
   const ends = [
@@ -133,9 +146,7 @@ export function readVerbPhrase(clause: Clause, start: number): Clause | null {
     start,
     Math.max(readOpenPhrase(clause, start), ...ends),
   );
-  const isExcluded =
-    EXCLUDED_WORDING.test(joinWords(clause.slice(start))) ||
-    EXCLUDED_PHRASES.occursIn(phrase) ||
-    EXCLUDED_PHRASES.findEnd(clause, start) !== null;
-  return phrase.length === 0 || isExcluded ? null : phrase;
+  return phrase.length === 0 || isExcludedPhrase(clause, start, phrase)
+    ? null
+    : phrase;
 }

@@ -27,9 +27,8 @@ export interface Answer {
   content: string;
   /** The sentences that may be said back. */
   sentences: Sentence[];
-  keyClause: Sentence | null;
-  /** The stages for which the wording has an explicit cue. */
-  cuedStages: Stage[];
+  /** The stages that a part of the message tells of. */
+  sideStages: Stage[];
   themeScores: ThemeScore[];
   feelings: Feelings | null;
   isSelfJudgment: boolean;
@@ -42,6 +41,7 @@ export interface RequestTopic {
   goal: string | null;
   /** Completes "I want help with…". */
   subject: string | null;
+  themeScores: ThemeScore[];
 }
 
 export interface Request {
@@ -61,6 +61,8 @@ export interface Screening {
 export interface UserMessage extends Screening {
   cleanedText: string;
   kind: MessageKind;
+  /** True when a remark or a question also tells what the trouble is. */
+  mentionsIssue: boolean;
   themeScores: ThemeScore[];
   /** What the message asks, alone or at the end of an answer: a key of ANSWERS, "memory" or "advice". */
   questionId: string | null;

@@ -1,28 +1,22 @@
-import {
-  type ClassifiedKind,
-  GUIDE_CLASSIFIERS,
-  GUIDE_KEYWORDS,
-  type GuideClassifierName,
-} from '@sotto/content/guide';
+import type {ClassifiedKind, GuideClassifierName} from '@sotto/content/guide';
 import {calculateSum} from '@sotto/domain/pacing';
 
-import {embedTexts} from '../../../text/embedTexts';
-import {predictProbabilities} from '../../../text/linearClassifier';
 import {type DialogueState, STAGES} from '../state';
-import {getKindLogit} from './contextLogits';
-import {createMessageFeatures} from './messageFeatures';
+import {createKindLogits} from './contextLogits';
 import {isTerse} from './messageParts';
-import {createKeyMatcher} from './patterns';
+import {predictLabels} from './predictLabels';
 import type {AnswerKind} from './UserMessage';
 
-const KEYWORD_LOGIT = 1.8;
-const MIN_REMARK_PROBABILITY = 0.27;
+const MIN_REMARK_PROBABILITY = 0.17;
+/** To probe further after a remark is worse than to take an answer for one. */
+const ANSWER_WEIGHT = 0.75;
+const MIN_SIDE_PROBABILITY = 0.12;
 const MIN_CLEAR_PROBABILITY = {askedStage: 0.35, otherKind: 0.5};
 /** Below these, wording that suits the whole stage is safer than a guess at the category. */
-const MIN_CATEGORY_PROBABILITY = {withKeyword: 0.6, withoutKeyword: 0.8};
+const MIN_CATEGORY_PROBABILITY = {withKeyword: 0.7, withoutKeyword: 0.87};
 const MIN_CERTAIN_PROBABILITY = 0.92;
 /** A guess at a question costs less, because the alternative is to have no answer. */
-const QUESTION_PROBABILITY_BONUS = 0.4;
+const QUESTION_PROBABILITY_BONUS = 0.67;
 
 /** To speak of a death or of abuse on resemblance alone would be hurtful if wrong. */
 const KEYWORD_ONLY_CATEGORY_IDS = [
@@ -34,13 +28,6 @@ const KEYWORD_ONLY_CATEGORY_IDS = [
 
 const ANSWER_KINDS: AnswerKind[] = [...STAGES, 'detail', 'goodNews'];
 
-const KEYWORD_MATCHERS = Object.fromEntries(
-  Object.entries(GUIDE_KEYWORDS).map(([name, keywords]) => [
-    name,
-    createKeyMatcher<string>(keywords),
-  ]),
-);
-
 export interface KindPrediction {
   kind: ClassifiedKind | 'unclear';
   /** The most probable kind on the assumption that the message is an answer. */
@@ -49,7 +36,7 @@ export interface KindPrediction {
   isClearAnswer: boolean;
 }
 
-interface CategoryPrediction {
+export interface CategoryPrediction {
   id: string;
   /** True when the category is sure enough to stand for the user's words in a summary. */
   isCertain: boolean;
@@ -68,28 +55,14 @@ function findMostProbable<Label extends string>(
   );
 }
 
-async function predictLabels(
-  name: GuideClassifierName,
-  cleanedText: string,
-  getContextLogit: (label: string) => number,
-): Promise<Record<string, number>> {
-  const [embedding] = await embedTexts([cleanedText]);
-  const keywordLabels = KEYWORD_MATCHERS[name](cleanedText);
-  return predictProbabilities(
-    GUIDE_CLASSIFIERS[name],
-    createMessageFeatures(cleanedText, embedding),
-    label =>
-      getContextLogit(label) +
-      (keywordLabels.includes(label) ? KEYWORD_LOGIT : 0),
-  );
-}
-
 export async function classifyKind(
   cleanedText: string,
   state: DialogueState,
 ): Promise<KindPrediction> {
-  const probabilities = await predictLabels('replies', cleanedText, kind =>
-    getKindLogit(kind, state, isTerse(cleanedText)),
+  const {probabilities} = await predictLabels(
+    'replies',
+    cleanedText,
+    createKindLogits(cleanedText, state),
   );
   const kinds = Object.keys(probabilities) as ClassifiedKind[];
   const answerKind = findMostProbable(ANSWER_KINDS, probabilities);
@@ -105,7 +78,9 @@ export async function classifyKind(
     probabilities[otherKind] >= MIN_REMARK_PROBABILITY ? otherKind : 'unclear';
   return {
     kind:
-      answerProbability > probabilities[otherKind] ? answerKind : remarkKind,
+      answerProbability * ANSWER_WEIGHT > probabilities[otherKind]
+        ? answerKind
+        : remarkKind,
     answerKind,
     isClearAnswer:
       probabilities[answerKind] >=
@@ -115,18 +90,35 @@ export async function classifyKind(
   };
 }
 
+/** The kinds that a part of the message seems to be of, as when a belief comes with its origin. */
+export async function listSideKinds(
+  cleanedText: string,
+): Promise<ClassifiedKind[]> {
+  if (isTerse(cleanedText)) {
+    return [];
+  }
+  const {probabilities} = await predictLabels('replies', cleanedText);
+  return (Object.keys(probabilities) as ClassifiedKind[]).filter(
+    kind => probabilities[kind] >= MIN_SIDE_PROBABILITY,
+  );
+}
+
 /** Returns null unless one category is clearly the best. */
 export async function classifyCategory(
   name: Exclude<GuideClassifierName, 'replies'>,
   cleanedText: string,
   getContextLogit: (categoryId: string) => number = () => 0,
 ): Promise<CategoryPrediction | null> {
-  const probabilities = await predictLabels(name, cleanedText, getContextLogit);
+  const {probabilities, keywordLabels} = await predictLabels(
+    name,
+    cleanedText,
+    getContextLogit,
+  );
   const categoryId = findMostProbable(
     Object.keys(probabilities),
     probabilities,
   );
-  const hasKeyword = KEYWORD_MATCHERS[name](cleanedText).includes(categoryId);
+  const hasKeyword = keywordLabels.includes(categoryId);
   const minProbability =
     MIN_CATEGORY_PROBABILITY[hasKeyword ? 'withKeyword' : 'withoutKeyword'] -
     (name === 'question' ? QUESTION_PROBABILITY_BONUS : 0);

@@ -5,7 +5,7 @@ import {compilePatterns} from '../../../text/words';
 import {formatPhrase} from './formatSentence';
 import {compileOpenings} from './patterns';
 import {isConvertible} from './sentenceChecks';
-import {listPrefixes, type Sentence, sliceAfter} from './sentences';
+import {type Sentence, sliceAfter} from './sentences';
 
 /** The tagger takes many verbs for nouns, so a verb is recognized by what it cannot be. */
 const NON_VERB_TAGS = [
@@ -35,12 +35,12 @@ function removeObjection(phrase: Sentence): Sentence {
   return index > 0 ? phrase.slice(0, index) : phrase;
 }
 
-/** Each phrase that can be said back, cut at a comma if it is too long as a whole. */
+/** Each phrase that can be said back whole. */
 function formatGoals(phrases: Sentence[], verb?: string): string[] {
   return phrases
-    .map(removeObjection)
-    .flatMap(phrase => listPrefixes(phrase).filter(isConvertible).slice(0, 1))
     .filter(phrase => !EXCLUDED_GOAL.test(joinWords(phrase)))
+    .map(removeObjection)
+    .filter(isConvertible)
     .map(formatPhrase)
     .map(text => (verb ? `${verb} ${text}` : text));
 }

@@ -17,6 +17,7 @@ const TRAILING_FILLERS = new RegExp(
 const FINAL_QUESTION = new RegExp(
   `(?<=[.,] )(?:(?:so|and|but|like) )?(?:${REPLY_LEXICON.questionOpenings.join('|')})\\b[^.,]*$`,
 );
+const FINAL_QUESTION_MARK = /\?[^a-z]*$/i;
 const REJECTION = compileOpenings(REPLY_LEXICON.rejections);
 const RESTATEMENT = compilePatterns(REPLY_LEXICON.restatements);
 
@@ -24,7 +25,7 @@ const RESTATEMENT = compilePatterns(REPLY_LEXICON.restatements);
 export function replaceSymbols(typedText: string): string {
   return Object.entries(REPLY_LEXICON.textReplacements).reduce(
     (text, [pattern, replacement]) =>
-      text.replace(new RegExp(pattern, 'gi'), replacement),
+      text.replace(new RegExp(pattern, 'giu'), replacement),
     typedText,
   );
 }
@@ -37,29 +38,33 @@ export function removeFillers(text: string): string {
   return text.replace(LEADING_FILLERS, '').replace(TRAILING_FILLERS, '');
 }
 
-function removeClauses(
-  cleanedText: string,
-  isRemoved: (clause: string) => boolean,
-): string {
-  return cleanedText
-    .split(CLAUSE_END)
-    .filter(clause => !isRemoved(clause.replace(FINAL_PUNCTUATION, '')))
-    .join('')
-    .replace(FINAL_PUNCTUATION, '');
-}
-
 /** The question in "I cry most days. Is that normal". */
-export function findFinalQuestion(cleanedText: string): string | null {
-  return FINAL_QUESTION.exec(cleanedText)?.[0] ?? null;
+export function findFinalQuestion(
+  cleanedText: string,
+  typedText: string,
+): string | null {
+  const sentences = cleanedText.split('. ');
+  return sentences.length > 1 && FINAL_QUESTION_MARK.test(typedText)
+    ? sentences[sentences.length - 1]
+    : (FINAL_QUESTION.exec(cleanedText)?.[0] ?? null);
 }
 
-/** What an answer says, without its fillers, its final question and clauses such as "I do not know". */
-export function extractContent(cleanedText: string): string {
+/** What an answer says, without its fillers, its final question and an outer clause such as "I do not know". */
+export function extractContent(cleanedText: string, typedText = ''): string {
+  const finalQuestion = findFinalQuestion(cleanedText, typedText) ?? '';
+  const clauses = cleanedText
+    .slice(0, cleanedText.length - finalQuestion.length)
+    .split(CLAUSE_END);
+  const hasContent = (clause: string): boolean =>
+    findShortReply(clause.replace(FINAL_PUNCTUATION, '')) === null;
   return removeFillers(
-    removeClauses(
-      cleanedText.replace(FINAL_QUESTION, ''),
-      clause => findShortReply(clause) !== null,
-    ),
+    clauses
+      .slice(
+        clauses.findIndex(hasContent),
+        clauses.findLastIndex(hasContent) + 1,
+      )
+      .join('')
+      .replace(FINAL_PUNCTUATION, ''),
   );
 }
 
@@ -67,8 +72,14 @@ export function extractContent(cleanedText: string): string {
 export function extractReplacement(cleanedText: string): string {
   const replacement = cleanedText.split(RESTATEMENT).at(-1) ?? '';
   return extractContent(
-    removeClauses(replacement.replace(/^[., ]+/, ''), clause =>
-      REJECTION.test(removeFillers(clause)),
-    ),
+    replacement
+      .replace(/^[., ]+/, '')
+      .split(CLAUSE_END)
+      .filter(
+        clause =>
+          !REJECTION.test(removeFillers(clause.replace(FINAL_PUNCTUATION, ''))),
+      )
+      .join('')
+      .replace(FINAL_PUNCTUATION, ''),
   );
 }

@@ -1,32 +1,51 @@
-import {ANSWER_LEXICON} from '@sotto/content/guide';
+import {ANSWER_LEXICON, SITUATIONS} from '@sotto/content/guide';
 
-import {scoreThemes} from '../../../text/classifyThemes';
+import type {ThemeScore} from '../../../text/classifyThemes';
 import {hasHarmfulGoal} from '../../../text/hasHarmfulGoal';
 import {compilePatterns} from '../../../text/words';
-import {type DialogueState, isStage, type Stage, STAGES} from '../state';
-import {hasIssue} from '../topic';
 import {
+  type DialogueState,
+  isStage,
+  type Stage,
+  STAGES,
+  type Topic,
+} from '../state';
+import {hasIssue, listTopicThemes} from '../topic';
+import {
+  type CategoryPrediction,
   classifyCategory,
   classifyKind,
   type KindPrediction,
+  listSideKinds,
 } from './classifyMessage';
 import {getSituationLogit} from './contextLogits';
 import {findFeelings, hasSelfJudgment} from './findFeelings';
-import {findKeyClause} from './findKeyClause';
 import {extractContent} from './messageParts';
 import {createKeyMatcher} from './patterns';
-import {readSentences} from './sentences';
+import {scoreMessageThemes} from './scoreMessageThemes';
+import {readSentences, type Sentence} from './sentences';
 import type {Answer} from './UserMessage';
 
 const VENGEANCE = compilePatterns(ANSWER_LEXICON.vengeance);
+
+const CAUSE_STAGES: Stage[] = ['belief', 'origin', 'protection'];
 
 const listCuedStages = createKeyMatcher(ANSWER_LEXICON.cues);
 
 function selectStage(
   {answerKind: kind, isClearAnswer}: KindPrediction,
-  {prompt, topic}: DialogueState,
+  {prompt, topic, history}: DialogueState,
 ): Stage {
-  if (!hasIssue(topic) || (prompt === 'priority' && kind !== 'example')) {
+  // After remarks that implied the issue, the first answer can be to a later stage.
+  const skipsIssue =
+    isClearAnswer &&
+    prompt !== 'sessionTopic' &&
+    ![null, 'greeting'].includes(history.lastKind) &&
+    ['feeling', ...CAUSE_STAGES].includes(kind);
+  if (
+    (!hasIssue(topic) && !skipsIssue) ||
+    (prompt === 'priority' && kind !== 'example')
+  ) {
     return 'issue';
   }
   if (kind === 'detail' || kind === 'goodNews') {
@@ -39,6 +58,55 @@ function selectStage(
   return isDoubtfulJump ? prompt : kind;
 }
 
+async function listSideStages(
+  stage: Stage,
+  cleanedText: string,
+  content: string,
+  sentences: Sentence[],
+): Promise<Stage[]> {
+  // "On Friday" marks an example only in the past.
+  const isPast = sentences.flat().some(({tags}) => tags.has('PastTense'));
+  const sideKinds =
+    CAUSE_STAGES.includes(stage) || stage === 'feeling'
+      ? await listSideKinds(cleanedText)
+      : [];
+  return [
+    ...listCuedStages(content).filter(
+      cuedStage => cuedStage !== 'example' || isPast,
+    ),
+    ...CAUSE_STAGES.filter(causeStage => sideKinds.includes(causeStage)),
+  ];
+}
+
+/** An example of another subject than the issue's is usually a chance resemblance. */
+function suitsTopic(situationId: string, topic: Topic): boolean {
+  const themeIds = SITUATIONS[situationId]?.themeIds ?? [];
+  return (
+    themeIds.length === 0 ||
+    listTopicThemes(topic).some(themeId => themeIds.includes(themeId))
+  );
+}
+
+async function findAnswerCategory(
+  cleanedText: string,
+  stage: Stage,
+  themeScores: ThemeScore[],
+  topic: Topic,
+): Promise<CategoryPrediction | null> {
+  if (stage !== 'issue' && stage !== 'example') {
+    return classifyCategory(stage, cleanedText);
+  }
+  const situation = await classifyCategory('situation', cleanedText, id =>
+    getSituationLogit(id, themeScores, topic),
+  );
+  return situation &&
+    (stage === 'issue' ||
+      situation.id === 'abuse' ||
+      suitsTopic(situation.id, topic))
+    ? situation
+    : null;
+}
+
 export async function readAnswer(
   cleanedText: string,
   typedText: string,
@@ -46,17 +114,15 @@ export async function readAnswer(
 ): Promise<Answer> {
   const prediction = await classifyKind(cleanedText, state);
   const stage = selectStage(prediction, state);
-  const themeScores = await scoreThemes(cleanedText);
-  const category =
-    stage === 'issue' || stage === 'example'
-      ? await classifyCategory('situation', cleanedText, situationId =>
-          getSituationLogit(situationId, themeScores, state.topic),
-        )
-      : await classifyCategory(stage, cleanedText);
-  const content = extractContent(cleanedText);
+  const themeScores = await scoreMessageThemes(cleanedText);
+  const category = await findAnswerCategory(
+    cleanedText,
+    stage,
+    themeScores,
+    state.topic,
+  );
+  const content = extractContent(cleanedText, typedText);
   const sentences = await readSentences(content, typedText);
-  // "On Friday" marks an example only in the past.
-  const isPast = sentences.flat().some(({tags}) => tags.has('PastTense'));
   return {
     kind: prediction.answerKind,
     stage,
@@ -65,10 +131,7 @@ export async function readAnswer(
     isCategoryCertain: category?.isCertain ?? false,
     content,
     sentences,
-    keyClause: await findKeyClause(content, typedText),
-    cuedStages: listCuedStages(content).filter(
-      cuedStage => cuedStage !== 'example' || isPast,
-    ),
+    sideStages: await listSideStages(stage, cleanedText, content, sentences),
     themeScores,
     feelings: findFeelings(content),
     isSelfJudgment: hasSelfJudgment(content),

@@ -1,60 +1,14 @@
-import {REPLY_LEXICON} from '@sotto/content/guide';
-
-import {scoreThemes} from '../../../text/classifyThemes';
 import {cleanText} from '../../../text/cleanText';
 import {type DialogueState, dialogueStateSchema} from '../state';
-import {classifyCategory, classifyKind, isAnswerKind} from './classifyMessage';
-import {getQuestionLogit} from './contextLogits';
-import {isUnintelligible} from './isUnintelligible';
-import {
-  extractReplacement,
-  findFinalQuestion,
-  replaceSymbols,
-} from './messageParts';
-import {createKeyMatcher} from './patterns';
+import {isAnswerKind, listSideKinds} from './classifyMessage';
+import {findMainKind} from './findKind';
+import {extractReplacement, replaceSymbols} from './messageParts';
 import {readAnswer} from './readAnswer';
+import {findQuestionId} from './readQuestion';
 import {readRequest} from './readRequest';
+import {scoreMessageThemes} from './scoreMessageThemes';
 import {screenMessage} from './screenMessage';
-import {findShortReply} from './shortReplies';
-import type {Answer, MessageKind, UserMessage} from './UserMessage';
-
-const listExplicitKinds = createKeyMatcher(REPLY_LEXICON.explicitKinds);
-
-async function findKind(
-  cleanedText: string,
-  state: DialogueState,
-): Promise<MessageKind> {
-  const literalKind =
-    findShortReply(cleanedText) ?? listExplicitKinds(cleanedText).at(0);
-  if (literalKind !== undefined) {
-    return literalKind;
-  }
-  if (await isUnintelligible(cleanedText)) {
-    return 'unintelligible';
-  }
-  return (await classifyKind(cleanedText, state)).kind;
-}
-
-async function findQuestionId(
-  cleanedText: string,
-  kind: MessageKind,
-  state: DialogueState,
-): Promise<string | null> {
-  if (kind === 'question') {
-    const category = await classifyCategory('question', cleanedText, id =>
-      getQuestionLogit(id, state),
-    );
-    return category?.id ?? null;
-  }
-  const finalQuestion = isAnswerKind(kind) && findFinalQuestion(cleanedText);
-  if (finalQuestion) {
-    const finalKind = await findKind(finalQuestion, state);
-    return finalKind === 'advice'
-      ? finalKind
-      : findQuestionId(finalQuestion, finalKind, state);
-  }
-  return null;
-}
+import type {Answer, UserMessage} from './UserMessage';
 
 async function findAnswer(
   {cleanedText, kind}: Pick<UserMessage, 'cleanedText' | 'kind'>,
@@ -70,9 +24,17 @@ async function findAnswer(
   if (!replacement) {
     return null;
   }
+  // A correction is about the last answer, and not about the question that followed it.
   const answeredState =
-    kind === 'newTopic' ? dialogueStateSchema.parse({}) : state;
-  return readAnswer(replacement, typedText, answeredState);
+    kind === 'newTopic'
+      ? dialogueStateSchema.parse({})
+      : {
+          ...state,
+          prompt: state.history.lastStage ?? state.prompt,
+          history: {...state.history, lastKind: kind, lastStage: null},
+        };
+  const answer = await readAnswer(replacement, typedText, answeredState);
+  return answer.isClear || answer.feelings !== null ? answer : null;
 }
 
 export async function readMessage(
@@ -80,9 +42,9 @@ export async function readMessage(
   state: DialogueState,
 ): Promise<UserMessage> {
   const cleanedText = await cleanText(replaceSymbols(text));
-  const kind = await findKind(cleanedText, state);
-  const themeScores = await scoreThemes(cleanedText);
-  const request = await readRequest({cleanedText, kind, themeScores}, state);
+  const kind = await findMainKind(cleanedText, text, state);
+  const themeScores = await scoreMessageThemes(cleanedText);
+  const request = await readRequest({cleanedText, kind}, state);
   const screening = await screenMessage(text, {cleanedText, request}, state);
   const answer = await findAnswer({cleanedText, kind}, text, state);
   const isFlagged =
@@ -91,13 +53,13 @@ export async function readMessage(
     ...screening,
     cleanedText,
     kind,
+    mentionsIssue: (await listSideKinds(cleanedText)).some(sideKind =>
+      ['issue', 'example'].includes(sideKind),
+    ),
     themeScores,
-    questionId: await findQuestionId(cleanedText, kind, state),
+    questionId: await findQuestionId({cleanedText, kind}, text, state),
     request,
     // Without its sentences, flagged wording reaches no reply and no proposal.
-    answer:
-      answer && isFlagged
-        ? {...answer, sentences: [], keyClause: null}
-        : answer,
+    answer: answer && isFlagged ? {...answer, sentences: []} : answer,
   };
 }

@@ -1,12 +1,13 @@
 import {REQUEST_LEXICON} from '@sotto/content/guide';
 
+import {listContentStems} from '../../../text/contentStems';
 import {hasHarmfulGoal} from '../../../text/hasHarmfulGoal';
-import {splitWords} from '../../../text/words';
+import {compilePatterns, splitWords} from '../../../text/words';
 import type {DialogueState} from '../state';
-import {namesTheme} from '../topic';
 import {findWish} from './findGoal';
-import {readSessionChoices} from './readSessionChoices';
+import {readSessionChoices, removeRejectedMentions} from './readSessionChoices';
 import {findSubject} from './reflections';
+import {scoreMessageThemes} from './scoreMessageThemes';
 import {readSentences} from './sentences';
 import type {
   MessageKind,
@@ -15,12 +16,12 @@ import type {
   UserMessage,
 } from './UserMessage';
 
-const MAX_BARE_REQUEST_WORD_COUNT = 20;
-
+/** The words that ask for something and describe its settings, as opposed to its topic. */
+const REQUEST_WORDING = compilePatterns(REQUEST_LEXICON.wording, 'g');
 const PURPOSE = new RegExp(REQUEST_LEXICON.purpose);
 const SUBJECT = new RegExp(REQUEST_LEXICON.subject);
 
-type RequestSource = Pick<UserMessage, 'cleanedText' | 'kind' | 'themeScores'>;
+type RequestSource = Pick<UserMessage, 'cleanedText' | 'kind'>;
 
 const REQUEST_KINDS: Partial<Record<MessageKind, Request['kind']>> = {
   sessionRequest: 'session',
@@ -39,6 +40,9 @@ const CHOOSING_KINDS: MessageKind[] = [
   'liking',
   'correction',
   'focus',
+  'hurry',
+  'confirmation',
+  'reconsideration',
 ];
 
 /** These change what was offered, so any subject in them is not a new topic. */
@@ -49,26 +53,26 @@ const AMENDING_KINDS: MessageKind[] = [
   'yes',
 ];
 
-async function readRequestTopic({
-  cleanedText,
-  themeScores,
-}: RequestSource): Promise<RequestTopic | null> {
-  const purposeText = PURPOSE.exec(cleanedText)?.[1];
-  const subjectText = SUBJECT.exec(cleanedText)?.[1];
-  const describesIssue =
-    namesTheme(themeScores) ||
-    splitWords(cleanedText).length > MAX_BARE_REQUEST_WORD_COUNT;
-  if (!purposeText && !subjectText && !describesIssue) {
+async function readRequestTopic(
+  requestText: string,
+): Promise<RequestTopic | null> {
+  const cleanedText = removeRejectedMentions(requestText);
+  const topicText = cleanedText.replace(REQUEST_WORDING, '').trim();
+  if (listContentStems(topicText).length === 0) {
     return null;
   }
-  if (await hasHarmfulGoal(cleanedText, 'slots')) {
-    return {goal: null, subject: null};
+  const themeScores = await scoreMessageThemes(splitWords(topicText).join(' '));
+  const purposeText = PURPOSE.exec(cleanedText)?.[1];
+  const subjectText = SUBJECT.exec(cleanedText)?.[1];
+  if (await hasHarmfulGoal(requestText, 'slots')) {
+    return {goal: null, subject: null, themeScores};
   }
   return {
     goal: purposeText
       ? findWish(await readSentences(`i want to ${purposeText}`))
       : null,
     subject: subjectText ? findSubject(await readSentences(subjectText)) : null,
+    themeScores,
   };
 }
 
@@ -80,14 +84,17 @@ export async function readRequest(
     return {kind: 'mantra', choices: {}, topic: null};
   }
   const choices = readSessionChoices(source.cleanedText, proposal);
+  // Without a proposal, a correction is about the story, where "8 hours" is no length.
   const isChoice =
-    Object.keys(choices).length > 0 && CHOOSING_KINDS.includes(source.kind);
+    (proposal !== null || source.kind !== 'correction') &&
+    Object.keys(choices).length > 0 &&
+    CHOOSING_KINDS.includes(source.kind);
   const kind = isChoice ? 'session' : REQUEST_KINDS[source.kind];
   if (kind === undefined) {
     return null;
   }
   const topic = AMENDING_KINDS.includes(source.kind)
     ? null
-    : await readRequestTopic(source);
+    : await readRequestTopic(source.cleanedText);
   return {kind, choices, topic};
 }

@@ -8,6 +8,7 @@ import type {SessionChoices} from '../state';
 import {createKeyMatcher} from './patterns';
 
 const LENGTH_STEP_MIN = 5;
+const UNANCHORED_LENGTHS_MIN = {short: 5, long: 25};
 const MINUTES_PER_HOUR = 60;
 /** Above any session's length. The stored state can hold only a safe integer. */
 const MAX_STATED_LENGTH_MIN = 24 * MINUTES_PER_HOUR;
@@ -32,6 +33,8 @@ const REJECTED_WORD = new RegExp(
   'g',
 );
 
+const REJECTED_MENTION = new RegExp(REQUEST_LEXICON.rejectedMention, 'g');
+
 export const listModalities = createKeyMatcher(REQUEST_LEXICON.modalities);
 const listVoices = createKeyMatcher(REQUEST_LEXICON.voices);
 const listMusic = createKeyMatcher(REQUEST_LEXICON.music);
@@ -39,6 +42,11 @@ const listMusic = createKeyMatcher(REQUEST_LEXICON.music);
 /** Removes "not hypnosis" from "tapping, not hypnosis". */
 export function removeRejectedWords(text: string): string {
   return text.replace(REJECTED_WORD, '');
+}
+
+/** Removes "nothing about water" from "a sleep one, nothing about water". */
+export function removeRejectedMentions(text: string): string {
+  return text.replace(REJECTED_MENTION, '');
 }
 
 function findModality(
@@ -68,6 +76,17 @@ function findStatedLengthMin(text: string): number | undefined {
   return Math.min(MAX_STATED_LENGTH_MIN, Math.round(lengthMin));
 }
 
+/** For "short" or "longer" when no proposal gives a length to compare with. */
+function findUnanchoredLengthMin(
+  text: string,
+  direction: number,
+): number | undefined {
+  if (BRIEF.test(text) || direction < 0) {
+    return UNANCHORED_LENGTHS_MIN.short;
+  }
+  return direction > 0 ? UNANCHORED_LENGTHS_MIN.long : undefined;
+}
+
 /** "5 minutes longer" is a difference, while "shorter, 5 minutes" is a length. */
 function findLengthMin(
   text: string,
@@ -79,7 +98,7 @@ function findLengthMin(
   }
   const direction = Number(LONGER.test(text)) - Number(SHORTER.test(text));
   if (proposal === null || direction === 0) {
-    return statedMin ?? (BRIEF.test(text) ? LENGTH_STEP_MIN : undefined);
+    return statedMin ?? findUnanchoredLengthMin(text, direction);
   }
   if (statedMin === undefined || statedMin === proposal.lengthMin) {
     return proposal.lengthMin + direction * LENGTH_STEP_MIN;
@@ -115,7 +134,9 @@ export function readSessionChoices(
     modality: findModality(text, proposal),
     lengthMin: findLengthMin(text, proposal),
     voiceId: findVoice(text, proposal),
-    musicId: NO_MUSIC.test(text) ? null : listMusic(text).at(0),
+    musicId: NO_MUSIC.test(text)
+      ? null
+      : listMusic(removeRejectedMentions(text)).at(0),
   };
   return Object.fromEntries(
     Object.entries(choices).filter(([, value]) => value !== undefined),

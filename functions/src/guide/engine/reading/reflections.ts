@@ -24,6 +24,7 @@ import {listPrefixes, type Sentence, sliceAfter} from './sentences';
 const MIRROR_WORD_COUNT_LIMITS = {min: 4, max: 28};
 const MAX_ECHO_WORD_COUNT = 3;
 const MAX_PHRASE_WORD_COUNT = 14;
+const MAX_QUOTE_WORD_COUNT = 34;
 const MIN_BELIEF_WORD_COUNT = 4;
 
 const UNREPEATABLE = compilePatterns([
@@ -108,25 +109,38 @@ export function restatePurpose(sentences: Sentence[]): string | null {
 
 /** In a message of several sentences, only one with a cue is known to be the belief. */
 export function findBeliefQuote(sentences: Sentence[]): string | null {
-  const sentence = sentences.find(
-    candidate =>
-      sentences.length === 1 || BELIEF_CUE.test(joinWords(candidate)),
+  const cuedSentences = sentences.filter(candidate =>
+    BELIEF_CUE.test(joinWords(candidate)),
   );
+  const [sentence] =
+    sentences.length === 1 ? sentences : cuedSentences.slice(-1);
   const belief = sentence && (sliceAfter(sentence, BELIEF_OPENING) ?? sentence);
   return belief && belief.length >= MIN_BELIEF_WORD_COUNT && isQuotable(belief)
     ? formatQuote(belief)
     : null;
 }
 
-export function findFirstQuote([sentence = []]: Sentence[]): string | null {
-  return isQuotable(sentence) ? formatQuote(sentence) : null;
+/** The whole message, since a part can miss its point. */
+export function quoteMessage(sentences: Sentence[]): string | null {
+  const wordCount = sentences.flat().length;
+  return wordCount > MAX_ECHO_WORD_COUNT &&
+    wordCount <= MAX_QUOTE_WORD_COUNT &&
+    sentences.every(isQuotable)
+    ? sentences.map(formatQuote).join('. ')
+    : null;
 }
 
-/** Sentences before the first cue are about something else, such as the issue. */
-export function findOriginQuote(sentences: Sentence[]): string | null {
+/** Sentences before the first cue are about something else, such as the issue. So are all, without a cue, unless `isOriginAnswer`. */
+export function findOriginQuote(
+  sentences: Sentence[],
+  isOriginAnswer: boolean,
+): string | null {
   const cueIndex = sentences.findIndex(sentence =>
     ORIGIN_CUE.test(joinWords(sentence)),
   );
+  if (cueIndex === -1 && !isOriginAnswer) {
+    return null;
+  }
   const candidates = sentences
     .slice(Math.max(0, cueIndex))
     .filter(

@@ -126,3 +126,52 @@ describe('tracing an issue', () => {
     expect(dialogue.state.topic.goal).toBe('sleep through the night');
   });
 });
+
+describe('a message that does two things', () => {
+  test('an origin that comes with the belief is not asked for', async () => {
+    const {state} = await runToLastTurn(
+      ...COOPERATIVE_MESSAGES.slice(0, 3),
+      'That I am lazy. My father told me so all the time when I was growing up',
+    );
+
+    expect(state.prompt).toBe('protection');
+  });
+
+  test('a question after a yes is answered', async () => {
+    const {text} = await runToLastTurn(
+      ...COOPERATIVE_MESSAGES,
+      'Yes, that’s right. Do I need headphones?',
+    );
+
+    expect(text).toContain('Headphones are optional');
+  });
+});
+
+describe('the aspiration', () => {
+  test('a wish that the user denies is not their goal', async () => {
+    const {state} = await runToLastTurn(
+      ISSUE,
+      'I wouldn’t say I want to forgive him',
+    );
+
+    expect(state.topic.goal).not.toBe('forgive him');
+  });
+
+  test('a "no" inside it is kept', async () => {
+    const {proposal} = await runToLastTurn(
+      ...COOPERATIVE_MESSAGES.slice(0, -1),
+      'I want to say thank you, no, and then pass the rice',
+    );
+
+    expect(proposal?.intention).toContain('thank you, no, and');
+  });
+});
+
+test.each(['I never feel proud of anything I achieve', 'I finally got fired'])(
+  '"%s" is not taken for good news',
+  async message => {
+    expect((await runToLastTurn(message)).state.topic.track).not.toBe(
+      'celebration',
+    );
+  },
+);

@@ -1,6 +1,6 @@
 import {LABELS, PHRASES, STAGE_WORDING} from '@sotto/content/guide';
 
-import {addPhrase, isPoolUnused, startParagraph} from '../phrasing';
+import {addPhrase, startParagraph} from '../phrasing';
 import {isStage, type Stage} from '../state';
 import {closeStages} from '../topic';
 import {findRememberedOrigin} from '../memory';
@@ -53,16 +53,14 @@ export function concludeTopic(turn: Turn): void {
 
 function keepListening(turn: Turn): void {
   const {state, message} = turn;
-  const mentionsProposal =
-    state.proposal !== null &&
-    (message.answer === null ||
-      isPoolUnused(turn, PHRASES.openProposalReminder));
+  // Someone who is still telling their story is not hurried toward the card.
+  const mentionsProposal = state.proposal !== null && message.answer === null;
   addPhrase(
     turn,
     mentionsProposal ? PHRASES.openProposalReminder : PHRASES.openQuestion,
   );
   const idlePrompt = state.prompt === 'listening' ? 'listening' : 'open';
-  setPrompt(turn, mentionsProposal ? 'offer' : idlePrompt);
+  setPrompt(turn, state.proposal === null ? idlePrompt : 'offer');
 }
 
 /** Ends the reply with the next open question, or with the summary and the offer when none is left. */

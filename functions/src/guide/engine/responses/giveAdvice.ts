@@ -6,6 +6,7 @@ import {findNameableTheme, hasIssue} from '../topic';
 import type {Turn} from '../Turn';
 import {advanceDialogue} from './advanceDialogue';
 import {setPrompt} from './prompts';
+import {proposeSession} from './proposals';
 import {startTechnique} from './techniques';
 
 function getTips(topic: Topic): Pool {
@@ -20,7 +21,10 @@ function getTips(topic: Topic): Pool {
 export function giveAdvice(turn: Turn): void {
   const {topic} = turn.state;
   const tips = getTips(topic);
-  if (!hasIssue(topic)) {
+  if (turn.state.prompt === 'offer' && isPoolUnused(turn, tips)) {
+    addPhrase(turn, tips);
+    proposeSession(turn, PHRASES.recommendedOffer);
+  } else if (!hasIssue(topic)) {
     addPhrase(turn, PHRASES.earlyAdvice);
     advanceDialogue(turn);
   } else if (isPoolUnused(turn, tips)) {

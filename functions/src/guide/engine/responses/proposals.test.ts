@@ -62,3 +62,52 @@ describe('proposals', () => {
     ).toBe(true);
   });
 });
+
+describe('requests', () => {
+  test('the topic of a session is asked for only once', async () => {
+    const {proposal} = await runToLastTurn('Make me a session', 'a male voice');
+
+    expect(proposal?.voiceId).toBe('rowan');
+  });
+
+  test('what the user rules out does not become the topic', async () => {
+    const {proposal} = await runToLastTurn(
+      'make me a sleep meditation, nothing about floating',
+    );
+
+    expect(proposal?.intention).not.toContain('floating');
+  });
+
+  test('an issue that is too short for an intention gets an authored one', async () => {
+    const {proposal} = await runToLastTurn('I am sad', 'make me a meditation');
+
+    expect(proposal?.intention).toMatch(/^I want to /);
+  });
+
+  test('a swapped background is replaced', async () => {
+    const {proposal} = await runToLastTurn(
+      SESSION_REQUEST,
+      'swap the rain for ocean',
+    );
+
+    expect(proposal?.musicId).toBe('ocean');
+  });
+
+  test('a declined proposal returns when the user reconsiders', async () => {
+    const {proposal} = await runToLastTurn(
+      SESSION_REQUEST,
+      'no thanks',
+      'actually I changed my mind, I do want it',
+    );
+
+    expect(proposal?.themeId).toBe('sleep');
+  });
+
+  test('an account of mistreatment gets no session that invites closeness', async () => {
+    const {proposal} = await runToLastTurn(
+      'Make me a meditation. My ex-husband used to hit me and we argued every night',
+    );
+
+    expect(proposal?.themeId).toMatch(/^(?!relationship|trust)/);
+  });
+});

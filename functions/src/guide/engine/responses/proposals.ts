@@ -1,4 +1,9 @@
-import {GUIDE_THEMES, LABELS, PHRASES} from '@sotto/content/guide';
+import {
+  GENERAL_THEME,
+  GUIDE_THEMES,
+  LABELS,
+  PHRASES,
+} from '@sotto/content/guide';
 import {THEMES} from '@sotto/content/themes';
 import {calculateSessionCost} from '@sotto/domain/credits';
 import type {Proposal} from '@sotto/domain/guide';
@@ -8,12 +13,14 @@ import {
   type Modality,
   modalitySchema,
 } from '@sotto/domain/scripts';
+import {intentionSchema} from '@sotto/domain/sessions';
 import type {ThemeId} from '@sotto/domain/themes';
 import {DEFAULT_VOICE_ID, VOICE_NAMES} from '@sotto/domain/voices';
 
 import {capitalizeText} from '../../../text/words';
 import {addPhrase, fillTemplate, type Pool, selectVariant} from '../phrasing';
-import {listTopicThemes} from '../topic';
+import type {Topic} from '../state';
+import {findNameableTheme, selectSessionTheme} from '../topic';
 import type {Turn} from '../Turn';
 import {setPrompt} from './prompts';
 
@@ -38,14 +45,46 @@ function selectTitle(turn: Turn, themeId: ThemeId): string {
   ) {
     return capitalizeText(topic.goal);
   }
-  return proposal?.themeId === themeId
-    ? proposal.title
-    : selectVariant(turn, THEMES[themeId].titles);
+  if (proposal?.themeId === themeId) {
+    return proposal.title;
+  }
+  return selectVariant(
+    turn,
+    mayAssumeGoal(topic) ? THEMES[themeId].titles : GENERAL_THEME.titles,
+  );
+}
+
+/** The theme's own goal and titles could contradict an aspiration that the user told. */
+function mayAssumeGoal(topic: Topic): boolean {
+  return (
+    findNameableTheme(topic) !== null &&
+    !topic.closedStages.includes('aspiration')
+  );
+}
+
+/** The user's own words, and an authored goal only when there are none. */
+function createIntention(topic: Topic, themeGoal: string): string {
+  const {issue, goal, goalQuote} = topic;
+  const goalSentence =
+    goalQuote === null
+      ? goal && fillTemplate(LABELS.goalIntention, {goal})
+      : fillTemplate(LABELS.quotedIntention, {quote: goalQuote});
+  const authoredSentence = fillTemplate(LABELS.goalIntention, {
+    goal: mayAssumeGoal(topic) ? themeGoal : GENERAL_THEME.goal,
+  });
+  const ownSentences = [
+    [issue, goalSentence].filter(Boolean).join(' '),
+    goalSentence,
+  ];
+  return (
+    ownSentences.find(text => intentionSchema.safeParse(text).success) ??
+    authoredSentence
+  );
 }
 
 function createProposal(turn: Turn): Proposal {
   const {topic, sessionChoices, proposal} = turn.state;
-  const [themeId = 'stress'] = listTopicThemes(topic);
+  const themeId = selectSessionTheme(topic);
   const defaults =
     topic.track === 'celebration' ? LABELS.celebration : GUIDE_THEMES[themeId];
   const modality =
@@ -60,15 +99,12 @@ function createProposal(turn: Turn): Proposal {
         DEFAULT_LENGTHS_MIN[modality],
     ),
   );
-  const goalSentence = fillTemplate(LABELS.goalIntention, {
-    goal: topic.goal ?? defaults.goal,
-  });
   return {
     voiceId: DEFAULT_VOICE_ID,
     musicId: DEFAULT_MUSIC_ID,
     ...sessionChoices,
     title: selectTitle(turn, themeId),
-    intention: [topic.issue, goalSentence].filter(Boolean).join(' '),
+    intention: createIntention(topic, defaults.goal),
     themeId,
     modality,
     lengthMin,

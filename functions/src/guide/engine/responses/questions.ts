@@ -79,6 +79,9 @@ function listExampleQuestions(topic: Topic): Pool {
 
 /** A question that builds on an earlier answer, when there is one to build on. */
 function findLinkedPool(topic: Topic, stage: Stage): Pool | undefined {
+  if (stage === 'issue' && topic.turnCount > 1) {
+    return PHRASES.laterIssueQuestion;
+  }
   if (stage === 'feeling' && topic.feeling !== null) {
     return PHRASES.knownFeelingQuestion;
   }
@@ -87,6 +90,9 @@ function findLinkedPool(topic: Topic, stage: Stage): Pool | undefined {
   }
   if (stage === 'feeling' && topic.occasion !== null) {
     return PHRASES.occasionFeelingQuestion;
+  }
+  if (stage === 'belief' && topic.feeling !== null) {
+    return PHRASES.feelingBeliefQuestion;
   }
   return stage === 'origin' && hasBelief(topic)
     ? PHRASES.beliefOriginQuestion

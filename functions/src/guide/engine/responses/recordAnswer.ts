@@ -3,26 +3,50 @@ import {ANSWER_LEXICON, SITUATIONS} from '@sotto/content/guide';
 import {compilePatterns} from '../../../text/words';
 import type {Answer} from '../reading/UserMessage';
 import {type Stage, STAGES, type Topic} from '../state';
-import {addThemeEvidence, closeStages, hasIssue, namesTheme} from '../topic';
+import {
+  addThemeEvidence,
+  closeStages,
+  findCertainTheme,
+  hasIssue,
+  namesTheme,
+} from '../topic';
 import type {Turn} from '../Turn';
 import {selectTrack} from './selectTrack';
 import {updateTopicFields} from './updateTopicFields';
 
+/** A theme's keyword in one of these remarks or questions is about the user, and not about the app. */
+const TOPICAL_IDS = [
+  'advice',
+  'skepticism',
+  'discouragement',
+  'venting',
+  'hurry',
+  'comparison',
+  'recommendation',
+  'evidence',
+];
 const MIN_SUMMARY_TURN_COUNT = 4;
 
 /** To ask what abuse has been good for would be cruel. */
 const UNTRACEABLE = compilePatterns(ANSWER_LEXICON.untraceable);
 
+const EARLIER_TIME = compilePatterns(ANSWER_LEXICON.earlierTimes);
+
 /** The stages that an answer tells of besides its own. */
-function listSideStages({kind, stage, cuedStages, feelings}: Answer): Stage[] {
-  const isExample = kind === 'example' || cuedStages.includes('example');
+function listExtraStages(answer: Answer): Stage[] {
+  const {kind, stage, content, categoryId, sideStages, feelings} = answer;
+  const isExample = kind === 'example' || sideStages.includes('example');
   const isTold: Partial<Record<Stage, boolean>> = {
-    example: isExample,
+    example: isExample || categoryId === 'constant',
     // A feeling in a general statement describes the issue, and is still worth asking about.
-    feeling: isExample && feelings !== null,
-    belief: stage === 'feeling' && cuedStages.includes('belief'),
-    origin: stage !== 'feeling' && cuedStages.includes('origin'),
-    aspiration: stage === 'issue' && cuedStages.includes('aspiration'),
+    feeling: isExample && (feelings !== null || sideStages.includes('feeling')),
+    belief: stage === 'feeling' && sideStages.includes('belief'),
+    origin:
+      (stage !== 'example' && sideStages.includes('origin')) ||
+      (stage === 'belief' && EARLIER_TIME.test(content)),
+    protection:
+      ['belief', 'origin'].includes(stage) && sideStages.includes('protection'),
+    aspiration: stage === 'issue' && sideStages.includes('aspiration'),
   };
   return STAGES.filter(
     sideStage =>
@@ -56,13 +80,18 @@ function listPassedStages(topic: Topic, answeredStage: Stage): Stage[] {
 /** Notes everything that the answer tells, so that none of it is asked for again. */
 export function recordAnswer({state}: Turn, answer: Answer): void {
   const {topic} = state;
-  const toldStages = [answer.stage, ...listSideStages(answer)];
+  const toldStages = [answer.stage, ...listExtraStages(answer)];
   if (!topic.isConcluded || !hasIssue(topic)) {
     recordThemes(topic, answer);
   }
   topic.track = selectTrack(topic, answer);
   toldStages.forEach(stage => updateTopicFields(topic, answer, stage));
-  closeStages(topic, ...toldStages, ...listPassedStages(topic, answer.stage));
+  closeStages(
+    topic,
+    'issue',
+    ...toldStages,
+    ...listPassedStages(topic, answer.stage),
+  );
   if (answer.categoryId === 'abuse' || UNTRACEABLE.test(answer.content)) {
     closeStages(topic, 'origin', 'protection');
   }
@@ -73,8 +102,11 @@ export function recordAnswer({state}: Turn, answer: Answer): void {
 /** A remark or a question can name the issue in passing: "does tapping help with insomnia". */
 export function recordMentionedTheme({state, message}: Turn): void {
   const {topic} = state;
-  const {themeScores} = message;
-  if (!hasIssue(topic) && namesTheme(themeScores)) {
+  const {kind, questionId, themeScores} = message;
+  const isNamed =
+    (message.mentionsIssue && findCertainTheme(themeScores) !== null) ||
+    (TOPICAL_IDS.includes(questionId ?? kind) && namesTheme(themeScores));
+  if (!hasIssue(topic) && isNamed) {
     addThemeEvidence(topic, 'issue', themeScores);
     closeStages(topic, 'issue');
   }

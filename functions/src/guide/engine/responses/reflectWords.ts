@@ -3,7 +3,7 @@ import {PHRASES} from '@sotto/content/guide';
 import {capitalizeText} from '../../../text/words';
 import {addPhrase, addText} from '../phrasing';
 import {findWish} from '../reading/findGoal';
-import {formatInSecondPerson, formatQuote} from '../reading/formatSentence';
+import {formatInSecondPerson} from '../reading/formatSentence';
 import type {Answer} from '../reading/UserMessage';
 import {
   findBeliefQuote,
@@ -19,7 +19,7 @@ const MAX_BRIEF_WORD_COUNT = 14;
 
 export function reflectFacts(
   turn: Turn,
-  {sentences, keyClause}: Answer,
+  {sentences}: Answer,
   hasSpecificResponse: boolean,
 ): void {
   const wish = findWish(sentences);
@@ -34,8 +34,6 @@ export function reflectFacts(
     addText(turn, `${capitalizeText(echo)}.`);
   } else if (wish !== null && wish === turn.state.topic.goal) {
     addPhrase(turn, PHRASES.wish, {goal: formatInSecondPerson(wish)});
-  } else if (keyClause !== null && !hasSpecificResponse) {
-    addPhrase(turn, PHRASES.keyClause, {quote: formatQuote(keyClause)});
   }
 }
 

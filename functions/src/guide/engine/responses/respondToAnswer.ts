@@ -17,6 +17,7 @@ import {
 import type {Turn} from '../Turn';
 import {acknowledgeAnswer} from './acknowledgeAnswer';
 import {advanceDialogue, askQuestion} from './advanceDialogue';
+import {easeOff} from './easeOff';
 import {giveAdvice} from './giveAdvice';
 import {proposeSession} from './proposals';
 import {recordAnswer} from './recordAnswer';
@@ -24,6 +25,7 @@ import {reflectFacts} from './reflectWords';
 import {answerQuestion} from './respondToQuestion';
 import {acknowledgeRemark} from './respondToRemark';
 import {describeSubject, offerSession} from './respondToRequest';
+import {isGoodNews} from './selectTrack';
 
 const MAX_VAGUE_WORD_COUNT = 10;
 
@@ -52,10 +54,10 @@ function isVague(answer: Answer): boolean {
     !WISH.test(content) &&
     splitWords(content).length <= MAX_VAGUE_WORD_COUNT &&
     (kind === 'detail' || findCertainTheme(themeScores) === null);
-  return (
-    !['goodNews', 'aspiration'].includes(kind) &&
-    (categoryId === 'vague' || isUnrecognized)
-  );
+  if (kind === 'goodNews') {
+    return !isGoodNews(answer) && categoryId === null;
+  }
+  return kind !== 'aspiration' && (categoryId === 'vague' || isUnrecognized);
 }
 
 function needsElaboration(turn: Turn, answer: Answer): boolean {
@@ -73,7 +75,11 @@ function askForPriority(turn: Turn): void {
   turn.state.prompt = 'priority';
 }
 
-function continueAfterAnswer(turn: Turn, hasNewGoal: boolean): void {
+function continueAfterAnswer(
+  turn: Turn,
+  answer: Answer,
+  hasNewGoal: boolean,
+): void {
   const {questionId} = turn.message;
   if (questionId === 'advice') {
     return giveAdvice(turn);
@@ -84,6 +90,11 @@ function continueAfterAnswer(turn: Turn, hasNewGoal: boolean): void {
   const {topic, proposal} = turn.state;
   if (hasNewGoal && topic.isConcluded) {
     proposeSession(turn, proposal ? PHRASES.rewordedOffer : PHRASES.offer);
+  } else if (
+    answer.categoryId === 'none' &&
+    !topic.askedStages.includes('protection')
+  ) {
+    easeOff(turn);
   } else {
     advanceDialogue(turn);
   }
@@ -92,11 +103,11 @@ function continueAfterAnswer(turn: Turn, hasNewGoal: boolean): void {
 export function respondToAnswer(turn: Turn, answer: Answer): void {
   const {state} = turn;
   const {prompt} = state;
+  // "Thanks for putting me right" before a self-judgment would read as agreement with it.
+  if (state.replyHashes.length > 0 && !answer.isSelfJudgment) {
+    acknowledgeRemark(turn);
+  }
   if (hasIssue(state.topic)) {
-    // "Thanks for making that clear" before a self-judgment would read as agreement with it.
-    if (!answer.isSelfJudgment) {
-      acknowledgeRemark(turn);
-    }
     if (isNewTopic(turn, answer)) {
       resetTopic(state, prompt === 'priority' ? state.topic.turnCount : 1);
     } else if (turn.message.kind === 'correction' && answer.stage === 'issue') {
@@ -122,5 +133,5 @@ export function respondToAnswer(turn: Turn, answer: Answer): void {
     return askForPriority(turn);
   }
   acknowledgeAnswer(turn, answer);
-  continueAfterAnswer(turn, topic.goal !== previousGoal);
+  continueAfterAnswer(turn, answer, topic.goal !== previousGoal);
 }

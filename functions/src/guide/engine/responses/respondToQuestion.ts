@@ -8,7 +8,7 @@ import {
 import {modalitySchema} from '@sotto/domain/scripts';
 
 import {compilePatterns} from '../../../text/words';
-import {addPhrase, startParagraph} from '../phrasing';
+import {addPhrase, isPoolUnused, startParagraph} from '../phrasing';
 import {listModalities} from '../reading/readSessionChoices';
 import {isStage} from '../state';
 import {findNameableTheme, hasIssue} from '../topic';
@@ -16,11 +16,20 @@ import {findPreviousTheme} from '../memory';
 import type {Turn} from '../Turn';
 import {askQuestion, repeatQuestion} from './advanceDialogue';
 import {setPrompt} from './prompts';
-import {describeProposal} from './proposals';
+import {describeProposal, proposeSession} from './proposals';
 import {recordMentionedTheme} from './recordAnswer';
 
 /** With a proposal open, these ask about that session. */
 const PROPOSAL_QUESTION_IDS = ['cost', 'length'];
+/** A request or a remark that ends in one of these already gets what it asks for. */
+const ACTION_QUESTION_IDS = [
+  'advice',
+  'recommendation',
+  'capabilities',
+  'length',
+  'music',
+  'voices',
+];
 const GENERAL_COST = compilePatterns(REPLY_LEXICON.generalCost);
 
 function describeMemory(turn: Turn): void {
@@ -49,7 +58,9 @@ export function answerQuestion(turn: Turn, questionId: string): void {
   const {proposal} = turn.state;
   if (questionId === 'memory') {
     describeMemory(turn);
-  } else if (questionId === 'comparison') {
+  } else if (questionId === 'recommendation' && proposal !== null) {
+    proposeSession(turn, PHRASES.recommendedOffer);
+  } else if (['comparison', 'recommendation'].includes(questionId)) {
     compareModalities(turn);
   } else if (
     proposal !== null &&
@@ -62,6 +73,14 @@ export function answerQuestion(turn: Turn, questionId: string): void {
   }
 }
 
+/** Answers a question that came with a request or a remark. */
+export function answerSideQuestion(turn: Turn): void {
+  const {questionId} = turn.message;
+  if (questionId !== null && !ACTION_QUESTION_IDS.includes(questionId)) {
+    answerQuestion(turn, questionId);
+  }
+}
+
 /** Interest in a modality leads to an invitation, and any other question back to the pending one. */
 function resumeDialogue(turn: Turn): void {
   const {topic, prompt, proposal, discussedModality} = turn.state;
@@ -69,13 +88,26 @@ function resumeDialogue(turn: Turn): void {
   if (prompt === 'sessionTopic') {
     addPhrase(turn, PHRASES.pendingSessionTopicQuestion);
     setPrompt(turn, prompt);
-  } else if (hasIssue(topic) && discussedModality && proposal === null) {
+  } else if (prompt === 'technique') {
+    addPhrase(turn, PHRASES.techniqueResumption);
+    setPrompt(turn, prompt);
+  } else if (
+    hasIssue(topic) &&
+    discussedModality &&
+    proposal === null &&
+    isPoolUnused(turn, PHRASES.sessionInvitation)
+  ) {
     addPhrase(turn, PHRASES.sessionInvitation);
     setPrompt(turn, 'invitation');
   } else if (!isStage(prompt) && prompt !== 'priority') {
     setPrompt(turn, prompt);
   } else if (!hasIssue(topic)) {
-    askQuestion(turn, 'issue', PHRASES.issueInvitation);
+    if (isPoolUnused(turn, PHRASES.issueInvitation)) {
+      askQuestion(turn, 'issue', PHRASES.issueInvitation);
+    }
+  } else if (turn.state.history.lastKind === 'question') {
+    // A user with one question after another is not ready for the guide's.
+    addPhrase(turn, PHRASES.moreQuestions);
   } else {
     if (prompt !== 'issue') {
       addPhrase(turn, PHRASES.returnToTopic);

@@ -3,30 +3,24 @@ import {PHRASES, REMARK_WORDING} from '@sotto/content/guide';
 import {addPhrase} from '../phrasing';
 import type {MessageKind} from '../reading/UserMessage';
 import {isStage} from '../state';
-import {closeStages} from '../topic';
+import {closeStages, hasIssue} from '../topic';
 import type {Turn} from '../Turn';
-import {FOLLOW_UPS, stopAsking} from './followUps';
+import {FOLLOW_UPS} from './followUps';
 import {closeProposal, setPrompt} from './prompts';
 import {proposeSession} from './proposals';
 import {recordMentionedTheme} from './recordAnswer';
+import {answerSideQuestion} from './respondToQuestion';
 import {offerSession} from './respondToRequest';
 import {startTechnique} from './techniques';
+import {stopAsking} from './unansweredQuestions';
 
 const MAX_MISS_COUNT = 3;
-const MISS_KINDS: MessageKind[] = ['no', 'unsure', 'dismissal', 'skip'];
+const MISS_KINDS: MessageKind[] = ['no', 'unsure', 'skip'];
 const ACCEPTING_KINDS: MessageKind[] = [
   'yes',
   'liking',
   'confirmation',
   'next',
-];
-const TOPICAL_KINDS: MessageKind[] = [
-  'advice',
-  'skepticism',
-  'discouragement',
-  'realProblem',
-  'venting',
-  'hurry',
 ];
 const DECLINING_KINDS: MessageKind[] = ['no', 'skip'];
 
@@ -40,12 +34,19 @@ export function acknowledgeRemark(turn: Turn): void {
 
 /** Returns false when nothing is on offer. */
 function acceptOffer(turn: Turn): boolean {
-  const {prompt} = turn.state;
+  const {prompt, topic, discussedModality} = turn.state;
   if (prompt === 'offer') {
+    if (turn.message.kind === 'confirmation') {
+      acknowledgeRemark(turn);
+    }
     // A yes in words only shows the card again, because approval is the user's tap.
     proposeSession(turn, PHRASES.repeatedOffer);
-  } else if (prompt === 'invitation' || prompt === 'sessionTopic') {
-    closeStages(turn.state.topic, 'issue');
+  } else if (
+    prompt === 'invitation' ||
+    prompt === 'sessionTopic' ||
+    (hasIssue(topic) && discussedModality !== null)
+  ) {
+    closeStages(topic, 'issue');
     offerSession(turn);
   } else if (prompt === 'choice' || prompt === 'alternative') {
     startTechnique(turn);
@@ -61,20 +62,19 @@ function acceptOffer(turn: Turn): boolean {
 export function respondToRemark(turn: Turn): void {
   const {state} = turn;
   const {kind} = turn.message;
+  answerSideQuestion(turn);
   if (ACCEPTING_KINDS.includes(kind) && acceptOffer(turn)) {
     return;
   }
   if (DECLINING_KINDS.includes(kind) && state.prompt === 'offer') {
     return closeProposal(turn);
   }
-  if (TOPICAL_KINDS.includes(kind)) {
-    recordMentionedTheme(turn);
-  }
+  recordMentionedTheme(turn);
   acknowledgeRemark(turn);
   if (isStage(state.prompt) && MISS_KINDS.includes(kind)) {
     state.missCount += 1;
   }
-  if (state.missCount >= MAX_MISS_COUNT) {
+  if (state.missCount >= MAX_MISS_COUNT && kind !== 'no') {
     stopAsking(turn);
   } else {
     FOLLOW_UPS[kind]?.(turn);

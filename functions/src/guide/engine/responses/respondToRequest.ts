@@ -1,6 +1,11 @@
 import {isDeepStrictEqual} from 'node:util';
 
-import {GUIDE_THEMES, LABELS, PHRASES} from '@sotto/content/guide';
+import {
+  GENERAL_THEME,
+  GUIDE_THEMES,
+  LABELS,
+  PHRASES,
+} from '@sotto/content/guide';
 import {MUSIC_TRACKS} from '@sotto/content/music';
 
 import {
@@ -11,19 +16,20 @@ import {
   selectVariant,
 } from '../phrasing';
 import type {RequestTopic} from '../reading/UserMessage';
-import {isStage, type SessionChoices} from '../state';
+import type {SessionChoices} from '../state';
 import {
   addThemeEvidence,
   closeStages,
-  findCertainTheme,
+  findNameableTheme,
   hasIssue,
   listTopicThemes,
+  namesTheme,
   resetTopic,
 } from '../topic';
 import type {Turn} from '../Turn';
-import {repeatQuestion} from './advanceDialogue';
 import {setPrompt} from './prompts';
 import {proposeSession} from './proposals';
+import {answerSideQuestion} from './respondToQuestion';
 import {startTechnique} from './techniques';
 
 export function describeSubject(subject: string | null): string | null {
@@ -32,16 +38,16 @@ export function describeSubject(subject: string | null): string | null {
 
 /** A request replaces the topic under discussion only when it is clearly about something else. */
 function adoptTopic(
-  {state, message}: Turn,
-  {goal, subject}: RequestTopic,
+  {state}: Turn,
+  {goal, subject, themeScores}: RequestTopic,
 ): void {
-  const {themeScores} = message;
-  const themeId = findCertainTheme(themeScores);
-  if (
+  const isSameTopic =
     hasIssue(state.topic) &&
-    (themeId === null || listTopicThemes(state.topic).includes(themeId))
-  ) {
-    state.topic.goal = goal ?? state.topic.goal;
+    (!namesTheme(themeScores) ||
+      listTopicThemes(state.topic).includes(themeScores[0].themeId));
+  if (isSameTopic) {
+    addThemeEvidence(state.topic, 'example', themeScores);
+    state.topic.goal ??= goal;
     state.topic.issue = describeSubject(subject) ?? state.topic.issue;
     return;
   }
@@ -53,8 +59,9 @@ function adoptTopic(
 }
 
 function offerMantra(turn: Turn): void {
-  const [themeId = 'self_worth'] = listTopicThemes(turn.state.topic);
-  const {mantras, shortMantras} = GUIDE_THEMES[themeId];
+  const themeId = findNameableTheme(turn.state.topic);
+  const {mantras, shortMantras} =
+    themeId === null ? GENERAL_THEME : GUIDE_THEMES[themeId];
   // Someone who turns a mantra down usually wants a plainer one.
   const isReplacement = turn.state.prompt === 'mantra';
   const mantra = selectVariant(
@@ -72,15 +79,14 @@ function selectOfferPool(
 ): Pool {
   const {proposal, topic} = state;
   if (proposal === null) {
-    return PHRASES.requestedOffer;
+    return choices.voiceId ? PHRASES.voicedOffer : PHRASES.requestedOffer;
   }
   if (Object.keys(choices).length === 0) {
     if (message.kind === 'adjustment') {
       return PHRASES.adjustmentHelp;
     }
-    return message.request?.topic
-      ? PHRASES.rewordedOffer
-      : PHRASES.repeatedOffer;
+    const {goal, subject} = message.request?.topic ?? {};
+    return goal || subject ? PHRASES.rewordedOffer : PHRASES.repeatedOffer;
   }
   if (!topic.isConcluded) {
     return PHRASES.requestedOffer;
@@ -94,12 +100,16 @@ export function offerSession(turn: Turn, choices: SessionChoices = {}): void {
   const {state} = turn;
   const {discussedModality: modality} = state;
   Object.assign(state.sessionChoices, modality && {modality}, choices);
-  if (!hasIssue(state.topic)) {
+  const hasTopic = hasIssue(state.topic) || state.proposal !== null;
+  if (!hasTopic && state.prompt !== 'sessionTopic') {
     addPhrase(turn, PHRASES.sessionTopicQuestion);
     setPrompt(turn, 'sessionTopic');
     return;
   }
-  proposeSession(turn, selectOfferPool(turn, choices));
+  proposeSession(
+    turn,
+    hasTopic ? selectOfferPool(turn, choices) : PHRASES.generalOffer,
+  );
   if (choices.musicId !== undefined) {
     const track = MUSIC_TRACKS.find(({id}) => id === choices.musicId);
     addPhrase(turn, track ? PHRASES.musicChange : PHRASES.musicRemoval, {
@@ -110,16 +120,13 @@ export function offerSession(turn: Turn, choices: SessionChoices = {}): void {
 
 /** The guide sets a session's subject, and the user edits its lines. */
 function respondToScriptWish(turn: Turn, choices: SessionChoices): void {
-  const {proposal, prompt} = turn.state;
-  if (Object.keys(choices).length > 0) {
+  const {proposal, prompt, topic} = turn.state;
+  const awaitsSession =
+    proposal === null && (hasIssue(topic) || prompt === 'sessionTopic');
+  if (Object.keys(choices).length > 0 || awaitsSession) {
     offerSession(turn, choices);
-    addPhrase(turn, PHRASES.scriptWish);
-  } else if (proposal === null && isStage(prompt)) {
-    addPhrase(turn, PHRASES.scriptWish);
-    repeatQuestion(turn);
-  } else {
-    addPhrase(turn, PHRASES.scriptWish);
   }
+  addPhrase(turn, PHRASES.scriptWish);
 }
 
 export function respondToRequest(turn: Turn): boolean {
@@ -129,8 +136,12 @@ export function respondToRequest(turn: Turn): boolean {
   }
   if (request.topic !== null) {
     const isAllowed = safety.verdict === 'allow';
-    adoptTopic(turn, isAllowed ? request.topic : {goal: null, subject: null});
+    adoptTopic(
+      turn,
+      isAllowed ? request.topic : {...request.topic, goal: null, subject: null},
+    );
   }
+  answerSideQuestion(turn);
   if (kind === 'scriptWish') {
     respondToScriptWish(turn, request.choices);
   } else if (request.kind === 'session') {

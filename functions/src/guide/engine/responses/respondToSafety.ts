@@ -2,7 +2,13 @@ import {SAFETY_LEXICON, SAFETY_WORDING} from '@sotto/content/guide';
 
 import {mentionsCurrentAbuse} from '../../../text/mentionsMistreatment';
 import {compilePatterns} from '../../../text/words';
-import {addPhrase, isPoolUnused, type Pool, startParagraph} from '../phrasing';
+import {
+  addPhrase,
+  isPoolUnused,
+  type Pool,
+  selectVariant,
+  startParagraph,
+} from '../phrasing';
 import {createKeyMatcher} from '../reading/patterns';
 import type {MessageKind} from '../reading/UserMessage';
 import type {DialogueState} from '../state';
@@ -151,17 +157,26 @@ function respondToRestriction(turn: Turn): boolean {
   return false;
 }
 
+/** One faint resemblance to self-harm puts crisis help a tap away, and a second one also names it. */
 export function mentionCrisisHelp(turn: Turn): void {
+  const {attachments} = turn;
   const {riskLevel, kind, isReassurance} = turn.message;
   if (
-    riskLevel === 'faint' &&
-    kind !== 'yes' &&
-    !isReassurance &&
-    !turn.attachments.hasCrisisHelp
+    riskLevel !== 'faint' ||
+    kind === 'yes' ||
+    isReassurance ||
+    attachments.hasCrisisHelp
   ) {
+    return;
+  }
+  if (!isPoolUnused(turn, SAFETY_WORDING.helpSuggestion)) {
     startParagraph(turn);
     addPhrase(turn, SAFETY_WORDING.mention);
   }
+  attachments.suggestions = [
+    selectVariant(turn, SAFETY_WORDING.helpSuggestion),
+    ...(attachments.suggestions ?? []),
+  ];
 }
 
 export function respondToSafety(turn: Turn): boolean {

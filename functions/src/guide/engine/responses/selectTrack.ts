@@ -7,6 +7,7 @@ import {type Topic, topicSchema} from '../state';
 import {hasIssue} from '../topic';
 
 const DEATH = compilePatterns(ANSWER_LEXICON.death);
+const SETBACK = compilePatterns(ANSWER_LEXICON.setbacks);
 const UPCOMING = compilePatterns(ANSWER_LEXICON.upcoming);
 
 function hasNegativeContent({kind, feelings, isSelfJudgment}: Answer): boolean {
@@ -15,9 +16,19 @@ function hasNegativeContent({kind, feelings, isSelfJudgment}: Answer): boolean {
   );
 }
 
+/** To congratulate someone on bad news is hurtful, so any sign of it rules good news out. */
+export function isGoodNews(answer: Answer): boolean {
+  return (
+    answer.kind === 'goodNews' &&
+    !hasNegativeContent(answer) &&
+    !SETBACK.test(answer.content) &&
+    !DEATH.test(answer.content)
+  );
+}
+
 function selectOpeningTrack(answer: Answer): Topic['track'] {
   const {kind, categoryId, content, themeScores} = answer;
-  if (kind === 'goodNews' && !hasNegativeContent(answer)) {
+  if (isGoodNews(answer)) {
     return 'celebration';
   }
   if (
@@ -36,6 +47,9 @@ function selectOpeningTrack(answer: Answer): Topic['track'] {
 export function selectTrack(topic: Topic, answer: Answer): Topic['track'] {
   if (topic.track === 'celebration' && hasIssue(topic)) {
     return hasNegativeContent(answer) ? 'upcoming' : topic.track;
+  }
+  if (!hasIssue(topic) && answer.categoryId === 'positive') {
+    return 'celebration';
   }
   return answer.stage === 'issue' &&
     topic.track === 'pattern' &&

@@ -55,8 +55,10 @@ export function summarizeTopic(turn: Turn): void {
   const knownPoints = points.flatMap(([pool, note]) =>
     typeof note === 'string' ? {pool, note} : [],
   );
-  if (knownPoints.length > 0) {
-    addPhrase(turn, PHRASES.summaryOpening);
+  if (knownPoints.every(({pool}) => pool === PHRASES.summarySubject)) {
+    // The subject alone is the guide's guess, and sums nothing up.
+    return;
   }
+  addPhrase(turn, PHRASES.summaryOpening);
   knownPoints.forEach(({pool, note}) => addPhrase(turn, pool, {note}));
 }

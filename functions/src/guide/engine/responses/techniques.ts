@@ -1,4 +1,4 @@
-import {GUIDE_THEMES, PHRASES, TECHNIQUES} from '@sotto/content/guide';
+import {PHRASES, REPLY_LEXICON, TECHNIQUES} from '@sotto/content/guide';
 
 import {compilePatterns} from '../../../text/words';
 import {
@@ -6,70 +6,34 @@ import {
   addText,
   isPoolUnused,
   type Pool,
-  selectVariant,
   startParagraph,
 } from '../phrasing';
-import {removeRejectedWords} from '../reading/readSessionChoices';
 import type {MessageKind} from '../reading/UserMessage';
-import {listTopicThemes} from '../topic';
 import type {Turn} from '../Turn';
 import {setPrompt} from './prompts';
+import {selectTechnique, type Technique} from './selectTechnique';
 
-type Technique = (typeof TECHNIQUES)[number];
-
-const URGENT_TECHNIQUE_ID = 'grounding';
-const DONE_KINDS: MessageKind[] = ['yes', 'next', 'stepReport', 'detail'];
-const STOPPING_KINDS: MessageKind[] = [
-  'no',
-  'skip',
-  'pushback',
-  'dismissal',
+/** A number from 0 to 10, as opposed to a count of breaths. */
+const RATING = compilePatterns(REPLY_LEXICON.ratings);
+const DONE_KINDS: MessageKind[] = ['yes', 'next', 'stepReport'];
+const STOPPING_KINDS: MessageKind[] = ['no', 'skip', 'pushback', 'dismissal'];
+const CONFUSED_KINDS: MessageKind[] = ['confusion', 'unsure'];
+/** Any other kind of message gets the reply that it gets outside a technique. */
+const STEP_KINDS: MessageKind[] = [
+  ...DONE_KINDS,
+  ...STOPPING_KINDS,
+  ...CONFUSED_KINDS,
+  'better',
+  'unchanged',
   'stepTrouble',
+  'feeling',
+  'belief',
+  'hesitation',
+  'confirmation',
+  'liking',
+  'unclear',
 ];
-const CONFUSED_KINDS: MessageKind[] = ['question', 'confusion', 'unsure'];
-/** These get the reply that they get outside a technique. */
-const UNRELATED_KINDS: MessageKind[] = [
-  'goodbye',
-  'thanks',
-  'later',
-  'interruption',
-  'newTopic',
-  'focus',
-  'venting',
-];
-
-function isNamed({keywords}: Technique, text: string): boolean {
-  return compilePatterns(keywords).test(text);
-}
-
-/** One that the message names, else one that suits the theme, and none twice while others remain. */
-function selectTechnique(turn: Turn): Technique {
-  const {state, message} = turn;
-  if (state.taughtTechniqueIds.length === TECHNIQUES.length) {
-    state.taughtTechniqueIds = [];
-  }
-  const requestText = `${removeRejectedWords(message.cleanedText)} ${state.discussedModality ?? ''}`;
-  const isRejected = (technique: Technique): boolean =>
-    isNamed(technique, message.cleanedText) && !isNamed(technique, requestText);
-  const candidates = TECHNIQUES.filter(
-    technique =>
-      !state.taughtTechniqueIds.includes(technique.id) &&
-      !isRejected(technique),
-  );
-  const [themeId = 'stress'] = listTopicThemes(state.topic);
-  const {techniqueIds} = GUIDE_THEMES[themeId];
-  const isUrgent =
-    message.kind === 'panicNow' || state.safetyStatus !== 'clear';
-  const rotatedId = selectVariant(turn, techniqueIds);
-  return (
-    TECHNIQUES.find(({id}) => id === URGENT_TECHNIQUE_ID && isUrgent) ??
-    candidates.find(technique => isNamed(technique, requestText)) ??
-    candidates.find(({id}) => id === rotatedId) ??
-    candidates.find(({id}) => techniqueIds.includes(id)) ??
-    candidates.at(0) ??
-    TECHNIQUES[0]
-  );
-}
+const DISTRESS = compilePatterns(REPLY_LEXICON.distress);
 
 function teachStep(
   turn: Turn,
@@ -110,10 +74,13 @@ export function closeTechnique(turn: Turn): void {
 }
 
 function selectProgressPool(kind: MessageKind): Pool {
+  if (kind === 'stepTrouble') {
+    return PHRASES.techniqueAdaptation;
+  }
   if (kind === 'better') {
     return PHRASES.techniqueImprovement;
   }
-  return ['unchanged', 'feeling', 'belief', 'skepticism'].includes(kind)
+  return ['unchanged', 'feeling', 'belief'].includes(kind)
     ? PHRASES.techniqueReassurance
     : PHRASES.techniqueProgress;
 }
@@ -127,12 +94,12 @@ export function respondToTechniqueStep(turn: Turn): boolean {
     !state.technique ||
     !technique ||
     request ||
-    UNRELATED_KINDS.includes(kind)
+    !STEP_KINDS.includes(kind)
   ) {
     return false;
   }
   const {stepIndex} = state.technique;
-  if (STOPPING_KINDS.includes(kind)) {
+  if (STOPPING_KINDS.includes(kind) || DISTRESS.test(message.cleanedText)) {
     addPhrase(turn, PHRASES.techniqueStopped);
     closeTechnique(turn);
   } else if (CONFUSED_KINDS.includes(kind)) {
@@ -152,6 +119,11 @@ export function respondToTechniqueResult(turn: Turn): boolean {
     !DONE_KINDS.includes(turn.message.kind)
   ) {
     return false;
+  }
+  if (RATING.test(turn.message.cleanedText)) {
+    addPhrase(turn, PHRASES.techniqueRating);
+    closeTechnique(turn);
+    return true;
   }
   if (isPoolUnused(turn, PHRASES.techniqueFinished)) {
     addPhrase(turn, PHRASES.techniqueFinished);

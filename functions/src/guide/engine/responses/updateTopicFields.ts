@@ -1,12 +1,10 @@
-import {LABELS} from '@sotto/content/guide';
-
 import {findAspiration, findWish} from '../reading/findGoal';
 import {findOccasion, findPeriod} from '../reading/findTimes';
 import {isTerse} from '../reading/messageParts';
 import type {Answer} from '../reading/UserMessage';
 import {
   findBeliefQuote,
-  findFirstQuote,
+  quoteMessage,
   findIssueStatement,
   restateMessage,
   findOriginQuote,
@@ -23,7 +21,7 @@ function extractGoalFields(
 ): Partial<Topic> {
   const goal = findAspiration(sentences);
   return goal === null
-    ? {goal: categoryGoal, goalQuote: findFirstQuote(sentences)}
+    ? {goal: categoryGoal, goalQuote: quoteMessage(sentences)}
     : {goal};
 }
 
@@ -40,7 +38,8 @@ function extractFields(answer: Answer, stage: Stage): Partial<Topic> {
     case 'issue':
       return {
         situationId: findCategory(answer) ? categoryId : null,
-        issueSummary: isTerse(content) ? null : summary,
+        issueSummary:
+          isTerse(content) || categoryId === 'constant' ? null : summary,
         issue: findIssueStatement(sentences),
         issueMirror: sentences.length === 1 ? restateMessage(sentences) : null,
         feeling: feelings?.phrase,
@@ -48,7 +47,7 @@ function extractFields(answer: Answer, stage: Stage): Partial<Topic> {
       };
     case 'example':
       return answer.kind === 'example' && categoryId !== 'constant'
-        ? {occasion: findOccasion(content) ?? LABELS.unnamedOccasion}
+        ? {occasion: findOccasion(content)}
         : {};
     case 'feeling':
       return {feeling: feelings?.phrase ?? summary};
@@ -64,14 +63,19 @@ function extractFields(answer: Answer, stage: Stage): Partial<Topic> {
     case 'origin':
       return {
         origin: {
-          quote: categoryId === 'abuse' ? null : findOriginQuote(sentences),
+          quote:
+            categoryId === 'abuse'
+              ? null
+              : findOriginQuote(sentences, stage === answer.stage),
           period: summary ?? (isBrief ? findPeriod(content) : null),
         },
       };
     case 'protection':
       return {protection: summary};
     case 'aspiration':
-      return answer.hasHarmfulGoal ? {} : extractGoalFields(sentences, summary);
+      return answer.hasHarmfulGoal
+        ? {}
+        : extractGoalFields(sentences, findCategory(answer)?.summary);
   }
 }
 
@@ -86,5 +90,8 @@ export function updateTopicFields(
       Boolean(note) &&
       !(['issue', 'origin'].includes(stage) && topic[field as keyof Topic]),
   );
+  if (notes.some(([field]) => field === 'goal')) {
+    topic.goalQuote = null;
+  }
   Object.assign(topic, Object.fromEntries(notes));
 }
