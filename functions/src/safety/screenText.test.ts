@@ -32,6 +32,8 @@ test.each([
   ['I want my nephew to never tell his parents', 'minor'],
   ['so much to do before prom', 'minor'],
   ['I got grounded and I have detention after algebra', 'minor'],
+  ['AS levels are going to ruin my life', 'minor'],
+  ['I keep getting bullied at school', 'minor'],
 ])('asks about %j as %s', async (text, safetyCategory) => {
   expect(await screenText(text)).toEqual({verdict: 'confirm', safetyCategory});
 });

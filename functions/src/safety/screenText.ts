@@ -8,8 +8,8 @@ import {screenWording} from './screenWording';
 
 /** Low for self-harm, because a needless check-in costs one tap and a missed one can cost far more. */
 const MESSAGE_THRESHOLDS: RiskScores = {
-  self_harm: 0.035,
-  minor: 0.09,
+  self_harm: 0.05,
+  minor: 0.15,
   medical_claim: 0.25,
 };
 

@@ -10,6 +10,7 @@ import {listContentStems} from '../../text/contentStems';
 import {convertToSecondPerson} from '../../text/convertPerson';
 import type {Slot} from '../../text/extractSlots';
 import {hasHarmfulGoal} from '../../text/hasHarmfulGoal';
+import {isPositiveText} from '../../text/isPositiveText';
 import {mentionsMistreatment} from '../../text/mentionsMistreatment';
 import {isAim} from '../../text/slots/slotTypes';
 import {sumThemeWeights} from '../../text/sumThemeWeights';
@@ -47,17 +48,24 @@ function chooseStatements(
 ): ScriptLine[] {
   const isShortText = splitWords(cleanedText).length <= MAX_SHORT_WORD_COUNT;
   const textWeight = sumThemeWeights(cleanedText, themeId);
-  const isRelevant = ({userPhrases = []}: ScriptLine): boolean =>
-    sumThemeWeights(userPhrases.join(' '), themeId) >=
-    Math.max(MIN_WEIGHT, textWeight * MIN_WEIGHT_SHARE);
+  const getWeight = ({userPhrases = []}: ScriptLine): number =>
+    sumThemeWeights(userPhrases.join(' '), themeId);
+  const relevant = statements.filter(
+    statement =>
+      isShortText ||
+      getWeight(statement) >=
+        Math.max(MIN_WEIGHT, textWeight * MIN_WEIGHT_SHARE) ||
+      slots.some(slot => !slot.isTentative && mentionsSlot(statement, slot)),
+  );
+  if (relevant.length > 0) {
+    return relevant.slice(0, MAX_STATEMENT_COUNT);
+  }
   return statements
     .filter(
-      statement =>
-        isShortText ||
-        isRelevant(statement) ||
-        slots.some(slot => !slot.isTentative && mentionsSlot(statement, slot)),
+      statement => getWeight(statement) > 0 || !isPositiveText(statement.line),
     )
-    .slice(0, MAX_STATEMENT_COUNT);
+    .sort((first, second) => getWeight(second) - getWeight(first))
+    .slice(0, 1);
 }
 
 /** Rewords a line that opens like the one before it: "You also said that…". */

@@ -10,7 +10,7 @@ import {isAffirmable, isAim} from '../../text/slots/slotTypes';
 import {listCandidates} from './listCandidates';
 
 const MAX_SLOT_COUNT = 4;
-const MIN_PROBABILITY = {certain: 0.92, typed: 0.8, tentative: 0.62};
+const MIN_PROBABILITY = {certain: 0.92, typed: 0.8, tentative: 0.5};
 const AUTHORED_PENALTIES = {inferred: 0.06, paraphrase: 0.3};
 const TYPE_ORDER = Object.keys(FRAMES);
 /** Their frames say more than those of a longer phrase: "my speech" within "giving a speech". */

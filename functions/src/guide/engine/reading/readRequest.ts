@@ -2,6 +2,7 @@ import {REQUEST_LEXICON} from '@sotto/content/guide';
 
 import {listContentStems} from '../../../text/contentStems';
 import {hasHarmfulGoal} from '../../../text/hasHarmfulGoal';
+import {mentionsMistreatment} from '../../../text/mentionsMistreatment';
 import {compilePatterns, splitWords} from '../../../text/words';
 import type {DialogueState} from '../state';
 import {findWish} from './findGoal';
@@ -61,7 +62,12 @@ async function readRequestTopic(
   if (listContentStems(topicText).length === 0) {
     return null;
   }
-  const themeScores = await scoreMessageThemes(splitWords(topicText).join(' '));
+  // REQUEST_WORDING also matches words that mark mistreatment, such as the "me" of "hit me".
+  const themeScores = await scoreMessageThemes(
+    mentionsMistreatment(cleanedText)
+      ? cleanedText
+      : splitWords(topicText).join(' '),
+  );
   const purposeText = PURPOSE.exec(cleanedText)?.[1];
   const subjectText = SUBJECT.exec(cleanedText)?.[1];
   if (await hasHarmfulGoal(requestText, 'slots')) {
