@@ -134,9 +134,9 @@ export function readSessionChoices(
     modality: findModality(text, proposal),
     lengthMin: findLengthMin(text, proposal),
     voiceId: findVoice(text, proposal),
-    musicId: NO_MUSIC.test(text)
-      ? null
-      : listMusic(removeRejectedMentions(text)).at(0),
+    musicId:
+      listMusic(removeRejectedMentions(text)).at(0) ??
+      (NO_MUSIC.test(text) ? null : undefined),
   };
   return Object.fromEntries(
     Object.entries(choices).filter(([, value]) => value !== undefined),

@@ -1,4 +1,5 @@
 import {GUIDE_THEMES, PHRASES} from '@sotto/content/guide';
+import {getLengthLimits} from '@sotto/domain/scripts';
 
 import {findPreviousTheme} from '../memory';
 import {addPhrase} from '../phrasing';
@@ -46,6 +47,12 @@ function askForNewIssue(turn: Turn): void {
 
 function askForRestatement(turn: Turn): void {
   addPhrase(turn, PHRASES.restatementQuestion);
+}
+
+function offerBriefHelp(turn: Turn): void {
+  turn.state.sessionChoices.modality ??= 'meditation';
+  turn.state.sessionChoices.lengthMin ??= getLengthLimits('meditation').min;
+  stopAsking(turn);
 }
 
 function startListening(turn: Turn): void {
@@ -99,7 +106,7 @@ export const FOLLOW_UPS: Partial<Record<MessageKind, (turn: Turn) => void>> = {
       ? declineQuestion(turn)
       : offerPracticalHelp(turn),
   simpleCause: skipCauses,
-  hurry: stopAsking,
+  hurry: offerBriefHelp,
   newTopic: askForNewIssue,
   focus: askForNewIssue,
   correction: askForRestatement,

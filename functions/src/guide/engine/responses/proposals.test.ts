@@ -23,6 +23,8 @@ describe('proposals', () => {
     ['hypnosis, not meditation', {modality: 'hypnosis'}],
     ['use Ellis', {voiceId: 'ellis'}],
     ['no music', {musicId: null}],
+    ['no music just ocean', {musicId: 'ocean'}],
+    ['not interested in being hypnotised, tapping please', {modality: 'eft'}],
   ])('"%s" gives a proposal with %o', async (message, expectedFields) => {
     expect(
       (await runToLastTurn(SESSION_REQUEST, message)).proposal,
@@ -98,6 +100,30 @@ describe('requests', () => {
       SESSION_REQUEST,
       'no thanks',
       'actually I changed my mind, I do want it',
+    );
+
+    expect(proposal?.themeId).toBe('sleep');
+  });
+
+  test('a user in a hurry is offered the shortest session', async () => {
+    const {proposal} = await runToLastTurn(ISSUE, 'skip to the end');
+
+    expect(proposal?.lengthMin).toBe(5);
+  });
+
+  test('a condition on the wording gets a word on editing the script', async () => {
+    const turn = await runToLastTurn(
+      SESSION_REQUEST,
+      "make it tapping but don't mention my job",
+    );
+
+    expect(hasVariant(turn.text, PHRASES.scriptWish)).toBe(true);
+  });
+
+  test('when a session will be played is not its goal', async () => {
+    const {proposal} = await runToLastTurn(
+      SESSION_REQUEST,
+      'Could I have a subliminal to play while I paint?',
     );
 
     expect(proposal?.themeId).toBe('sleep');

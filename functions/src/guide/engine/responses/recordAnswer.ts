@@ -30,6 +30,7 @@ const MIN_SUMMARY_TURN_COUNT = 4;
 /** To ask what abuse has been good for would be cruel. */
 const UNTRACEABLE = compilePatterns(ANSWER_LEXICON.untraceable);
 
+const GLAD_FEELING = compilePatterns(ANSWER_LEXICON.gladFeelings);
 const EARLIER_TIME = compilePatterns(ANSWER_LEXICON.earlierTimes);
 
 /** The stages that an answer tells of besides its own. */
@@ -92,6 +93,9 @@ export function recordAnswer({state}: Turn, answer: Answer): void {
     ...toldStages,
     ...listPassedStages(topic, answer.stage),
   );
+  if (topic.track === 'celebration' && GLAD_FEELING.test(answer.content)) {
+    closeStages(topic, 'feeling');
+  }
   if (answer.categoryId === 'abuse' || UNTRACEABLE.test(answer.content)) {
     closeStages(topic, 'origin', 'protection');
   }

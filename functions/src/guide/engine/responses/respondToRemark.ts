@@ -63,7 +63,8 @@ export function respondToRemark(turn: Turn): void {
   const {state} = turn;
   const {kind} = turn.message;
   answerSideQuestion(turn);
-  if (ACCEPTING_KINDS.includes(kind) && acceptOffer(turn)) {
+  const savesSession = kind === 'saveMantra' && state.prompt === 'offer';
+  if ((ACCEPTING_KINDS.includes(kind) || savesSession) && acceptOffer(turn)) {
     return;
   }
   if (DECLINING_KINDS.includes(kind) && state.prompt === 'offer') {

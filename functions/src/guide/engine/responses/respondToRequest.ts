@@ -5,9 +5,11 @@ import {
   GUIDE_THEMES,
   LABELS,
   PHRASES,
+  REQUEST_LEXICON,
 } from '@sotto/content/guide';
 import {MUSIC_TRACKS} from '@sotto/content/music';
 
+import {compilePatterns} from '../../../text/words';
 import {
   addPhrase,
   fillTemplate,
@@ -31,6 +33,8 @@ import {setPrompt} from './prompts';
 import {proposeSession} from './proposals';
 import {answerSideQuestion} from './respondToQuestion';
 import {startTechnique} from './techniques';
+
+const SCRIPT_WISH = compilePatterns(REQUEST_LEXICON.scriptWishes);
 
 export function describeSubject(subject: string | null): string | null {
   return subject && fillTemplate(LABELS.topicIntention, {topic: subject});
@@ -59,7 +63,10 @@ function adoptTopic(
 }
 
 function offerMantra(turn: Turn): void {
-  const themeId = findNameableTheme(turn.state.topic);
+  const {subject, themeScores = []} = turn.message.request?.topic ?? {};
+  const themeId = subject
+    ? themeScores[0].themeId
+    : findNameableTheme(turn.state.topic);
   const {mantras, shortMantras} =
     themeId === null ? GENERAL_THEME : GUIDE_THEMES[themeId];
   // Someone who turns a mantra down usually wants a plainer one.
@@ -130,7 +137,7 @@ function respondToScriptWish(turn: Turn, choices: SessionChoices): void {
 }
 
 export function respondToRequest(turn: Turn): boolean {
-  const {request, safety, kind} = turn.message;
+  const {request, safety, kind, cleanedText} = turn.message;
   if (request === null) {
     return false;
   }
@@ -146,6 +153,9 @@ export function respondToRequest(turn: Turn): boolean {
     respondToScriptWish(turn, request.choices);
   } else if (request.kind === 'session') {
     offerSession(turn, request.choices);
+    if (turn.state.proposal !== null && SCRIPT_WISH.test(cleanedText)) {
+      addPhrase(turn, PHRASES.scriptWish);
+    }
   } else if (request.kind === 'technique') {
     startTechnique(turn);
   } else {
