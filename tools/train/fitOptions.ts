@@ -64,7 +64,7 @@ export const FIT_OPTIONS: Record<ClassifierName, FitOptions> = {
   safety: {
     ...DEFAULT_OPTIONS,
     l2Penalty: 0.000005,
-    tolerance: 0.005,
+    tolerance: 0.0007,
     labelBalance: 0.5,
     idfScale: 0.2,
     minStoredStemWeight: 0.6,
