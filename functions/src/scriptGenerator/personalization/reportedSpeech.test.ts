@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 
 import {cleanText} from '../../text/cleanText';
-import {reportStatements} from './reportedSpeech';
+import {reportKeyword, reportStatements} from './reportedSpeech';
 
 async function listStatements(text: string): Promise<string[]> {
   const statements = await reportStatements(await cleanText(text));
@@ -100,4 +100,10 @@ test('a question is separated from the statement before it', async () => {
     'You said that your labs are fine.',
     'You asked why you are wiped out by noon.',
   ]);
+});
+
+test('a word that describes the user is not named as the keyword', async () => {
+  expect(
+    await reportKeyword('starting to think i am unemployable', 'career'),
+  ).toEqual([]);
 });

@@ -25,6 +25,7 @@ import {
 /** In a longer text, a clause that fits no form is seldom a whole thought, and "she" is ambiguous. */
 const MAX_SHORT_TEXT_CLAUSE_COUNT = 3;
 const MIN_KEYWORD_WEIGHT = 5;
+const SELF_DESCRIPTION = /^(?:i am|i feel like an?|makes? me an?) /;
 const PRONOUN_OPENING = /^(?:he|she|they|his|her|their) /;
 
 const FORMS = LINKING_FRAMES.reportedSpeech.map(({opening, frame}) => ({
@@ -132,16 +133,25 @@ export async function reportStatements(
   });
 }
 
+/** Cuts `clause` at "I am", since any word after it may be a verdict on the user. */
+function removeSelfDescription(clause: Clause): Clause {
+  const startIndex = clause.findIndex((_, index) =>
+    SELF_DESCRIPTION.test(joinWords(clause.slice(index))),
+  );
+  return startIndex === -1 ? clause : clause.slice(0, startIndex);
+}
+
 /** For text with no clause to report: names the word that says most about the theme. */
 export async function reportKeyword(
   cleanedText: string,
   themeId: ThemeId,
 ): Promise<ScriptLine[]> {
   return (await splitClauses(markSentenceEnds(cleanedText)))
-    .flat()
+    .flatMap(removeSelfDescription)
     .filter(
-      ({word, spelling}) =>
+      ({word, spelling, tags}) =>
         spelling !== null &&
+        !tags.has('Adjective') &&
         !isStopWord(word) &&
         !word.endsWith("'s") &&
         !UNREPORTABLE_WORD.test(word) &&

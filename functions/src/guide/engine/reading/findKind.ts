@@ -1,5 +1,6 @@
-import {REPLY_LEXICON} from '@sotto/content/guide';
+import {ANSWER_LEXICON, REPLY_LEXICON} from '@sotto/content/guide';
 
+import {compilePatterns} from '../../../text/words';
 import type {DialogueState} from '../state';
 import {classifyKind} from './classifyMessage';
 import {isUnintelligible} from './isUnintelligible';
@@ -27,6 +28,11 @@ const ASKING_KINDS: MessageKind[] = [
   'mantraRequest',
 ];
 
+/** The replies to these would pass over a death that the same message tells of. */
+const OPENING_KINDS: MessageKind[] = ['greeting', 'smallTalk', 'sentByOther'];
+
+const DEATH = compilePatterns(ANSWER_LEXICON.death);
+
 const listExplicitKinds = createKeyMatcher(REPLY_LEXICON.explicitKinds);
 
 export async function findKind(
@@ -51,6 +57,9 @@ export async function findMainKind(
   state: DialogueState,
 ): Promise<MessageKind> {
   const kind = await findKind(cleanedText, state);
+  if (OPENING_KINDS.includes(kind) && DEATH.test(cleanedText)) {
+    return 'issue';
+  }
   const finalQuestion =
     PREFACE_KINDS.includes(kind) && findFinalQuestion(cleanedText, typedText);
   const finalKind = finalQuestion ? await findKind(finalQuestion, state) : kind;

@@ -109,3 +109,12 @@ describe('suggested replies', () => {
     },
   );
 });
+
+test('a death outweighs the remark that comes with it', async () => {
+  const {kind} = await readMessage(
+    'My husband died in March and my son put this on my phone',
+    dialogueStateSchema.parse({}),
+  );
+
+  expect(kind).toBe('issue');
+});

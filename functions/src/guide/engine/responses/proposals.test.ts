@@ -23,6 +23,7 @@ describe('proposals', () => {
     ['hypnosis, not meditation', {modality: 'hypnosis'}],
     ['use Ellis', {voiceId: 'ellis'}],
     ['no music', {musicId: null}],
+    ['no the hypnosis', {modality: 'hypnosis'}],
     ['no music just ocean', {musicId: 'ocean'}],
     ['not interested in being hypnotised, tapping please', {modality: 'eft'}],
   ])('"%s" gives a proposal with %o', async (message, expectedFields) => {
@@ -127,6 +128,21 @@ describe('requests', () => {
     );
 
     expect(proposal?.themeId).toBe('sleep');
+  });
+
+  test('a negative belief does not become the goal', async () => {
+    const {proposal} = await runToLastTurn(
+      'my mother in law',
+      'she rearranged my kitchen while i was at work',
+      'furious',
+      'my husband just stood there and said she means well',
+      'invisible',
+      'what i want doesnt count',
+      'skip to the end',
+      'make it shorter',
+    );
+
+    expect(proposal?.intention).not.toContain('count');
   });
 
   test('an account of mistreatment gets no session that invites closeness', async () => {

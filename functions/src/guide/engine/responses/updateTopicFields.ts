@@ -1,3 +1,4 @@
+import {isPositiveText} from '../../../text/isPositiveText';
 import {findAspiration, findWish} from '../reading/findGoal';
 import {findOccasion, findPeriod} from '../reading/findTimes';
 import {isTerse} from '../reading/messageParts';
@@ -14,15 +15,22 @@ import type {Stage, Topic} from '../state';
 import {findCategory} from './findCategory';
 
 const MAX_BRIEF_WORD_COUNT = 12;
+/** The "no" of "able to say no" negates nothing. */
+const SPOKEN_NO = /\bno(?=[,.]|$)/gi;
 
 function extractGoalFields(
   sentences: Sentence[],
   categoryGoal?: string | null,
 ): Partial<Topic> {
   const goal = findAspiration(sentences);
-  return goal === null
-    ? {goal: categoryGoal, goalQuote: quoteMessage(sentences)}
-    : {goal};
+  if (goal !== null) {
+    return {goal};
+  }
+  // A belief that was misread as an aspiration must not become a session's goal.
+  const quote = quoteMessage(sentences);
+  const isUsable =
+    quote !== null && isPositiveText(quote.replace(SPOKEN_NO, ''));
+  return {goal: categoryGoal, goalQuote: isUsable ? quote : null};
 }
 
 /** What `answer` tells about `stage`. A missing or null field leaves the topic's note as it is. */
