@@ -175,3 +175,13 @@ test.each(['I never feel proud of anything I achieve', 'I finally got fired'])(
     );
   },
 );
+
+test('a user who sees no use in the pattern is still asked what they want', async () => {
+  const results = await runConversation([
+    ...COOPERATIVE_MESSAGES.slice(0, 4),
+    'my father used to hit me',
+    "I don't think it protects anything, it just hurts people",
+  ]);
+
+  expect(results.at(-1)?.dialogue.state.prompt).toBe('aspiration');
+});

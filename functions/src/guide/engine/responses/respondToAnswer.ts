@@ -92,6 +92,7 @@ function continueAfterAnswer(
     proposeSession(turn, proposal ? PHRASES.rewordedOffer : PHRASES.offer);
   } else if (
     answer.categoryId === 'none' &&
+    answer.stage !== 'protection' &&
     !topic.askedStages.includes('protection')
   ) {
     easeOff(turn);
