@@ -7,6 +7,7 @@ import categories from './wording/categories.json';
 import situations from './wording/situations.json';
 import themes from './wording/themes.json';
 import tracks from './wording/tracks.json';
+import wishes from './wording/wishes.json';
 
 export * from './classifiers';
 export * from './keywords';
@@ -42,6 +43,11 @@ export const FEELING_WORDS: Record<string, Record<string, string>> = feelings;
 
 /** By the category of the user's question. */
 export const ANSWERS: Record<string, string[]> = answers;
+
+export type WishId = keyof typeof wishes;
+
+/** Replies to a wish for a session that no setting grants, such as a slower voice. */
+export const WISH_WORDING: Record<WishId, string[]> = wishes;
 
 interface GuideTheme {
   /** Completes "We talked about…". */

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {getUserPath} from '../paths';
 import {createTextSchema, idSchema, timestampSchema} from '../schemas';
-import {modalitySchema} from '../scripts';
+import {meditationStyleSchema, modalitySchema} from '../scripts';
 import {themeIdSchema} from '../themes';
 import {stockVoiceIdSchema} from '../voices';
 
@@ -16,6 +16,8 @@ export const proposalSchema = z.object({
   intention: z.string(),
   themeId: themeIdSchema,
   modality: modalitySchema,
+  /** Without it, the theme selects the style. `sleep` also gives hypnosis its sleep ending. */
+  style: meditationStyleSchema.optional(),
   lengthMin: z.number().int(),
   voiceId: stockVoiceIdSchema,
   musicId: idSchema.nullable(),

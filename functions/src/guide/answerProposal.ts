@@ -55,8 +55,8 @@ function createDraftRequest(
     source: 'guide',
     format: {
       modality: proposal.modality,
-      style: null,
-      ending: proposal.themeId === 'sleep' ? 'sleep' : null,
+      style: proposal.style ?? null,
+      ending: (proposal.style ?? proposal.themeId) === 'sleep' ? 'sleep' : null,
     },
   };
 }

@@ -23,7 +23,13 @@ const SECOND_PERSON_FORMS: Record<string, string> = {
   ours: 'yours',
   ourselves: 'yourselves',
 };
-const FIRST_PERSON = compilePatterns(Object.keys(SECOND_PERSON_FORMS), 'gi');
+/** The "me" of "hand-me-downs" is no pronoun. */
+const FIRST_PERSON = compilePatterns(
+  Object.keys(SECOND_PERSON_FORMS).map(
+    form => `(?<!hand[ -](?=me[ -]down)|-)${form}`,
+  ),
+  'gi',
+);
 const SENTENCE_START = /(?:^|[.?!]\s+)$/;
 const OBJECT_YOU =
   /\b(to|for|with|without|of|about|at|from|around|beside|behind|beneath|above|near|inside|under|through|toward|miss|helps?|makes?|lets?|needs?) you\b/g;

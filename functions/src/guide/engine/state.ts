@@ -64,7 +64,13 @@ export const topicSchema = z.object({
 export type Topic = z.infer<typeof topicSchema>;
 
 const sessionChoicesSchema = proposalSchema
-  .pick({modality: true, lengthMin: true, voiceId: true, musicId: true})
+  .pick({
+    modality: true,
+    style: true,
+    lengthMin: true,
+    voiceId: true,
+    musicId: true,
+  })
   .partial();
 export type SessionChoices = z.infer<typeof sessionChoicesSchema>;
 
@@ -111,6 +117,8 @@ export const dialogueStateSchema = z.object({
   sessionChoices: sessionChoicesSchema.default(() => ({})),
   /** The modality that the user last asked about, to which "let's try it" refers. */
   discussedModality: modalitySchema.nullable().default(null),
+  /** The guide proposes one of these only on request. */
+  rejectedModalities: z.array(modalitySchema).default(() => []),
   /** The open proposal. */
   proposal: proposalSchema.nullable().default(null),
   technique: z

@@ -7,6 +7,7 @@ import {hashText, joinParagraphs, selectVariant} from './phrasing';
 import {recordKind} from './reading/history';
 import {readMessage} from './reading/readMessage';
 import {closeProposal} from './responses/prompts';
+import {recordRejectedModalities} from './responses/recordRejectedModalities';
 import {respondToAnswer} from './responses/respondToAnswer';
 import {respondToFocus} from './responses/respondToFocus';
 import {respondToQuestion} from './responses/respondToQuestion';
@@ -109,6 +110,7 @@ export async function takeTurn(
       : null;
   const result = composeReply(dialogue, draft => {
     const turn = {...draft, message, focusMessage};
+    recordRejectedModalities(turn);
     respondToMessage(turn);
     mentionCrisisHelp(turn);
     turn.state.history = recordKind(state.history, message.kind);

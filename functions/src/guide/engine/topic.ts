@@ -22,6 +22,13 @@ const MIN_CERTAIN_SHARE = 0.38;
 const MIN_RELATED_WEIGHT_SHARE = 0.3;
 const GENERAL_THEME_IDS: ThemeId[] = ['stress', 'anxiety', 'self_worth'];
 
+const DEICTIC_PRONOUN = /\b(?:it|this|that|him|her|them)\b/;
+
+/** A title or a mantra is read without the conversation that such a pronoun refers to. */
+export function hasDeicticPronoun(goal: string): boolean {
+  return DEICTIC_PRONOUN.test(goal);
+}
+
 export function findCertainTheme([best]: ThemeScore[]): ThemeId | null {
   const minProbability =
     MIN_CERTAIN_PROBABILITY[
@@ -62,12 +69,15 @@ export function listTopicThemes({themeWeights, track}: Topic): ThemeId[] {
 }
 
 /** The main theme, when there is enough evidence to name it to the user. */
-export function findNameableTheme(topic: Topic): ThemeId | null {
+export function findNameableTheme(
+  topic: Topic,
+  minShare = MIN_CERTAIN_SHARE,
+): ThemeId | null {
   const [themeId] = listTopicThemes(topic);
   const weight = topic.themeWeights[themeId] ?? 0;
   const totalWeight = calculateSum(Object.values(topic.themeWeights));
   return topic.track === 'grief' ||
-    weight >= Math.max(MIN_CERTAIN_WEIGHT, totalWeight * MIN_CERTAIN_SHARE)
+    weight >= Math.max(MIN_CERTAIN_WEIGHT, totalWeight * minShare)
     ? themeId
     : null;
 }

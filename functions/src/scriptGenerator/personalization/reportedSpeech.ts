@@ -152,11 +152,12 @@ export async function reportKeyword(
       ({word, spelling, tags}) =>
         spelling !== null &&
         !tags.has('Adjective') &&
+        !tags.has('PastTense') &&
         !isStopWord(word) &&
         !word.endsWith("'s") &&
         !UNREPORTABLE_WORD.test(word) &&
-        (scoreKeywords(word, themeId) >= 1 ||
-          sumThemeWeights(word, themeId) >= MIN_KEYWORD_WEIGHT),
+        scoreKeywords(word, themeId) >= 1 &&
+        sumThemeWeights(word, themeId) >= MIN_KEYWORD_WEIGHT,
     )
     .sort(
       (first, second) =>

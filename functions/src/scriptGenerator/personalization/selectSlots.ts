@@ -10,13 +10,25 @@ import {isAffirmable, isAim} from '../../text/slots/slotTypes';
 import {listCandidates} from './listCandidates';
 
 const MAX_SLOT_COUNT = 4;
-const MIN_PROBABILITY = {certain: 0.92, typed: 0.8, tentative: 0.5};
+/** An inferred phrase that is wrong puts a wish in the user's mouth, so it needs more than their own words do. */
+const MIN_PROBABILITY = {
+  certain: 0.92,
+  inferred: 0.85,
+  typed: 0.8,
+  tentative: 0.5,
+};
 const AUTHORED_PENALTIES = {inferred: 0.06, paraphrase: 0.3};
 const TYPE_ORDER = Object.keys(FRAMES);
 /** Their frames say more than those of a longer phrase: "my speech" within "giving a speech". */
 const SPECIFIC_TYPES: SlotType[] = ['lostPerson', 'lovedOne', 'event'];
 /** Their frames assume something about the noun, such as a conflict, which those of `topic` do not. */
 const ASSUMING_TYPES: SlotType[] = ['person', 'child', 'event', 'project'];
+/** Their frames assume a craving or a skill to learn, which is untrue of "my phone broke". */
+const CERTAIN_ONLY_TYPES: SlotType[] = [
+  'temptation',
+  'activity',
+  'absentPerson',
+];
 
 interface ScoredSlot extends Slot {
   /** That a script should build on the slot. */
@@ -63,9 +75,10 @@ async function scoreSlots(
 }
 
 function markIfTentative(slot: ScoredSlot): Slot {
-  const isTypeDoubtful =
-    slot.probability < MIN_PROBABILITY.typed &&
-    ASSUMING_TYPES.includes(slot.type);
+  const isTypeDoubtful = CERTAIN_ONLY_TYPES.includes(slot.type)
+    ? !isCertain(slot)
+    : slot.probability < MIN_PROBABILITY.typed &&
+      ASSUMING_TYPES.includes(slot.type);
   return {
     ...slot,
     type: isTypeDoubtful ? 'topic' : slot.type,
@@ -82,12 +95,19 @@ function rankSlot({probability, isInferred, isParaphrase}: ScoredSlot): number {
 
 /** The likeliest slot that can be affirmed, with the user's own words if possible. */
 function findFallback(slots: readonly ScoredSlot[]): Slot[] {
-  return slots
-    .filter(isAffirmable)
-    .filter(({probability}) => probability >= MIN_PROBABILITY.tentative)
-    .sort((first, second) => rankSlot(second) - rankSlot(first))
-    .slice(0, 1)
-    .map(markIfTentative);
+  return (
+    slots
+      .filter(isAffirmable)
+      // A doubtful situation is usually where something happened once, and no frame is neutral about it.
+      .filter(slot => slot.type !== 'situation' || isCertain(slot))
+      .filter(
+        ({probability, isInferred}) =>
+          probability >= MIN_PROBABILITY[isInferred ? 'inferred' : 'tentative'],
+      )
+      .sort((first, second) => rankSlot(second) - rankSlot(first))
+      .slice(0, 1)
+      .map(markIfTentative)
+  );
 }
 
 /**

@@ -35,7 +35,8 @@ export function ProposalCard({
   const {id: messageId, proposalStatus = 'replaced', sessionId} = message;
   const {title, modality, lengthMin, voiceId} = proposal;
   const artwork = {modality, seed: getProposedSessionId(messageId)};
-  const settings = `${MODALITY_LABELS[modality]} · ${lengthMin} min`;
+  const timeOfDay = proposal.style === 'sleep' ? ' · Bedtime' : '';
+  const settings = `${MODALITY_LABELS[modality]} · ${lengthMin} min${timeOfDay}`;
 
   if (proposalStatus === 'replaced') {
     return null;

@@ -1,4 +1,4 @@
-import type {ClassifiedKind} from '@sotto/content/guide';
+import type {ClassifiedKind, WishId} from '@sotto/content/guide';
 import type {SafetyResult} from '@sotto/domain/safety';
 
 import type {RiskLevel} from '../../../safety/gradeRisk';
@@ -8,7 +8,7 @@ import type {Feelings} from './findFeelings';
 import type {Sentence} from './sentences';
 
 export type MessageKind =
-  ClassifiedKind | 'focus' | 'unintelligible' | 'unclear';
+  ClassifiedKind | 'focus' | 'luck' | 'unintelligible' | 'unclear';
 
 /** The kinds of message that tell about the user, as opposed to the conversation. */
 export type AnswerKind = Stage | 'detail' | 'goodNews';
@@ -47,6 +47,8 @@ export interface RequestTopic {
 export interface Request {
   kind: 'session' | 'technique' | 'mantra';
   choices: SessionChoices;
+  /** What it asks of the session beyond the settings: a key of WISH_WORDING. */
+  wishId: WishId | null;
   topic: RequestTopic | null;
 }
 

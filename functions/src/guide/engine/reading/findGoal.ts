@@ -22,16 +22,18 @@ const GOAL_VERB = compileOpenings(REFLECTION_LEXICON.goalVerbs);
 const EXCLUDED_GOAL = compilePatterns(REFLECTION_LEXICON.excludedGoals);
 const ROLE_OPENING = compileOpenings(REFLECTION_LEXICON.roleOpenings);
 const WISH_FOR_THING = compilePatterns(REFLECTION_LEXICON.wishForThing);
-const OBJECTION_WORDS = ['but', 'which'];
+const OBJECTION = compileOpenings(REFLECTION_LEXICON.objections);
 const INTENSIFIER = /^(?:just|finally|actually|really) /;
 
 function removeIntensifier(phrase: Sentence): Sentence {
   return sliceAfter(phrase, INTENSIFIER) ?? phrase;
 }
 
-/** In "date again but I am terrified", the goal ends before "but". */
+/** In "date again but I am terrified", the goal ends before "but". In "be warm but firm", it does not. */
 function removeObjection(phrase: Sentence): Sentence {
-  const index = phrase.findIndex(({word}) => OBJECTION_WORDS.includes(word));
+  const index = phrase.findIndex((_, start) =>
+    OBJECTION.test(joinWords(phrase.slice(start))),
+  );
   return index > 0 ? phrase.slice(0, index) : phrase;
 }
 
@@ -69,6 +71,11 @@ function listPhrasesOpening(
 /** The verb phrase of an explicit "I want to…". */
 export function findWish(sentences: Sentence[]): string | null {
   return formatGoals(listVerbPhrases(sentences, WISH)).at(0) ?? null;
+}
+
+/** True when the text opens as a wish or as a description of someone to be. */
+export function hasAspirationForm(content: string): boolean {
+  return WISH.test(content) || ROLE_OPENING.test(content);
 }
 
 /** Reads an answer such as "calmer" or "someone who rests" as the completion of "I want to…". */

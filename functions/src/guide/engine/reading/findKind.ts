@@ -60,6 +60,9 @@ export async function findMainKind(
   if (OPENING_KINDS.includes(kind) && DEATH.test(cleanedText)) {
     return 'issue';
   }
+  if (kind === 'anotherMantra' && state.prompt.startsWith('technique')) {
+    return 'techniqueRequest';
+  }
   const finalQuestion =
     PREFACE_KINDS.includes(kind) && findFinalQuestion(cleanedText, typedText);
   const finalKind = finalQuestion ? await findKind(finalQuestion, state) : kind;

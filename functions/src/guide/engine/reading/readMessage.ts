@@ -1,6 +1,7 @@
 import {cleanText} from '../../../text/cleanText';
 import {type DialogueState, dialogueStateSchema} from '../state';
 import {isAnswerKind, listSideKinds} from './classifyMessage';
+import {WISH} from './findGoal';
 import {findMainKind} from './findKind';
 import {extractReplacement, replaceSymbols} from './messageParts';
 import {readAnswer} from './readAnswer';
@@ -34,7 +35,10 @@ async function findAnswer(
           history: {...state.history, lastKind: kind, lastStage: null},
         };
   const answer = await readAnswer(replacement, typedText, answeredState);
-  return answer.isClear || answer.feelings !== null ? answer : null;
+  // The end of "it is not men I distrust, it is myself" resembles an aspiration.
+  const isClear =
+    answer.isClear && (answer.stage !== 'aspiration' || WISH.test(replacement));
+  return isClear || answer.feelings !== null ? answer : null;
 }
 
 export async function readMessage(

@@ -1,4 +1,5 @@
 import {REQUEST_LEXICON} from '@sotto/content/guide';
+import type {Proposal} from '@sotto/domain/guide';
 
 import {listContentStems} from '../../../text/contentStems';
 import {hasHarmfulGoal} from '../../../text/hasHarmfulGoal';
@@ -6,6 +7,7 @@ import {mentionsMistreatment} from '../../../text/mentionsMistreatment';
 import {compilePatterns, splitWords} from '../../../text/words';
 import type {DialogueState} from '../state';
 import {findWish} from './findGoal';
+import {createKeyMatcher} from './patterns';
 import {readSessionChoices, removeRejectedMentions} from './readSessionChoices';
 import {findSubject} from './reflections';
 import {scoreMessageThemes} from './scoreMessageThemes';
@@ -21,6 +23,8 @@ import type {
 const REQUEST_WORDING = compilePatterns(REQUEST_LEXICON.wording, 'g');
 const PURPOSE = new RegExp(REQUEST_LEXICON.purpose);
 const SUBJECT = new RegExp(REQUEST_LEXICON.subject);
+
+const listWishIds = createKeyMatcher(REQUEST_LEXICON.wishes);
 
 type RequestSource = Pick<UserMessage, 'cleanedText' | 'kind'>;
 
@@ -46,13 +50,8 @@ const CHOOSING_KINDS: MessageKind[] = [
   'reconsideration',
 ];
 
-/** These change what was offered, so any subject in them is not a new topic. */
-const AMENDING_KINDS: MessageKind[] = [
-  'adjustment',
-  'scriptWish',
-  'anotherMantra',
-  'yes',
-];
+/** These change what was offered, so a subject in them is a new topic only when they change nothing else. */
+const AMENDING_KINDS: MessageKind[] = ['adjustment', 'scriptWish'];
 
 async function readRequestTopic(
   requestText: string,
@@ -82,25 +81,48 @@ async function readRequestTopic(
   };
 }
 
+function changesTopic(
+  {kind, cleanedText}: RequestSource,
+  {choices, wishId}: Omit<Request, 'topic'>,
+  proposal: Proposal | null,
+): boolean {
+  if (AMENDING_KINDS.includes(kind)) {
+    return (
+      wishId === null &&
+      Object.keys(choices).length === 0 &&
+      SUBJECT.test(cleanedText)
+    );
+  }
+  // In "add rain, it puts me to sleep", sleep is a reason and not a topic.
+  const isAmendment =
+    proposal !== null &&
+    (choices.musicId !== undefined || wishId !== null) &&
+    choices.modality === undefined;
+  return !isAmendment && !['yes', 'anotherMantra'].includes(kind);
+}
+
 export async function readRequest(
   source: RequestSource,
   {proposal, prompt}: DialogueState,
 ): Promise<Request | null> {
   if (prompt === 'mantra' && source.kind === 'adjustment') {
-    return {kind: 'mantra', choices: {}, topic: null};
+    return {kind: 'mantra', choices: {}, wishId: null, topic: null};
   }
   const choices = readSessionChoices(source.cleanedText, proposal);
+  const [wishId = null] = listWishIds(source.cleanedText);
   // Without a proposal, a correction is about the story, where "8 hours" is no length.
   const isChoice =
     (proposal !== null || source.kind !== 'correction') &&
-    Object.keys(choices).length > 0 &&
+    (Object.keys(choices).length > 0 ||
+      (proposal !== null && wishId !== null)) &&
     CHOOSING_KINDS.includes(source.kind);
   const kind = isChoice ? 'session' : REQUEST_KINDS[source.kind];
   if (kind === undefined) {
     return null;
   }
-  const topic = AMENDING_KINDS.includes(source.kind)
-    ? null
-    : await readRequestTopic(source.cleanedText);
-  return {kind, choices, topic};
+  const request = {kind, choices, wishId};
+  const topic = changesTopic(source, request, proposal)
+    ? await readRequestTopic(source.cleanedText)
+    : null;
+  return {...request, topic};
 }

@@ -29,13 +29,17 @@ const OTHER_KIND = compilePatterns(REQUEST_LEXICON.otherKind);
 const OTHER_VOICE = compilePatterns(REQUEST_LEXICON.otherVoice);
 const NO_MUSIC = compilePatterns(REQUEST_LEXICON.noMusic);
 const REJECTED_WORD = new RegExp(
-  `\\b(?:${REQUEST_LEXICON.rejection.join('|')}) \\S+`,
+  `\\b(?:${REQUEST_LEXICON.rejection.join('|')}) \\S+|\\S+ (?:${REQUEST_LEXICON.trailingRejection.join('|')})\\b`,
   'g',
 );
 
 const REJECTED_MENTION = new RegExp(REQUEST_LEXICON.rejectedMention, 'g');
 
 export const listModalities = createKeyMatcher(REQUEST_LEXICON.modalities);
+const listImpliedModalities = createKeyMatcher(
+  REQUEST_LEXICON.impliedModalities,
+);
+const listStyles = createKeyMatcher(REQUEST_LEXICON.styles);
 const listVoices = createKeyMatcher(REQUEST_LEXICON.voices);
 const listMusic = createKeyMatcher(REQUEST_LEXICON.music);
 
@@ -49,19 +53,45 @@ export function removeRejectedMentions(text: string): string {
   return text.replace(REJECTED_MENTION, '');
 }
 
+export function listRejectedModalities(text: string): Modality[] {
+  const acceptedModalities = listModalities(removeRejectedWords(text));
+  return listModalities(text).filter(
+    modality => !acceptedModalities.includes(modality),
+  );
+}
+
 function findModality(
   text: string,
   proposal: Proposal | null,
 ): Modality | undefined {
-  const [modality] = listModalities(removeRejectedWords(text));
-  if (
-    modality === undefined &&
-    proposal !== null &&
-    (listModalities(text).includes(proposal.modality) || OTHER_KIND.test(text))
-  ) {
+  const modality =
+    listModalities(removeRejectedWords(text)).at(0) ??
+    listImpliedModalities(text).at(0);
+  if (modality !== undefined || proposal === null) {
+    return modality;
+  }
+  const rejectedModalities = listRejectedModalities(text);
+  if (rejectedModalities.includes(proposal.modality) || OTHER_KIND.test(text)) {
     return proposal.modality === 'meditation' ? 'hypnosis' : 'meditation';
   }
-  return modality;
+  // "No tapping" confirms a proposal of another modality.
+  return rejectedModalities.length > 0 ? proposal.modality : undefined;
+}
+
+/** Null for no music. To reject a track removes it, or confirms the other one that the proposal has. */
+function findMusicId(
+  text: string,
+  proposal: Proposal | null,
+): string | null | undefined {
+  const [musicId] = listMusic(removeRejectedMentions(text));
+  const mentionedIds: (string | null)[] = listMusic(text);
+  if (musicId !== undefined || NO_MUSIC.test(text)) {
+    return musicId ?? null;
+  }
+  if (proposal === null || mentionedIds.length === 0) {
+    return undefined;
+  }
+  return mentionedIds.includes(proposal.musicId) ? null : proposal.musicId;
 }
 
 function findStatedLengthMin(text: string): number | undefined {
@@ -134,9 +164,8 @@ export function readSessionChoices(
     modality: findModality(text, proposal),
     lengthMin: findLengthMin(text, proposal),
     voiceId: findVoice(text, proposal),
-    musicId:
-      listMusic(removeRejectedMentions(text)).at(0) ??
-      (NO_MUSIC.test(text) ? null : undefined),
+    style: listStyles(removeRejectedMentions(text)).at(0),
+    musicId: findMusicId(text, proposal),
   };
   return Object.fromEntries(
     Object.entries(choices).filter(([, value]) => value !== undefined),

@@ -12,7 +12,6 @@ const MIN_STATEMENT_WORD_COUNT = 3;
 const SUBJECT_PRONOUNS = ['i', 'he', 'she', 'they', 'we'];
 const UNSAFE_WORDING = compilePatterns([
   ...WORDS.insults,
-  ...WORDS.blocked,
   ...REFLECTION_LEXICON.malformed,
 ]);
 const CONVERSION_HAZARD = compilePatterns(REFLECTION_LEXICON.conversionHazards);

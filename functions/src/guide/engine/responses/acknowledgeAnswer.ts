@@ -5,7 +5,11 @@ import {addPhrase} from '../phrasing';
 import {findLostPerson} from '../reading/findLostPerson';
 import type {Answer} from '../reading/UserMessage';
 import type {Turn} from '../Turn';
-import {findSpecificPool, getGeneralPool} from './acknowledgementPools';
+import {
+  findSpecificPool,
+  getGeneralPool,
+  getUnclearAnswerPool,
+} from './acknowledgementPools';
 import {reflectFacts, reflectWords} from './reflectWords';
 
 const DEATH = compilePatterns(ANSWER_LEXICON.recentDeaths);
@@ -33,18 +37,14 @@ export function acknowledgeAnswer(turn: Turn, answer: Answer): void {
     turn.message.kind !== 'correction'
   ) {
     reflectFacts(turn, answer, false);
-    return addPhrase(
-      turn,
-      turn.state.topic.track === 'celebration'
-        ? PHRASES.goodNews
-        : PHRASES.unclearAnswer,
-    );
+    return addPhrase(turn, getUnclearAnswerPool(turn, answer));
   }
   const specificPool = findSpecificPool(turn, answer);
   const tellsOfDeath =
     turn.state.topic.track === 'grief'
       ? answer.stage === 'issue'
-      : DEATH.test(answer.content) && specificPool === undefined;
+      : DEATH.test(answer.content) &&
+        (specificPool === undefined || specificPool === PHRASES.terseExample);
   if (tellsOfDeath) {
     offerCondolence(turn, answer);
   } else {

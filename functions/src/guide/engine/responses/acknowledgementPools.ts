@@ -7,6 +7,7 @@ import {
   TRACK_WORDING,
 } from '@sotto/content/guide';
 
+import {isPositiveText} from '../../../text/isPositiveText';
 import {compilePatterns} from '../../../text/words';
 import {isPoolUnused, type Pool} from '../phrasing';
 import {isTerse} from '../reading/messageParts';
@@ -20,7 +21,6 @@ const REMEMBRANCE = compilePatterns(ANSWER_LEXICON.remembrance);
 
 /** A word or two give no ground for the stage's own wording. */
 const TERSE_POOLS: Partial<Record<Stage, Pool>> = {
-  belief: PHRASES.terseAnswer,
   origin: PHRASES.terseOrigin,
   protection: PHRASES.terseAnswer,
 };
@@ -74,6 +74,16 @@ function findIssuePool(turn: Turn, answer: Answer): Pool | undefined {
   return themeId !== null && isPoolUnused(turn, GUIDE_THEMES[themeId].openers)
     ? GUIDE_THEMES[themeId].openers
     : undefined;
+}
+
+/** Sympathy suits only a message that names a trouble. */
+export function getUnclearAnswerPool({state}: Turn, {content}: Answer): Pool {
+  if (state.topic.track === 'celebration') {
+    return PHRASES.goodNews;
+  }
+  return isPositiveText(content)
+    ? PHRASES.neutralAnswer
+    : PHRASES.unclearAnswer;
 }
 
 export function getGeneralPool(turn: Turn, answer: Answer): Pool {

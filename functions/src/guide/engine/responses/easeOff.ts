@@ -36,6 +36,8 @@ export function easeOff(
     topic.closedStages.includes('aspiration')
   ) {
     offerPracticalHelp(turn);
+  } else if (topic.track === 'celebration') {
+    askQuestion(turn, 'aspiration');
   } else if (hasIssue(topic)) {
     askQuestion(turn, 'aspiration', PHRASES.gentleQuestion);
   } else if (isPoolUnused(turn, issuePool)) {

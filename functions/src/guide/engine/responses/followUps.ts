@@ -1,19 +1,21 @@
 import {GUIDE_THEMES, PHRASES} from '@sotto/content/guide';
 import {getLengthLimits} from '@sotto/domain/scripts';
 
+import {splitWords} from '../../../text/words';
 import {findPreviousTheme} from '../memory';
-import {addPhrase} from '../phrasing';
+import {addPhrase, startParagraph} from '../phrasing';
 import {findShortReply} from '../reading/shortReplies';
 import type {MessageKind} from '../reading/UserMessage';
 import {isStage} from '../state';
 import {hasIssue, resetTopic} from '../topic';
 import type {Turn} from '../Turn';
-import {advanceDialogue, repeatQuestion} from './advanceDialogue';
+import {advanceDialogue, askQuestion, repeatQuestion} from './advanceDialogue';
 import {easeOff, offerPracticalHelp} from './easeOff';
 import {giveAdvice} from './giveAdvice';
 import {askForNextStep, leaveOpen, offerPause} from './pauses';
 import {setPrompt} from './prompts';
-import {offerSession} from './respondToRequest';
+import {offerSession} from './offerSession';
+import {summarizeTopic} from './summarizeTopic';
 import {closeTechnique} from './techniques';
 import {
   declineQuestion,
@@ -25,6 +27,8 @@ import {
   skipQuestion,
   stopAsking,
 } from './unansweredQuestions';
+
+const MAX_BARE_CORRECTION_WORD_COUNT = 6;
 
 function greetUser(turn: Turn): void {
   const themeId = findPreviousTheme(turn);
@@ -42,11 +46,28 @@ function greetUser(turn: Turn): void {
 
 function askForNewIssue(turn: Turn): void {
   resetTopic(turn.state);
-  advanceDialogue(turn);
+  askQuestion(turn, 'issue', PHRASES.newIssueQuestion);
 }
 
-function askForRestatement(turn: Turn): void {
-  addPhrase(turn, PHRASES.restatementQuestion);
+/** A correction of more than a few words has already said what is right. */
+function followCorrection(turn: Turn): void {
+  if (
+    splitWords(turn.message.cleanedText).length <=
+    MAX_BARE_CORRECTION_WORD_COUNT
+  ) {
+    addPhrase(turn, PHRASES.restatementQuestion);
+  } else {
+    addPhrase(turn, PHRASES.acceptedCorrection);
+    advanceDialogue(turn);
+  }
+}
+
+function summarizeOnRequest(turn: Turn): void {
+  if (!summarizeTopic(turn)) {
+    addPhrase(turn, PHRASES.emptySummary);
+  }
+  startParagraph(turn);
+  repeatQuestion(turn);
 }
 
 function offerBriefHelp(turn: Turn): void {
@@ -108,9 +129,14 @@ export const FOLLOW_UPS: Partial<Record<MessageKind, (turn: Turn) => void>> = {
   simpleCause: skipCauses,
   hurry: offerBriefHelp,
   newTopic: askForNewIssue,
-  focus: askForNewIssue,
-  correction: askForRestatement,
-  notHeard: askForRestatement,
+  focus: turn => {
+    resetTopic(turn.state);
+    advanceDialogue(turn);
+  },
+  correction: followCorrection,
+  notHeard: turn => addPhrase(turn, PHRASES.missedPointQuestion),
+  summaryRequest: summarizeOnRequest,
+  resumption: repeatQuestion,
   pushback: offerPracticalHelp,
   venting: startListening,
   confusion: rephraseQuestion,

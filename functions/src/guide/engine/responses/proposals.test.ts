@@ -1,4 +1,4 @@
-import {PHRASES} from '@sotto/content/guide';
+import {PHRASES, WISH_WORDING} from '@sotto/content/guide';
 import {describe, expect, test} from 'vitest';
 
 import {
@@ -118,7 +118,7 @@ describe('requests', () => {
       "make it tapping but don't mention my job",
     );
 
-    expect(hasVariant(turn.text, PHRASES.scriptWish)).toBe(true);
+    expect(hasVariant(turn.text, WISH_WORDING.omission)).toBe(true);
   });
 
   test('when a session will be played is not its goal', async () => {

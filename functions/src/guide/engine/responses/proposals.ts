@@ -10,6 +10,7 @@ import type {Proposal} from '@sotto/domain/guide';
 import {DEFAULT_MUSIC_ID} from '@sotto/domain/music';
 import {
   getLengthLimits,
+  type MeditationStyle,
   type Modality,
   modalitySchema,
 } from '@sotto/domain/scripts';
@@ -19,8 +20,12 @@ import {DEFAULT_VOICE_ID, VOICE_NAMES} from '@sotto/domain/voices';
 
 import {capitalizeText} from '../../../text/words';
 import {addPhrase, fillTemplate, type Pool, selectVariant} from '../phrasing';
-import type {Topic} from '../state';
-import {findNameableTheme, selectSessionTheme} from '../topic';
+import type {DialogueState, Topic} from '../state';
+import {
+  findNameableTheme,
+  hasDeicticPronoun,
+  selectSessionTheme,
+} from '../topic';
 import type {Turn} from '../Turn';
 import {setPrompt} from './prompts';
 
@@ -31,8 +36,11 @@ const DEFAULT_LENGTHS_MIN: Record<Modality, number> = {
   eft: 10,
 };
 const MAX_GOAL_TITLE_LENGTH = 40;
-/** A title is read without the conversation that a pronoun refers to. */
-const PRONOUN = /\b(?:it|this|that|him|her|them)\b/;
+/** The modalities that can have each style that a user can ask for. */
+const STYLE_MODALITIES: Partial<Record<MeditationStyle, Modality[]>> = {
+  sleep: ['meditation', 'hypnosis'],
+  visualization: ['meditation'],
+};
 /** These are spoken with a leading vowel, so they take "an". */
 const VOWEL_LENGTHS_MIN = [8, 11, 18];
 
@@ -41,7 +49,7 @@ function selectTitle(turn: Turn, themeId: ThemeId): string {
   if (
     topic.goal !== null &&
     topic.goal.length <= MAX_GOAL_TITLE_LENGTH &&
-    !PRONOUN.test(topic.goal)
+    !hasDeicticPronoun(topic.goal)
   ) {
     return capitalizeText(topic.goal);
   }
@@ -82,13 +90,38 @@ function createIntention(topic: Topic, themeGoal: string): string {
   );
 }
 
+/** The user's choice, else the first of the theme's and the general ones that they have not ruled out. */
+function selectModality(
+  {sessionChoices: {modality, style}, rejectedModalities}: DialogueState,
+  themeModality: Modality,
+): Modality {
+  const candidates: Modality[] = [themeModality, 'meditation', 'hypnosis'];
+  const suitsStyle = (candidate: Modality): boolean =>
+    style === undefined || supportsStyle(candidate, style);
+  return (
+    modality ??
+    candidates.find(
+      candidate =>
+        suitsStyle(candidate) && !rejectedModalities.includes(candidate),
+    ) ??
+    'subliminal'
+  );
+}
+
+function supportsStyle(modality: Modality, style: MeditationStyle): boolean {
+  return STYLE_MODALITIES[style]?.includes(modality) ?? false;
+}
+
 function createProposal(turn: Turn): Proposal {
-  const {topic, sessionChoices, proposal} = turn.state;
+  const {topic, proposal} = turn.state;
+  const {style, ...sessionChoices} = turn.state.sessionChoices;
   const themeId = selectSessionTheme(topic);
   const defaults =
     topic.track === 'celebration' ? LABELS.celebration : GUIDE_THEMES[themeId];
-  const modality =
-    sessionChoices.modality ?? modalitySchema.parse(defaults.modality);
+  const modality = selectModality(
+    turn.state,
+    modalitySchema.parse(defaults.modality),
+  );
   const {min, max} = getLengthLimits(modality);
   const lengthMin = Math.min(
     max,
@@ -103,6 +136,7 @@ function createProposal(turn: Turn): Proposal {
     voiceId: DEFAULT_VOICE_ID,
     musicId: DEFAULT_MUSIC_ID,
     ...sessionChoices,
+    ...(style && supportsStyle(modality, style) && {style}),
     title: selectTitle(turn, themeId),
     intention: createIntention(topic, defaults.goal),
     themeId,

@@ -24,6 +24,7 @@ const TOPICAL_IDS = [
   'comparison',
   'recommendation',
   'evidence',
+  'helpsWith',
 ];
 const MIN_SUMMARY_TURN_COUNT = 4;
 

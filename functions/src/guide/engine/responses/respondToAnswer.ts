@@ -19,12 +19,13 @@ import {acknowledgeAnswer} from './acknowledgeAnswer';
 import {advanceDialogue, askQuestion} from './advanceDialogue';
 import {easeOff} from './easeOff';
 import {giveAdvice} from './giveAdvice';
+import {offerSession} from './offerSession';
 import {proposeSession} from './proposals';
 import {recordAnswer} from './recordAnswer';
 import {reflectFacts} from './reflectWords';
 import {answerQuestion} from './respondToQuestion';
 import {acknowledgeRemark} from './respondToRemark';
-import {describeSubject, offerSession} from './respondToRequest';
+import {describeSubject} from './respondToRequest';
 import {isGoodNews} from './selectTrack';
 
 const MAX_VAGUE_WORD_COUNT = 10;

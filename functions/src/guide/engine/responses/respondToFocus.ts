@@ -6,8 +6,8 @@ import {addThemeEvidence, closeStages, hasIssue, resetTopic} from '../topic';
 import {findPreviousTheme} from '../memory';
 import type {Turn} from '../Turn';
 import {advanceDialogue} from './advanceDialogue';
+import {offerSession} from './offerSession';
 import {recordAnswer} from './recordAnswer';
-import {offerSession} from './respondToRequest';
 
 const CONTINUATION = compilePatterns(REPLY_LEXICON.continuation);
 

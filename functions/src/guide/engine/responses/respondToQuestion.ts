@@ -9,7 +9,10 @@ import {modalitySchema} from '@sotto/domain/scripts';
 
 import {compilePatterns} from '../../../text/words';
 import {addPhrase, isPoolUnused, startParagraph} from '../phrasing';
-import {listModalities} from '../reading/readSessionChoices';
+import {
+  listModalities,
+  removeRejectedWords,
+} from '../reading/readSessionChoices';
 import {isStage} from '../state';
 import {findNameableTheme, hasIssue} from '../topic';
 import {findPreviousTheme} from '../memory';
@@ -21,6 +24,7 @@ import {recordMentionedTheme} from './recordAnswer';
 
 /** With a proposal open, these ask about that session. */
 const PROPOSAL_QUESTION_IDS = ['cost', 'length'];
+const DURATION_QUESTION_IDS = ['length', 'duration'];
 /** A request or a remark that ends in one of these already gets what it asks for. */
 const ACTION_QUESTION_IDS = [
   'advice',
@@ -28,6 +32,8 @@ const ACTION_QUESTION_IDS = [
   'capabilities',
   'length',
   'music',
+  'pace',
+  'helpsWith',
   'voices',
 ];
 const GENERAL_COST = compilePatterns(REPLY_LEXICON.generalCost);
@@ -45,8 +51,9 @@ function compareModalities(turn: Turn): void {
   const {state} = turn;
   const themeId = findNameableTheme(state.topic);
   addPhrase(turn, ANSWERS.comparison);
-  if (themeId !== null) {
-    const modality = modalitySchema.parse(GUIDE_THEMES[themeId].modality);
+  const modality =
+    themeId && modalitySchema.parse(GUIDE_THEMES[themeId].modality);
+  if (modality !== null && !state.rejectedModalities.includes(modality)) {
     addPhrase(turn, PHRASES.recommendation, {
       modality: LABELS.modalities[modality],
     });
@@ -55,13 +62,18 @@ function compareModalities(turn: Turn): void {
 }
 
 export function answerQuestion(turn: Turn, questionId: string): void {
-  const {proposal} = turn.state;
+  const {proposal, prompt} = turn.state;
   if (questionId === 'memory') {
     describeMemory(turn);
   } else if (questionId === 'recommendation' && proposal !== null) {
     proposeSession(turn, PHRASES.recommendedOffer);
   } else if (['comparison', 'recommendation'].includes(questionId)) {
     compareModalities(turn);
+  } else if (
+    prompt === 'technique' &&
+    DURATION_QUESTION_IDS.includes(questionId)
+  ) {
+    addPhrase(turn, PHRASES.techniqueDuration);
   } else if (
     proposal !== null &&
     PROPOSAL_QUESTION_IDS.includes(questionId) &&
@@ -93,7 +105,7 @@ function resumeDialogue(turn: Turn): void {
     setPrompt(turn, prompt);
   } else if (
     hasIssue(topic) &&
-    discussedModality &&
+    (discussedModality || turn.message.questionId === 'helpsWith') &&
     proposal === null &&
     isPoolUnused(turn, PHRASES.sessionInvitation)
   ) {
@@ -122,7 +134,8 @@ export function respondToQuestion(turn: Turn): boolean {
     return false;
   }
   state.discussedModality =
-    listModalities(message.cleanedText).at(0) ?? state.discussedModality;
+    listModalities(removeRejectedWords(message.cleanedText)).at(0) ??
+    state.discussedModality;
   recordMentionedTheme(turn);
   answerQuestion(turn, message.questionId ?? 'other');
   resumeDialogue(turn);

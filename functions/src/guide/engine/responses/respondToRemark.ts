@@ -7,10 +7,9 @@ import {closeStages, hasIssue} from '../topic';
 import type {Turn} from '../Turn';
 import {FOLLOW_UPS} from './followUps';
 import {closeProposal, setPrompt} from './prompts';
-import {proposeSession} from './proposals';
 import {recordMentionedTheme} from './recordAnswer';
 import {answerSideQuestion} from './respondToQuestion';
-import {offerSession} from './respondToRequest';
+import {offerSession} from './offerSession';
 import {startTechnique} from './techniques';
 import {stopAsking} from './unansweredQuestions';
 
@@ -40,7 +39,7 @@ function acceptOffer(turn: Turn): boolean {
       acknowledgeRemark(turn);
     }
     // A yes in words only shows the card again, because approval is the user's tap.
-    proposeSession(turn, PHRASES.repeatedOffer);
+    offerSession(turn);
   } else if (
     prompt === 'invitation' ||
     prompt === 'sessionTopic' ||

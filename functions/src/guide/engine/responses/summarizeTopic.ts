@@ -6,11 +6,14 @@ import type {Topic} from '../state';
 import {findNameableTheme} from '../topic';
 import type {Turn} from '../Turn';
 
+/** To say what the issue is about takes more evidence than to choose a session's theme. */
+const MIN_SUBJECT_THEME_SHARE = 0.6;
+
 /** Wording with a {note} placeholder, and the note, which is missing when the user gave none. */
 type SummaryPoint = [Pool, string | null | undefined];
 
 function getIssuePoint(topic: Topic): SummaryPoint {
-  const themeId = findNameableTheme(topic);
+  const themeId = findNameableTheme(topic, MIN_SUBJECT_THEME_SHARE);
   const subject =
     topic.issueSummary ?? (themeId && GUIDE_THEMES[themeId].subject);
   return topic.issueMirror === null || topic.track === 'grief'
@@ -49,7 +52,8 @@ function listIssuePoints(topic: Topic): SummaryPoint[] {
   ];
 }
 
-export function summarizeTopic(turn: Turn): void {
+/** Returns false when there is nothing to sum up. */
+export function summarizeTopic(turn: Turn): boolean {
   const {topic} = turn.state;
   const points = [...listIssuePoints(topic), getGoalPoint(topic)];
   const knownPoints = points.flatMap(([pool, note]) =>
@@ -57,8 +61,9 @@ export function summarizeTopic(turn: Turn): void {
   );
   if (knownPoints.every(({pool}) => pool === PHRASES.summarySubject)) {
     // The subject alone is the guide's guess, and sums nothing up.
-    return;
+    return false;
   }
   addPhrase(turn, PHRASES.summaryOpening);
   knownPoints.forEach(({pool, note}) => addPhrase(turn, pool, {note}));
+  return true;
 }

@@ -18,16 +18,27 @@ const RATING = compilePatterns(REPLY_LEXICON.ratings);
 const DONE_KINDS: MessageKind[] = ['yes', 'next', 'stepReport'];
 const STOPPING_KINDS: MessageKind[] = ['no', 'skip', 'pushback', 'dismissal'];
 const CONFUSED_KINDS: MessageKind[] = ['confusion', 'unsure'];
+/** These tell how the user is, and neither finish a step nor end the exercise. */
+const REPORTING_KINDS: MessageKind[] = [
+  'unchanged',
+  'feeling',
+  'belief',
+  'detail',
+  'discouragement',
+  'simpleCause',
+  'minimizing',
+  'advice',
+  'panicNow',
+];
 /** Any other kind of message gets the reply that it gets outside a technique. */
 const STEP_KINDS: MessageKind[] = [
   ...DONE_KINDS,
   ...STOPPING_KINDS,
   ...CONFUSED_KINDS,
   'better',
-  'unchanged',
+  ...REPORTING_KINDS,
   'stepTrouble',
-  'feeling',
-  'belief',
+  'smallTalk',
   'hesitation',
   'confirmation',
   'liking',
@@ -80,7 +91,7 @@ function selectProgressPool(kind: MessageKind): Pool {
   if (kind === 'better') {
     return PHRASES.techniqueImprovement;
   }
-  return ['unchanged', 'feeling', 'belief'].includes(kind)
+  return REPORTING_KINDS.includes(kind)
     ? PHRASES.techniqueReassurance
     : PHRASES.techniqueProgress;
 }
@@ -93,7 +104,7 @@ export function respondToTechniqueStep(turn: Turn): boolean {
     state.prompt !== 'technique' ||
     !state.technique ||
     !technique ||
-    request ||
+    (request && kind !== 'panicNow') ||
     !STEP_KINDS.includes(kind)
   ) {
     return false;

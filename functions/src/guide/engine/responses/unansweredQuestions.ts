@@ -1,6 +1,7 @@
-import {PHRASES, STAGE_WORDING} from '@sotto/content/guide';
+import {PHRASES, REPLY_LEXICON, STAGE_WORDING} from '@sotto/content/guide';
 
 import {addPhrase} from '../phrasing';
+import {createKeyMatcher} from '../reading/patterns';
 import {isStage} from '../state';
 import {closeStages, hasIssue} from '../topic';
 import type {Turn} from '../Turn';
@@ -14,7 +15,9 @@ import {easeOff, offerPracticalHelp} from './easeOff';
 import {leaveOpen} from './pauses';
 import {askForChoice, setPrompt} from './prompts';
 import {countQuestions} from './questions';
-import {offerSession} from './respondToRequest';
+import {offerSession} from './offerSession';
+
+const listMentionedStages = createKeyMatcher(REPLY_LEXICON.stageMentions);
 
 export function stopAsking(turn: Turn): void {
   const {state} = turn;
@@ -96,11 +99,13 @@ export function followAgreement(turn: Turn): void {
 }
 
 export function rephraseQuestion(turn: Turn): void {
-  const {prompt} = turn.state;
+  const [stage = turn.state.prompt] = listMentionedStages(
+    turn.message.cleanedText,
+  );
   addPhrase(
     turn,
-    isStage(prompt)
-      ? STAGE_WORDING[prompt].explanations
+    isStage(stage)
+      ? STAGE_WORDING[stage].explanations
       : PHRASES.choiceExplanation,
   );
   repeatQuestion(turn);

@@ -1,5 +1,5 @@
 import {isPositiveText} from '../../../text/isPositiveText';
-import {findAspiration, findWish} from '../reading/findGoal';
+import {findAspiration, findWish, hasAspirationForm} from '../reading/findGoal';
 import {findOccasion, findPeriod} from '../reading/findTimes';
 import {isTerse} from '../reading/messageParts';
 import type {Answer} from '../reading/UserMessage';
@@ -10,7 +10,6 @@ import {
   restateMessage,
   findOriginQuote,
 } from '../reading/reflections';
-import type {Sentence} from '../reading/sentences';
 import type {Stage, Topic} from '../state';
 import {findCategory} from './findCategory';
 
@@ -18,19 +17,20 @@ const MAX_BRIEF_WORD_COUNT = 12;
 /** The "no" of "able to say no" negates nothing. */
 const SPOKEN_NO = /\bno(?=[,.]|$)/gi;
 
-function extractGoalFields(
-  sentences: Sentence[],
-  categoryGoal?: string | null,
-): Partial<Topic> {
-  const goal = findAspiration(sentences);
-  if (goal !== null) {
+/** A problem or a belief that was misread as an aspiration must not become a session's goal. */
+function extractGoalFields(answer: Answer): Partial<Topic> {
+  const {sentences, content, isClear, isSelfJudgment, stage} = answer;
+  const isAspiration =
+    (hasAspirationForm(content) && !isSelfJudgment) ||
+    (isClear && isPositiveText(content.replace(SPOKEN_NO, '')));
+  const goal = isAspiration || isClear ? findAspiration(sentences) : null;
+  if (goal !== null || stage !== 'aspiration') {
     return {goal};
   }
-  // A belief that was misread as an aspiration must not become a session's goal.
-  const quote = quoteMessage(sentences);
-  const isUsable =
-    quote !== null && isPositiveText(quote.replace(SPOKEN_NO, ''));
-  return {goal: categoryGoal, goalQuote: isUsable ? quote : null};
+  return {
+    goal: findCategory(answer)?.summary,
+    goalQuote: isAspiration ? quoteMessage(sentences) : null,
+  };
 }
 
 /** What `answer` tells about `stage`. A missing or null field leaves the topic's note as it is. */
@@ -62,7 +62,7 @@ function extractFields(answer: Answer, stage: Stage): Partial<Topic> {
     case 'belief':
       return {
         belief:
-          answer.isSelfJudgment || !answer.isClear
+          answer.isSelfJudgment || !answer.isClear || answer.stage === 'feeling'
             ? null
             : findBeliefQuote(sentences),
         beliefSummary: summary,
@@ -81,9 +81,7 @@ function extractFields(answer: Answer, stage: Stage): Partial<Topic> {
     case 'protection':
       return {protection: summary};
     case 'aspiration':
-      return answer.hasHarmfulGoal
-        ? {}
-        : extractGoalFields(sentences, findCategory(answer)?.summary);
+      return answer.hasHarmfulGoal ? {} : extractGoalFields(answer);
   }
 }
 
