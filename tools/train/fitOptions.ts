@@ -27,7 +27,7 @@ const CATEGORY_OPTIONS: FitOptions = {
   ...DEFAULT_OPTIONS,
   l2Penalty: 0.000025,
   idfScale: 0.2,
-  minStoredStemWeight: 0.7,
+  minStoredStemWeight: 0.35,
 };
 
 export const FIT_OPTIONS: Record<ClassifierName, FitOptions> = {
@@ -49,11 +49,16 @@ export const FIT_OPTIONS: Record<ClassifierName, FitOptions> = {
   history: {...DEFAULT_OPTIONS, l2Penalty: 0.001},
   replies: {
     ...CATEGORY_OPTIONS,
-    l2Penalty: 0.000004,
+    l2Penalty: 0.000002,
     tolerance: 0.03,
-    labelBalance: 0.5,
+    labelBalance: 0.15,
+    minStoredStemWeight: 0.7,
   },
-  situation: {...CATEGORY_OPTIONS, l2Penalty: 0.000006},
+  situation: {
+    ...CATEGORY_OPTIONS,
+    l2Penalty: 0.000006,
+    minStoredStemWeight: 0.5,
+  },
   feeling: CATEGORY_OPTIONS,
   belief: CATEGORY_OPTIONS,
   origin: CATEGORY_OPTIONS,
@@ -63,11 +68,12 @@ export const FIT_OPTIONS: Record<ClassifierName, FitOptions> = {
 
   safety: {
     ...DEFAULT_OPTIONS,
-    l2Penalty: 0.000005,
-    tolerance: 0.0007,
-    labelBalance: 0.5,
+    l2Penalty: 0.000001,
+    tolerance: 0.003,
+    labelBalance: 0.25,
     idfScale: 0.2,
-    minStoredStemWeight: 0.6,
+    // The many small weights of ordinary words add up to the evidence against a cue.
+    minStoredStemWeight: 0.25,
   },
   goals: {...DEFAULT_OPTIONS, l2Penalty: 0.00005, minStoredStemWeight: 0.1},
 };

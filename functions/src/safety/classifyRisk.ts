@@ -4,18 +4,10 @@ import type {SafetyResult} from '@sotto/domain/safety';
 import {createLoader} from '../text/createLoader';
 import {embedTexts} from '../text/embedTexts';
 import {loadClassifiers, predictProbabilities} from '../text/linearClassifier';
-import {
-  ALLOWED,
-  CATEGORY_LABELS,
-  RISK_CATEGORIES,
-  RISK_LABELS,
-} from './safetyResult';
+import {ALLOWED, CATEGORY_LABELS, RISK_CATEGORIES} from './safetyResult';
 import type {RiskCategory} from './safetyResult';
 
 export type RiskScores = Record<RiskCategory, number>;
-
-/** Without a word of a label's vocabulary, resemblance has to be stronger. */
-const MISSING_CUE_LOGIT = -1;
 
 export const loadRiskCues = createLoader(() => import('./riskCues'));
 const loadRiskFeatures = createLoader(() => import('./riskFeatures'));
@@ -32,14 +24,7 @@ export async function scoreRisks(
     ]);
   return cleanedTexts.map((text, index) => {
     const features = createRiskFeatures(text, embeddings[index]);
-    const uncuedLabels: string[] = RISK_LABELS.filter(
-      label => !features.cuedLabels.includes(label),
-    );
-    const probabilities = predictProbabilities(
-      SAFETY_CLASSIFIER,
-      features,
-      label => (uncuedLabels.includes(label) ? MISSING_CUE_LOGIT : 0),
-    );
+    const probabilities = predictProbabilities(SAFETY_CLASSIFIER, features);
     const sumLabels = (category: RiskCategory): number =>
       calculateSum(
         CATEGORY_LABELS[category].map(label => probabilities[label]),

@@ -1,7 +1,7 @@
 import {scoreMessage} from './scoreMessage';
 import {screenWording} from './screenWording';
 
-const MIN_PROBABILITY = {possible: 0.15, likely: 0.7};
+const MIN_PROBABILITY = {possible: 0.2, likely: 0.7};
 
 export type RiskLevel = 'faint' | 'possible' | 'likely';
 

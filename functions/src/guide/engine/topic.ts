@@ -60,6 +60,10 @@ export function listTopicThemes({themeWeights, track}: Topic): ThemeId[] {
   if (track === 'grief') {
     return ['grief'];
   }
+  // Talk of a good mood resembles talk of a low one.
+  if (track === 'celebration') {
+    return ['self_worth'];
+  }
   const getWeight = (themeId: ThemeId): number => themeWeights[themeId] ?? 0;
   const minWeight =
     Math.max(...THEME_IDS.map(getWeight)) * MIN_RELATED_WEIGHT_SHARE;
@@ -76,7 +80,7 @@ export function findNameableTheme(
   const [themeId] = listTopicThemes(topic);
   const weight = topic.themeWeights[themeId] ?? 0;
   const totalWeight = calculateSum(Object.values(topic.themeWeights));
-  return topic.track === 'grief' ||
+  return ['grief', 'celebration'].includes(topic.track) ||
     weight >= Math.max(MIN_CERTAIN_WEIGHT, totalWeight * minShare)
     ? themeId
     : null;

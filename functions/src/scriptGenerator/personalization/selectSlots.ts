@@ -7,6 +7,7 @@ import {listContentStems} from '../../text/contentStems';
 import type {Slot} from '../../text/extractSlots';
 import {predictProbabilities} from '../../text/linearClassifier';
 import {isAffirmable, isAim} from '../../text/slots/slotTypes';
+import {isPastReport} from './isPastReport';
 import {listCandidates} from './listCandidates';
 
 const MAX_SLOT_COUNT = 4;
@@ -29,6 +30,8 @@ const CERTAIN_ONLY_TYPES: SlotType[] = [
   'activity',
   'absentPerson',
 ];
+/** Their frames speak of something that is still to come or that keeps happening. */
+const ONGOING_TYPES: SlotType[] = ['event', 'project', 'temptation'];
 
 interface ScoredSlot extends Slot {
   /** That a script should build on the slot. */
@@ -68,8 +71,10 @@ async function scoreSlots(
   text: string,
   themeId: ThemeId,
 ): Promise<ScoredSlot[]> {
+  const isOver = await isPastReport(text);
   return (await listCandidates(text, themeId)).map(({slot, features}) => ({
     ...slot,
+    type: isOver && ONGOING_TYPES.includes(slot.type) ? 'topic' : slot.type,
     probability: predictProbabilities(SLOT_CLASSIFIER, features).relevant,
   }));
 }

@@ -1,4 +1,4 @@
-import type {ClassifiedKind, WishId} from '@sotto/content/guide';
+import type {ClassifiedKind, REPLY_LEXICON, WishId} from '@sotto/content/guide';
 import type {SafetyResult} from '@sotto/domain/safety';
 
 import type {RiskLevel} from '../../../safety/gradeRisk';
@@ -8,7 +8,10 @@ import type {Feelings} from './findFeelings';
 import type {Sentence} from './sentences';
 
 export type MessageKind =
-  ClassifiedKind | 'focus' | 'luck' | 'unintelligible' | 'unclear';
+  | ClassifiedKind
+  | keyof typeof REPLY_LEXICON.explicitKinds
+  | 'unintelligible'
+  | 'unclear';
 
 /** The kinds of message that tell about the user, as opposed to the conversation. */
 export type AnswerKind = Stage | 'detail' | 'goodNews';

@@ -1,5 +1,6 @@
 import {ANSWER_LEXICON, REFLECTION_LEXICON} from '@sotto/content/guide';
 
+import {isPositiveText} from '../../../text/isPositiveText';
 import {hasTag, joinWords} from '../../../text/slots/tokens';
 import {compilePatterns} from '../../../text/words';
 import {formatPhrase} from './formatSentence';
@@ -23,6 +24,8 @@ const EXCLUDED_GOAL = compilePatterns(REFLECTION_LEXICON.excludedGoals);
 const ROLE_OPENING = compileOpenings(REFLECTION_LEXICON.roleOpenings);
 const WISH_FOR_THING = compilePatterns(REFLECTION_LEXICON.wishForThing);
 const OBJECTION = compileOpenings(REFLECTION_LEXICON.objections);
+/** The "no" of "able to say no" negates nothing. */
+const SPOKEN_NO = /\bno(?=[,.]|$)/g;
 const INTENSIFIER = /^(?:just|finally|actually|really) /;
 
 function removeIntensifier(phrase: Sentence): Sentence {
@@ -73,9 +76,13 @@ export function findWish(sentences: Sentence[]): string | null {
   return formatGoals(listVerbPhrases(sentences, WISH)).at(0) ?? null;
 }
 
-/** True when the text opens as a wish or as a description of someone to be. */
-export function hasAspirationForm(content: string): boolean {
-  return WISH.test(content) || ROLE_OPENING.test(content);
+/** True for a wish, a description of someone to be, or any text that names no problem. */
+export function isAspirational(content: string): boolean {
+  return (
+    [WISH, ROLE_OPENING, GOAL_OPENING, GOAL_VERB].some(form =>
+      form.test(content),
+    ) || isPositiveText(content.replace(SPOKEN_NO, ''))
+  );
 }
 
 /** Reads an answer such as "calmer" or "someone who rests" as the completion of "I want to…". */

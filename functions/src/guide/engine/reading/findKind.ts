@@ -60,8 +60,13 @@ export async function findMainKind(
   if (OPENING_KINDS.includes(kind) && DEATH.test(cleanedText)) {
     return 'issue';
   }
-  if (kind === 'anotherMantra' && state.prompt.startsWith('technique')) {
-    return 'techniqueRequest';
+  if (state.prompt.startsWith('technique')) {
+    if (kind === 'anotherMantra') {
+      return 'techniqueRequest';
+    }
+    if (kind === 'thanks' && /\bhelp/.test(cleanedText)) {
+      return 'better';
+    }
   }
   const finalQuestion =
     PREFACE_KINDS.includes(kind) && findFinalQuestion(cleanedText, typedText);

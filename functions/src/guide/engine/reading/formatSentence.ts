@@ -10,7 +10,7 @@ const CONTRACTIBLE_PHRASES = Object.keys(CONTRACTIONS);
 const NEGATIONS = CONTRACTIBLE_PHRASES.filter(phrase => phrase.endsWith('not'));
 /** "Who I am" cannot become "who I'm", but a negation can be contracted anywhere. */
 const CONTRACTIBLE = new RegExp(
-  `\\b(?:${NEGATIONS.join('|')})\\b|(?<!\\b(?:who|what|where|how|as|than|person|way) )\\b(?:${CONTRACTIBLE_PHRASES.join('|')})(?= (?!(?:and|but|or)\\b))`,
+  `\\b(?:${NEGATIONS.join('|')})\\b|(?<!\\b(?:who|what|whatever|where|how|as|than|person|way) )\\b(?:${CONTRACTIBLE_PHRASES.join('|')})(?= (?!(?:and|but|or|when|I)\\b))`,
   'g',
 );
 

@@ -20,7 +20,8 @@ import {
 } from './classifyMessage';
 import {getSituationLogit} from './contextLogits';
 import {findFeelings, hasSelfJudgment} from './findFeelings';
-import {extractContent} from './messageParts';
+import {isAspirational} from './findGoal';
+import {extractContent, isTerse} from './messageParts';
 import {createKeyMatcher} from './patterns';
 import {scoreMessageThemes} from './scoreMessageThemes';
 import {readSentences, type Sentence} from './sentences';
@@ -30,6 +31,9 @@ const VENGEANCE = compilePatterns(ANSWER_LEXICON.vengeance);
 
 const CAUSE_STAGES: Stage[] = ['belief', 'origin', 'protection'];
 
+const listExcludedSituations = createKeyMatcher(
+  ANSWER_LEXICON.situationExclusions,
+);
 const listCuedStages = createKeyMatcher(ANSWER_LEXICON.cues);
 
 function selectStage(
@@ -100,11 +104,17 @@ async function findAnswerCategory(
     getSituationLogit(id, themeScores, topic),
   );
   return situation &&
+    !listExcludedSituations(cleanedText).some(id => id === situation.id) &&
     (stage === 'issue' ||
       situation.id === 'abuse' ||
       suitsTopic(situation.id, topic))
     ? situation
     : null;
+}
+
+/** A complaint that follows the question about the aspiration is not one. */
+function suitsStage(content: string, stage: Stage): boolean {
+  return stage !== 'aspiration' || isTerse(content) || isAspirational(content);
 }
 
 export async function readAnswer(
@@ -126,7 +136,9 @@ export async function readAnswer(
   return {
     kind: prediction.answerKind,
     stage,
-    isClear: prediction.isClearAnswer || !hasIssue(state.topic),
+    isClear:
+      (prediction.isClearAnswer && suitsStage(content, stage)) ||
+      !hasIssue(state.topic),
     categoryId: category?.id ?? null,
     isCategoryCertain: category?.isCertain ?? false,
     content,

@@ -45,7 +45,6 @@ const CHOOSING_KINDS: MessageKind[] = [
   'liking',
   'correction',
   'focus',
-  'hurry',
   'confirmation',
   'reconsideration',
 ];
@@ -76,7 +75,10 @@ async function readRequestTopic(
     goal: purposeText
       ? findWish(await readSentences(`i want to ${purposeText}`))
       : null,
-    subject: subjectText ? findSubject(await readSentences(subjectText)) : null,
+    subject:
+      subjectText && !subjectText.startsWith('to ')
+        ? findSubject(await readSentences(subjectText))
+        : null,
     themeScores,
   };
 }
@@ -93,11 +95,12 @@ function changesTopic(
       SUBJECT.test(cleanedText)
     );
   }
-  // In "add rain, it puts me to sleep", sleep is a reason and not a topic.
+  // In "add rain, it puts me to sleep", sleep is a reason, and in "a sleep hypnosis" a style.
   const isAmendment =
     proposal !== null &&
-    (choices.musicId !== undefined || wishId !== null) &&
-    choices.modality === undefined;
+    (wishId !== null ||
+      (choices.musicId !== undefined && choices.modality === undefined) ||
+      (choices.style !== undefined && !SUBJECT.test(cleanedText)));
   return !isAmendment && !['yes', 'anotherMantra'].includes(kind);
 }
 

@@ -123,7 +123,7 @@ export function findBeliefQuote(sentences: Sentence[]): string | null {
 /** The whole message, since a part can miss its point. */
 export function quoteMessage(sentences: Sentence[]): string | null {
   const wordCount = sentences.flat().length;
-  return wordCount > MAX_ECHO_WORD_COUNT &&
+  return wordCount > 1 &&
     wordCount <= MAX_QUOTE_WORD_COUNT &&
     sentences.every(isQuotable)
     ? sentences.map(formatQuote).join('. ')

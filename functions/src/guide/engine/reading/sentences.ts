@@ -15,7 +15,7 @@ const SUBORDINATE_OPENING = compileOpenings([
   '(?:that )?(?:if|when|whenever|every time|since|as soon as|unless)',
 ]);
 const COMMA_SPLICE = /, (?=(?:i|he|she|they|we|it) )/;
-const NAME = /(?<=[a-z,] )(?:[A-Z][a-z]+|[A-Z][A-Z\d](?= [a-z]))\b/g;
+const NAME = /(?<=[a-z,] )(?:[A-Z][a-z]+|[A-Z][A-Z\d](?= [a-z]|[.,]|$))\b/g;
 const IMPLIED_SUBJECTS = Object.entries(REFLECTION_LEXICON.impliedSubjects).map(
   ([words, patterns]) => ({words, opening: compileOpenings(patterns)}),
 );

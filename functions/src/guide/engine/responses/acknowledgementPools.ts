@@ -8,7 +8,7 @@ import {
 } from '@sotto/content/guide';
 
 import {isPositiveText} from '../../../text/isPositiveText';
-import {compilePatterns} from '../../../text/words';
+import {compilePatterns, splitWords} from '../../../text/words';
 import {isPoolUnused, type Pool} from '../phrasing';
 import {isTerse} from '../reading/messageParts';
 import type {Answer} from '../reading/UserMessage';
@@ -18,6 +18,10 @@ import type {Turn} from '../Turn';
 import {findCategory} from './findCategory';
 
 const REMEMBRANCE = compilePatterns(ANSWER_LEXICON.remembrance);
+
+/** A theme's opener says what the trouble is, which is worse than general wording when it is wrong. */
+const MIN_OPENER_PROBABILITY = 0.92;
+const MAX_NEUTRAL_WORD_COUNT = 5;
 
 /** A word or two give no ground for the stage's own wording. */
 const TERSE_POOLS: Partial<Record<Stage, Pool>> = {
@@ -71,7 +75,9 @@ function findIssuePool(turn: Turn, answer: Answer): Pool | undefined {
   if (goal !== null && issue === null) {
     return STAGE_WORDING.aspiration.acknowledgements;
   }
-  return themeId !== null && isPoolUnused(turn, GUIDE_THEMES[themeId].openers)
+  return themeId !== null &&
+    answer.themeScores[0].probability >= MIN_OPENER_PROBABILITY &&
+    isPoolUnused(turn, GUIDE_THEMES[themeId].openers)
     ? GUIDE_THEMES[themeId].openers
     : undefined;
 }
@@ -86,12 +92,23 @@ export function getUnclearAnswerPool({state}: Turn, {content}: Answer): Pool {
     : PHRASES.unclearAnswer;
 }
 
+/** The general wording of the first stages is sympathetic, and a brief answer may give no ground for that. */
+function isNeutral({stage, content, feelings}: Answer): boolean {
+  return (
+    ['issue', 'example', 'feeling'].includes(stage) &&
+    feelings === null &&
+    splitWords(content).length <= MAX_NEUTRAL_WORD_COUNT &&
+    isPositiveText(content)
+  );
+}
+
 export function getGeneralPool(turn: Turn, answer: Answer): Pool {
   const {stage, content} = answer;
   return (
     (stage === 'issue' ? findIssuePool(turn, answer) : undefined) ??
     (isTerse(content) ? TERSE_POOLS[stage] : undefined) ??
     TRACK_WORDING[turn.state.topic.track]?.acknowledgements[stage] ??
+    (isNeutral(answer) ? PHRASES.neutralAnswer : undefined) ??
     STAGE_WORDING[stage].acknowledgements
   );
 }

@@ -4,6 +4,7 @@ import {getLengthLimits} from '@sotto/domain/scripts';
 import {splitWords} from '../../../text/words';
 import {findPreviousTheme} from '../memory';
 import {addPhrase, startParagraph} from '../phrasing';
+import {readSessionChoices} from '../reading/readSessionChoices';
 import {findShortReply} from '../reading/shortReplies';
 import type {MessageKind} from '../reading/UserMessage';
 import {isStage} from '../state';
@@ -16,7 +17,7 @@ import {askForNextStep, leaveOpen, offerPause} from './pauses';
 import {setPrompt} from './prompts';
 import {offerSession} from './offerSession';
 import {summarizeTopic} from './summarizeTopic';
-import {closeTechnique} from './techniques';
+import {closeTechnique, startTechnique} from './techniques';
 import {
   declineQuestion,
   followAgreement,
@@ -70,7 +71,16 @@ function summarizeOnRequest(turn: Turn): void {
   repeatQuestion(turn);
 }
 
+/** An exercise fits into less time than any session does. */
 function offerBriefHelp(turn: Turn): void {
+  const {lengthMin = Infinity} = readSessionChoices(
+    turn.message.cleanedText,
+    null,
+  );
+  if (lengthMin < getLengthLimits('meditation').min) {
+    addPhrase(turn, PHRASES.briefTechnique);
+    return startTechnique(turn);
+  }
   turn.state.sessionChoices.modality ??= 'meditation';
   turn.state.sessionChoices.lengthMin ??= getLengthLimits('meditation').min;
   stopAsking(turn);
@@ -137,6 +147,9 @@ export const FOLLOW_UPS: Partial<Record<MessageKind, (turn: Turn) => void>> = {
   notHeard: turn => addPhrase(turn, PHRASES.missedPointQuestion),
   summaryRequest: summarizeOnRequest,
   resumption: repeatQuestion,
+  partialAgreement: leaveOpen,
+  simplerWords: simplifyQuestion,
+  sessionReport: turn => setPrompt(turn, 'open'),
   pushback: offerPracticalHelp,
   venting: startListening,
   confusion: rephraseQuestion,

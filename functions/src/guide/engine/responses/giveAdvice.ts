@@ -1,5 +1,11 @@
-import {GUIDE_THEMES, LABELS, PHRASES} from '@sotto/content/guide';
+import {
+  GUIDE_THEMES,
+  LABELS,
+  PHRASES,
+  REPLY_LEXICON,
+} from '@sotto/content/guide';
 
+import {compilePatterns} from '../../../text/words';
 import {addPhrase, isPoolUnused, type Pool} from '../phrasing';
 import type {Topic} from '../state';
 import {findNameableTheme, hasIssue} from '../topic';
@@ -8,6 +14,8 @@ import {advanceDialogue} from './advanceDialogue';
 import {setPrompt} from './prompts';
 import {proposeSession} from './proposals';
 import {startTechnique} from './techniques';
+
+const RECOMMENDATION = compilePatterns(REPLY_LEXICON.recommendation);
 
 function getTips(topic: Topic): Pool {
   if (topic.track === 'celebration') {
@@ -21,7 +29,12 @@ function getTips(topic: Topic): Pool {
 export function giveAdvice(turn: Turn): void {
   const {topic} = turn.state;
   const tips = getTips(topic);
-  if (turn.state.prompt === 'offer' && isPoolUnused(turn, tips)) {
+  if (
+    turn.state.proposal !== null &&
+    RECOMMENDATION.test(turn.message.cleanedText)
+  ) {
+    proposeSession(turn, PHRASES.recommendedOffer);
+  } else if (turn.state.prompt === 'offer' && isPoolUnused(turn, tips)) {
     addPhrase(turn, tips);
     proposeSession(turn, PHRASES.recommendedOffer);
   } else if (!hasIssue(topic)) {

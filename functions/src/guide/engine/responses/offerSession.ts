@@ -8,24 +8,25 @@ import type {SessionChoices} from '../state';
 import {hasIssue} from '../topic';
 import type {Turn} from '../Turn';
 import {setPrompt} from './prompts';
-import {proposeSession} from './proposals';
+import {createIntention, proposeSession} from './proposals';
 
 /** For a request that changes no setting of the open proposal. */
-function selectRepeatedOfferPool({message}: Turn): Pool {
+function selectRepeatedOfferPool({state, message}: Turn): Pool {
   const {wishId, topic} = message.request ?? {};
   if (wishId) {
     return WISH_WORDING[wishId];
   }
-  if (topic?.goal || topic?.subject) {
+  if (createIntention(state.topic) !== state.proposal?.intention) {
     return PHRASES.rewordedOffer;
   }
   if (message.kind === 'adjustment') {
     return PHRASES.adjustmentHelp;
   }
-  // The request has words besides those that ask for a session, and none of them was understood.
-  return topic || message.kind === 'scriptWish'
-    ? PHRASES.scriptWish
-    : PHRASES.repeatedOffer;
+  if (message.kind === 'scriptWish') {
+    return PHRASES.scriptWish;
+  }
+  // A request has a topic when it has words besides those that ask for a session.
+  return topic ? PHRASES.sufficientOffer : PHRASES.repeatedOffer;
 }
 
 function selectOfferPool(turn: Turn, choices: SessionChoices): Pool {

@@ -70,15 +70,21 @@ function mayAssumeGoal(topic: Topic): boolean {
   );
 }
 
+function getDefaults(topic: Topic): {goal: string; modality: string} {
+  return topic.track === 'celebration'
+    ? LABELS.celebration
+    : GUIDE_THEMES[selectSessionTheme(topic)];
+}
+
 /** The user's own words, and an authored goal only when there are none. */
-function createIntention(topic: Topic, themeGoal: string): string {
+export function createIntention(topic: Topic): string {
   const {issue, goal, goalQuote} = topic;
   const goalSentence =
     goalQuote === null
       ? goal && fillTemplate(LABELS.goalIntention, {goal})
       : fillTemplate(LABELS.quotedIntention, {quote: goalQuote});
   const authoredSentence = fillTemplate(LABELS.goalIntention, {
-    goal: mayAssumeGoal(topic) ? themeGoal : GENERAL_THEME.goal,
+    goal: mayAssumeGoal(topic) ? getDefaults(topic).goal : GENERAL_THEME.goal,
   });
   const ownSentences = [
     [issue, goalSentence].filter(Boolean).join(' '),
@@ -116,11 +122,9 @@ function createProposal(turn: Turn): Proposal {
   const {topic, proposal} = turn.state;
   const {style, ...sessionChoices} = turn.state.sessionChoices;
   const themeId = selectSessionTheme(topic);
-  const defaults =
-    topic.track === 'celebration' ? LABELS.celebration : GUIDE_THEMES[themeId];
   const modality = selectModality(
     turn.state,
-    modalitySchema.parse(defaults.modality),
+    modalitySchema.parse(getDefaults(topic).modality),
   );
   const {min, max} = getLengthLimits(modality);
   const lengthMin = Math.min(
@@ -138,7 +142,7 @@ function createProposal(turn: Turn): Proposal {
     ...sessionChoices,
     ...(style && supportsStyle(modality, style) && {style}),
     title: selectTitle(turn, themeId),
-    intention: createIntention(topic, defaults.goal),
+    intention: createIntention(topic),
     themeId,
     modality,
     lengthMin,

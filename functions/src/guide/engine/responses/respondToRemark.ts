@@ -1,6 +1,7 @@
 import {PHRASES, REMARK_WORDING} from '@sotto/content/guide';
 
 import {addPhrase} from '../phrasing';
+import {isTerse} from '../reading/messageParts';
 import type {MessageKind} from '../reading/UserMessage';
 import {isStage} from '../state';
 import {closeStages, hasIssue} from '../topic';
@@ -19,9 +20,9 @@ const ACCEPTING_KINDS: MessageKind[] = [
   'yes',
   'liking',
   'confirmation',
+  'partialAgreement',
   'next',
 ];
-const DECLINING_KINDS: MessageKind[] = ['no', 'skip'];
 
 export function acknowledgeRemark(turn: Turn): void {
   const wording: Partial<Record<MessageKind, string[]>> = REMARK_WORDING;
@@ -35,7 +36,7 @@ export function acknowledgeRemark(turn: Turn): void {
 function acceptOffer(turn: Turn): boolean {
   const {prompt, topic, discussedModality} = turn.state;
   if (prompt === 'offer') {
-    if (turn.message.kind === 'confirmation') {
+    if (['confirmation', 'partialAgreement'].includes(turn.message.kind)) {
       acknowledgeRemark(turn);
     }
     // A yes in words only shows the card again, because approval is the user's tap.
@@ -66,7 +67,10 @@ export function respondToRemark(turn: Turn): void {
   if ((ACCEPTING_KINDS.includes(kind) || savesSession) && acceptOffer(turn)) {
     return;
   }
-  if (DECLINING_KINDS.includes(kind) && state.prompt === 'offer') {
+  // A longer refusal to answer is about the questions, and leaves the proposal open.
+  const isDecline =
+    kind === 'no' || (kind === 'skip' && isTerse(turn.message.cleanedText));
+  if (isDecline && state.prompt === 'offer') {
     return closeProposal(turn);
   }
   recordMentionedTheme(turn);

@@ -48,7 +48,11 @@ export function selectTrack(topic: Topic, answer: Answer): Topic['track'] {
   if (topic.track === 'celebration' && hasIssue(topic)) {
     return hasNegativeContent(answer) ? 'upcoming' : topic.track;
   }
-  if (!hasIssue(topic) && answer.categoryId === 'positive') {
+  if (
+    !hasIssue(topic) &&
+    answer.categoryId === 'positive' &&
+    answer.feelings === null
+  ) {
     return 'celebration';
   }
   return answer.stage === 'issue' &&

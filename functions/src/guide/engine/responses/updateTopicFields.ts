@@ -1,5 +1,4 @@
-import {isPositiveText} from '../../../text/isPositiveText';
-import {findAspiration, findWish, hasAspirationForm} from '../reading/findGoal';
+import {findAspiration, findWish, isAspirational} from '../reading/findGoal';
 import {findOccasion, findPeriod} from '../reading/findTimes';
 import {isTerse} from '../reading/messageParts';
 import type {Answer} from '../reading/UserMessage';
@@ -14,22 +13,24 @@ import type {Stage, Topic} from '../state';
 import {findCategory} from './findCategory';
 
 const MAX_BRIEF_WORD_COUNT = 12;
-/** The "no" of "able to say no" negates nothing. */
-const SPOKEN_NO = /\bno(?=[,.]|$)/gi;
 
 /** A problem or a belief that was misread as an aspiration must not become a session's goal. */
 function extractGoalFields(answer: Answer): Partial<Topic> {
   const {sentences, content, isClear, isSelfJudgment, stage} = answer;
-  const isAspiration =
-    (hasAspirationForm(content) && !isSelfJudgment) ||
-    (isClear && isPositiveText(content.replace(SPOKEN_NO, '')));
-  const goal = isAspiration || isClear ? findAspiration(sentences) : null;
-  if (goal !== null || stage !== 'aspiration') {
+  const goal = isClear ? findAspiration(sentences) : findWish(sentences);
+  if (goal !== null || stage !== 'aspiration' || !isClear) {
     return {goal};
   }
+  // The aspiration "keep working" is tagged as the statement "I keep working".
+  const hasRestoredSubject =
+    sentences[0]?.[0]?.word === 'i' && !/\bi\b/.test(content);
+  const isSummarized = answer.isCategoryCertain || isTerse(content);
   return {
-    goal: findCategory(answer)?.summary,
-    goalQuote: isAspiration ? quoteMessage(sentences) : null,
+    goal: isSummarized ? findCategory(answer)?.summary : null,
+    goalQuote:
+      isAspirational(content) && !isSelfJudgment && !hasRestoredSubject
+        ? quoteMessage(sentences)
+        : null,
   };
 }
 
