@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {convertToFirstPerson, convertToSecondPerson} from './convertPerson';
 
 test.each([
+  ['I wore hand-me-downs', 'You wore hand-me-downs'],
   ['I trust myself when I am tired.', 'You trust yourself when you are tired.'],
   ['finish what I start', 'finish what you start'],
   [

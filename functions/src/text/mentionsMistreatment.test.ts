@@ -28,6 +28,8 @@ test.each([
   'My husband died and it hits me every morning',
   'I’m scared of my boyfriend leaving',
   'My toddler hits me when he is tired',
+  'I’m not scared of him',
+  'It’s not that I’m scared of him',
 ])('%j does not mention current abuse', text => {
   expect(mentionsCurrentAbuse(normalizeText(text))).toBe(false);
 });

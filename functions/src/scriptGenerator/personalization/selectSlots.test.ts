@@ -41,3 +41,31 @@ test('a habit gets a goal that can be affirmed', async () => {
     await listSelected('I drink too much on weekends', 'habits'),
   ).toContain('goal: decide for myself what I drink');
 });
+
+test.each([
+  ['The price of heating oil.', 'topic: the price of heating oil'],
+  [
+    'I had to drive through a snowstorm.',
+    'topic: having to drive through a snowstorm',
+  ],
+])('the whole of %j is its topic', async (text, expectedSlot) => {
+  expect(await listSelected(text, 'stress')).toEqual([expectedSlot]);
+});
+
+test('an event that is over gets the frames of a topic', async () => {
+  expect(await listSelected('my audition went badly', 'performance')).toContain(
+    'topic: my audition',
+  );
+});
+
+test('a phone that broke is no temptation', async () => {
+  expect(
+    await listSelected('My phone broke and I lost all my photos', 'habits'),
+  ).not.toContain('temptation: my phone');
+});
+
+test('the place of a single mishap is dropped', async () => {
+  expect(
+    await listSelected('I lost my wallet on the bus', 'stress'),
+  ).not.toContain('situation: on the bus');
+});

@@ -7,17 +7,20 @@ import {listContentStems} from '../../text/contentStems';
 import type {Slot} from '../../text/extractSlots';
 import {predictProbabilities} from '../../text/linearClassifier';
 import {isAffirmable, isAim} from '../../text/slots/slotTypes';
+import {findWholeTopic} from './findWholeTopic';
 import {isPastReport} from './isPastReport';
 import {listCandidates} from './listCandidates';
 
 const MAX_SLOT_COUNT = 4;
-/** An inferred phrase that is wrong puts a wish in the user's mouth, so it needs more than their own words do. */
+/** An inferred goal that is wrong puts a wish in the user's mouth, so it needs more than their own words do. */
 const MIN_PROBABILITY = {
   certain: 0.92,
-  inferred: 0.85,
+  inferredGoal: 0.85,
   typed: 0.8,
   tentative: 0.5,
 };
+/** Below `certain`, because a long phrase is wearing in many lines. */
+const WHOLE_TOPIC_PROBABILITY = 0.88;
 const AUTHORED_PENALTIES = {inferred: 0.06, paraphrase: 0.3};
 const TYPE_ORDER = Object.keys(FRAMES);
 /** Their frames say more than those of a longer phrase: "my speech" within "giving a speech". */
@@ -72,11 +75,18 @@ async function scoreSlots(
   themeId: ThemeId,
 ): Promise<ScoredSlot[]> {
   const isOver = await isPastReport(text);
-  return (await listCandidates(text, themeId)).map(({slot, features}) => ({
+  const parts = (await listCandidates(text, themeId)).map(
+    ({slot, features}) => ({
+      ...slot,
+      type: isOver && ONGOING_TYPES.includes(slot.type) ? 'topic' : slot.type,
+      probability: predictProbabilities(SLOT_CLASSIFIER, features).relevant,
+    }),
+  );
+  const wholeTopics = (await findWholeTopic(text)).map(slot => ({
     ...slot,
-    type: isOver && ONGOING_TYPES.includes(slot.type) ? 'topic' : slot.type,
-    probability: predictProbabilities(SLOT_CLASSIFIER, features).relevant,
+    probability: WHOLE_TOPIC_PROBABILITY,
   }));
+  return [...parts, ...wholeTopics];
 }
 
 function markIfTentative(slot: ScoredSlot): Slot {
@@ -106,8 +116,11 @@ function findFallback(slots: readonly ScoredSlot[]): Slot[] {
       // A doubtful situation is usually where something happened once, and no frame is neutral about it.
       .filter(slot => slot.type !== 'situation' || isCertain(slot))
       .filter(
-        ({probability, isInferred}) =>
-          probability >= MIN_PROBABILITY[isInferred ? 'inferred' : 'tentative'],
+        ({type, probability, isInferred}) =>
+          probability >=
+          MIN_PROBABILITY[
+            isInferred && type === 'goal' ? 'inferredGoal' : 'tentative'
+          ],
       )
       .sort((first, second) => rankSlot(second) - rankSlot(first))
       .slice(0, 1)

@@ -80,7 +80,7 @@ export function findWish(sentences: Sentence[]): string | null {
 export function isAspirational(content: string): boolean {
   return (
     [WISH, ROLE_OPENING, GOAL_OPENING, GOAL_VERB].some(form =>
-      form.test(content),
+      form.test(content.replaceAll(',', '')),
     ) || isPositiveText(content.replace(SPOKEN_NO, ''))
   );
 }

@@ -6,6 +6,7 @@ import {classifyKind} from './classifyMessage';
 import {isUnintelligible} from './isUnintelligible';
 import {findFinalQuestion} from './messageParts';
 import {createKeyMatcher} from './patterns';
+import {listRejectedModalities} from './readSessionChoices';
 import {findShortReply} from './shortReplies';
 import type {MessageKind} from './UserMessage';
 
@@ -26,6 +27,14 @@ const ASKING_KINDS: MessageKind[] = [
   'adjustment',
   'techniqueRequest',
   'mantraRequest',
+];
+
+const OBJECTING_KINDS: MessageKind[] = [
+  'question',
+  'advice',
+  'skepticism',
+  'pushback',
+  'techniqueRequest',
 ];
 
 /** The replies to these would pass over a death that the same message tells of. */
@@ -59,6 +68,12 @@ export async function findMainKind(
   const kind = await findKind(cleanedText, state);
   if (OPENING_KINDS.includes(kind) && DEATH.test(cleanedText)) {
     return 'issue';
+  }
+  const rejectsProposal = listRejectedModalities(cleanedText).some(
+    modality => modality === state.proposal?.modality,
+  );
+  if (rejectsProposal && OBJECTING_KINDS.includes(kind)) {
+    return 'adjustment';
   }
   if (state.prompt.startsWith('technique')) {
     if (kind === 'anotherMantra') {

@@ -35,6 +35,9 @@ async function findAnswer(
           history: {...state.history, lastKind: kind, lastStage: null},
         };
   const answer = await readAnswer(replacement, typedText, answeredState);
+  if (kind === 'correction' && answer.feelings !== null && !answer.isClear) {
+    return {...answer, stage: 'feeling', categoryId: null};
+  }
   // The end of "it is not men I distrust, it is myself" resembles an aspiration.
   const isClear =
     answer.isClear && (answer.stage !== 'aspiration' || WISH.test(replacement));

@@ -112,7 +112,10 @@ export async function readRequest(
     return {kind: 'mantra', choices: {}, wishId: null, topic: null};
   }
   const choices = readSessionChoices(source.cleanedText, proposal);
-  const [wishId = null] = listWishIds(source.cleanedText);
+  // "Lofi or brown noise" is granted by the second.
+  const [wishId = null] = listWishIds(source.cleanedText).filter(
+    id => id !== 'sound' || !choices.musicId,
+  );
   // Without a proposal, a correction is about the story, where "8 hours" is no length.
   const isChoice =
     (proposal !== null || source.kind !== 'correction') &&

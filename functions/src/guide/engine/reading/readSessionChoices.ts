@@ -23,6 +23,7 @@ const BARE_NUMBER = new RegExp(
 );
 const SHORTER = compilePatterns(REQUEST_LEXICON.shorter);
 const LONGER = compilePatterns(REQUEST_LEXICON.longer);
+const UPPER_BOUND = compilePatterns(REQUEST_LEXICON.upperBound);
 const DOUBLING = compilePatterns(REQUEST_LEXICON.doubling);
 const BRIEF = compilePatterns(REQUEST_LEXICON.brief);
 const OTHER_KIND = compilePatterns(REQUEST_LEXICON.otherKind);
@@ -83,7 +84,9 @@ function findMusicId(
   text: string,
   proposal: Proposal | null,
 ): string | null | undefined {
-  const [musicId] = listMusic(removeRejectedMentions(text));
+  const [musicId] = listMusic(
+    removeRejectedWords(removeRejectedMentions(text)),
+  );
   const mentionedIds: (string | null)[] = listMusic(text);
   if (musicId !== undefined || NO_MUSIC.test(text)) {
     return musicId ?? null;
@@ -123,6 +126,9 @@ function findLengthMin(
   proposal: Proposal | null,
 ): number | undefined {
   const statedMin = findStatedLengthMin(text);
+  if (statedMin !== undefined && UPPER_BOUND.test(text)) {
+    return statedMin - 1;
+  }
   if (proposal !== null && DOUBLING.test(text)) {
     return proposal.lengthMin * 2;
   }

@@ -46,6 +46,7 @@ export function findSpecificPool(
     stage === 'example' &&
     isTerse(content) &&
     categoryId !== 'constant' &&
+    kind !== 'goodNews' &&
     track === 'pattern'
   ) {
     return PHRASES.terseExample;
@@ -83,11 +84,14 @@ function findIssuePool(turn: Turn, answer: Answer): Pool | undefined {
 }
 
 /** Sympathy suits only a message that names a trouble. */
-export function getUnclearAnswerPool({state}: Turn, {content}: Answer): Pool {
+export function getUnclearAnswerPool(
+  {state}: Turn,
+  {content, stage}: Answer,
+): Pool {
   if (state.topic.track === 'celebration') {
     return PHRASES.goodNews;
   }
-  return isPositiveText(content)
+  return stage === 'aspiration' || isPositiveText(content)
     ? PHRASES.neutralAnswer
     : PHRASES.unclearAnswer;
 }

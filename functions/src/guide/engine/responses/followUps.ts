@@ -1,7 +1,7 @@
-import {GUIDE_THEMES, PHRASES} from '@sotto/content/guide';
+import {GUIDE_THEMES, PHRASES, REPLY_LEXICON} from '@sotto/content/guide';
 import {getLengthLimits} from '@sotto/domain/scripts';
 
-import {splitWords} from '../../../text/words';
+import {compilePatterns, splitWords} from '../../../text/words';
 import {findPreviousTheme} from '../memory';
 import {addPhrase, startParagraph} from '../phrasing';
 import {readSessionChoices} from '../reading/readSessionChoices';
@@ -30,6 +30,7 @@ import {
 } from './unansweredQuestions';
 
 const MAX_BARE_CORRECTION_WORD_COUNT = 6;
+const BARE_CORRECTION = compilePatterns(REPLY_LEXICON.bareCorrections);
 
 function greetUser(turn: Turn): void {
   const themeId = findPreviousTheme(turn);
@@ -52,9 +53,10 @@ function askForNewIssue(turn: Turn): void {
 
 /** A correction of more than a few words has already said what is right. */
 function followCorrection(turn: Turn): void {
+  const {cleanedText} = turn.message;
   if (
-    splitWords(turn.message.cleanedText).length <=
-    MAX_BARE_CORRECTION_WORD_COUNT
+    splitWords(cleanedText).length <= MAX_BARE_CORRECTION_WORD_COUNT ||
+    BARE_CORRECTION.test(cleanedText)
   ) {
     addPhrase(turn, PHRASES.restatementQuestion);
   } else {
@@ -80,6 +82,9 @@ function offerBriefHelp(turn: Turn): void {
   if (lengthMin < getLengthLimits('meditation').min) {
     addPhrase(turn, PHRASES.briefTechnique);
     return startTechnique(turn);
+  }
+  if (turn.state.proposal !== null) {
+    return offerSession(turn);
   }
   turn.state.sessionChoices.modality ??= 'meditation';
   turn.state.sessionChoices.lengthMin ??= getLengthLimits('meditation').min;

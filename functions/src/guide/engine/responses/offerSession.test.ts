@@ -82,3 +82,22 @@ test('a reason for a background does not change the topic', async () => {
 
   expect(proposal?.themeId).not.toBe('sleep');
 });
+
+test.each([
+  ['nothing with hypnotism, thank you', {modality: 'meditation'}],
+  ['can it be under ten minutes', {lengthMin: 9}],
+  ['No ocean. I hate the ocean', {musicId: 'warm-pads'}],
+])('"%s" gives %j', async (message, expectedSettings) => {
+  const {proposal} = await runToLastTurn(REQUEST, message);
+
+  expect(proposal).toMatchObject(expectedSettings);
+});
+
+test('"no mantras" gets no mantra', async () => {
+  const {mantra} = await runToLastTurn(
+    REQUEST,
+    'No mantras, they make me cringe',
+  );
+
+  expect(mantra).toBeUndefined();
+});

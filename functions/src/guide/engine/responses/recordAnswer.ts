@@ -41,7 +41,9 @@ function listExtraStages(answer: Answer): Stage[] {
   const isTold: Partial<Record<Stage, boolean>> = {
     example: isExample || categoryId === 'constant',
     // A feeling in a general statement describes the issue, and is still worth asking about.
-    feeling: isExample && (feelings !== null || sideStages.includes('feeling')),
+    feeling:
+      (isExample || (stage === 'example' && kind === 'feeling')) &&
+      (feelings !== null || sideStages.includes('feeling')),
     belief: stage === 'feeling' && sideStages.includes('belief'),
     origin:
       (stage !== 'example' && sideStages.includes('origin')) ||
@@ -74,7 +76,12 @@ function recordThemes(topic: Topic, answer: Answer): void {
 function listPassedStages(topic: Topic, answeredStage: Stage): Stage[] {
   const isDone =
     answeredStage === 'aspiration' && topic.turnCount >= MIN_SUMMARY_TURN_COUNT;
-  return STAGES.slice(0, STAGES.indexOf(answeredStage)).filter(
+  // More about the issue, when asked for an example, is all the example that the user has.
+  const passedCount = Math.max(
+    STAGES.indexOf(answeredStage),
+    STAGES.indexOf('feeling'),
+  );
+  return STAGES.slice(0, passedCount).filter(
     stage => isDone || topic.askedStages.includes(stage),
   );
 }

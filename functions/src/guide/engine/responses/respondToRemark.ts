@@ -1,7 +1,7 @@
 import {PHRASES, REMARK_WORDING} from '@sotto/content/guide';
 
 import {addPhrase} from '../phrasing';
-import {isTerse} from '../reading/messageParts';
+import {findShortReply} from '../reading/shortReplies';
 import type {MessageKind} from '../reading/UserMessage';
 import {isStage} from '../state';
 import {closeStages, hasIssue} from '../topic';
@@ -67,9 +67,10 @@ export function respondToRemark(turn: Turn): void {
   if ((ACCEPTING_KINDS.includes(kind) || savesSession) && acceptOffer(turn)) {
     return;
   }
-  // A longer refusal to answer is about the questions, and leaves the proposal open.
+  // Any other refusal to answer than "skip" is about the questions, and leaves the proposal open.
   const isDecline =
-    kind === 'no' || (kind === 'skip' && isTerse(turn.message.cleanedText));
+    kind === 'no' ||
+    (kind === 'skip' && findShortReply(turn.message.cleanedText) !== null);
   if (isDecline && state.prompt === 'offer') {
     return closeProposal(turn);
   }

@@ -32,7 +32,7 @@ function adoptTopic(
   if (isSameTopic) {
     addThemeEvidence(state.topic, 'example', themeScores);
     state.topic.goal ??= goal;
-    state.topic.issue = describeSubject(subject) ?? state.topic.issue;
+    state.topic.issue ??= describeSubject(subject);
     return;
   }
   resetTopic(state);

@@ -26,7 +26,13 @@ export function selectTechnique(turn: Turn): Technique {
   if (state.taughtTechniqueIds.length === TECHNIQUES.length) {
     state.taughtTechniqueIds = [];
   }
-  const requestText = `${removeRejectedWords(message.cleanedText)} ${state.discussedModality ?? ''}`;
+  const acceptedText = removeRejectedWords(message.cleanedText);
+  // "Let's try it" refers to the modality that the user last asked about.
+  const requestText = TECHNIQUES.some(technique =>
+    isNamed(technique, acceptedText),
+  )
+    ? acceptedText
+    : `${acceptedText} ${state.discussedModality ?? ''}`;
   const isRejected = (technique: Technique): boolean =>
     isNamed(technique, message.cleanedText) && !isNamed(technique, requestText);
   const candidates = TECHNIQUES.filter(
