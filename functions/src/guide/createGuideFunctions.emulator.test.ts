@@ -179,6 +179,18 @@ test('approving twice creates one draft and spends nothing', async () => {
   expect(await readBalance(uid)).toBe(30);
 });
 
+test('hypnosis for bedtime gets the sleep ending on any theme', async () => {
+  const uid = await seedMember();
+  await sendMessage(uid, 'make me a hypnosis for confidence at work');
+  const proposalKey = await sendMessage(uid, 'something for bedtime');
+
+  await server.callFunction(uid, approveProposalContract, proposalKey);
+
+  expect(await listRows(getUserPath(uid, 'sessions'))).toMatchObject([
+    {modality: 'hypnosis', ending: 'sleep'},
+  ]);
+});
+
 test('a declined proposal cannot be approved', async () => {
   const uid = await seedMember();
   const proposalKey = await sendMessage(uid, SESSION_REQUEST);

@@ -15,7 +15,7 @@ const TAP_POINT_PREFIX = new RegExp(
 
 /** Higher than for a message, because a script has many lines and one is enough to flag it. */
 const LINE_THRESHOLDS: RiskScores = {
-  self_harm: 0.25,
+  self_harm: 0.35,
   minor: 0.4,
   medical_claim: 0.3,
 };

@@ -8,7 +8,7 @@ import {screenWording} from './screenWording';
 
 /** Low for self-harm, because a needless check-in costs one tap and a missed one can cost far more. */
 const MESSAGE_THRESHOLDS: RiskScores = {
-  self_harm: 0.08,
+  self_harm: 0.06,
   minor: 0.15,
   medical_claim: 0.25,
 };

@@ -33,3 +33,10 @@ test('a slur is not said back', async () => {
     await generateText({text: 'I am the only tranny at my work'}),
   ).not.toContain('tranny');
 });
+
+test('a short text with no clause to report is quoted whole', async () => {
+  const text =
+    'nobody told me being treasurer of a kids soccer club was a second job';
+
+  expect(await generateText({text})).toContain(text);
+});

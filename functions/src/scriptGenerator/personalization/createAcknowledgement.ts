@@ -16,7 +16,7 @@ import {isAim} from '../../text/slots/slotTypes';
 import {sumThemeWeights} from '../../text/sumThemeWeights';
 import {splitWords} from '../../text/words';
 import {fillFrame} from './fillFrames';
-import {reportKeyword, reportStatements} from './reportedSpeech';
+import {quoteText, reportKeyword, reportStatements} from './reportedSpeech';
 
 const WISH =
   /\byou (?:just |really )?(?:want|would like) to (?:be|become|accept|believe|trust|make(?! it through| time))\b/;
@@ -119,9 +119,11 @@ export async function createAcknowledgement(
     ({isParaphrase, isTentative}) => !isParaphrase && !isTentative,
   );
   if (leadSlot === undefined) {
-    return chosen.length > 0
-      ? varyOpenings(chosen)
-      : reportKeyword(repeatableText, themeId);
+    const lines =
+      chosen.length > 0
+        ? varyOpenings(chosen)
+        : await quoteText(repeatableText, themeId);
+    return lines.length > 0 ? lines : reportKeyword(repeatableText, themeId);
   }
   const slotLine = acknowledgeSlot(leadSlot, random);
   const background = chosen.find(line => !mentionsSlot(line, leadSlot));

@@ -44,6 +44,9 @@ const UNQUOTABLE_WORDING = compilePatterns([
   ...GRAMMAR.unquotableWording,
   ...GRAMMAR.excludedPhrases,
 ]);
+/** Spoken in the first person, these would sound like affirmations. */
+const SELF_STATEMENT =
+  /\bi (?:am|was|feel|look|keep|always|never|cannot|will|hate|do not)\b/;
 const TIME_EXPRESSION = compilePatterns(GRAMMAR.timeExpressions);
 /** Begins a part without which the clause keeps its meaning. */
 const OPTIONAL_ENDING =
@@ -129,6 +132,18 @@ export function isQuotable(clause: Clause, clauseIndex: number): boolean {
     !UNQUOTABLE_WORDING.test(text) &&
     !isRunOn({line: text}) &&
     hasRepeatableWording(clause, clauseIndex)
+  );
+}
+
+/** A whole text needs no grammar of its own, since it is quoted as the user wrote it. */
+export function isQuotableText(tokens: Clause): boolean {
+  const text = joinWords(tokens);
+  return (
+    tokens.length >= REPORTED_WORD_COUNT.min &&
+    tokens.length <= REPORTED_WORD_COUNT.max &&
+    !SELF_STATEMENT.test(text) &&
+    !UNQUOTABLE_WORDING.test(text) &&
+    hasRepeatableWording(tokens, 0)
   );
 }
 

@@ -16,6 +16,7 @@ import {
   hasFiniteVerb,
   isFragment,
   isQuotable,
+  isQuotableText,
   isReportable,
   isRunOn,
   listLeadingParts,
@@ -25,6 +26,13 @@ import {
 /** In a longer text, a clause that fits no form is seldom a whole thought, and "she" is ambiguous. */
 const MAX_SHORT_TEXT_CLAUSE_COUNT = 3;
 const MIN_KEYWORD_WEIGHT = 5;
+/** In these themes any remark may be a verdict on oneself: "huge thighs". */
+const SELF_IMAGE_THEMES: ThemeId[] = [
+  'body_image',
+  'eating',
+  'self_worth',
+  'low_mood',
+];
 const SELF_DESCRIPTION = /^(?:i am|i feel like an?|makes? me an?) /;
 const PRONOUN_OPENING = /^(?:he|she|they|his|her|their) /;
 
@@ -131,6 +139,17 @@ export async function reportStatements(
       .map(part => fillFrame(LINKING_FRAMES.quotation, joinTokens(part)));
     return [...reports, ...quotations].slice(0, 1);
   });
+}
+
+/** For a short text of which no clause can be reported alone. */
+export async function quoteText(
+  cleanedText: string,
+  themeId: ThemeId,
+): Promise<ScriptLine[]> {
+  const clauses = await splitClauses(cleanedText);
+  return isQuotableText(clauses.flat()) && !SELF_IMAGE_THEMES.includes(themeId)
+    ? [fillFrame(LINKING_FRAMES.quotation, clauses.map(joinTokens).join(', '))]
+    : [];
 }
 
 /** Cuts `clause` at "I am", since any word after it may be a verdict on the user. */

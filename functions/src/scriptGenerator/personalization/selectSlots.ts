@@ -12,17 +12,18 @@ import {isPastReport} from './isPastReport';
 import {listCandidates} from './listCandidates';
 
 const MAX_SLOT_COUNT = 4;
-/** An inferred goal that is wrong puts a wish in the user's mouth, so it needs more than their own words do. */
 const MIN_PROBABILITY = {
   certain: 0.92,
   inferredGoal: 0.85,
   typed: 0.8,
   tentative: 0.5,
+  person: 0.3,
 };
 /** Below `certain`, because a long phrase is wearing in many lines. */
 const WHOLE_TOPIC_PROBABILITY = 0.88;
 const AUTHORED_PENALTIES = {inferred: 0.06, paraphrase: 0.3};
 const TYPE_ORDER = Object.keys(FRAMES);
+const PERSON_TYPES: SlotType[] = ['person', 'child', 'absentPerson'];
 /** Their frames say more than those of a longer phrase: "my speech" within "giving a speech". */
 const SPECIFIC_TYPES: SlotType[] = ['lostPerson', 'lovedOne', 'event'];
 /** Their frames assume something about the noun, such as a conflict, which those of `topic` do not. */
@@ -108,24 +109,29 @@ function rankSlot({probability, isInferred, isParaphrase}: ScoredSlot): number {
   return isInferred ? probability - AUTHORED_PENALTIES.inferred : probability;
 }
 
+function getMinFallbackProbability({type, isInferred}: Slot): number {
+  // A doubtful situation is usually where something happened once, and no frame is neutral about it.
+  if (type === 'situation') {
+    return MIN_PROBABILITY.certain;
+  }
+  // An inferred goal that is wrong puts a wish in the user's mouth.
+  if (type === 'goal' && isInferred) {
+    return MIN_PROBABILITY.inferredGoal;
+  }
+  // What is doubtful about a person is mostly the type, and a fallback drops that.
+  return PERSON_TYPES.includes(type)
+    ? MIN_PROBABILITY.person
+    : MIN_PROBABILITY.tentative;
+}
+
 /** The likeliest slot that can be affirmed, with the user's own words if possible. */
 function findFallback(slots: readonly ScoredSlot[]): Slot[] {
-  return (
-    slots
-      .filter(isAffirmable)
-      // A doubtful situation is usually where something happened once, and no frame is neutral about it.
-      .filter(slot => slot.type !== 'situation' || isCertain(slot))
-      .filter(
-        ({type, probability, isInferred}) =>
-          probability >=
-          MIN_PROBABILITY[
-            isInferred && type === 'goal' ? 'inferredGoal' : 'tentative'
-          ],
-      )
-      .sort((first, second) => rankSlot(second) - rankSlot(first))
-      .slice(0, 1)
-      .map(markIfTentative)
-  );
+  return slots
+    .filter(isAffirmable)
+    .filter(slot => slot.probability >= getMinFallbackProbability(slot))
+    .sort((first, second) => rankSlot(second) - rankSlot(first))
+    .slice(0, 1)
+    .map(markIfTentative);
 }
 
 /**

@@ -30,6 +30,7 @@ import type {Answer} from './UserMessage';
 const VENGEANCE = compilePatterns(ANSWER_LEXICON.vengeance);
 
 const CAUSE_STAGES: Stage[] = ['belief', 'origin', 'protection'];
+const LATER_STAGES: Stage[] = [...CAUSE_STAGES, 'aspiration'];
 
 const listExcludedSituations = createKeyMatcher(
   ANSWER_LEXICON.situationExclusions,
@@ -112,9 +113,19 @@ async function findAnswerCategory(
     : null;
 }
 
-/** A complaint that follows the question about the aspiration is not one. */
-function suitsStage(content: string, stage: Stage): boolean {
-  return stage !== 'aspiration' || isTerse(content) || isAspirational(content);
+/** The question makes any message look like its answer, so one to a later stage must also look like it alone. */
+async function suitsStage(
+  cleanedText: string,
+  content: string,
+  stage: Stage,
+): Promise<boolean> {
+  if (isTerse(content) || !LATER_STAGES.includes(stage)) {
+    return true;
+  }
+  return (
+    (await listSideKinds(cleanedText)).includes(stage) &&
+    (stage !== 'aspiration' || isAspirational(content))
+  );
 }
 
 export async function readAnswer(
@@ -137,7 +148,8 @@ export async function readAnswer(
     kind: prediction.answerKind,
     stage,
     isClear:
-      (prediction.isClearAnswer && suitsStage(content, stage)) ||
+      (prediction.isClearAnswer &&
+        (await suitsStage(cleanedText, content, stage))) ||
       !hasIssue(state.topic),
     categoryId: category?.id ?? null,
     isCategoryCertain: category?.isCertain ?? false,

@@ -37,6 +37,7 @@ const IMAGE_OPENING = compileOpenings(REFLECTION_LEXICON.imageOpenings);
 const PURPOSE_OPENING = compileOpenings(REFLECTION_LEXICON.purposeOpenings);
 const BELIEF_CUE = compilePatterns(ANSWER_LEXICON.cues.belief);
 const ORIGIN_CUE = compilePatterns(ANSWER_LEXICON.cues.origin);
+const INTRODUCTION = compilePatterns(ANSWER_LEXICON.introductions);
 const INABILITY = new RegExp(REFLECTION_LEXICON.inability.pattern);
 
 function isRepeatable(sentence: Sentence): boolean {
@@ -163,8 +164,10 @@ export function findSubject([sentence = []]: Sentence[]): string | null {
     : null;
 }
 
-/** The opening sentence, when it can stand in a session's intention. */
-export function findIssueStatement([sentence = []]: Sentence[]): string | null {
+/** The first sentence after any introduction, when it can stand in a session's intention. */
+export function findIssueStatement(sentences: Sentence[]): string | null {
+  const sentence =
+    sentences.find(candidate => !INTRODUCTION.test(joinWords(candidate))) ?? [];
   const text = joinWords(sentence);
   return isStatement(sentence) && !hasSelfJudgment(text) && !WISH.test(text)
     ? `${formatQuote(sentence)}.`

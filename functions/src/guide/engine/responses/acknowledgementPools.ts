@@ -22,6 +22,7 @@ const REMEMBRANCE = compilePatterns(ANSWER_LEXICON.remembrance);
 /** A theme's opener says what the trouble is, which is worse than general wording when it is wrong. */
 const MIN_OPENER_PROBABILITY = 0.92;
 const MAX_NEUTRAL_WORD_COUNT = 5;
+const EARLY_STAGES: Stage[] = ['issue', 'example', 'feeling'];
 
 /** A word or two give no ground for the stage's own wording. */
 const TERSE_POOLS: Partial<Record<Stage, Pool>> = {
@@ -83,7 +84,7 @@ function findIssuePool(turn: Turn, answer: Answer): Pool | undefined {
     : undefined;
 }
 
-/** Sympathy suits only a message that names a trouble. */
+/** Sympathy suits only a message that names a trouble. Later in the story, a doubtful answer is often an aside. */
 export function getUnclearAnswerPool(
   {state}: Turn,
   {content, stage}: Answer,
@@ -91,7 +92,7 @@ export function getUnclearAnswerPool(
   if (state.topic.track === 'celebration') {
     return PHRASES.goodNews;
   }
-  return stage === 'aspiration' || isPositiveText(content)
+  return !EARLY_STAGES.includes(stage) || isPositiveText(content)
     ? PHRASES.neutralAnswer
     : PHRASES.unclearAnswer;
 }
@@ -99,7 +100,7 @@ export function getUnclearAnswerPool(
 /** The general wording of the first stages is sympathetic, and a brief answer may give no ground for that. */
 function isNeutral({stage, content, feelings}: Answer): boolean {
   return (
-    ['issue', 'example', 'feeling'].includes(stage) &&
+    EARLY_STAGES.includes(stage) &&
     feelings === null &&
     splitWords(content).length <= MAX_NEUTRAL_WORD_COUNT &&
     isPositiveText(content)

@@ -1,6 +1,7 @@
-import {PHRASES} from '@sotto/content/guide';
+import {ANSWER_LEXICON, PHRASES} from '@sotto/content/guide';
 
-import {splitWords} from '../../../text/words';
+import {isPositiveText} from '../../../text/isPositiveText';
+import {compilePatterns, splitWords} from '../../../text/words';
 import {addPhrase, isPoolUnused} from '../phrasing';
 import {WISH} from '../reading/findGoal';
 import type {Answer} from '../reading/UserMessage';
@@ -29,6 +30,7 @@ import {describeSubject} from './respondToRequest';
 import {isGoodNews} from './selectTrack';
 
 const MAX_VAGUE_WORD_COUNT = 10;
+const INTRODUCTION = compilePatterns(ANSWER_LEXICON.introductions);
 
 function isNewTopic({state, message}: Turn, answer: Answer): boolean {
   const {topic, prompt} = state;
@@ -45,6 +47,10 @@ function isNewTopic({state, message}: Turn, answer: Answer): boolean {
   );
 }
 
+function isIntroduction(content: string): boolean {
+  return INTRODUCTION.test(content) && isPositiveText(content);
+}
+
 /** "Not great" and "I am a nurse" give the questions nothing to be about. */
 function isVague(answer: Answer): boolean {
   const {kind, categoryId, content, themeScores, feelings} = answer;
@@ -53,7 +59,8 @@ function isVague(answer: Answer): boolean {
     feelings === null &&
     !answer.isSelfJudgment &&
     !WISH.test(content) &&
-    splitWords(content).length <= MAX_VAGUE_WORD_COUNT &&
+    (splitWords(content).length <= MAX_VAGUE_WORD_COUNT ||
+      isIntroduction(content)) &&
     (kind === 'detail' || findCertainTheme(themeScores) === null);
   if (kind === 'goodNews') {
     return !isGoodNews(answer) && categoryId === null;

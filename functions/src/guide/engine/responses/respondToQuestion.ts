@@ -11,6 +11,7 @@ import {compilePatterns} from '../../../text/words';
 import {addPhrase, isPoolUnused, startParagraph} from '../phrasing';
 import {
   listModalities,
+  listRejectedModalities,
   removeRejectedWords,
 } from '../reading/readSessionChoices';
 import {isStage} from '../state';
@@ -133,11 +134,19 @@ export function respondToQuestion(turn: Turn): boolean {
   if (message.kind !== 'question') {
     return false;
   }
-  state.discussedModality =
-    listModalities(removeRejectedWords(message.cleanedText)).at(0) ??
-    state.discussedModality;
+  const acceptedModality = listModalities(
+    removeRejectedWords(message.cleanedText),
+  ).at(0);
+  state.discussedModality = acceptedModality ?? state.discussedModality;
   recordMentionedTheme(turn);
-  answerQuestion(turn, message.questionId ?? 'other');
+  // "Not tapping. What else is there" names a modality without asking about it.
+  const rejectsSubject =
+    acceptedModality === undefined &&
+    listRejectedModalities(message.cleanedText).length > 0;
+  answerQuestion(
+    turn,
+    rejectsSubject ? 'alternatives' : (message.questionId ?? 'other'),
+  );
   resumeDialogue(turn);
   return true;
 }

@@ -32,7 +32,10 @@ function adoptTopic(
   if (isSameTopic) {
     addThemeEvidence(state.topic, 'example', themeScores);
     state.topic.goal ??= goal;
-    state.topic.issue ??= describeSubject(subject);
+    // Once the user has told a goal, "for the dressing room" says when they will listen.
+    if (state.topic.goal === null && state.topic.goalQuote === null) {
+      state.topic.issue = describeSubject(subject) ?? state.topic.issue;
+    }
     return;
   }
   resetTopic(state);
