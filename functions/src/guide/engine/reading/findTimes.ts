@@ -1,6 +1,7 @@
 import {ANSWER_LEXICON} from '@sotto/content/guide';
 
 import {capitalizeText, compilePatterns} from '../../../text/words';
+import {removeRejectedWords} from './readSessionChoices';
 
 const OCCASION = compilePatterns(ANSWER_LEXICON.occasions);
 const WEEKDAY = /\b(?:mon|tues|wednes|thurs|fri|satur|sun)day\b/;
@@ -17,7 +18,7 @@ export function findOccasion(content: string): string | null {
 /** When an origin took place. Completes "It goes back to…". */
 export function findPeriod(content: string): string | null {
   for (const {pattern, phrase} of PERIODS) {
-    const match = pattern.exec(content);
+    const match = pattern.exec(removeRejectedWords(content));
     if (match !== null) {
       return phrase.replace('$1', match[1]);
     }

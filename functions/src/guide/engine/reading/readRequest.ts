@@ -120,7 +120,7 @@ export async function readRequest(
   const isChoice =
     (proposal !== null || source.kind !== 'correction') &&
     (Object.keys(choices).length > 0 ||
-      (proposal !== null && wishId !== null)) &&
+      (proposal !== null && wishId !== null && source.kind !== 'correction')) &&
     CHOOSING_KINDS.includes(source.kind);
   const kind = isChoice ? 'session' : REQUEST_KINDS[source.kind];
   if (kind === undefined) {

@@ -27,7 +27,12 @@ function offerCondolence(turn: Turn, {content}: Answer): void {
 
 /** Says back what is safe to repeat, then responds as specifically as the answer's category allows. */
 export function acknowledgeAnswer(turn: Turn, answer: Answer): void {
-  if (answer.hasHarmfulGoal && HOSTILITY.test(answer.content)) {
+  // "I'll ruin his day" is a fear when it answers the question about a belief.
+  if (
+    answer.stage !== 'belief' &&
+    answer.hasHarmfulGoal &&
+    HOSTILITY.test(answer.content)
+  ) {
     return addPhrase(turn, PHRASES.harmfulGoal);
   }
   if (

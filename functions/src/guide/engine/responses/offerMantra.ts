@@ -13,7 +13,7 @@ import {findNameableTheme, hasDeicticPronoun} from '../topic';
 import type {Turn} from '../Turn';
 import {setPrompt} from './prompts';
 
-const MAX_GOAL_WORD_COUNT = 12;
+const MAX_GOAL_WORD_COUNT = 10;
 
 function createGoalMantra({goal}: Topic): string | null {
   return goal !== null &&

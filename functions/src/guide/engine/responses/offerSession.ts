@@ -16,7 +16,7 @@ function selectRepeatedOfferPool({state, message}: Turn): Pool {
   if (wishId) {
     return WISH_WORDING[wishId];
   }
-  if (createIntention(state.topic) !== state.proposal?.intention) {
+  if (topic && createIntention(state.topic) !== state.proposal?.intention) {
     return PHRASES.rewordedOffer;
   }
   if (message.kind === 'adjustment') {

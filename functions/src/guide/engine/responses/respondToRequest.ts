@@ -1,7 +1,8 @@
-import {LABELS} from '@sotto/content/guide';
+import {LABELS, PHRASES} from '@sotto/content/guide';
 
-import {fillTemplate} from '../phrasing';
+import {addPhrase, fillTemplate} from '../phrasing';
 import type {RequestTopic} from '../reading/UserMessage';
+import {isStage} from '../state';
 import {
   addThemeEvidence,
   closeStages,
@@ -11,6 +12,7 @@ import {
   resetTopic,
 } from '../topic';
 import type {Turn} from '../Turn';
+import {repeatQuestion} from './advanceDialogue';
 import {offerMantra} from './offerMantra';
 import {offerSession} from './offerSession';
 import {answerSideQuestion} from './respondToQuestion';
@@ -58,7 +60,15 @@ export function respondToRequest(turn: Turn): boolean {
     );
   }
   answerSideQuestion(turn);
-  if (request.kind === 'session') {
+  if (
+    request.wishId === 'omission' &&
+    request.topic === null &&
+    isStage(turn.state.prompt)
+  ) {
+    // In mid-story, "don't tell me to relax" asks for no session.
+    addPhrase(turn, PHRASES.notedOmission);
+    repeatQuestion(turn);
+  } else if (request.kind === 'session') {
     offerSession(turn, request.choices);
   } else if (request.kind === 'technique') {
     startTechnique(turn);
