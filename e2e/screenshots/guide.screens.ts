@@ -66,6 +66,12 @@ test('guide composer', async ({page}) => {
   await captureWithText(page, 'No connection', 'guide-offline');
 });
 
+test('guide bedtime proposal', async ({page}) => {
+  await openGuide(page);
+  await sendMessage(page, 'A bedtime hypnosis for confidence, with birdsong');
+  await captureWithText(page, 'Bedtime ·', 'guide-proposal-bedtime');
+});
+
 test('guide without credit', async ({page}) => {
   const {uid} = await openGuide(page, {balance: 0});
   await getReference(getStatePath(uid, 'guide')).set({countedMessageCount: 8});

@@ -121,4 +121,6 @@ export function resetTopic(state: DialogueState, turnCount = 1): void {
   state.topic = topicSchema.parse({turnCount});
   state.prompt = 'issue';
   state.missCount = 0;
+  // A sleep ending would be wrong for the next subject.
+  delete state.sessionChoices.style;
 }

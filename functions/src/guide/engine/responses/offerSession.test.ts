@@ -101,3 +101,16 @@ test('"no mantras" gets no mantra', async () => {
 
   expect(mantra).toBeUndefined();
 });
+
+test.each([
+  'make it for the morning',
+  'now make me a meditation about my money worries',
+])('"%s" ends the sleep style', async message => {
+  const {proposal} = await runToLastTurn(
+    REQUEST,
+    'something for bedtime',
+    message,
+  );
+
+  expect(proposal).not.toHaveProperty('style');
+});

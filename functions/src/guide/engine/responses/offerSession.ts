@@ -7,8 +7,9 @@ import {addPhrase, type Pool} from '../phrasing';
 import type {SessionChoices} from '../state';
 import {hasIssue} from '../topic';
 import type {Turn} from '../Turn';
+import {createIntention} from './createIntention';
 import {setPrompt} from './prompts';
-import {createIntention, proposeSession} from './proposals';
+import {proposeSession} from './proposals';
 
 /** For a request that changes no setting of the open proposal. */
 function selectRepeatedOfferPool({state, message}: Turn): Pool {
@@ -68,6 +69,9 @@ export function offerSession(turn: Turn, choices: SessionChoices = {}): void {
     message.request?.wishId && WISH_WORDING[message.request.wishId];
   const allChoices = {...(modality && {modality}), ...choices};
   Object.assign(state.sessionChoices, allChoices);
+  if (message.request?.wishId === 'morning') {
+    delete state.sessionChoices.style;
+  }
   const hasTopic = hasIssue(state.topic) || state.proposal !== null;
   if (!hasTopic && state.prompt !== 'sessionTopic') {
     if (wishPool) {

@@ -1,9 +1,4 @@
-import {
-  GENERAL_THEME,
-  GUIDE_THEMES,
-  LABELS,
-  PHRASES,
-} from '@sotto/content/guide';
+import {GENERAL_THEME, LABELS, PHRASES} from '@sotto/content/guide';
 import {THEMES} from '@sotto/content/themes';
 import {calculateSessionCost} from '@sotto/domain/credits';
 import type {Proposal} from '@sotto/domain/guide';
@@ -14,19 +9,15 @@ import {
   type Modality,
   modalitySchema,
 } from '@sotto/domain/scripts';
-import {intentionSchema} from '@sotto/domain/sessions';
 import type {ThemeId} from '@sotto/domain/themes';
 import {DEFAULT_VOICE_ID, VOICE_NAMES} from '@sotto/domain/voices';
 
 import {capitalizeText} from '../../../text/words';
 import {addPhrase, fillTemplate, type Pool, selectVariant} from '../phrasing';
-import type {DialogueState, Topic} from '../state';
-import {
-  findNameableTheme,
-  hasDeicticPronoun,
-  selectSessionTheme,
-} from '../topic';
+import type {DialogueState} from '../state';
+import {hasDeicticPronoun, selectSessionTheme} from '../topic';
 import type {Turn} from '../Turn';
+import {createIntention, getDefaults, mayAssumeGoal} from './createIntention';
 import {setPrompt} from './prompts';
 
 const DEFAULT_LENGTHS_MIN: Record<Modality, number> = {
@@ -59,40 +50,6 @@ function selectTitle(turn: Turn, themeId: ThemeId): string {
   return selectVariant(
     turn,
     mayAssumeGoal(topic) ? THEMES[themeId].titles : GENERAL_THEME.titles,
-  );
-}
-
-/** The theme's own goal and titles could contradict an aspiration that the user told. */
-function mayAssumeGoal(topic: Topic): boolean {
-  return (
-    findNameableTheme(topic) !== null &&
-    !topic.closedStages.includes('aspiration')
-  );
-}
-
-function getDefaults(topic: Topic): {goal: string; modality: string} {
-  return topic.track === 'celebration'
-    ? LABELS.celebration
-    : GUIDE_THEMES[selectSessionTheme(topic)];
-}
-
-/** The user's own words, and an authored goal only when there are none. */
-export function createIntention(topic: Topic): string {
-  const {issue, goal, goalQuote} = topic;
-  const goalSentence =
-    goalQuote === null
-      ? goal && fillTemplate(LABELS.goalIntention, {goal})
-      : fillTemplate(LABELS.quotedIntention, {quote: goalQuote});
-  const authoredSentence = fillTemplate(LABELS.goalIntention, {
-    goal: mayAssumeGoal(topic) ? getDefaults(topic).goal : GENERAL_THEME.goal,
-  });
-  const ownSentences = [
-    [issue, goalSentence].filter(Boolean).join(' '),
-    goalSentence,
-  ];
-  return (
-    ownSentences.find(text => intentionSchema.safeParse(text).success) ??
-    authoredSentence
   );
 }
 
