@@ -19,7 +19,7 @@ test('acceptance 7: declining a proposal creates no session and spends no credit
   const {uid} = await openGuide(page);
   await sendMessage(page, 'make me a 10 min sleep meditation');
   await expect(
-    findText(page, 'Meditation · 10 min · Voice: Wren'),
+    findText(page, 'Meditation · 10 min · Bedtime · Voice: Wren'),
   ).toBeVisible();
   await expect(findText(page, '2 credits')).toBeVisible();
 
